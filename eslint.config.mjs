@@ -1,0 +1,104 @@
+import {defineConfig} from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
+import typescript from 'typescript-eslint';
+
+const LAYERS = ['app', 'screens', 'widgets', 'features', 'shared'].map(name => `./src/${name}`);
+
+const importZones = [
+  ...LAYERS.map((target, index) => ({target, from: [...LAYERS.slice(0, index), './src/native']})),
+  {target: './src/native', from: LAYERS.slice(0, -1)},
+  {target: ['./src', './index.js'], from: ['./server', './dev', './test']},
+  {target: './server', from: ['./src', './dev', './test']},
+  {target: './contract', from: ['./src', './server', './dev', './test']},
+];
+
+export default defineConfig(
+  {ignores: ['android', 'ios', '.cache', 'build']},
+  typescript.configs.recommended,
+  {
+    plugins: {import: importPlugin, 'import-sort': importSort, 'react-hooks': reactHooks},
+    settings: {
+      'import/resolver': {typescript: true},
+      'import/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import/no-cycle': ['error', {ignoreExternal: true}],
+      'import/no-duplicates': 'error',
+      'import/no-restricted-paths': ['error', {zones: importZones}],
+      'import-sort/imports': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+    },
+  },
+  {files: ['**/*.js', 'test/**'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  {
+    files: ['src/**'],
+    ignores: ['src/native/**', 'src/shared/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Read the time from dependencies.clock.',
+        },
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a token from src/shared/theme.',
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import each icon by path; the root import bundles all of them.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**', 'contract/**'],
+    rules: {
+      // Hermes and React Native lack these or implement them partially.
+      'no-restricted-globals': [
+        'error',
+        'TextDecoder',
+        'URL',
+        'Buffer',
+        'crypto',
+        'structuredClone',
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map(property => ({
+          object: 'Intl',
+          property,
+        })),
+        {property: 'toSorted'},
+      ],
+    },
+  },
+);

@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@notifee',
+  '@noble',
+  'lucide-react-native',
+  'victory',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/test/{app,native}/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+  transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src'},
+  testTimeout: 60_000,
+  maxWorkers: '100%',
+};
