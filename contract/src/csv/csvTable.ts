@@ -1,0 +1,132 @@
+import Papa from 'papaparse';
+
+const DELIMITERS = [';', ',', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+
+export type CsvLayout<Column extends string> = {
+  /** The header spellings of each column, in addition to its own name. */
+  columns: Record<Column, string[]>;
+  requiredColumns: NoInfer<Column>[];
+};
+
+export type CsvRow<Column extends string> = {
+  /** The 1-based row number, as a spreadsheet shows it. */
+  rowNumber: number;
+  /** Trimmed cells. A column that the file lacks is undefined. */
+  values: Partial<Record<Column, string>>;
+  /** Set when the cells do not line up with the header. The caller must refuse the row. */
+  hasExtraCells: boolean;
+};
+
+export type CsvTable<Column extends string> = {
+  /** The header text of each column that the file has. */
+  headers: Partial<Record<Column, string>>;
+  rows: CsvRow<Column>[];
+};
+
+export type CsvErrorReason = 'missingHeader' | 'duplicateColumn' | 'unclosedQuote' | 'truncated';
+
+export class CsvFormatError extends Error {
+  readonly reason: CsvErrorReason;
+
+  constructor(reason: CsvErrorReason, message: string) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+type CsvHeader<Column> = {delimiter: string; rowIndex: number; columns: (Column | undefined)[]};
+
+const normaliseHeader = (text: string): string =>
+  text
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^a-z0-9äöüß]/g, '');
+
+const findHeader = <Column extends string>(
+  text: string,
+  layout: CsvLayout<Column>,
+): CsvHeader<Column> => {
+  const columnsBySpelling = new Map(
+    (Object.keys(layout.columns) as Column[]).flatMap(column =>
+      [column, ...layout.columns[column]].map(
+        spelling => [normaliseHeader(spelling), column] as const,
+      ),
+    ),
+  );
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    Papa.parse<string[]>(text, {delimiter, preview: HEADER_SEARCH_ROW_COUNT}).data.map(
+      (cells, rowIndex) => ({
+        delimiter,
+        rowIndex,
+        columns: cells.map(cell => columnsBySpelling.get(normaliseHeader(cell))),
+      }),
+    ),
+  );
+  const [header] = candidates
+    .filter(({columns}) => layout.requiredColumns.every(column => columns.includes(column)))
+    .sort(
+      (first, second) =>
+        second.columns.filter(Boolean).length - first.columns.filter(Boolean).length,
+    );
+  if (!header) {
+    throw new CsvFormatError(
+      'missingHeader',
+      `No header row has the required columns: ${layout.requiredColumns.join(', ')}`,
+    );
+  }
+  const duplicate = header.columns.find(
+    (column, index) => column && header.columns.indexOf(column) < index,
+  );
+  if (duplicate) {
+    throw new CsvFormatError('duplicateColumn', `The header has the column ${duplicate} twice`);
+  }
+  return header;
+};
+
+const hasContent = (cells: string[]): boolean => cells.some(cell => cell.trim() !== '');
+
+const mapCells = <Column extends string>(
+  cells: string[],
+  columns: (Column | undefined)[],
+): Partial<Record<Column, string>> => {
+  const values: Partial<Record<Column, string>> = {};
+  columns.forEach((column, index) => {
+    if (column) {
+      values[column] = cells[index]?.trim() ?? '';
+    }
+  });
+  return values;
+};
+
+/** Reads CSV with any common delimiter, header case, column order, title rows and empty rows. */
+export const parseCsvTable = <Column extends string>(
+  text: string,
+  layout: CsvLayout<Column>,
+): CsvTable<Column> => {
+  const {delimiter, rowIndex, columns} = findHeader(text, layout);
+  const {data, errors} = Papa.parse<string[]>(text, {delimiter});
+  if (errors.length > 0) {
+    throw new CsvFormatError(
+      'unclosedQuote',
+      `Row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`,
+    );
+  }
+  const lastCells = data[data.length - 1];
+  if (hasContent(lastCells) && lastCells.length < columns.length) {
+    throw new CsvFormatError(
+      'truncated',
+      `The file is truncated: row ${data.length} ends after ${lastCells.length} of ${columns.length} cells`,
+    );
+  }
+  const rows = data
+    .map((cells, index) => ({cells, rowNumber: index + 1}))
+    .slice(rowIndex + 1)
+    .filter(({cells}) => hasContent(cells))
+    .map(({cells, rowNumber}) => ({
+      rowNumber,
+      values: mapCells(cells, columns),
+      hasExtraCells: hasContent(cells.slice(columns.length)),
+    }));
+  return {headers: mapCells(data[rowIndex], columns), rows};
+};

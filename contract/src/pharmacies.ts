@@ -1,0 +1,62 @@
+import {z} from 'zod';
+
+import {instantSchema} from './fields';
+
+const clockTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
+
+/** A half-open interval of one day in Europe/Berlin. `to` is after `from` and may be `24:00`. */
+const timeRangeSchema = z.object({from: clockTimeSchema, to: clockTimeSchema});
+
+/** `weekday` is the ISO weekday: 1 is Monday. */
+const openingIntervalSchema = timeRangeSchema.extend({weekday: z.int().min(1).max(7)});
+
+const dutySchema = z.object({
+  start: instantSchema,
+  end: instantSchema,
+  kind: z.enum(['standby', 'onCall']),
+});
+
+export const pharmacySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  street: z.string().nullable(),
+  postcode: z.string().nullable(),
+  town: z.string(),
+  /** The ISO 3166-2 subdivision without the country prefix, such as `BY`. */
+  stateCode: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** True when only the postcode is known, so that `lat` and `lon` are its centre. */
+  isPositionApproximate: z.boolean().optional(),
+  phone: z.string().nullable(),
+  email: z.string().nullish(),
+  web: z.string().nullish(),
+  /** Null when the hours are unknown. */
+  openingHours: z.array(openingIntervalSchema).nullable(),
+  holidayHours: z.array(timeRangeSchema),
+  openingHoursNote: z.string().nullish(),
+  duties: z.array(dutySchema),
+  nearest: z.boolean().optional(),
+});
+
+export const localitySchema = z.object({
+  name: z.string(),
+  postcode: z.string().nullable(),
+  district: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+});
+
+export const pharmacySearchResponseSchema = z.object({
+  localities: z.array(localitySchema),
+  pharmacies: z.array(pharmacySchema),
+  alternativePharmacies: z.array(pharmacySchema),
+  dutyRosterValidUntil: instantSchema.nullable(),
+});
+
+export type TimeRange = z.infer<typeof timeRangeSchema>;
+export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
+export type Duty = z.infer<typeof dutySchema>;
+export type Pharmacy = z.infer<typeof pharmacySchema>;
+export type Locality = z.infer<typeof localitySchema>;
+export type PharmacySearchResponse = z.infer<typeof pharmacySearchResponseSchema>;
