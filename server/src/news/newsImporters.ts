@@ -1,0 +1,3 @@
+import type {Importer} from '../imports/importer';
+
+export const newsImporters: Importer[] = [];
