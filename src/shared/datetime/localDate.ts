@@ -1,0 +1,18 @@
+/** A calendar date as `YYYY-MM-DD`, with no time zone. String order is date order. */
+export type LocalDate = string;
+
+/** A wall-clock time as `HH:mm`. */
+export type LocalTime = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const addDays = (date: LocalDate, dayCount: number): LocalDate =>
+  new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+
+export const countDaysBetween = (startDate: LocalDate, endDate: LocalDate): number =>
+  (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export const getIsoWeekday = (date: LocalDate): number => new Date(date).getUTCDay() || 7;

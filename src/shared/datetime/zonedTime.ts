@@ -1,0 +1,33 @@
+import moment from 'moment-timezone';
+
+import type {Clock} from '../dependencies/deviceServices';
+import {type LocalDate, type LocalTime, MINUTE_MS} from './localDate';
+
+export type LocalDateTime = {date: LocalDate; time: LocalTime};
+
+// Offsets are read from the zone directly: lists convert thousands of times, and a moment
+// object costs far more than the lookup.
+const getZone = (timeZone: string): moment.MomentZone => {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`timeZone must be an IANA zone name, received ${timeZone}`);
+  }
+  return zone;
+};
+
+export const toLocalDateTime = (instant: Date, timeZone: string): LocalDateTime => {
+  const timestamp = instant.getTime();
+  const text = new Date(
+    timestamp - getZone(timeZone).utcOffset(timestamp) * MINUTE_MS,
+  ).toISOString();
+  return {date: text.slice(0, 10), time: text.slice(11, 16)};
+};
+
+/** A time that a clock change skips moves forward; a repeated time is its first occurrence. */
+export const toInstant = ({date, time}: LocalDateTime, timeZone: string): Date => {
+  const wallTimestamp = Date.parse(`${date}T${time}:00Z`);
+  return new Date(wallTimestamp + getZone(timeZone).parse(wallTimestamp) * MINUTE_MS);
+};
+
+export const getCurrentLocalDateTime = (clock: Clock): LocalDateTime =>
+  toLocalDateTime(clock.getCurrentTime(), clock.getTimeZone());

@@ -1,0 +1,50 @@
+import type {AxiosAdapter} from 'axios';
+
+import type {
+  AppLifecycle,
+  Clock,
+  Geolocation,
+  Locale,
+  NetworkState,
+  ScreenReader,
+  UrlLauncher,
+} from './deviceServices';
+import type {
+  CameraPermission,
+  DocumentPicker,
+  FileSharing,
+  FileStorage,
+  PhotoPicker,
+} from './fileServices';
+import type {Notifier} from './notifier';
+import type {DeviceAuthentication, Encryption, SecureStorage} from './securityServices';
+import type {SqliteDriver} from './sqliteDriver';
+import type {Views} from './views';
+
+export type HttpOptions = {
+  /** The API address, without a trailing slash. */
+  baseUrl: string;
+  adapter?: AxiosAdapter;
+};
+
+/** Everything that the app needs from the phone. The entry point creates it. */
+export type Dependencies = Views & {
+  appLifecycle: AppLifecycle;
+  cameraPermission: CameraPermission;
+  clock: Clock;
+  deviceAuthentication: DeviceAuthentication;
+  documentPicker: DocumentPicker;
+  encryption: Encryption;
+  fileSharing: FileSharing;
+  fileStorage: FileStorage;
+  geolocation: Geolocation;
+  httpOptions: HttpOptions;
+  locale: Locale;
+  networkState: NetworkState;
+  notifier: Notifier;
+  photoPicker: PhotoPicker;
+  screenReader: ScreenReader;
+  secureStorage: SecureStorage;
+  sqliteDriver: SqliteDriver;
+  urlLauncher: UrlLauncher;
+};

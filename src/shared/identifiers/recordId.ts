@@ -1,0 +1,3 @@
+import {v4 as createUuid} from 'uuid';
+
+export const createRecordId = (): string => createUuid();

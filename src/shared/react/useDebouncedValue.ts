@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+export const useDebouncedValue = <Value>(value: Value, delayMs: number): Value => {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    if (value === debouncedValue) {
+      return;
+    }
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, debouncedValue, delayMs]);
+  return debouncedValue;
+};
