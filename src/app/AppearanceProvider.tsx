@@ -1,0 +1,39 @@
+import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+
+import {resolveLanguage} from '../features/localisation/i18n';
+import {LANGUAGE_SETTING, THEME_SETTING} from '../features/settings/appearanceSettings';
+import {useSetting} from '../features/settings/useSetting';
+import {useDependencies} from '../shared/dependencies/DependenciesContext';
+import {COLORS} from '../shared/theme/colors';
+import {ColorSchemeContext} from '../shared/theme/ThemeContext';
+
+/** Applies the language and theme settings, which follow the phone by default. */
+export const AppearanceProvider = ({children}: PropsWithChildren): ReactElement => {
+  const {i18n} = useTranslation();
+  const {locale} = useDependencies();
+  const language = resolveLanguage(useSetting(LANGUAGE_SETTING), locale);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useSetting(THEME_SETTING);
+  const colorScheme = theme === 'system' ? systemScheme : theme;
+
+  useEffect(() => {
+    if (i18n.language !== language) {
+      i18n.changeLanguage(language);
+    }
+  }, [i18n, language]);
+
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={[styles.page, {backgroundColor: COLORS[colorScheme].background}]}>
+        {children}
+      </View>
+    </ColorSchemeContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+});

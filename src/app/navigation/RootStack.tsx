@@ -1,0 +1,78 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ReactElement, useState} from 'react';
+
+import type {RootStackParams} from '../../features/navigation/routes';
+import {useProfiles} from '../../features/profiles/useProfiles';
+import {BackupCreateScreen} from '../../screens/backup/BackupCreateScreen';
+import {BackupRestoreScreen} from '../../screens/backup/BackupRestoreScreen';
+import {DiaryEntryScreen} from '../../screens/diaries/DiaryEntryScreen';
+import {MedicationEditScreen} from '../../screens/medication/MedicationEditScreen';
+import {RefillScreen} from '../../screens/medication/RefillScreen';
+import {MedicationPlanReviewScreen} from '../../screens/medicationPlans/MedicationPlanReviewScreen';
+import {MedicationPlanScanScreen} from '../../screens/medicationPlans/MedicationPlanScanScreen';
+import {ProductDetailScreen} from '../../screens/medicines/ProductDetailScreen';
+import {ProductDocumentScreen} from '../../screens/medicines/ProductDocumentScreen';
+import {ProductPickerScreen} from '../../screens/medicines/ProductPickerScreen';
+import {ProductVideoScreen} from '../../screens/medicines/ProductVideoScreen';
+import {ScannerScreen} from '../../screens/medicines/ScannerScreen';
+import {OnboardingScreen} from '../../screens/profiles/OnboardingScreen';
+import {ProfileEditScreen} from '../../screens/profiles/ProfileEditScreen';
+import {NotificationSettingsScreen} from '../../screens/reminders/NotificationSettingsScreen';
+import {DiaryImportScreen} from '../../screens/reports/DiaryImportScreen';
+import {ReportScreen} from '../../screens/reports/ReportScreen';
+import {VaccinationEditScreen} from '../../screens/vaccinations/VaccinationEditScreen';
+import {VaccineInfoScreen} from '../../screens/vaccinations/VaccineInfoScreen';
+import {VaccineListScreen} from '../../screens/vaccinations/VaccineListScreen';
+import {STACK_OPTIONS} from './stackOptions';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+// With Metro's inline requires, `getComponent` defers loading a screen until it is first opened.
+export const RootStack = (): ReactElement => {
+  const hasProfile = useProfiles().length > 0;
+  const [initialTab] = useState<'PharmaciesTab' | 'HealthTab'>(
+    hasProfile ? 'PharmaciesTab' : 'HealthTab',
+  );
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {hasProfile ? (
+        <>
+          <Stack.Screen name="Tabs">{() => <Tabs initialTab={initialTab} />}</Stack.Screen>
+          <Stack.Screen name="ProfileEdit" getComponent={() => ProfileEditScreen} />
+          <Stack.Screen
+            name="NotificationSettings"
+            getComponent={() => NotificationSettingsScreen}
+          />
+          <Stack.Screen name="MedicationEdit" getComponent={() => MedicationEditScreen} />
+          <Stack.Screen name="Refill" getComponent={() => RefillScreen} />
+          <Stack.Screen name="ProductPicker" getComponent={() => ProductPickerScreen} />
+          <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+          <Stack.Screen name="ProductDetail" getComponent={() => ProductDetailScreen} />
+          <Stack.Screen name="ProductDocument" getComponent={() => ProductDocumentScreen} />
+          <Stack.Screen name="ProductVideo" getComponent={() => ProductVideoScreen} />
+          <Stack.Screen name="VaccinationEdit" getComponent={() => VaccinationEditScreen} />
+          <Stack.Screen name="VaccineList" getComponent={() => VaccineListScreen} />
+          <Stack.Screen name="VaccineInfo" getComponent={() => VaccineInfoScreen} />
+          <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />
+          <Stack.Screen name="DiaryImport" getComponent={() => DiaryImportScreen} />
+          <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+          <Stack.Screen name="MedicationPlanScan" getComponent={() => MedicationPlanScanScreen} />
+          <Stack.Screen
+            name="MedicationPlanReview"
+            getComponent={() => MedicationPlanReviewScreen}
+          />
+          <Stack.Screen name="BackupCreate" getComponent={() => BackupCreateScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+      <Stack.Screen
+        name="BackupRestore"
+        navigationKey={String(hasProfile)}
+        getComponent={() => BackupRestoreScreen}
+      />
+    </Stack.Navigator>
+  );
+};

@@ -1,0 +1,1 @@
+export type DiaryType = 'migraine' | 'bloodPressure' | 'bloodSugar' | 'weight' | 'menstrual';

@@ -1,0 +1,5 @@
+import type {DiaryType} from './diaryEntry';
+
+export type DiaryChartParams = {type: DiaryType};
+export type DiaryEntryParams = {type: DiaryType; entryId?: string};
+export type DiaryImportParams = {type: 'bloodPressure' | 'bloodSugar' | 'weight'};

@@ -1,0 +1,86 @@
+import deAppLock from './de/appLock.json';
+import deBackup from './de/backup.json';
+import deCommon from './de/common.json';
+import deDiaries from './de/diaries.json';
+import deHealth from './de/health.json';
+import deLegal from './de/legal.json';
+import deMedication from './de/medication.json';
+import deMedicationPlans from './de/medicationPlans.json';
+import deMedicines from './de/medicines.json';
+import deMore from './de/more.json';
+import deNews from './de/news.json';
+import dePharmacies from './de/pharmacies.json';
+import deProfiles from './de/profiles.json';
+import deReminders from './de/reminders.json';
+import deReports from './de/reports.json';
+import deScanner from './de/scanner.json';
+import deToday from './de/today.json';
+import deVaccinations from './de/vaccinations.json';
+import enAppLock from './en/appLock.json';
+import enBackup from './en/backup.json';
+import enCommon from './en/common.json';
+import enDiaries from './en/diaries.json';
+import enHealth from './en/health.json';
+import enLegal from './en/legal.json';
+import enMedication from './en/medication.json';
+import enMedicationPlans from './en/medicationPlans.json';
+import enMedicines from './en/medicines.json';
+import enMore from './en/more.json';
+import enNews from './en/news.json';
+import enPharmacies from './en/pharmacies.json';
+import enProfiles from './en/profiles.json';
+import enReminders from './en/reminders.json';
+import enReports from './en/reports.json';
+import enScanner from './en/scanner.json';
+import enToday from './en/today.json';
+import enVaccinations from './en/vaccinations.json';
+
+export const RESOURCES = {
+  de: {
+    appLock: deAppLock,
+    backup: deBackup,
+    common: deCommon,
+    diaries: deDiaries,
+    health: deHealth,
+    legal: deLegal,
+    medication: deMedication,
+    medicationPlans: deMedicationPlans,
+    medicines: deMedicines,
+    more: deMore,
+    news: deNews,
+    pharmacies: dePharmacies,
+    profiles: deProfiles,
+    reminders: deReminders,
+    reports: deReports,
+    scanner: deScanner,
+    today: deToday,
+    vaccinations: deVaccinations,
+  },
+  en: {
+    appLock: enAppLock,
+    backup: enBackup,
+    common: enCommon,
+    diaries: enDiaries,
+    health: enHealth,
+    legal: enLegal,
+    medication: enMedication,
+    medicationPlans: enMedicationPlans,
+    medicines: enMedicines,
+    more: enMore,
+    news: enNews,
+    pharmacies: enPharmacies,
+    profiles: enProfiles,
+    reminders: enReminders,
+    reports: enReports,
+    scanner: enScanner,
+    today: enToday,
+    vaccinations: enVaccinations,
+  },
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: (typeof RESOURCES)['en'];
+  }
+}

@@ -1,0 +1,101 @@
+import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+import type {LocalDate} from '../../shared/datetime/localDate';
+import type {
+  DiaryChartParams,
+  DiaryEntryParams,
+  DiaryImportParams,
+} from '../diaries/diaryRouteParams';
+import type {MedicationPlanReviewParams} from '../medicationPlans/medicationPlanRouteParams';
+import type {MedicationEditParams} from '../medications/medicationRouteParams';
+import type {PharmacyDetailParams} from '../pharmacies/pharmacyRouteParams';
+import type {
+  ProductDocumentParams,
+  ProductPickerParams,
+  ProductVideoParams,
+  ScannerParams,
+} from '../products/productRouteParams';
+import type {
+  VaccinationEditParams,
+  VaccineInfoParams,
+  VaccineListParams,
+} from '../vaccinations/vaccinationRouteParams';
+
+export type PharmaciesStackParams = {Pharmacies: undefined; PharmacyDetail: PharmacyDetailParams};
+
+export type MedicinesStackParams = {Medicines: undefined};
+
+/** These screens show the active profile. */
+export type HealthStackParams = {
+  MyHealth: undefined;
+  Today: {date?: LocalDate; scope?: 'profile' | 'family'} | undefined;
+  MedicationList: undefined;
+  MedicationDetail: {medicationId: string};
+  Vaccinations: undefined;
+  Diaries: undefined;
+  DiaryChart: DiaryChartParams;
+};
+
+export type NewsStackParams = {News: undefined; NewsArticle: {articleId: string}};
+
+export type MoreStackParams = {
+  More: undefined;
+  Profiles: undefined;
+  AppLockSettings: undefined;
+  BackupInformation: undefined;
+  About: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  DataSources: undefined;
+  Licences: undefined;
+  LicenceText: {packageName: string};
+};
+
+export type TabParams = {
+  PharmaciesTab: NavigatorScreenParams<PharmaciesStackParams> | undefined;
+  MedicinesTab: NavigatorScreenParams<MedicinesStackParams> | undefined;
+  HealthTab: NavigatorScreenParams<HealthStackParams> | undefined;
+  NewsTab: NavigatorScreenParams<NewsStackParams> | undefined;
+  MoreTab: NavigatorScreenParams<MoreStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ProfileEdit: {profileId?: string};
+  NotificationSettings: undefined;
+  MedicationEdit: MedicationEditParams;
+  Refill: {medicationId: string};
+  ProductPicker: ProductPickerParams;
+  Scanner: ScannerParams;
+  ProductDetail: {productId: string};
+  ProductDocument: ProductDocumentParams;
+  ProductVideo: ProductVideoParams;
+  VaccinationEdit: VaccinationEditParams;
+  VaccineList: VaccineListParams;
+  VaccineInfo: VaccineInfoParams;
+  DiaryEntry: DiaryEntryParams;
+  DiaryImport: DiaryImportParams;
+  Report: undefined;
+  MedicationPlanScan: undefined;
+  MedicationPlanReview: MedicationPlanReviewParams;
+  BackupCreate: undefined;
+  BackupRestore: undefined;
+};
+
+type TabScreenParams = PharmaciesStackParams &
+  MedicinesStackParams &
+  HealthStackParams &
+  NewsStackParams &
+  MoreStackParams;
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabScreenParams> = CompositeScreenProps<
+  NativeStackScreenProps<TabScreenParams, Name>,
+  NativeStackScreenProps<RootStackParams>
+>;

@@ -1,0 +1,3 @@
+import type {Pharmacy} from '@apobell/contract/pharmacies';
+
+export type PharmacyDetailParams = {pharmacy: Pharmacy};

@@ -1,0 +1,3 @@
+import type {Migration} from '../../../shared/database/database';
+
+export const MEDICATIONS_MIGRATION: Migration = [];

@@ -1,0 +1,23 @@
+import type {Migration} from '../../../shared/database/database';
+
+export const VACCINATIONS_MIGRATION: Migration = [
+  `CREATE TABLE vaccinations (
+    id TEXT PRIMARY KEY NOT NULL,
+    profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+    vaccine_code TEXT,
+    vaccine_name TEXT NOT NULL,
+    date TEXT NOT NULL,
+    dose_number INTEGER,
+    batch TEXT,
+    vaccination_location TEXT,
+    notes TEXT
+  )`,
+  `CREATE TABLE vaccination_reminders (
+    id TEXT PRIMARY KEY NOT NULL,
+    profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+    vaccination_id TEXT REFERENCES vaccinations (id) ON DELETE CASCADE,
+    due_date TEXT NOT NULL,
+    title TEXT NOT NULL,
+    is_completed INTEGER NOT NULL
+  )`,
+];

@@ -1,0 +1,3 @@
+import type {Migration} from '../../../shared/database/database';
+
+export const REMINDERS_MIGRATION: Migration = [];

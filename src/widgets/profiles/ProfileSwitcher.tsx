@@ -1,0 +1,63 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {ACTIVE_PROFILE_SETTING} from '../../features/profiles/activeProfileSetting';
+import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
+import {useSaveSetting} from '../../features/settings/useSetting';
+import {RADIUS, SPACING} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeContext';
+import {AppText} from '../../shared/ui/AppText';
+import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Icon} from '../../shared/ui/Icon';
+import {ProfileAvatar} from './ProfileAvatar';
+import {ProfileSheet} from './ProfileSheet';
+
+type ProfileSwitcherProps = {sheetFooter?: ReactNode};
+
+/** Names the active profile in a header, so that it is always clear whose records are shown. */
+export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactElement => {
+  const {t} = useTranslation('common');
+  const {colors} = useTheme();
+  const profiles = useProfiles();
+  const activeProfile = useActiveProfile();
+  const saveActiveProfileId = useSaveSetting(ACTIVE_PROFILE_SETTING);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('profileSwitcher.label', {name: activeProfile.name})}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.pill, {backgroundColor: colors.surface}]}>
+        <ProfileAvatar profile={activeProfile} />
+        <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {activeProfile.name}
+        </AppText>
+        <Icon icon={ChevronDown} size={16} strokeWidth={2} />
+      </Touchable>
+      <ProfileSheet
+        title={t('profileSwitcher.title')}
+        profiles={profiles}
+        selectedProfileId={activeProfile.id}
+        isOpen={isSheetOpen}
+        onSelect={saveActiveProfileId}
+        onClose={() => setIsSheetOpen(false)}>
+        {sheetFooter}
+      </ProfileSheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '45%',
+    paddingLeft: SPACING.tight,
+    paddingRight: 10,
+    borderRadius: RADIUS.control,
+  },
+});
