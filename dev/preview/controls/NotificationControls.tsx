@@ -1,0 +1,3 @@
+import type {Preview} from '../preview';
+
+export const NotificationControls = (_props: {preview: Preview}): null => null;

@@ -1,0 +1,1 @@
+export const PreviewWebContent = (): null => null;

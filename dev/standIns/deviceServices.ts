@@ -1,0 +1,64 @@
+import type {Dependencies} from '../../src/shared/dependencies/dependencies';
+import type {Device} from './device';
+
+type DeviceServices = Pick<
+  Dependencies,
+  | 'appLifecycle'
+  | 'cameraPermission'
+  | 'clock'
+  | 'geolocation'
+  | 'locale'
+  | 'networkState'
+  | 'screenReader'
+  | 'urlLauncher'
+>;
+
+export const createDeviceServices = ({
+  getState,
+  updateState,
+  subscribeToChanges,
+}: Device): DeviceServices => {
+  const openUrl = async (url: string): Promise<void> =>
+    updateState({openedUrls: [...getState().openedUrls, url]});
+  return {
+    appLifecycle: {
+      getState: () => getState().lifecycleState,
+      subscribeToState: listener =>
+        subscribeToChanges(({lifecycleState}) => lifecycleState && listener(lifecycleState)),
+    },
+    cameraPermission: {
+      requestPermission: async () => getState().isCameraAllowed,
+      isGranted: () => getState().isCameraAllowed,
+    },
+    clock: {
+      getCurrentTime: () => getState().currentTime,
+      getTimeZone: () => getState().timeZone,
+      subscribeToTicks: listener =>
+        subscribeToChanges(({currentTime, timeZone}) => (currentTime ?? timeZone) && listener()),
+    },
+    geolocation: {
+      getCurrentPosition: async () => {
+        const {isLocationAllowed, position} = getState();
+        if (!isLocationAllowed) {
+          return {kind: 'denied'};
+        }
+        return position ? {kind: 'located', coordinates: position} : {kind: 'unavailable'};
+      },
+    },
+    locale: {listLanguageCodes: () => [getState().languageCode]},
+    networkState: {
+      subscribeToConnection: listener =>
+        subscribeToChanges(({isConnected}) => isConnected !== undefined && listener(isConnected)),
+    },
+    screenReader: {
+      announceText: text => updateState({announcements: [...getState().announcements, text]}),
+      moveFocus: () => {},
+    },
+    urlLauncher: {
+      openUrl,
+      openDirections: ({lat, lon}) => openUrl(`geo:${lat},${lon}`),
+      openAddressDirections: address => openUrl(`geo:0,0?q=${encodeURIComponent(address)}`),
+      openAppSettings: () => openUrl('app-settings:'),
+    },
+  };
+};

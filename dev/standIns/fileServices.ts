@@ -1,0 +1,89 @@
+import {Buffer} from 'buffer';
+
+import type {Dependencies} from '../../src/shared/dependencies/dependencies';
+import type {FileInfo, FileStorage, OutgoingFile} from '../../src/shared/dependencies/fileServices';
+import type {Device, NamedFile} from './device';
+
+const TEMPORARY_DIRECTORY = '/caches';
+
+export type FileServiceOptions = {
+  readFont: FileStorage['readFont'];
+  /** Defaults to the device's `pickedFile`. */
+  chooseFile?: () => Promise<NamedFile | null>;
+};
+
+const getFileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+const createFileStorage = (
+  {getState, updateState}: Device,
+  readFont: FileStorage['readFont'],
+): FileStorage => {
+  const fileStorage: FileStorage = {
+    photoDirectory: '/documents/photos',
+    temporaryDirectory: TEMPORARY_DIRECTORY,
+    readFont,
+    readFile: async path =>
+      getState().files[path] ?? Promise.reject(new Error(`No file at path ${path}`)),
+    writeFile: async (path, content) =>
+      updateState({files: {...getState().files, [path]: content}}),
+    moveFile: async (sourcePath, targetPath) => {
+      await fileStorage.writeFile(targetPath, await fileStorage.readFile(sourcePath));
+      await fileStorage.deleteFile(sourcePath);
+    },
+    deleteFile: async path => {
+      const {[path]: deletedFile, ...files} = getState().files;
+      updateState({files});
+    },
+    listFiles: async directory =>
+      Object.entries(getState().files)
+        .map(([path, content]) => ({path, name: getFileName(path), byteCount: content.length}))
+        .filter(file => file.path === `${directory}/${file.name}`),
+    getImageUri: path =>
+      `data:image/jpeg;base64,${Buffer.from(getState().files[path] ?? []).toString('base64')}`,
+  };
+  return fileStorage;
+};
+
+export const createFileServices = (
+  device: Device,
+  {readFont, chooseFile = async () => device.getState().pickedFile}: FileServiceOptions,
+): Pick<Dependencies, 'fileStorage' | 'photoPicker' | 'documentPicker' | 'fileSharing'> => {
+  const fileStorage = createFileStorage(device, readFont);
+
+  const copyPickedFile = async ({
+    name,
+    content,
+  }: NamedFile): Promise<{kind: 'picked'; file: FileInfo}> => {
+    const path = `${TEMPORARY_DIRECTORY}/${name}`;
+    await fileStorage.writeFile(path, content);
+    return {kind: 'picked', file: {path, name, byteCount: content.length}};
+  };
+
+  const shareFile = async ({path}: OutgoingFile): Promise<void> => {
+    const file = {name: getFileName(path), content: await fileStorage.readFile(path)};
+    device.updateState({sharedFiles: [...device.getState().sharedFiles, file]});
+  };
+
+  return {
+    fileStorage,
+    photoPicker: {
+      pickPhoto: async ({source}) => {
+        if (source === 'camera' && !device.getState().isCameraAllowed) {
+          return {kind: 'denied'};
+        }
+        const file = await chooseFile();
+        return file ? copyPickedFile(file) : {kind: 'cancelled'};
+      },
+    },
+    documentPicker: {
+      pickDocument: async maxByteCount => {
+        const file = await chooseFile();
+        if (!file) {
+          return {kind: 'cancelled'};
+        }
+        return file.content.length > maxByteCount ? {kind: 'tooLarge'} : copyPickedFile(file);
+      },
+    },
+    fileSharing: {shareFile, saveFile: file => shareFile(file).then(() => true)},
+  };
+};

@@ -1,0 +1,103 @@
+import type {NotificationEvent, Notifier} from '../../src/shared/dependencies/notifier';
+import type {Device} from './device';
+
+export type StandInNotifier = Notifier & {
+  /** Displays the pending notifications that are due on the device's clock. */
+  deliverDueNotifications: () => Promise<void>;
+  respondToNotification: (id: string, type: 'press' | 'taken' | 'snooze') => Promise<void>;
+  setLaunchEvent: (event: NotificationEvent) => void;
+};
+
+const removeByIds = <Item extends {id: string}>(items: Item[], ids: string[]): Item[] =>
+  items.filter(item => !ids.includes(item.id));
+
+export const createNotifier = ({getState, updateState}: Device): StandInNotifier => {
+  let eventHandler: ((event: NotificationEvent) => Promise<void>) | undefined;
+  let launchEvent: NotificationEvent | null = null;
+
+  return {
+    get capacity() {
+      return getState().notificationCapacity;
+    },
+    configureLabels: async () => {},
+    scheduleNotification: async request => {
+      const {currentTime, pendingNotifications, notificationCapacity} = getState();
+      if (request.date <= currentTime) {
+        throw new Error(`date must be in the future, received ${request.date.toISOString()}`);
+      }
+      // Past its capacity, iOS drops requests without an error.
+      updateState({
+        pendingNotifications: [...removeByIds(pendingNotifications, [request.id]), request].slice(
+          -notificationCapacity,
+        ),
+      });
+    },
+    cancelNotifications: async ids =>
+      updateState({
+        pendingNotifications: removeByIds(getState().pendingNotifications, ids),
+        displayedNotifications: removeByIds(getState().displayedNotifications, ids),
+      }),
+    listPendingNotifications: async () => getState().pendingNotifications,
+    listDisplayedNotifications: async () => getState().displayedNotifications,
+    getPermissionStatus: async () => {
+      const {notificationPermission, areExactAlarmsAllowed, isBatteryOptimised} = getState();
+      return {
+        notifications: notificationPermission,
+        areExactAlarmsAllowed,
+        isBatteryOptimised,
+        hasPowerManager: isBatteryOptimised,
+      };
+    },
+    requestPermission: async () => {
+      if (getState().notificationPermission === 'undetermined') {
+        updateState({notificationPermission: 'granted'});
+      }
+    },
+    openSettings: async page =>
+      updateState({openedUrls: [...getState().openedUrls, `app-settings:${page}`]}),
+    getLaunchEvent: async () => {
+      const event = launchEvent;
+      launchEvent = null;
+      return event;
+    },
+    setEventHandler: handleEvent => {
+      eventHandler = handleEvent;
+      return () => {
+        eventHandler = undefined;
+      };
+    },
+
+    deliverDueNotifications: async () => {
+      const {currentTime, pendingNotifications, displayedNotifications, notificationPermission} =
+        getState();
+      const dueNotifications = pendingNotifications.filter(request => request.date <= currentTime);
+      const dueIds = dueNotifications.map(request => request.id);
+      const deliveredNotifications = notificationPermission === 'granted' ? dueNotifications : [];
+      if (dueIds.length === 0) {
+        return;
+      }
+      updateState({
+        pendingNotifications: removeByIds(pendingNotifications, dueIds),
+        displayedNotifications: [
+          ...removeByIds(displayedNotifications, dueIds),
+          ...deliveredNotifications,
+        ],
+      });
+      for (const notification of deliveredNotifications) {
+        await eventHandler?.({type: 'delivered', notification});
+      }
+    },
+    respondToNotification: async (id, type) => {
+      const {displayedNotifications} = getState();
+      const notification = displayedNotifications.find(candidate => candidate.id === id);
+      if (!notification) {
+        throw new Error(`id must name a displayed notification, received ${id}`);
+      }
+      updateState({displayedNotifications: removeByIds(displayedNotifications, [id])});
+      await eventHandler?.({type, notification});
+    },
+    setLaunchEvent: event => {
+      launchEvent = event;
+    },
+  };
+};
