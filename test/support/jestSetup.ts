@@ -1,0 +1,32 @@
+import {timeoutManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+require('@shopify/flash-list/jestSetup');
+
+configure({asyncUtilTimeout: 10_000});
+
+// Cache expiry timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
+
+// Screen tests run the whole app, whose queries settle by themselves; tests await the result.
+const printError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act(')) {
+    printError(message, ...details);
+  }
+};
+
+// The test renderer has no native views, so the bottom sheet finds no handle for its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({findNodeHandle: () => 1}));

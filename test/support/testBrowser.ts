@@ -1,0 +1,45 @@
+import {execFileSync} from 'node:child_process';
+
+import {chromium} from 'playwright-core';
+import {createServer} from 'vite';
+
+import {createPreviewConfig} from '../../dev/previewConfig';
+
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+
+/** Serves the preview against the API at `apiUrl`, and starts Chromium. */
+export const startTestBrowser = async apiUrl => {
+  const server = await createServer(createPreviewConfig(apiUrl, 0));
+  await server.listen();
+  const browser = await chromium.launch({executablePath: findChromium()});
+
+  return {
+    /** Opens a fresh install. `phone` locates inside the app, and `controls` beside it. */
+    openPreview: async (contextOptions = {}) => {
+      const page = await browser.newPage({
+        locale: 'en-GB',
+        viewport: {width: 1200, height: 900},
+        ...contextOptions,
+      });
+      const consoleErrors = [];
+      page.on(
+        'console',
+        message => message.type() === 'error' && consoleErrors.push(message.text()),
+      );
+      page.on('pageerror', error => consoleErrors.push(error.message));
+      page.setDefaultTimeout(60_000);
+      await page.goto(server.resolvedUrls.local[0]);
+      return {
+        page,
+        consoleErrors,
+        phone: page.frameLocator('#phone'),
+        controls: page.locator('#controls'),
+      };
+    },
+    stopBrowser: async () => {
+      await browser.close();
+      await server.close();
+    },
+  };
+};
