@@ -1,4 +1,20 @@
+import {mediaParameterSchema} from '@apobell/contract/media';
 import {Hono} from 'hono';
 import type {Pool} from 'pg';
 
-export const createMediaRoutes = (_pool: Pool): Hono => new Hono();
+import {sendError} from '../http/errorResponses';
+import {parsePath} from '../http/requestValidation';
+import {findMedia} from './mediaRepository';
+
+export const createMediaRoutes = (pool: Pool): Hono =>
+  new Hono().get('/:hash', async context => {
+    const {hash} = parsePath(context, mediaParameterSchema);
+    const media = await findMedia(pool, hash);
+    if (!media) {
+      return sendError(context, 'not_found', `No media has the hash ${hash}`);
+    }
+    return context.body(media.content, 200, {
+      'Content-Type': media.contentType,
+      'Cache-Control': 'public, max-age=31536000, immutable',
+    });
+  });
