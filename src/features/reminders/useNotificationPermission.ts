@@ -1,0 +1,22 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import type {NotificationPermissionStatus} from '../../shared/dependencies/notifier';
+
+export const PERMISSION_QUERY_KEY = ['reminders', 'permission'];
+
+/** Returns the system's current answer, which the user can change while the app is inactive. */
+export const useNotificationPermission = (): NotificationPermissionStatus | undefined => {
+  const {appLifecycle, notifier} = useDependencies();
+  const {data, refetch} = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: notifier.getPermissionStatus,
+    staleTime: 0,
+  });
+  useEffect(
+    () => appLifecycle.subscribeToState(state => state === 'active' && refetch()),
+    [appLifecycle, refetch],
+  );
+  return data;
+};

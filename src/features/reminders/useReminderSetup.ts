@@ -1,0 +1,38 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
+import {useSaveSetting, useSetting} from '../settings/useSetting';
+import {MEDICINE_NAMES_SETTING} from './reminderSettings';
+import {PERMISSION_QUERY_KEY} from './useNotificationPermission';
+
+/**
+ * Returns a function to call after a reminder is saved. It asks for the notification permission
+ * and, the first time, whether notifications may name medicines. It never rejects.
+ */
+export const useReminderSetup = (): (() => Promise<void>) => {
+  const {t} = useTranslation('reminders');
+  const {notifier} = useDependencies();
+  const queryClient = useQueryClient();
+  const requestConfirmation = useConfirmation();
+  const showsMedicineNames = useSetting(MEDICINE_NAMES_SETTING);
+  const saveShowsMedicineNames = useSaveSetting(MEDICINE_NAMES_SETTING);
+
+  return async () => {
+    // A failed request leaves the permission missing, which the permission banner reports.
+    await notifier.requestPermission().catch(() => {});
+    await queryClient.invalidateQueries({queryKey: PERMISSION_QUERY_KEY});
+    if (showsMedicineNames === null) {
+      saveShowsMedicineNames(
+        await requestConfirmation({
+          title: t('namesChoice.title'),
+          message: t('namesChoice.message'),
+          confirmTitle: t('namesChoice.show'),
+          cancelTitle: t('namesChoice.hide'),
+          variant: 'primary',
+        }),
+      );
+    }
+  };
+};

@@ -1,0 +1,50 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useNotificationPermission} from '../../features/reminders/useNotificationPermission';
+import {useReminderSetup} from '../../features/reminders/useReminderSetup';
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import {Banner} from '../../shared/ui/feedback/Banner';
+import {Gutter} from '../../shared/ui/layout/Gutter';
+
+/** Renders only when the system blocks or delays reminders. Show it where a reminder is on. */
+export const ReminderPermissionBanner = (): ReactElement | null => {
+  const {t} = useTranslation(['reminders', 'common']);
+  const {notifier} = useDependencies();
+  const permission = useNotificationPermission();
+  const setUpReminders = useReminderSetup();
+
+  if (permission && permission.notifications !== 'granted') {
+    const action =
+      permission.notifications === 'undetermined'
+        ? {title: t('blocked.allow'), onPress: setUpReminders}
+        : {title: t('common:openSettings'), onPress: () => notifier.openSettings('notifications')};
+    return (
+      <Gutter>
+        <Banner
+          tone="danger"
+          icon={BellOff}
+          title={t('blocked.title')}
+          message={t('blocked.message')}
+          action={action}
+        />
+      </Gutter>
+    );
+  }
+  if (permission && !permission.areExactAlarmsAllowed) {
+    return (
+      <Gutter>
+        <Banner
+          tone="warning"
+          icon={AlarmClock}
+          title={t('inexact.title')}
+          message={t('inexact.message')}
+          action={{title: t('inexact.allow'), onPress: () => notifier.openSettings('exactAlarms')}}
+        />
+      </Gutter>
+    );
+  }
+  return null;
+};
