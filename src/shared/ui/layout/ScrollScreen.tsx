@@ -9,7 +9,7 @@ import {ADD_BUTTON_CLEARANCE, AddButton} from '../buttons/AddButton';
 import {Screen, type ScreenProps} from './Screen';
 
 /** Keeps the focused field and its error line above the footer. */
-const KEYBOARD_CLEARANCE = 120;
+export const KEYBOARD_CLEARANCE = 120;
 
 type ScrollScreenProps = ScreenProps & {
   /** Pinned above the bottom edge, or above the keyboard: a form's save button. */
