@@ -1,0 +1,32 @@
+import type {Duty, Pharmacy} from '@apobell/contract/pharmacies';
+
+export type DutyPeriod = {kind: Duty['kind']; start: Date; end: Date};
+
+/** Returns the duties that end after `currentTime`, by start. Adjacent ones of one kind merge. */
+export const listDutyPeriods = (pharmacy: Pharmacy, currentTime: Date): DutyPeriod[] => {
+  const duties = pharmacy.duties
+    .map(({kind, start, end}) => ({kind, start: new Date(start), end: new Date(end)}))
+    .filter(duty => duty.end > currentTime)
+    .sort((first, second) => first.start.getTime() - second.start.getTime());
+  const periods: DutyPeriod[] = [];
+  for (const duty of duties) {
+    const period = periods.find(({kind, end}) => kind === duty.kind && end >= duty.start);
+    if (!period) {
+      periods.push(duty);
+    } else if (duty.end > period.end) {
+      period.end = duty.end;
+    }
+  }
+  return periods;
+};
+
+/** Where both kinds overlap, standby applies, since someone is then on the premises. */
+export const findDutyAt = (periods: DutyPeriod[], time: Date): DutyPeriod | undefined => {
+  const activePeriods = periods.filter(({start, end}) => start <= time && time < end);
+  return activePeriods.find(period => period.kind === 'standby') ?? activePeriods[0];
+};
+
+export const isRosterValidAt = (
+  dutyRosterValidUntil: string | null | undefined,
+  time: Date,
+): boolean => typeof dutyRosterValidUntil === 'string' && new Date(dutyRosterValidUntil) > time;

@@ -1,0 +1,75 @@
+import type {Pharmacy, TimeRange} from '@apobell/contract/pharmacies';
+
+import {addDays, getIsoWeekday, type LocalDate} from '../../shared/datetime/localDate';
+import {type LocalDateTime, toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
+import {isPublicHoliday} from './publicHolidays';
+
+export const PHARMACY_TIME_ZONE = 'Europe/Berlin';
+
+/** Reaches a weekly opening even when Christmas and New Year both fall on its weekday. */
+const LOOKAHEAD_DAY_COUNT = 22;
+
+/** `end` is undefined when the pharmacy does not close within the lookahead. */
+export type OpeningPeriod = {start: Date; end?: Date};
+
+const mergeRanges = (ranges: TimeRange[]): TimeRange[] => {
+  const mergedRanges: TimeRange[] = [];
+  for (const {from, to} of [...ranges].sort((first, second) =>
+    first.from < second.from ? -1 : 1,
+  )) {
+    const lastRange = mergedRanges.at(-1);
+    if (!lastRange || from > lastRange.to) {
+      mergedRanges.push({from, to});
+    } else if (to > lastRange.to) {
+      lastRange.to = to;
+    }
+  }
+  return mergedRanges;
+};
+
+/** Returns the sorted, merged ranges of `date`, which are the holiday hours on a public holiday. */
+export const listHoursOnDate = (pharmacy: Pharmacy, date: LocalDate): TimeRange[] => {
+  if (isPublicHoliday(pharmacy, date)) {
+    return mergeRanges(pharmacy.holidayHours);
+  }
+  const weekday = getIsoWeekday(date);
+  return mergeRanges(pharmacy.openingHours?.filter(range => range.weekday === weekday) ?? []);
+};
+
+/** Follows a range that ends at midnight into the next days. */
+const findClosingTime = (
+  pharmacy: Pharmacy,
+  rangeEnd: LocalDateTime,
+): LocalDateTime | undefined => {
+  let {date, time} = rangeEnd;
+  for (let dayIndex = 0; time === '24:00' && dayIndex < LOOKAHEAD_DAY_COUNT; dayIndex++) {
+    date = addDays(date, 1);
+    const [firstRange] = listHoursOnDate(pharmacy, date);
+    time = firstRange?.from === '00:00' ? firstRange.to : '00:00';
+  }
+  return time === '24:00' ? undefined : {date, time};
+};
+
+/** Returns the opening period that contains `currentTime`, or else the next one. */
+export const findOpeningPeriod = (
+  pharmacy: Pharmacy,
+  currentTime: Date,
+): OpeningPeriod | undefined => {
+  if (!pharmacy.openingHours) {
+    return undefined;
+  }
+  let {date, time} = toLocalDateTime(currentTime, PHARMACY_TIME_ZONE);
+  for (let dayIndex = 0; dayIndex < LOOKAHEAD_DAY_COUNT; dayIndex++) {
+    const range = listHoursOnDate(pharmacy, date).find(({to}) => to > time);
+    if (range) {
+      const closingTime = findClosingTime(pharmacy, {date, time: range.to});
+      return {
+        start: toInstant({date, time: range.from}, PHARMACY_TIME_ZONE),
+        end: closingTime && toInstant(closingTime, PHARMACY_TIME_ZONE),
+      };
+    }
+    date = addDays(date, 1);
+    time = '00:00';
+  }
+  return undefined;
+};
