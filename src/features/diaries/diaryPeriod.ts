@@ -1,0 +1,26 @@
+import {addDays, countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
+
+/** Both dates are included. */
+export type DiaryPeriod = {startDate: LocalDate; endDate: LocalDate};
+
+export const createPeriod = (endDate: LocalDate, dayCount: number): DiaryPeriod => ({
+  startDate: addDays(endDate, 1 - dayCount),
+  endDate,
+});
+
+export const countPeriodDays = ({startDate, endDate}: DiaryPeriod): number =>
+  countDaysBetween(startDate, endDate) + 1;
+
+export const isDateInPeriod = (date: LocalDate, {startDate, endDate}: DiaryPeriod): boolean =>
+  date >= startDate && date <= endDate;
+
+export const listPeriodDates = (period: DiaryPeriod): LocalDate[] =>
+  Array.from({length: countPeriodDays(period)}, (_, index) => addDays(period.startDate, index));
+
+export const getMonthStart = (date: LocalDate): LocalDate => `${date.slice(0, 7)}-01`;
+
+/** Extends the period to whole calendar months. */
+export const extendToMonths = ({startDate, endDate}: DiaryPeriod): DiaryPeriod => {
+  const nextMonthStart = getMonthStart(addDays(getMonthStart(endDate), 31));
+  return {startDate: getMonthStart(startDate), endDate: addDays(nextMonthStart, -1)};
+};
