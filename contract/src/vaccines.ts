@@ -1,13 +1,97 @@
 import {z} from 'zod';
 
+import {createParameterError} from './fields';
+
+/** In the order of the vaccination booklet. The app has a name for each, so it needs no network. */
+export const DISEASE_CODES = [
+  'tetanus',
+  'diphtheria',
+  'pertussis',
+  'polio',
+  'hib',
+  'hepatitisB',
+  'measles',
+  'mumps',
+  'rubella',
+  'varicella',
+  'rotavirus',
+  'pneumococcal',
+  'meningococcalB',
+  'meningococcalAcwy',
+  'meningococcalC',
+  'hpv',
+  'influenza',
+  'covid19',
+  'rsv',
+  'herpesZoster',
+  'tickBorneEncephalitis',
+  'hepatitisA',
+  'rabies',
+  'typhoid',
+  'yellowFever',
+  'japaneseEncephalitis',
+  'cholera',
+  'dengue',
+  'chikungunya',
+  'mpox',
+] as const;
+
+export const localisedTextSchema = z.object({de: z.string().min(1), en: z.string().min(1)});
+
 const vaccineSchema = z.object({
   code: z.string(),
   name: z.string(),
+  /** PZNs, or GTIN-14s for packs that have none. */
   barcodes: z.array(z.string()),
+  /** Not limited to `DISEASE_CODES`: a newer server may know more diseases than the app. */
   diseaseCodes: z.array(z.string()),
+  /** The description, the texts of its diseases and the source, in the requested language. */
   infoHtml: z.string(),
+  description: localisedTextSchema.optional(),
+  /** The booster intervals for adults do not follow such a vaccine. */
+  isForChildren: z.boolean().optional(),
 });
 
-export const vaccineListSchema = z.array(vaccineSchema);
+const calendarRowSchema = z.object({
+  /** Completed units of age, both ends included: 5 to 6 years ends before the seventh birthday. */
+  age: z.object({
+    unit: z.enum(['weeks', 'months', 'years']),
+    from: z.int().min(0),
+    to: z.int().min(0).optional(),
+  }),
+  kind: z.enum(['primary', 'booster', 'standard', 'catchUp', 'antibody']),
+  doseNumber: z.int().min(1).optional(),
+  /** Set only where the calendar repeats the vaccination at a fixed interval. */
+  intervalYears: z.int().min(1).max(50).optional(),
+  earliestBirthDate: z.iso.date().optional(),
+  note: localisedTextSchema.optional(),
+});
 
+export const diseaseSchema = z.object({
+  code: z.string(),
+  information: localisedTextSchema,
+  recommendation: localisedTextSchema,
+  /** Empty for a vaccination outside the standard calendar. */
+  calendar: z.array(calendarRowSchema),
+});
+
+export const recommendationSourceSchema = z.object({
+  name: localisedTextSchema,
+  date: z.iso.date(),
+  url: z.string(),
+});
+
+const recommendationSchema = diseaseSchema.extend({source: recommendationSourceSchema});
+
+export const vaccineListSchema = z.array(vaccineSchema);
+export const recommendationListSchema = z.array(recommendationSchema);
+
+export const vaccineQuerySchema = z.object({
+  language: z.enum(['de', 'en'], createParameterError('language', 'de or en')).default('de'),
+});
+
+export type DiseaseCode = (typeof DISEASE_CODES)[number];
+export type LocalisedText = z.infer<typeof localisedTextSchema>;
 export type Vaccine = z.infer<typeof vaccineSchema>;
+export type CalendarRow = z.infer<typeof calendarRowSchema>;
+export type Recommendation = z.infer<typeof recommendationSchema>;

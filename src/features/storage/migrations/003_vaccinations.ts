@@ -6,6 +6,7 @@ export const VACCINATIONS_MIGRATION: Migration = [
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
     vaccine_code TEXT,
     vaccine_name TEXT NOT NULL,
+    disease_codes_json TEXT NOT NULL DEFAULT '[]',
     date TEXT NOT NULL,
     dose_number INTEGER,
     batch TEXT,
@@ -15,9 +16,10 @@ export const VACCINATIONS_MIGRATION: Migration = [
   `CREATE TABLE vaccination_reminders (
     id TEXT PRIMARY KEY NOT NULL,
     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
-    vaccination_id TEXT REFERENCES vaccinations (id) ON DELETE CASCADE,
+    vaccination_id TEXT UNIQUE REFERENCES vaccinations (id) ON DELETE CASCADE,
     due_date TEXT NOT NULL,
     title TEXT NOT NULL,
+    disease_codes_json TEXT NOT NULL DEFAULT '[]',
     is_completed INTEGER NOT NULL
   )`,
 ];
