@@ -1,12 +1,11 @@
 import {Hono} from 'hono';
-import {compress} from 'hono/compress';
-import {etag} from 'hono/etag';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 
 import {createHealthRoutes} from './health/healthRoutes';
 import {createErrorHandler, sendError} from './http/errorResponses';
 import {logRequests} from './http/requestLog';
+import {encodeResponses} from './http/responseEncoding';
 import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
@@ -16,7 +15,7 @@ import {createVaccineRoutes} from './vaccines/vaccineRoutes';
 
 export const createApp = (pool: Pool, logger: Logger): Hono => {
   const app = new Hono();
-  app.use(logRequests(logger), compress(), etag());
+  app.use(logRequests(logger), encodeResponses);
   app.use((context, next) => {
     // Caches must revalidate, or the app's "last updated" time would overstate freshness.
     context.header('Cache-Control', 'no-cache');
