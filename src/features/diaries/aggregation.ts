@@ -1,0 +1,28 @@
+export type Summary = {min: number; max: number; mean: number};
+
+/** `values` must not be empty. */
+export const summariseValues = (values: number[]): Summary => ({
+  min: values.reduce((min, value) => Math.min(min, value)),
+  max: values.reduce((max, value) => Math.max(max, value)),
+  mean: values.reduce((sum, value) => sum + value) / values.length,
+});
+
+/** Missing values are left out, never counted as zero. Returns null when none remains. */
+export const computeMean = (values: (number | null)[]): number | null => {
+  const recordedValues = values.filter(value => value !== null);
+  return recordedValues.length > 0 ? summariseValues(recordedValues).mean : null;
+};
+
+export const groupItems = <Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+};
