@@ -1,7 +1,50 @@
+import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
 
+import {getApiFailure} from '../../features/api/apiClient';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {loadProduct} from '../../features/products/productCache';
+import {useServices} from '../../features/services/ServicesContext';
+import {useTheme} from '../../shared/theme/ThemeContext';
+import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {ProductSearch} from '../../widgets/products/ProductSearch';
 
-export const ProductPickerScreen = (): ReactElement => (
-  <Screen title="ProductPicker">{null}</Screen>
-);
+export const ProductPickerScreen = ({
+  navigation,
+}: RootScreenProps<'ProductPicker'>): ReactElement => {
+  const {t} = useTranslation(['medicines', 'common']);
+  const {colors} = useTheme();
+  const services = useServices();
+  const showToast = useShowToast();
+  const selection = useMutation({
+    mutationFn: (productId: string) => loadProduct(services, productId),
+  });
+
+  // These callbacks run only for the latest selection.
+  const selectProduct = (productId: string): void =>
+    selection.mutate(productId, {
+      onSuccess: product =>
+        navigation.isFocused() && navigation.popTo('MedicationEdit', {product}, {merge: true}),
+      onError: error => showToast(t(`common:remote.${getApiFailure(error)}.message`), 'danger'),
+    });
+
+  return (
+    <Screen
+      title={t('pickerTitle')}
+      background="surface"
+      headerActions={
+        selection.isPending && (
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.accent} />
+        )
+      }>
+      <ProductSearch
+        autoFocus
+        onSelect={selectProduct}
+        onOpenScanner={() => navigation.replace('Scanner', {purpose: 'medication'})}
+      />
+    </Screen>
+  );
+};

@@ -24,18 +24,7 @@ export const HtmlDocument = ({
   const {WebContent, apiClient} = useServices();
   const {colorScheme} = useTheme();
   const {fontScale} = useWindowDimensions();
-  const {composeEmail, dialNumber, openWebsite} = useExternalLinks();
-
-  const openLink = (url: string): void => {
-    const [scheme, recipient] = url.split(/[:?]/);
-    if (scheme === 'mailto') {
-      composeEmail(recipient);
-    } else if (scheme === 'tel') {
-      dialNumber(recipient.replaceAll('%20', ''));
-    } else {
-      openWebsite(url);
-    }
-  };
+  const {openWebsite} = useExternalLinks();
   const html = createThemedDocument({
     bodyHtml,
     language,
@@ -45,5 +34,5 @@ export const HtmlDocument = ({
     mediaBaseUrl: apiClient.getMediaUrl('/media/'),
   });
 
-  return <WebContent mode="document" html={html} label={label} onOpenLink={openLink} />;
+  return <WebContent mode="document" html={html} label={label} onOpenLink={openWebsite} />;
 };

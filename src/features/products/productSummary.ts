@@ -1,0 +1,24 @@
+import {parsePzn} from '@apobell/contract/productCodes';
+import type {ProductSummary} from '@apobell/contract/products';
+
+export const formatPackDescription = ({strength, form, packSize}: ProductSummary): string =>
+  [strength, form, packSize].filter(Boolean).join(' · ');
+
+/** The offline search: keeps the products that contain every word of `query`. */
+export const filterProducts = (products: ProductSummary[], query: string): ProductSummary[] => {
+  const words = query.toLowerCase().split(/\s+/);
+  return products.filter(({id, name, strength, activeIngredients}) => {
+    const text = [id, name, strength, ...activeIngredients].join(' ').toLowerCase();
+    return words.every(word => text.includes(word));
+  });
+};
+
+/** Distinguishes packs of one name: the substances that the name omits, and the PZN. */
+export const formatProductIdentity = ({id, name, activeIngredients}: ProductSummary): string => {
+  const isNamedBySubstances = activeIngredients.every(substance =>
+    name.toLowerCase().includes(substance.toLowerCase()),
+  );
+  return [!isNamedBySubstances && activeIngredients.join(', '), parsePzn(id) === id && `PZN ${id}`]
+    .filter(Boolean)
+    .join(' · ');
+};

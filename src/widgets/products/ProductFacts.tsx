@@ -1,0 +1,24 @@
+import {parsePzn} from '@apobell/contract/productCodes';
+import type {Product} from '@apobell/contract/products';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {RowLayout} from '../../shared/ui/rows/RowLayout';
+
+type ProductFactsProps = {product: Product};
+
+export const ProductFacts = ({product}: ProductFactsProps): ReactElement => {
+  const {t} = useTranslation('medicines');
+  const {id, activeIngredients, manufacturer} = product;
+  return (
+    <RowGroup>
+      <RowLayout
+        caption={t('detail.substances', {count: activeIngredients.length})}
+        title={activeIngredients.join('\n') || t('detail.missing')}
+      />
+      <RowLayout caption={t('detail.manufacturer')} title={manufacturer ?? t('detail.missing')} />
+      {parsePzn(id) === id && <RowLayout caption={t('detail.pzn')} title={id} />}
+    </RowGroup>
+  );
+};
