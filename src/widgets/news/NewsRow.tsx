@@ -1,0 +1,59 @@
+import type {NewsSummary} from '@apobell/contract/news';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {formatByline} from '../../features/news/articleFormat';
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Avatar} from '../../shared/ui/Avatar';
+import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {RemoteImage} from '../remote/RemoteImage';
+
+const THUMBNAIL_SIZE = 80;
+
+type NewsRowProps = {
+  article: NewsSummary;
+  /** A `featured` article has its image above the headline. */
+  variant: 'featured' | 'compact';
+  onPress: () => void;
+};
+
+export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement => {
+  const {i18n} = useTranslation();
+  const {clock} = useDependencies();
+  const byline = formatByline(article, clock.getTimeZone(), i18n.language);
+  const isFeatured = variant === 'featured';
+
+  return (
+    <Touchable
+      aria-label={`${article.title}, ${byline}`}
+      onPress={onPress}
+      style={[styles.row, !isFeatured && styles.compactRow]}>
+      {article.imageUrl ? (
+        <RemoteImage
+          path={article.imageUrl}
+          style={isFeatured ? styles.featuredImage : styles.thumbnail}
+        />
+      ) : (
+        <Avatar icon={Newspaper} recordId={article.id} shape="square" size={THUMBNAIL_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant={isFeatured ? 'navigationTitle' : 'rowTitle'}>{article.title}</AppText>
+        <AppText variant="metadata" color="textSecondary">
+          {byline}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {gap: SPACING.gutter, paddingHorizontal: SPACING.card, paddingBottom: SPACING.row},
+  compactRow: {flexDirection: 'row', alignItems: 'center'},
+  featuredImage: {aspectRatio: 16 / 9},
+  thumbnail: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE},
+  texts: {flexShrink: 1, gap: SPACING.tight},
+});
