@@ -1,6 +1,22 @@
 import {z} from 'zod';
 
-import {instantSchema} from './fields';
+import {createNumberParameter, createTextParameter, instantSchema} from './fields';
+
+/** A response holds the duties that start within this many days of the request. */
+export const DUTY_HORIZON_DAYS = 31;
+
+const radiusParameter = createNumberParameter('radiusKm', 1, 50).default(20);
+
+export const positionQuerySchema = z.object({
+  lat: createNumberParameter('lat', -90, 90),
+  lon: createNumberParameter('lon', -180, 180),
+  radiusKm: radiusParameter,
+});
+
+export const localityQuerySchema = z.object({
+  q: createTextParameter('q'),
+  radiusKm: radiusParameter,
+});
 
 const clockTimeSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/);
 

@@ -2,9 +2,11 @@ import type {ImportContext} from './importer';
 
 const BATCH_SIZE = 5000;
 
+export type WriteContext = Pick<ImportContext, 'client' | 'reportProgress'>;
+
 /** Runs `sql` once per batch of `rows`. `$1` is the batch as a JSON array, for `json_to_recordset`. */
 export const writeInBatches = async (
-  {client, reportProgress}: Pick<ImportContext, 'client' | 'reportProgress'>,
+  {client, reportProgress}: WriteContext,
   sql: string,
   rows: Iterable<object> | AsyncIterable<object>,
 ): Promise<number> => {

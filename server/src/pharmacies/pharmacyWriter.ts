@@ -1,0 +1,61 @@
+import type {Pharmacy} from '@apobell/contract/pharmacies';
+import type {Client} from 'pg';
+
+import {type WriteContext, writeInBatches} from '../imports/batchWriter';
+
+type OptionalField = 'name' | 'street' | 'postcode' | 'town' | 'phone' | 'email' | 'web';
+
+export type PharmacyHours = Pick<Pharmacy, 'openingHours' | 'holidayHours' | 'openingHoursNote'>;
+
+export type PharmacyInput = Pick<Pharmacy, 'id' | 'lat' | 'lon' | 'isPositionApproximate'> &
+  Partial<Record<OptionalField, string | null>> &
+  Partial<PharmacyHours> & {isListed: boolean};
+
+// Near a border the nearest locality may be in another state, so the pharmacy's own postcode and
+// town take precedence. A postcode more than 40 km away is a typing error.
+const UPSERT_SQL = `
+  INSERT INTO pharmacies (id, is_listed, name, street, postcode, town, state_code, lat, lon,
+    is_position_approximate, phone, email, web, opening_hours, holiday_hours, opening_hours_note,
+    is_postcode_derived)
+  SELECT id, "isListed", input.name, street, coalesce(input.postcode, area.postcode),
+    coalesce(town, area.name), area.state_code, input.lat, input.lon,
+    coalesce("isPositionApproximate", false), phone, email, web, "openingHours",
+    coalesce("holidayHours", '[]'), "openingHoursNote", input.postcode IS NULL
+  FROM json_to_recordset($1) AS input(id text, "isListed" boolean, name text, street text,
+    postcode text, town text, lat float8, lon float8, "isPositionApproximate" boolean, phone text,
+    email text, web text, "openingHours" json, "holidayHours" json, "openingHoursNote" text)
+  CROSS JOIN LATERAL (
+    SELECT * FROM (
+      (SELECT * FROM postal_areas WHERE postcode = input.postcode
+         AND get_distance_km(lat, lon, input.lat, input.lon) < 40)
+      UNION ALL
+      (SELECT * FROM postal_areas
+       ORDER BY project_position(lat, lon) <-> project_position(input.lat, input.lon) LIMIT 5)
+    ) candidates
+    ORDER BY (postcode = input.postcode) IS TRUE DESC, (name = input.town) IS TRUE DESC,
+      get_distance_km(lat, lon, input.lat, input.lon), postcode, name
+    LIMIT 1
+  ) area
+  ON CONFLICT (id) DO UPDATE SET is_listed = excluded.is_listed, name = excluded.name,
+    street = excluded.street, postcode = excluded.postcode, town = excluded.town,
+    state_code = excluded.state_code, lat = excluded.lat, lon = excluded.lon,
+    is_position_approximate = excluded.is_position_approximate, phone = excluded.phone,
+    email = excluded.email, web = excluded.web, opening_hours = excluded.opening_hours,
+    holiday_hours = excluded.holiday_hours, opening_hours_note = excluded.opening_hours_note,
+    is_postcode_derived = excluded.is_postcode_derived`;
+
+/** Inserts or updates pharmacies. The localities supply the state and a missing town or postcode. */
+export const savePharmacies = async (
+  context: WriteContext,
+  pharmacies: Iterable<PharmacyInput> | AsyncIterable<PharmacyInput>,
+): Promise<void> => {
+  await writeInBatches(context, UPSERT_SQL, pharmacies);
+  await context.client.query('ANALYZE pharmacies');
+};
+
+export const deleteUnusedPharmacies = async (client: Client): Promise<void> => {
+  await client.query(
+    `DELETE FROM pharmacies
+     WHERE NOT is_listed AND NOT EXISTS (SELECT FROM duties WHERE pharmacy_id = id)`,
+  );
+};
