@@ -1,3 +1,94 @@
-import type {Importer} from '../imports/importer';
+import {createHash} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
 
-export const newsImporters: Importer[] = [];
+import {isAxiosError} from 'axios';
+
+import {sanitiseHtml} from '../html/htmlSanitiser';
+import type {ImportContext, Importer, ImportResult} from '../imports/importer';
+import {InvalidImageError, MAX_IMAGE_BYTE_COUNT, saveImage} from '../media/mediaRepository';
+import {downloadFile} from './download';
+import {parseFeedDate, parseNewsFeed} from './feedParser';
+import {saveArticle} from './newsRepository';
+
+const MAX_FEED_BYTE_COUNT = 20_000_000;
+
+const parseWebUrl = (text: string | undefined, baseUrl?: URL): URL | undefined => {
+  const url = text ? URL.parse(text, baseUrl?.href) : null;
+  return url && /^https?:$/.test(url.protocol) ? url : undefined;
+};
+
+const readFeedText = async (filePath: string): Promise<string> => {
+  const content = parseWebUrl(filePath)
+    ? await downloadFile(filePath, {maxByteCount: MAX_FEED_BYTE_COUNT, allowsPrivateAddress: true})
+    : await readFile(filePath);
+  return new TextDecoder('utf-8', {fatal: true}).decode(content);
+};
+
+/** An article whose image cannot be stored is imported without it. */
+const importImage = async (
+  context: ImportContext,
+  imageUrl: URL,
+  rowNumber: number,
+): Promise<string | null> => {
+  try {
+    const allowsPrivateAddress = imageUrl.origin === parseWebUrl(context.filePath)?.origin;
+    return await saveImage(
+      context.client,
+      await downloadFile(imageUrl.href, {maxByteCount: MAX_IMAGE_BYTE_COUNT, allowsPrivateAddress}),
+    );
+  } catch (error) {
+    if (!isAxiosError(error) && !(error instanceof InvalidImageError)) {
+      throw error;
+    }
+    context.reportProgress(`Row ${rowNumber} has no image: ${error.message}`);
+    return null;
+  }
+};
+
+const importNews = async (context: ImportContext): Promise<ImportResult> => {
+  const feed = parseNewsFeed(await readFeedText(context.filePath));
+  const feedUrl = parseWebUrl(context.filePath);
+  const sourceName = context.options.source ?? feed.title;
+  if (!sourceName) {
+    throw new Error('The feed has no title; name its publisher with --source');
+  }
+
+  let importedRowCount = 0;
+  for (const [index, item] of feed.items.entries()) {
+    const rowNumber = index + 1;
+    const publishedAt = parseFeedDate(item.date ?? '')?.toISOString();
+    if (!item.title || !publishedAt) {
+      context.reportSkippedRow(
+        rowNumber,
+        item.title
+          ? `date is not readable, received ${item.date ?? 'nothing'}`
+          : 'title is missing',
+      );
+      continue;
+    }
+    const link = parseWebUrl(item.link, feedUrl);
+    const imageUrl = parseWebUrl(item.imageUrl, feedUrl ?? link);
+    // A guid is unique only within its publisher's site.
+    const identity = `${link?.host ?? sourceName} ${item.guid ?? link?.href ?? publishedAt + item.title}`;
+    await saveArticle(context.client, {
+      id: createHash('sha256').update(identity).digest('hex').slice(0, 24),
+      title: item.title,
+      publishedAt,
+      imageUrl: imageUrl ? await importImage(context, imageUrl, rowNumber) : null,
+      bodyHtml: sanitiseHtml(item.html),
+      link: link?.href ?? null,
+      sourceName,
+    });
+    importedRowCount++;
+    context.reportProgress(`Read ${rowNumber} of ${feed.items.length} articles`);
+  }
+  return {importedRowCount, source: {name: sourceName, licence: feed.copyright}};
+};
+
+export const newsImporters: Importer[] = [
+  {
+    kind: 'news',
+    description: 'RSS or Atom feed, from a file or an http(s) address',
+    importFile: importNews,
+  },
+];
