@@ -1,0 +1,86 @@
+import {pino} from 'pino';
+
+import {seedDemoNews} from '../../../dev/demoData/news/demoNews';
+import {parseConfiguration} from '../../../server/src/configuration';
+import {runWriteTransaction} from '../../../server/src/database/writeTransaction';
+import {startTestApi} from '../../support/testApi';
+
+const logEntries = [];
+let api;
+
+beforeAll(async () => {
+  api = await startTestApi(
+    pino({base: null, timestamp: false}, {write: line => logEntries.push(JSON.parse(line))}),
+  );
+  await runWriteTransaction(api.databaseUrl, client =>
+    seedDemoNews(client, new Date('2027-01-11')),
+  );
+  return api.stopApi;
+});
+
+const getHeader = async (path, name) => (await fetch(api.url + path)).headers.get(name);
+
+describe('responses', () => {
+  it('compresses JSON', async () => {
+    expect(await getHeader('/news', 'content-encoding')).toBe('gzip');
+  });
+
+  it('answers 304 for a matching ETag', async () => {
+    const headers = {'if-none-match': await getHeader('/news', 'etag')};
+
+    expect((await fetch(`${api.url}/news`, {headers, cache: 'force-cache'})).status).toBe(304);
+  });
+
+  it('makes caches revalidate JSON', async () => {
+    expect(await getHeader('/news', 'cache-control')).toBe('no-cache');
+  });
+
+  it('marks media as immutable', async () => {
+    const [{imageUrl}] = (await api.getJson('/news')).body;
+
+    expect(await getHeader(imageUrl, 'cache-control')).toContain('immutable');
+  });
+
+  it.each(['/unknown', '/news/unknown', '/news/%', `/media/${'0'.repeat(64)}`])(
+    'answers 404 with an error body for %s',
+    async path => {
+      expect(await api.getJson(path)).toMatchObject({
+        status: 404,
+        body: {error: {code: 'not_found'}},
+      });
+    },
+  );
+
+  it.each([
+    ['id', 'a NUL byte', '/news/a%00'],
+    ['id', '10,000 characters', `/news/${'a'.repeat(10_000)}`],
+    ['hash', 'a percent sign', '/media/%'],
+  ])('answers 400 naming %s when it has %s', async (name, _fault, path) => {
+    expect(await api.getJson(path)).toMatchObject({
+      status: 400,
+      body: {error: {message: expect.stringContaining(`${name} must be`)}},
+    });
+  });
+});
+
+it('logs only the route pattern, status and duration of a request', async () => {
+  await api.getJson('/news/demo-1?q=private');
+
+  expect(logEntries.at(-1)).toEqual({
+    level: 30,
+    route: '/news/:id',
+    status: 200,
+    durationMs: expect.any(Number),
+  });
+});
+
+it.each([
+  [{}, 'DATABASE_URL is required'],
+  [{DATABASE_URL: 'mysql://localhost/apobell'}, 'DATABASE_URL must start with postgres://'],
+  [
+    {DATABASE_URL: 'postgres://localhost/apobell', PORT: 'http'},
+    'PORT must be between 0 and 65535, received http',
+  ],
+])('refuses the configuration %j', (environment, expectedMessage) => {
+  expect(() => parseConfiguration(environment)).toThrow(expectedMessage);
+});
