@@ -1,4 +1,5 @@
 import {createRecordId} from '../../shared/identifiers/recordId';
+import {deleteUnreferencedPhotos} from '../medications/medicationPhotos';
 import type {Services} from '../services/services';
 import {writeSetting} from '../settings/settingsRepository';
 import {ACTIVE_PROFILE_SETTING} from './activeProfileSetting';
@@ -29,4 +30,5 @@ export const deleteProfile = async (services: Services, profileId: string): Prom
   await services.database.runTransaction(transaction =>
     transaction.executeStatement('DELETE FROM profiles WHERE id = ?', [profileId]),
   );
+  await deleteUnreferencedPhotos(services);
 };
