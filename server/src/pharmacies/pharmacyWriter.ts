@@ -59,3 +59,28 @@ export const deleteUnusedPharmacies = async (client: Client): Promise<void> => {
      WHERE NOT is_listed AND NOT EXISTS (SELECT FROM duties WHERE pharmacy_id = id)`,
   );
 };
+
+export const unlistOtherPharmacies = async (client: Client, listedIds: string[]): Promise<void> => {
+  await client.query(
+    `UPDATE pharmacies SET is_listed = false
+     WHERE is_listed AND NOT EXISTS (SELECT FROM unnest($1::text[]) listed_id WHERE listed_id = id)`,
+    [listedIds],
+  );
+};
+
+/** Stores a roster's name, street and phone with each pharmacy that lacks one of them. */
+export const saveRosterDetails = async (
+  context: WriteContext,
+  details: Pick<PharmacyInput, 'id' | 'name' | 'street' | 'phone'>[],
+): Promise<void> => {
+  await writeInBatches(
+    context,
+    `UPDATE pharmacies SET roster_name = coalesce(input.name, roster_name),
+       roster_street = coalesce(input.street, roster_street),
+       roster_phone = coalesce(input.phone, roster_phone)
+     FROM json_to_recordset($1) AS input(id text, name text, street text, phone text)
+     WHERE pharmacies.id = input.id
+       AND num_nulls(pharmacies.name, pharmacies.street, pharmacies.phone) > 0`,
+    details,
+  );
+};

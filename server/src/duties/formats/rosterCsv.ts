@@ -1,0 +1,43 @@
+import {parseCsvTable} from '@apobell/contract/csv/csvTable';
+
+import {readText} from '../../imports/inputStream';
+import type {RosterFormat} from './rosterFormat';
+
+const COLUMNS = {
+  name: ['pharmacy', 'apotheke'],
+  start: ['from', 'start date', 'von', 'beginn', 'startdatum'],
+  end: ['to', 'end date', 'bis', 'ende', 'enddatum'],
+  startTime: ['startzeit', 'von uhrzeit'],
+  endTime: ['endzeit', 'bis uhrzeit'],
+  kind: ['art', 'dienstart'],
+  street: ['straße', 'strasse'],
+  postcode: ['zip', 'postal code', 'plz', 'postleitzahl'],
+  town: ['city', 'ort'],
+  phone: ['telefon'],
+  lat: ['latitude', 'breitengrad'],
+  lon: ['lng', 'longitude', 'längengrad'],
+};
+
+const joinDateAndTime = (date = '', time = ''): string => `${date} ${time}`.trim();
+
+export const rosterCsvFormat: RosterFormat = {
+  defaultSourceName: 'Notdienstplan',
+  readRows: async ({filePath, reportSkippedRow}, addRow) => {
+    const {rows} = parseCsvTable(await readText(filePath), {
+      columns: COLUMNS,
+      requiredColumns: ['name', 'start', 'end'],
+    });
+    for (const {rowNumber, values, hasExtraCells} of rows) {
+      if (hasExtraCells) {
+        reportSkippedRow(rowNumber, 'the row has more cells than the header');
+      } else {
+        addRow(rowNumber, {
+          ...values,
+          start: joinDateAndTime(values.start, values.startTime),
+          end: joinDateAndTime(values.end, values.endTime),
+        });
+      }
+    }
+    return {};
+  },
+};

@@ -1,0 +1,93 @@
+import {parseDateTimeCell} from '@apobell/contract/csv/dateCell';
+import type {Duty} from '@apobell/contract/pharmacies';
+
+import {isInGermany} from '../geography/position';
+import {memoiseByText} from '../imports/memoise';
+import type {PostcodeLocator} from '../localities/postcodeLocator';
+import {normalisePhone, normalisePostcode, normaliseText} from '../pharmacies/contactDetails';
+import type {RosterRow} from './formats/rosterFormat';
+import type {RosterPharmacy} from './pharmacyMatching';
+
+export type RosterDuty = {pharmacy: RosterPharmacy; start: Date; end: Date; kind: Duty['kind']};
+
+/** A longer duty is a mistyped date, which would show the pharmacy on duty for months. */
+const MAX_DUTY_DAYS = 16;
+const DAY_MS = 86_400_000;
+const TIME_RULE = 'a date and time such as 31.01.2027 08:30';
+
+const KINDS_BY_SPELLING = new Map<string, Duty['kind']>([
+  ['', 'standby'],
+  ['standby', 'standby'],
+  ['notdienst', 'standby'],
+  ['bereitschaft', 'standby'],
+  ['bereitschaftsdienst', 'standby'],
+  ['dienstbereitschaft', 'standby'],
+  ['oncall', 'onCall'],
+  ['rufbereitschaft', 'onCall'],
+]);
+
+const parseCoordinate = (text = ''): number => Number(text.replace(',', '.'));
+
+const parsePharmacy = (row: RosterRow, locatePostcode: PostcodeLocator): RosterPharmacy | null => {
+  const postcode = normalisePostcode(row.postcode);
+  const town = normaliseText(row.town);
+  const statedPosition = {lat: parseCoordinate(row.lat), lon: parseCoordinate(row.lon)};
+  const isPositionApproximate = !isInGermany(statedPosition);
+  const position = isPositionApproximate
+    ? postcode && locatePostcode(postcode, town)
+    : statedPosition;
+  if (!position) {
+    return null;
+  }
+  return {
+    name: normaliseText(row.name),
+    street: normaliseText(row.street),
+    postcode,
+    town,
+    phone: normalisePhone(row.phone),
+    lat: position.lat,
+    lon: position.lon,
+    isPositionApproximate,
+  };
+};
+
+/** Creates a validator of roster rows. Duties of one pharmacy share one `pharmacy` object. */
+export const createRosterRowParser = (
+  locatePostcode: PostcodeLocator,
+): ((row: RosterRow) => RosterDuty | {skipReason: string}) => {
+  const parseTime = memoiseByText(text => parseDateTimeCell(text, 'Europe/Berlin'));
+  // Parsing the JSON also copies the strings, which would otherwise keep the file's text in memory.
+  const internPharmacy = memoiseByText((json): RosterPharmacy => JSON.parse(json));
+
+  return row => {
+    const {start: startText = '', end: endText = '', kind: kindText = ''} = row;
+    const start = parseTime(startText);
+    if (!start) {
+      return {skipReason: `start must be ${TIME_RULE}, received "${startText}"`};
+    }
+    const end = parseTime(endText);
+    if (!end) {
+      return {skipReason: `end must be ${TIME_RULE}, received "${endText}"`};
+    }
+    if (end <= start || end.getTime() - start.getTime() > MAX_DUTY_DAYS * DAY_MS) {
+      return {
+        skipReason: `end must be after start and within ${MAX_DUTY_DAYS} days, received "${startText}" to "${endText}"`,
+      };
+    }
+    const kind = KINDS_BY_SPELLING.get(kindText.toLowerCase().replace(/[\s_-]/g, ''));
+    if (!kind) {
+      return {skipReason: `kind must be standby or onCall, received "${kindText}"`};
+    }
+    const pharmacy = parsePharmacy(row, locatePostcode);
+    if (!pharmacy) {
+      const {lat = '', lon = '', postcode = ''} = row;
+      return {
+        skipReason: `position "${lat}", "${lon}" is invalid and postcode "${postcode}" is unknown`,
+      };
+    }
+    if (pharmacy.isPositionApproximate && !pharmacy.name) {
+      return {skipReason: 'name is required when the row has no valid position'};
+    }
+    return {pharmacy: internPharmacy(JSON.stringify(pharmacy)), start, end, kind};
+  };
+};

@@ -1,0 +1,5 @@
+import type {ZodError} from 'zod';
+
+/** Names the first invalid field of a record, as the reason for skipping it. */
+export const describeSchemaError = ({issues: [issue]}: ZodError): string =>
+  `${issue.path.join('.') || 'record'}: ${issue.message}`;

@@ -1,0 +1,97 @@
+import type {OpeningInterval, TimeRange} from '@apobell/contract/pharmacies';
+import type OpeningHours from 'opening_hours';
+
+import type {PharmacyHours} from '../pharmacyWriter';
+import {formatHoursNote, listIrregularRules} from './hoursNote';
+import {parseExpression, type SampleDay, type SampleDays} from './sampleDays';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const SOLAR_TIME_PATTERN = /sunrise|sunset|dawn|dusk/;
+/** Captures the times of a rule such as `PH,Su 10:00-12:00,17:00-18:00`. */
+const HOLIDAY_TIMES_PATTERN = /\bPH(?:[,-][A-Z][a-z])*:? ((?:,?\d\d:\d\d-\d\d:\d\d)+)/;
+
+const formatClockTime = (time: Date): string =>
+  [time.getHours(), time.getMinutes()].map(part => String(part).padStart(2, '0')).join(':');
+
+/** True for `Su open "Notdienst"`. The library also adds comments of its own: holidays' names. */
+const isConditional = (hours: OpeningHours, comment: string | undefined): boolean =>
+  comment !== undefined && hours.prettifyValue().includes(`"${comment}"`);
+
+const listCertainRanges = (hours: OpeningHours, day: SampleDay): TimeRange[] =>
+  hours
+    .getOpenIntervals(day.start, day.end)
+    .filter(
+      ([start, end, isUnknown, comment]) =>
+        start < end && !isUnknown && !isConditional(hours, comment),
+    )
+    .map(([start, end]) => ({
+      from: formatClockTime(start),
+      to: end < day.end ? formatClockTime(end) : '24:00',
+    }));
+
+const intersectRanges = (firstRanges: TimeRange[], secondRanges: TimeRange[]): TimeRange[] =>
+  firstRanges
+    .flatMap(first =>
+      secondRanges.map(second => ({
+        from: first.from > second.from ? first.from : second.from,
+        to: first.to < second.to ? first.to : second.to,
+      })),
+    )
+    .filter(range => range.from < range.to);
+
+const listCommonRanges = (hours: OpeningHours, days: SampleDay[]): TimeRange[] =>
+  days.map(day => listCertainRanges(hours, day)).reduce(intersectRanges);
+
+const getWeeklyHours = (hours: OpeningHours, days: SampleDay[]): OpeningInterval[] | null => {
+  const intervals = WEEKDAYS.flatMap(weekday => {
+    const daysOfWeekday = days.filter(day => day.weekday === weekday);
+    return listCommonRanges(hours, daysOfWeekday).map(range => ({weekday, ...range}));
+  });
+  const isUncertain =
+    intervals.length === 0 &&
+    days.some(day => hours.getOpenIntervals(day.start, day.end).length > 0);
+  return isUncertain ? null : intervals;
+};
+
+/** The library applies weekday rules on holidays too. Shops close by law, so only `PH` times count. */
+const getHolidayHours = (
+  hours: OpeningHours,
+  expression: string,
+  holidays: SampleDay[],
+): TimeRange[] => {
+  const holidayTimes = HOLIDAY_TIMES_PATTERN.exec(expression)?.[1];
+  if (!holidayTimes) {
+    return [];
+  }
+  const statedRanges = listCertainRanges(parseExpression(holidayTimes), holidays[0]);
+  return intersectRanges(statedRanges, listCommonRanges(hours, holidays));
+};
+
+/**
+ * Converts an OpenStreetMap `opening_hours` value into the hours that hold in every week. The other
+ * rules become the note, and so does a value that cannot be evaluated.
+ */
+export const convertOpeningHours = (value: string, sampleDays: SampleDays): PharmacyHours => {
+  const unknownHours = {
+    openingHours: null,
+    holidayHours: [],
+    openingHoursNote: formatHoursNote([value]),
+  };
+  try {
+    const hours = parseExpression(value);
+    const expression = hours.prettifyValue();
+    if (SOLAR_TIME_PATTERN.test(expression)) {
+      return unknownHours;
+    }
+    const irregularRules = listIrregularRules(expression);
+    const days = irregularRules.length > 0 ? sampleDays.ordinaryYear : sampleDays.ordinaryWeek;
+    return {
+      openingHours: getWeeklyHours(hours, days),
+      holidayHours: getHolidayHours(hours, expression, sampleDays.holidays),
+      openingHoursNote: formatHoursNote(irregularRules),
+    };
+  } catch {
+    // The library throws for invalid syntax, and for years whose school holidays it lacks.
+    return unknownHours;
+  }
+};
