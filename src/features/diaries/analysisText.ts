@@ -16,7 +16,7 @@ import {
 } from './diaryText';
 import {MEASUREMENT_RANGES} from './measurementRanges';
 
-type StatisticText = ValueText & {label: string};
+export type StatisticText = ValueText & {label: string};
 
 type FormatValue<Value> = (value: Value, options: DiaryTextOptions) => ValueText;
 

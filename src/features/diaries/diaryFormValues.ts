@@ -1,7 +1,10 @@
+import {MINUTE_MS} from '../../shared/datetime/localDate';
+import {toInstant} from '../../shared/datetime/zonedTime';
 import {formatFixedDecimal} from '../../shared/numbers/decimalFormat';
 import type {DiaryEntry, DiaryType} from './diaryEntry';
 import {type DiaryTextOptions, formatGlucoseNumber} from './diaryText';
-import type {WallClockTime} from './wallClockTime';
+import {MEASUREMENT_RANGES} from './measurementRanges';
+import {splitWallClockTime, type WallClockTime} from './wallClockTime';
 
 /** An entry as text. `glucose` is in the profile's unit. */
 export type DiaryFormValues = {recordedAt: WallClockTime; note: string} & (
@@ -11,6 +14,8 @@ export type DiaryFormValues = {recordedAt: WallClockTime; note: string} & (
   | {type: 'migraine'; intensity: string; hours: string; minutes: string; medicationTaken: string}
   | {type: 'menstrual'; flow: string; pain: string; symptoms: string[]}
 );
+
+type DurationValues = {hours: string; minutes: string};
 
 /** No value is preselected: a default that the user overlooks would distort the statistics. */
 export const createEmptyFormValues = (
@@ -32,12 +37,22 @@ export const createEmptyFormValues = (
   }
 };
 
-export const toDurationValues = (
-  durationMinutes: number | null,
-): {hours: string; minutes: string} =>
+const toDurationValues = (durationMinutes: number | null): DurationValues =>
   durationMinutes === null
     ? {hours: '', minutes: ''}
     : {hours: String(Math.floor(durationMinutes / 60)), minutes: String(durationMinutes % 60)};
+
+/** Returns the duration of an attack that ends at `currentTime`, or null when it is out of range. */
+export const getElapsedDuration = (
+  recordedAt: WallClockTime,
+  currentTime: Date,
+  timeZone: string,
+): DurationValues | null => {
+  const startTime = toInstant(splitWallClockTime(recordedAt), timeZone);
+  const minuteCount = Math.floor((currentTime.getTime() - startTime.getTime()) / MINUTE_MS);
+  const isInRange = minuteCount > 0 && minuteCount <= MEASUREMENT_RANGES.hours.max * 60;
+  return isInRange ? toDurationValues(minuteCount) : null;
+};
 
 export const toFormValues = (entry: DiaryEntry, options: DiaryTextOptions): DiaryFormValues => {
   const {type} = entry;

@@ -1,5 +1,42 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
-import {Screen} from '../../shared/ui/layout/Screen';
+import {DIARY_TYPES} from '../../features/diaries/diaryEntry';
+import {readLatestDiaryEntries} from '../../features/diaries/diaryRepository';
+import type {TabScreenProps} from '../../features/navigation/routes';
+import {useActiveProfile} from '../../features/profiles/useProfiles';
+import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
+import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {QueryContent} from '../../shared/ui/feedback/QueryContent';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {DiaryCard} from '../../widgets/diaries/DiaryCard';
+import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 
-export const DiariesScreen = (): ReactElement => <Screen title="Diaries">{null}</Screen>;
+export const DiariesScreen = ({navigation}: TabScreenProps<'Diaries'>): ReactElement => {
+  const {t} = useTranslation('diaries');
+  const profile = useActiveProfile();
+  const {today} = useCurrentTime();
+  const query = usePersonalQuery(['latestDiaryEntries', profile.id], reader =>
+    readLatestDiaryEntries(reader, profile.id),
+  );
+
+  return (
+    <ScrollScreen title={t('title')} headerActions={<ProfileSwitcher />}>
+      <QueryContent query={query}>
+        {({entries, glucoseUnit}) =>
+          DIARY_TYPES.map(type => (
+            <DiaryCard
+              key={type}
+              type={type}
+              latestEntry={entries.find(entry => entry.type === type)}
+              glucoseUnit={glucoseUnit}
+              today={today}
+              onOpen={() => navigation.navigate('DiaryChart', {type})}
+              onAddEntry={() => navigation.navigate('DiaryEntry', {type})}
+            />
+          ))
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+};

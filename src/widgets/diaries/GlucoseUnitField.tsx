@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {saveGlucoseUnit} from '../../features/diaries/diaryRepository';
+import {GLUCOSE_UNITS, type GlucoseUnit} from '../../features/diaries/glucoseUnit';
+import {MEASUREMENT_RANGES} from '../../features/diaries/measurementRanges';
+import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
+import {PickerField} from '../../shared/ui/fields/PickerField';
+
+const UNIT_OPTIONS = GLUCOSE_UNITS.map(unit => ({
+  value: unit,
+  title: MEASUREMENT_RANGES[unit].unit,
+}));
+
+type GlucoseUnitFieldProps = {profileId: string; glucoseUnit: GlucoseUnit};
+
+/** Saves the profile's unit as soon as it is chosen. */
+export const GlucoseUnitField = ({profileId, glucoseUnit}: GlucoseUnitFieldProps): ReactElement => {
+  const {t} = useTranslation('diaries');
+  const {mutate: saveUnit} = usePersonalMutation(({database}, unit: GlucoseUnit) =>
+    database.runTransaction(transaction => saveGlucoseUnit(transaction, profileId, unit)),
+  );
+  return (
+    <PickerField
+      label={t('form.glucoseUnit')}
+      hint={t('form.glucoseUnitHint')}
+      options={UNIT_OPTIONS}
+      value={glucoseUnit}
+      onChange={saveUnit}
+    />
+  );
+};

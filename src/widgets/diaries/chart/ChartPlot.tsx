@@ -1,0 +1,119 @@
+import {memo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {G, Svg} from 'react-native-svg';
+import {
+  VictoryArea,
+  VictoryAxis,
+  VictoryBar,
+  VictoryChart,
+  VictoryLine,
+  VictoryScatter,
+} from 'victory-native';
+
+import {createTimeAxis, createValueAxis} from '../../../features/diaries/chartAxes';
+import type {ChartData, ChartPoint} from '../../../features/diaries/chartSeries';
+import {countPeriodDays, type DiaryPeriod} from '../../../features/diaries/diaryPeriod';
+import type {ColorToken} from '../../../shared/theme/colors';
+import {useTheme} from '../../../shared/theme/ThemeContext';
+import {TYPOGRAPHY} from '../../../shared/theme/typography';
+
+export const SERIES_COLORS: ColorToken[] = ['accentGraphic', 'chartSecondary'];
+
+const HEIGHT = 220;
+const PADDING = {top: 12, right: 8, bottom: 28, left: 36};
+const MIN_MARKER_SPACING = 8;
+const BAR_WIDTH = {min: 2, max: 22, dayFraction: 0.7};
+/** Keeps a day with symptoms but no pain visible. */
+const MIN_BAR_VALUE = 0.25;
+
+type ChartPlotProps = {chart: ChartData; period: DiaryPeriod; width: number};
+
+// This is the only module that imports victory-native, which is slow to evaluate.
+export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactElement => {
+  const {i18n} = useTranslation();
+  const {colors} = useTheme();
+  const timeAxis = createTimeAxis(period, i18n.language);
+  const valueAxis = createValueAxis(chart, i18n.language);
+  const plotWidth = width - PADDING.left - PADDING.right;
+  const {fontFamily, fontSize} = TYPOGRAPHY.caption;
+  const tickLabels = {fontFamily, fontSize, fill: colors.textSecondary, padding: 8};
+
+  // Victory reads the props of its direct children, so a series cannot be a component of its own.
+  const renderBars = (points: ChartPoint[], color: string): ReactNode => {
+    const preferredWidth = (plotWidth / countPeriodDays(period)) * BAR_WIDTH.dayFraction;
+    const barWidth = Math.min(Math.max(preferredWidth, BAR_WIDTH.min), BAR_WIDTH.max);
+    return (
+      <VictoryBar
+        key={color}
+        data={points.map(point => ({x: point.timestamp, y: Math.max(point.max, MIN_BAR_VALUE)}))}
+        barWidth={barWidth}
+        cornerRadius={{top: Math.min(barWidth / 2, 4)}}
+        style={{data: {fill: color}}}
+      />
+    );
+  };
+
+  const renderLine = (points: ChartPoint[], color: string): ReactNode => {
+    const means = points.map(point => ({x: point.timestamp, y: point.mean}));
+    return [
+      chart.bucketDayCount !== null && (
+        <VictoryArea
+          key={`range${color}`}
+          groupComponent={<G />}
+          data={points.map(point => ({x: point.timestamp, y0: point.min, y: point.max}))}
+          interpolation="monotoneX"
+          style={{data: {fill: color, stroke: color, strokeWidth: 2, opacity: 0.2}}}
+        />
+      ),
+      <VictoryLine
+        key={`line${color}`}
+        groupComponent={<G />}
+        data={means}
+        interpolation="monotoneX"
+        style={{
+          data: {stroke: color, strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round'},
+        }}
+      />,
+      points.length * MIN_MARKER_SPACING <= plotWidth && (
+        <VictoryScatter
+          key={`markers${color}`}
+          data={means}
+          size={3.5}
+          style={{data: {fill: color, stroke: colors.surface, strokeWidth: 1.5}}}
+        />
+      ),
+    ];
+  };
+
+  const renderSeries = chart.kind === 'bar' ? renderBars : renderLine;
+
+  // Victory's own container would claim the touches that scroll the list.
+  return (
+    <Svg width={width} height={HEIGHT}>
+      <VictoryChart
+        standalone={false}
+        width={width}
+        height={HEIGHT}
+        padding={PADDING}
+        domain={{x: [timeAxis.min, timeAxis.max], y: [valueAxis.min, valueAxis.max]}}>
+        <VictoryAxis
+          tickValues={timeAxis.ticks.map(tick => tick.value)}
+          tickFormat={timeAxis.ticks.map(tick => tick.label)}
+          style={{
+            axis: {stroke: 'none'},
+            ticks: {stroke: colors.iconDecorative, size: 4},
+            tickLabels: {...tickLabels, padding: 4},
+          }}
+        />
+        <VictoryAxis
+          dependentAxis
+          crossAxis={false}
+          tickValues={valueAxis.ticks.map(tick => tick.value)}
+          tickFormat={valueAxis.ticks.map(tick => tick.label)}
+          style={{axis: {stroke: 'none'}, grid: {stroke: colors.surfaceStrong}, tickLabels}}
+        />
+        {chart.series.map((points, index) => renderSeries(points, colors[SERIES_COLORS[index]]))}
+      </VictoryChart>
+    </Svg>
+  );
+});

@@ -1,0 +1,54 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {countPeriodDays, type DiaryPeriod} from '../../../features/diaries/diaryPeriod';
+import {formatDate} from '../../../shared/datetime/dateFormat';
+import {SPACING} from '../../../shared/theme/metrics';
+import {AppText} from '../../../shared/ui/AppText';
+import {IconButton} from '../../../shared/ui/buttons/IconButton';
+
+type PeriodStepperProps = {
+  period: DiaryPeriod;
+  isLatest: boolean;
+  onShift: (dayCount: number) => void;
+};
+
+export const PeriodStepper = ({period, isLatest, onShift}: PeriodStepperProps): ReactElement => {
+  const {t, i18n} = useTranslation('diaries');
+  const {startDate, endDate} = period;
+  const dayCount = countPeriodDays(period);
+  const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'dayAndMonth' : 'medium';
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={ChevronLeft}
+        color="accent"
+        label={t('chart.earlier')}
+        onPress={() => onShift(-dayCount)}
+      />
+      <AppText role="heading" variant="button" isCentered>
+        {formatDate(startDate, startStyle, i18n.language)} –{' '}
+        {formatDate(endDate, 'medium', i18n.language)}
+      </AppText>
+      <IconButton
+        icon={ChevronRight}
+        color={isLatest ? 'iconDecorative' : 'accent'}
+        label={t('chart.later')}
+        isDisabled={isLatest}
+        onPress={() => onShift(dayCount)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    margin: -SPACING.gutter,
+  },
+});
