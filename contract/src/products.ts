@@ -1,6 +1,27 @@
 import {z} from 'zod';
 
+import {createParameterError, createTextParameter} from './fields';
+
 export const PRODUCT_PAGE_SIZE = 20;
+const MAX_PRODUCT_OFFSET = 10_000;
+
+const offsetError = createParameterError(
+  'offset',
+  `an integer between 0 and ${MAX_PRODUCT_OFFSET}`,
+);
+
+export const productSearchParameterSchema = z.object({
+  q: createTextParameter('q'),
+  offset: z
+    .string()
+    .refine(text => /^\d+$/.test(text) && Number(text) <= MAX_PRODUCT_OFFSET, offsetError)
+    .transform(Number)
+    .default(0),
+});
+
+export const pznPrefixParameterSchema = z.object({
+  prefix: z.string().regex(/^\d{3}$/, createParameterError('prefix', '3 digits')),
+});
 
 const productSummarySchema = z.object({
   /** The 8-digit PZN of a German product. */

@@ -1,0 +1,96 @@
+import {PRODUCT_PAGE_SIZE, type ProductSummary} from '@apobell/contract/products';
+import type {Pool} from 'pg';
+
+import {queryRows} from '../../database/servingPool';
+import {SUMMARY_COLUMNS} from '../productRepository';
+import {type CorrectionCandidate, getDeletionKeys, getPhoneticKey} from './spelling';
+
+const MAX_CANDIDATE_COUNT = 30;
+const MAX_COMPLETION_COUNT = 50;
+const CANDIDATE_COLUMNS = 'term, spelling, product_count AS "productCount"';
+
+export type TermLookup = {
+  term: string;
+  /** The number of postings of the terms that start with `term`; null when there are none. */
+  productCount: number | null;
+  /** For an unknown term, the terms that sound like it or are one edit away. */
+  candidates: CorrectionCandidate[] | null;
+};
+
+export const lookUpTerms = (pool: Pool, terms: string[]): Promise<TermLookup[]> => {
+  const words = terms.map(term => {
+    const key = getPhoneticKey(term);
+    return {prefix: term, key, deletions: getDeletionKeys(key)};
+  });
+  return queryRows<TermLookup>(pool, {
+    name: 'look-up-product-terms',
+    text: `
+      SELECT prefix AS term, posting_count AS "productCount",
+        CASE WHEN posting_count IS NULL THEN (
+          SELECT json_agg(candidate) FROM (
+            SELECT ${CANDIDATE_COLUMNS} FROM product_terms
+            WHERE deletion_keys && deletions OR phonetic_key BETWEEN key AND key || '~'
+            ORDER BY length(phonetic_key) > length(key) + 1, product_count DESC, term
+            LIMIT ${MAX_CANDIDATE_COUNT}
+          ) AS candidate
+        ) END AS candidates
+      FROM json_to_recordset($1) AS word (prefix text, key text, deletions text[]),
+        LATERAL (
+          SELECT sum(product_count)::integer AS posting_count FROM product_terms
+          WHERE term BETWEEN prefix AND prefix || '~'
+        ) AS completions`,
+    values: [JSON.stringify(words)],
+  });
+};
+
+/** A trigram search. It is slower than `lookUpTerms` and reaches terms that are two edits away. */
+export const findSimilarTerms = (pool: Pool, term: string): Promise<CorrectionCandidate[]> =>
+  queryRows<CorrectionCandidate>(pool, {
+    name: 'find-similar-product-terms',
+    text: `SELECT ${CANDIDATE_COLUMNS} FROM product_terms WHERE phonetic_key % $1
+           ORDER BY phonetic_key <-> $1, term LIMIT ${MAX_CANDIDATE_COUNT}`,
+    values: [getPhoneticKey(term)],
+  });
+
+/**
+ * Returns a page of the products that have `indexTerm` and all `filterTerms` as words or prefixes.
+ * Whole words come first, then the best product of each completion, then the remaining products.
+ * Each posting list is read in index order and only up to the end of the page.
+ */
+export const findProductsByTerms = (
+  pool: Pool,
+  {indexTerm, filterTerms, offset}: {indexTerm: string; filterTerms: string[]; offset: number},
+): Promise<ProductSummary[]> =>
+  queryRows<ProductSummary>(pool, {
+    name: 'find-products-by-terms',
+    text: `
+      WITH completions AS (
+        SELECT term, product_count FROM product_terms WHERE term BETWEEN $1 AND $1 || '~'
+        ORDER BY term <> $1, product_count DESC, term LIMIT ${MAX_COMPLETION_COUNT}
+      ), filters AS (
+        SELECT 0 AS filter_rank, $2::text[] AS patterns
+        UNION ALL
+        SELECT 1, $3::text[] WHERE cardinality($3::text[]) > 0
+      ), page AS (
+        SELECT product_id, min(ARRAY[
+          filter_rank, (term <> $1)::integer, (posting_rank > 1)::integer, -product_count, posting_rank
+        ]) AS rank
+        FROM filters, completions, LATERAL (
+          SELECT product_id,
+            (row_number() OVER (ORDER BY sort_key, product_id ROWS CURRENT ROW))::integer AS posting_rank
+          FROM product_postings
+          WHERE term = completions.term AND search_text LIKE ALL (patterns)
+          ORDER BY sort_key, product_id LIMIT $4::integer + ${PRODUCT_PAGE_SIZE}
+        ) AS postings
+        GROUP BY product_id
+        ORDER BY rank, product_id OFFSET $4::integer LIMIT ${PRODUCT_PAGE_SIZE}
+      )
+      SELECT ${SUMMARY_COLUMNS} FROM page JOIN products ON id = product_id
+      ORDER BY rank, product_id`,
+    values: [
+      indexTerm,
+      filterTerms.map(term => `% ${term} %`),
+      filterTerms.map(term => `% ${term}%`),
+      offset,
+    ],
+  });

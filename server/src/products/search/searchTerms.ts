@@ -1,0 +1,72 @@
+const MAX_TERM_LENGTH = 60;
+const UMLAUT_SPELLINGS: Record<string, string> = {ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss'};
+
+// A piece count is not a strength: `pantoprazol 20` must not match a 40 mg pack of 20 tablets.
+const PIECE_COUNT = /(\d+ ?x ?)?\d+ ?(stück|stk|st)(?!\p{L})/gu;
+// Units are dropped because trade names omit them or spell them differently.
+const UNIT_AFTER_NUMBER =
+  /(?<=\d) ?(mg|mcg|[μu]g|g|ml|m|mikrogramm|milligramm|gramm|i\.? ?[eu])( ?\/ ?(ml|g|h))?(?!\p{L})/gu;
+const WORD = /\p{L}+/gu;
+const NUMBER = /\d+([.,]\d+)*/g;
+// `20.000` has a thousands separator, whereas `3.125` is a decimal.
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})*\.\d\d0$/;
+
+const SALT_SUFFIX =
+  /(?<=.{5})(mono|di|tri|hemi)?(hydrogen|hydro)?(acetat|besilat|bromid|carbonat|chlorid|cilexetil|citrat|etexilat|fumarat|furoat|maleat|medoxomil|mesilat|nitrat|phosphat|propionat|succinat|sulfat|tartrat|valerat)$/;
+
+const COMPOUND_ENDING =
+  /(tabletten|kapseln|tropfen|spray|salbe|creme|gel|lösung|saft|zäpfchen|pflaster|hexal)$/;
+
+export type SearchWord = {
+  /** Lower-case ASCII letters, with umlauts spelled out. */
+  term: string;
+  /** The lower-case word as it was written. */
+  spelling: string;
+};
+
+const convertToLowerCase = (text: string): string => text.normalize('NFKC').toLowerCase();
+
+const normaliseWord = (spelling: string): string =>
+  spelling
+    .replace(/[äöüß]/g, umlaut => UMLAUT_SPELLINGS[umlaut])
+    .normalize('NFD')
+    .replace(/[^a-z]/g, '')
+    .slice(0, MAX_TERM_LENGTH);
+
+const createSearchWord = (spelling: string): SearchWord => ({
+  term: normaliseWord(spelling),
+  spelling,
+});
+
+const normaliseNumber = (text: string): string =>
+  GROUPED_INTEGER.test(text)
+    ? text.replaceAll('.', '')
+    : text.replaceAll(',', '.').replace(/\.0+$|(?<=\.\d+?)0+$/, '');
+
+/** Splits product text or a query into normalised words and numbers. */
+export const tokeniseText = (text: string): {words: SearchWord[]; numbers: string[]} => {
+  const content = convertToLowerCase(text.replaceAll('™', ' '))
+    .replace(PIECE_COUNT, ' ')
+    .replace(UNIT_AFTER_NUMBER, ' ');
+  return {
+    words: (content.match(WORD) ?? []).map(createSearchWord).filter(({term}) => term !== ''),
+    numbers: (content.match(NUMBER) ?? []).map(normaliseNumber),
+  };
+};
+
+/** Turns `cetirizindihydrochlorid` into `cetirizin`. Other words are returned unchanged. */
+export const removeSaltSuffix = ({term, spelling}: SearchWord): SearchWord => ({
+  term: term.replace(SALT_SUFFIX, ''),
+  spelling: spelling.replace(SALT_SUFFIX, ''),
+});
+
+/** Returns the plural and the last part of a compound: `filmtablette` is also found as `tabletten`. */
+export const deriveCompoundWords = ({spelling}: SearchWord): SearchWord[] => {
+  const plural = spelling.replace(/(tablette|kapsel)$/, '$1n');
+  const ending = COMPOUND_ENDING.exec(plural)?.[0];
+  return ending ? [plural, ending].map(createSearchWord) : [];
+};
+
+/** Returns `query` in lower case, with each word that is a key of `spellingsByTerm` replaced. */
+export const replaceWords = (query: string, spellingsByTerm: Map<string, string>): string =>
+  convertToLowerCase(query).replace(WORD, word => spellingsByTerm.get(normaliseWord(word)) ?? word);
