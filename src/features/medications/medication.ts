@@ -90,3 +90,6 @@ export const isPastEndDate = ({endDate}: Pick<Medication, 'endDate'>, date: Loca
 
 export const getMedicationStatus = (medication: Medication, today: LocalDate): MedicationStatus =>
   isPastEndDate(medication, today) ? 'ended' : medication.status;
+
+export const hasReminder = ({intakeTimes, refillReminder}: MedicationInput): boolean =>
+  refillReminder || intakeTimes.some(({reminderOn}) => reminderOn);

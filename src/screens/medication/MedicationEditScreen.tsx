@@ -1,7 +1,37 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {findMedication} from '../../features/medications/medicationRepository';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
+import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {MedicationEditor} from '../../widgets/medication/form/MedicationEditor';
 
-export const MedicationEditScreen = (): ReactElement => (
-  <Screen title="MedicationEdit">{null}</Screen>
-);
+export const MedicationEditScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'MedicationEdit'>): ReactElement => {
+  const {t} = useTranslation('medication');
+  const {medicationId} = route.params;
+  const query = usePersonalQuery(['medicationForm', medicationId], async reader =>
+    medicationId === undefined ? null : findMedication(reader, medicationId),
+  );
+
+  if (medicationId !== undefined && query.data === undefined) {
+    return (
+      <Screen title={t('form.editTitle')}>
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
+  return (
+    <MedicationEditor
+      key={medicationId}
+      initialMedication={query.data ?? null}
+      params={route.params}
+      onSearch={() => navigation.navigate('ProductPicker')}
+      onScan={() => navigation.navigate('Scanner', {purpose: 'medication'})}
+    />
+  );
+};

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {Medication} from '../../features/medications/medication';
+import {useProfiles} from '../../features/profiles/useProfiles';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {MedicationAvatar} from './MedicationAvatar';
+
+type MedicationHeadingProps = {medication: Medication};
+
+/** Names the medication and the person who takes it. */
+export const MedicationHeading = ({medication}: MedicationHeadingProps): ReactElement => {
+  const {t} = useTranslation('medication');
+  const owner = useProfiles().find(({id}) => id === medication.profileId);
+  return (
+    <View style={styles.row}>
+      <MedicationAvatar medication={medication} size={56} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="navigationTitle">
+          {medication.name}
+        </AppText>
+        <AppText color="textSecondary">{t('owner', {name: owner?.name})}</AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter},
+  texts: {flex: 1, gap: 2},
+});

@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Frequency} from '../../../features/medications/medication';
+import type {MedicationControl} from '../../../features/medications/useMedicationForm';
+import {ChoiceChip} from '../../../shared/ui/buttons/ChoiceChip';
+import {FormTextField} from '../../../shared/ui/fields/FormTextField';
+import {Card} from '../../../shared/ui/layout/Card';
+import {Footnote} from '../../../shared/ui/layout/Footnote';
+import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
+import {WrapRow} from '../../../shared/ui/layout/WrapRow';
+import {ChoiceError} from './ChoiceError';
+import {FieldRow} from './FieldRow';
+import {WeekdayField} from './WeekdayField';
+
+const FREQUENCY_KINDS: Frequency['kind'][] = ['daily', 'weekdays', 'interval', 'cycle', 'asNeeded'];
+
+type FrequencyFieldsProps = {control: MedicationControl};
+
+export const FrequencyFields = ({control}: FrequencyFieldsProps): ReactElement => {
+  const {t} = useTranslation('medication');
+  const {field, fieldState} = useController({control, name: 'frequencyKind'});
+  const dayCountFields =
+    field.value === 'cycle' ? (['intakeDays', 'breakDays'] as const) : (['intervalDays'] as const);
+  return (
+    <>
+      <SectionHeading title={t('fields.frequencyKind')} />
+      <Card>
+        <WrapRow role="radiogroup">
+          {FREQUENCY_KINDS.map(kind => (
+            <ChoiceChip
+              key={kind}
+              role="radio"
+              title={t(`form.frequencies.${kind}`)}
+              isChecked={field.value === kind}
+              onPress={() => field.onChange(kind)}
+            />
+          ))}
+        </WrapRow>
+        <ChoiceError message={fieldState.error?.message} />
+        {field.value === 'weekdays' && <WeekdayField control={control} />}
+        {(field.value === 'interval' || field.value === 'cycle') && (
+          <View>
+            <FieldRow>
+              {dayCountFields.map(name => (
+                <FormTextField
+                  key={name}
+                  control={control}
+                  name={name}
+                  label={t(`fields.${name}`)}
+                  unit={t('form.days')}
+                  keyboardType="number-pad"
+                />
+              ))}
+            </FieldRow>
+            <Footnote text={t('form.countsFromStart')} />
+          </View>
+        )}
+      </Card>
+    </>
+  );
+};

@@ -1,0 +1,148 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDiscardGuard} from '../../../features/forms/useDiscardGuard';
+import {hasReminder, type Medication} from '../../../features/medications/medication';
+import {
+  deleteMedicationWithPhoto,
+  type DraftResult,
+  type DraftSubmission,
+  saveMedicationDraft,
+} from '../../../features/medications/medicationEditing';
+import type {MedicationEditParams} from '../../../features/medications/medicationRouteParams';
+import type {ChangeStart, RegimenChange} from '../../../features/medications/regimenChange';
+import {useMedicationForm} from '../../../features/medications/useMedicationForm';
+import {useReminderSetup} from '../../../features/reminders/useReminderSetup';
+import {usePersonalMutation} from '../../../features/storage/usePersonalMutation';
+import {Button} from '../../../shared/ui/buttons/Button';
+import {useShowToast} from '../../../shared/ui/feedback/ToastProvider';
+import {ScrollScreen} from '../../../shared/ui/layout/ScrollScreen';
+import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
+import {ChangeStartSheet} from '../ChangeStartSheet';
+import {FrequencyFields} from './FrequencyFields';
+import {IntakeTimeFields} from './IntakeTimeFields';
+import {MedicineFields} from './MedicineFields';
+import {NoteFields} from './NoteFields';
+import {OwnerRow} from './OwnerRow';
+import {PeriodFields} from './PeriodFields';
+import {ScheduleSummary} from './ScheduleSummary';
+import {StockFields} from './StockFields';
+
+const VALIDATED_FIELDS = [
+  'name',
+  'doseAmount',
+  'frequencyKind',
+  'weekdays',
+  'intervalDays',
+  'intakeDays',
+  'breakDays',
+  'intakeTimes',
+  'endDate',
+  'stockCount',
+  'refillThreshold',
+  'intakeAdvice',
+  'notes',
+] as const;
+
+type MedicationEditorProps = {
+  /** Null for a new medication. Only its value at the first render is used. */
+  initialMedication: Medication | null;
+  params: MedicationEditParams;
+  onSearch: () => void;
+  onScan: () => void;
+};
+
+export const MedicationEditor = ({
+  initialMedication,
+  params,
+  onSearch,
+  onScan,
+}: MedicationEditorProps): ReactElement => {
+  const {t} = useTranslation(['medication', 'common']);
+  const showToast = useShowToast();
+  const requestConfirmation = useConfirmation();
+  const setUpReminders = useReminderSetup();
+  const [medication] = useState(initialMedication);
+  const form = useMedicationForm(medication, params);
+  const {control, formState, handleSubmit} = form;
+  const {closeForm} = useDiscardGuard(formState.isDirty);
+  const saving = usePersonalMutation(saveMedicationDraft);
+  const deletion = usePersonalMutation(deleteMedicationWithPhoto);
+  const [change, setChange] = useState<RegimenChange | null>(null);
+  const [isChoiceOpen, setIsChoiceOpen] = useState(false);
+
+  const handleResult = async (result: DraftResult, {draft}: DraftSubmission): Promise<void> => {
+    if (result.kind === 'needsChoice') {
+      setChange(result.change);
+      setIsChoiceOpen(true);
+      return;
+    }
+    if (hasReminder(draft)) {
+      await setUpReminders();
+    }
+    closeForm();
+  };
+
+  const submitForm = (changeStart?: ChangeStart): Promise<void> =>
+    handleSubmit(
+      draft => saving.mutate({draft, changeStart}, {onSuccess: handleResult}),
+      // The form is longer than the screen, so an invalid field may be out of view.
+      errors => {
+        const labels = VALIDATED_FIELDS.filter(name => name in errors).map(name =>
+          t(`fields.${name}`),
+        );
+        showToast(t('form.invalid', {fields: labels.join(', ')}), 'warning');
+      },
+    )();
+
+  const confirmDeletion = async ({id, name}: Medication): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('delete.title', {name}),
+      message: t('delete.message'),
+      confirmTitle: t('common:delete'),
+    });
+    if (isConfirmed) {
+      deletion.mutate(id, {onSuccess: closeForm});
+    }
+  };
+
+  return (
+    <ScrollScreen
+      title={t(medication ? 'form.editTitle' : 'form.newTitle')}
+      footer={
+        <>
+          <ScheduleSummary control={control} />
+          <Button
+            title={t('common:save')}
+            isBusy={saving.isPending || saving.data?.kind === 'saved'}
+            onPress={() => submitForm()}
+          />
+        </>
+      }>
+      <OwnerRow control={control} isNew={!medication} />
+      <MedicineFields form={form} onSearch={onSearch} onScan={onScan} />
+      <FrequencyFields control={control} />
+      <IntakeTimeFields form={form} />
+      <PeriodFields control={control} />
+      <StockFields control={control} />
+      <NoteFields control={control} />
+      {medication && (
+        <Button
+          title={t('delete.action')}
+          icon={Trash}
+          variant="dangerLink"
+          onPress={() => confirmDeletion(medication)}
+        />
+      )}
+      {change && (
+        <ChangeStartSheet
+          change={change}
+          isOpen={isChoiceOpen}
+          onSelect={submitForm}
+          onClose={() => setIsChoiceOpen(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+};
