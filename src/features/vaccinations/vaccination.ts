@@ -28,3 +28,13 @@ export type VaccinationReminder = {
   /** Marked as done by the user. Completion by a later dose is derived: see `hasNextDose`. */
   isCompleted: boolean;
 };
+
+export const getReminderStatus = (
+  {dueDate}: VaccinationReminder,
+  today: LocalDate,
+): 'overdue' | 'dueToday' | 'upcoming' => {
+  if (dueDate === today) {
+    return 'dueToday';
+  }
+  return dueDate < today ? 'overdue' : 'upcoming';
+};

@@ -1,12 +1,17 @@
 import type {Vaccine} from '@apobell/contract/vaccines';
 
+import type {Vaccination} from './vaccination';
+
 export type VaccinationEditParams = {
   vaccinationId?: string;
+  /** Starts a new record as the next dose after this one. */
+  previousVaccinationId?: string;
   /** Prefills the form. The vaccine list and the scanner also set it on a form that is open. */
   vaccine?: Vaccine;
-  /** The name of a scanned product that is not in the vaccine catalogue. */
+  /** The name of a scanned product, or a search text, that is not in the vaccine catalogue. */
   productName?: string;
   batch?: string;
 };
-export type VaccineListParams = undefined;
-export type VaccineInfoParams = {vaccineCode: string};
+/** A row picks the vaccine for the form, unless `isForReading` makes it open the information. */
+export type VaccineListParams = {isForReading?: boolean} | undefined;
+export type VaccineInfoParams = Pick<Vaccination, 'vaccineCode' | 'vaccineName' | 'diseaseCodes'>;

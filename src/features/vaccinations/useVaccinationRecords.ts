@@ -1,0 +1,9 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+
+import {usePersonalQuery} from '../storage/usePersonalQuery';
+import {readVaccinationRecords, type VaccinationRecords} from './vaccinationRepository';
+
+export const useVaccinationRecords = (profileId: string): UseQueryResult<VaccinationRecords> =>
+  usePersonalQuery(['vaccinations', 'records', profileId], reader =>
+    readVaccinationRecords(reader, profileId),
+  );

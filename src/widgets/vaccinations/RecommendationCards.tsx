@@ -1,0 +1,85 @@
+import type {Recommendation} from '@apobell/contract/vaccines';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {useExternalLinks} from '../../features/links/useExternalLinks';
+import type {Profile} from '../../features/profiles/profileRepository';
+import {selectTranslation} from '../../features/vaccinations/catalogueText';
+import {isRowForAge} from '../../features/vaccinations/vaccinationCalendar';
+import {formatDate} from '../../shared/datetime/dateFormat';
+import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Banner} from '../../shared/ui/feedback/Banner';
+import {Card} from '../../shared/ui/layout/Card';
+import {Gutter} from '../../shared/ui/layout/Gutter';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {VaccinationCalendarRow} from './VaccinationCalendarRow';
+
+type RecommendationCardsProps = {
+  diseaseName: string;
+  recommendation: Recommendation;
+  profile: Profile;
+};
+
+export const RecommendationCards = ({
+  diseaseName,
+  recommendation,
+  profile,
+}: RecommendationCardsProps): ReactElement => {
+  const {t, i18n} = useTranslation('vaccinations');
+  const {today} = useCurrentTime();
+  const {openWebsite} = useExternalLinks();
+  const {information, calendar, source} = recommendation;
+  const {name, birthDate} = profile;
+  return (
+    <>
+      <Card style={styles.card}>
+        <AppText role="heading" variant="rowTitle">
+          {diseaseName}
+        </AppText>
+        <AppText>{selectTranslation(information, i18n.language)}</AppText>
+        <AppText role="heading" variant="rowTitle" style={styles.secondHeading}>
+          {t('info.recommendation')}
+        </AppText>
+        <AppText>{selectTranslation(recommendation.recommendation, i18n.language)}</AppText>
+      </Card>
+      <Card style={styles.card}>
+        <AppText role="heading" variant="rowTitle">
+          {t('info.calendar')}
+        </AppText>
+        {calendar.map((row, index) => (
+          <VaccinationCalendarRow
+            key={index}
+            row={row}
+            matchingProfileName={birthDate && isRowForAge(row, birthDate, today) ? name : null}
+          />
+        ))}
+        {calendar.length === 0 && <AppText>{t('info.notInCalendar')}</AppText>}
+        {calendar.length > 0 && birthDate === null && (
+          <AppText variant="metadata" color="textSecondary">
+            {t('info.birthDateMissing', {name})}
+          </AppText>
+        )}
+      </Card>
+      <RowGroup>
+        <ActionRow
+          role="link"
+          title={t('info.source', {date: formatDate(source.date, 'medium', i18n.language)})}
+          subtitle={selectTranslation(source.name, i18n.language)}
+          onPress={() => openWebsite(source.url)}
+        />
+      </RowGroup>
+      <Gutter>
+        <Banner message={t('info.disclaimer')} />
+      </Gutter>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.chip},
+  secondHeading: {paddingTop: SPACING.chip},
+});

@@ -1,0 +1,101 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type {ReactElement} from 'react';
+import {Controller} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {useVaccinationForm} from '../../features/vaccinations/useVaccinationForm';
+import type {VaccinationFormContext} from '../../features/vaccinations/vaccinationForm';
+import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Button} from '../../shared/ui/buttons/Button';
+import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Card} from '../../shared/ui/layout/Card';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {ProfileAvatar} from '../profiles/ProfileAvatar';
+import {ReminderFields} from './ReminderFields';
+import {type VaccineActions, VaccineFields} from './VaccineFields';
+
+type VaccinationFormProps = VaccineActions & {
+  title: string;
+  params: VaccinationEditParams;
+  context: VaccinationFormContext;
+};
+
+export const VaccinationForm = ({
+  title,
+  params,
+  context,
+  ...vaccineActions
+}: VaccinationFormProps): ReactElement => {
+  const {t} = useTranslation(['vaccinations', 'common']);
+  const {form, isBusy, submitForm, confirmDeletion} = useVaccinationForm(params, context);
+  const {control} = form;
+
+  return (
+    <ScrollScreen
+      title={title}
+      footer={<Button title={t('common:save')} isBusy={isBusy} onPress={submitForm} />}>
+      <View style={styles.profile}>
+        <ProfileAvatar profile={context.profile} />
+        <AppText variant="button">{t('edit.forProfile', {name: context.profile.name})}</AppText>
+      </View>
+      <VaccineFields form={form} {...vaccineActions} />
+      <Card style={styles.card}>
+        <Controller
+          control={control}
+          name="date"
+          render={({field, fieldState}) => (
+            <DateTimeField
+              mode="date"
+              label={t('edit.date')}
+              value={field.value}
+              error={fieldState.error?.message}
+              maximumDate={context.today}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="doseNumber"
+          label={t('edit.doseNumber')}
+          keyboardType="number-pad"
+        />
+        <FormTextField
+          control={control}
+          name="batch"
+          label={t('edit.batch')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Card>
+      <ReminderFields form={form} context={context} />
+      <Card style={styles.card}>
+        <FormTextField control={control} name="vaccinationLocation" label={t('edit.location')} />
+        <FormTextField control={control} name="notes" label={t('edit.notes')} multiline />
+      </Card>
+      {params.vaccinationId !== undefined && (
+        <Button
+          variant="dangerLink"
+          icon={Trash2}
+          title={t('deletion.action')}
+          isDisabled={isBusy}
+          onPress={confirmDeletion}
+        />
+      )}
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.chip,
+    paddingHorizontal: SPACING.row,
+  },
+  card: {gap: 0, paddingBottom: SPACING.chip},
+});

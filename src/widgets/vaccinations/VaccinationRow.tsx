@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {formatDiseaseNames} from '../../features/vaccinations/diseases';
+import type {Vaccination} from '../../features/vaccinations/vaccination';
+import {formatDate} from '../../shared/datetime/dateFormat';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {VaccineAvatar} from './VaccineAvatar';
+
+type VaccinationRowProps = {vaccination: Vaccination; onPress: () => void};
+
+export const VaccinationRow = ({vaccination, onPress}: VaccinationRowProps): ReactElement => {
+  const {t, i18n} = useTranslation('vaccinations');
+  const {vaccineName, doseNumber} = vaccination;
+  const details = [
+    formatDate(vaccination.date, 'medium', i18n.language),
+    doseNumber && t('history.dose', {doseNumber}),
+  ].filter(Boolean);
+  const diseaseNames = formatDiseaseNames(vaccination.diseaseCodes, t);
+  return (
+    <ActionRow
+      leading={<VaccineAvatar name={vaccineName} />}
+      title={vaccineName}
+      subtitle={`${details.join(' · ')}\n${diseaseNames}`.trim()}
+      label={[vaccineName, ...details, diseaseNames].filter(Boolean).join(', ')}
+      onPress={onPress}
+    />
+  );
+};

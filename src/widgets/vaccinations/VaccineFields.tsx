@@ -1,0 +1,104 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import List from 'lucide-react-native/icons/list';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {formatDiseaseNames} from '../../features/vaccinations/diseases';
+import type {VaccinationFormMethods} from '../../features/vaccinations/useVaccinationForm';
+import type {VaccineInfoParams} from '../../features/vaccinations/vaccinationRouteParams';
+import {SPACING} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/buttons/Button';
+import {ClearButton} from '../../shared/ui/fields/ClearButton';
+import {FieldButton} from '../../shared/ui/fields/FieldButton';
+import {FieldFrame} from '../../shared/ui/fields/FieldFrame';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Card} from '../../shared/ui/layout/Card';
+import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {DiseaseField} from './DiseaseField';
+
+export type VaccineActions = {
+  onOpenList: () => void;
+  onOpenScanner: () => void;
+  onOpenInfo: (params: VaccineInfoParams) => void;
+};
+
+type VaccineFieldsProps = VaccineActions & {form: VaccinationFormMethods};
+
+export const VaccineFields = ({
+  form,
+  onOpenList,
+  onOpenScanner,
+  onOpenInfo,
+}: VaccineFieldsProps): ReactElement => {
+  const {t} = useTranslation('vaccinations');
+  const {control, setValues} = form;
+  const [vaccineCode, vaccineName, diseaseCodes] = useWatch({
+    control,
+    name: ['vaccineCode', 'vaccineName', 'diseaseCodes'],
+  });
+  const label = t('edit.vaccine');
+  const clearVaccine = (): void =>
+    setValues({vaccineCode: null, vaccineName: '', diseaseCodes: []}, {shouldDirty: true});
+
+  return (
+    <Card style={styles.card}>
+      {vaccineCode === null ? (
+        <>
+          <FormTextField
+            control={control}
+            name="vaccineName"
+            label={label}
+            placeholder={t('edit.vaccinePlaceholder')}
+            autoCorrect={false}
+          />
+          <DiseaseField
+            diseaseCodes={diseaseCodes}
+            onChange={codes => setValues({diseaseCodes: codes}, {shouldDirty: true})}
+          />
+        </>
+      ) : (
+        <FieldFrame label={label} hint={formatDiseaseNames(diseaseCodes, t)}>
+          <FieldButton label={label} text={vaccineName} onPress={onOpenList} />
+          <ClearButton fieldLabel={label} onPress={clearVaccine} />
+        </FieldFrame>
+      )}
+      <WrapRow style={styles.buttons}>
+        <Button
+          variant="tinted"
+          icon={List}
+          title={t('edit.list')}
+          label={t('add.fromList')}
+          style={styles.button}
+          onPress={onOpenList}
+        />
+        <Button
+          variant="tinted"
+          icon={ScanLine}
+          title={t('edit.scan')}
+          label={t('add.scan')}
+          style={styles.button}
+          onPress={onOpenScanner}
+        />
+        {diseaseCodes.length > 0 && (
+          <Button
+            variant="tinted"
+            icon={BookOpen}
+            title={t('edit.info')}
+            label={t('info.title')}
+            style={styles.button}
+            onPress={() => onOpenInfo({vaccineCode, vaccineName, diseaseCodes})}
+          />
+        )}
+      </WrapRow>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 0},
+  buttons: {paddingTop: SPACING.chip},
+  button: {flexGrow: 1, paddingHorizontal: SPACING.gutter},
+});
