@@ -1,3 +1,72 @@
+import moment from 'moment';
 import type {Client} from 'pg';
 
-export const seedDemoProducts = async (_client: Client, _currentTime: Date): Promise<void> => {};
+import {sanitiseHtml} from '../../../server/src/html/htmlSanitiser';
+import {saveImage} from '../../../server/src/media/mediaRepository';
+import {getBarcodeKey} from '../../../server/src/products/barcodeKey';
+import {
+  type ProductColumn,
+  type ProductRecord,
+  saveProducts,
+} from '../../../server/src/products/productWriter';
+import {replaceShortages} from '../../../server/src/shortages/shortageWriter';
+import {renderPng} from '../renderPng';
+import {createDemoEan, generatePzns} from './demoCodes';
+import {loadEverydayProducts} from './everydayProducts';
+import {generateGenericProducts} from './genericProducts';
+import {drawPackPicture} from './packPicture';
+import {createSampleInsert, createSampleLeaflet} from './sampleDocuments';
+
+/** MDN's public-domain sample clip stands in for a usage video. */
+const SAMPLE_VIDEO_URL = 'https://interactive-examples.mdn.mozilla.net/media/cc0-videos/flower.mp4';
+const SHORTAGE_SUBSTANCE = 'Amoxicillin';
+
+const createEverydayRecords = async (client: Client): Promise<ProductRecord[]> => {
+  const pzns = generatePzns(9_000_001, 1);
+  const records: ProductRecord[] = [];
+  for (const product of loadEverydayProducts()) {
+    const barcode = createDemoEan(product.serialNumber);
+    records.push({
+      id: pzns.next().value,
+      name: product.name,
+      strength: product.strength,
+      form: product.form,
+      pack_size: product.packSize,
+      manufacturer: product.maker,
+      active_ingredients: [product.substance],
+      barcodes: [barcode],
+      barcode_keys: [getBarcodeKey(barcode)],
+      leaflet_html: sanitiseHtml(createSampleLeaflet(product)),
+      insert_html: sanitiseHtml(createSampleInsert(product)),
+      intake_advice: `Beispiel: ${product.advice}`,
+      photo_urls: [await saveImage(client, renderPng(drawPackPicture(product)))],
+      video_urls: product.shape === 'inhaler' ? [SAMPLE_VIDEO_URL] : null,
+    });
+  }
+  return records;
+};
+
+const getPackKey = (record: ProductRecord): string =>
+  `${record.name} ${record.strength} ${record.pack_size}`;
+
+export const seedDemoProducts = async (client: Client, currentTime: Date): Promise<void> => {
+  const context = {client, reportProgress: (): void => {}};
+  const everydayRecords = await createEverydayRecords(client);
+  const everydayPackKeys = new Set(everydayRecords.map(getPackKey));
+  const genericRecords = [...generateGenericProducts()].filter(
+    record => !everydayPackKeys.has(getPackKey(record)),
+  );
+  const columns = Object.keys(everydayRecords[0]).filter(column => column !== 'id');
+  await saveProducts(context, columns as ProductColumn[], [...everydayRecords, ...genericRecords]);
+  await replaceShortages(
+    context,
+    everydayRecords
+      .filter(record => record.active_ingredients?.includes(SHORTAGE_SUBSTANCE))
+      .map(({id}) => ({
+        product_id: id,
+        start_date: moment.utc(currentTime).subtract(14, 'days').format('YYYY-MM-DD'),
+        expected_end_date: null,
+        reason: 'Beispiel: Erhöhte Nachfrage',
+      })),
+  );
+};

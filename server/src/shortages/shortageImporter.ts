@@ -1,10 +1,10 @@
 import {type CsvRow, parseCsvTable} from '@apobell/contract/csv/csvTable';
 import {parseDateCell} from '@apobell/contract/csv/dateCell';
 
-import {writeInBatches} from '../imports/batchWriter';
 import type {ImportContext, Importer} from '../imports/importer';
 import {readInputFile} from '../imports/inputFile';
 import {parsePznCell} from '../products/pznCell';
+import {replaceShortages, type ShortageRecord} from './shortageWriter';
 
 const MAX_FILE_BYTE_COUNT = 10_000_000;
 const MISSING_VALUE = /^(n\/a)?$/i;
@@ -30,12 +30,7 @@ type ShortageReport = {
   reportNumber: string;
   reportDate: string;
   isClosing: boolean;
-  shortage: {
-    product_id: string;
-    start_date: string;
-    expected_end_date: string | null;
-    reason: string | null;
-  };
+  shortage: ShortageRecord;
 };
 
 const parseReport = ({
@@ -102,10 +97,8 @@ export const shortageImporter: Importer = {
         first.reportNumber.localeCompare(second.reportNumber),
     );
     const latestReports = new Map(reports.map(report => [report.caseKey, report]));
-    await context.client.query('DELETE FROM product_shortages');
-    await writeInBatches(
+    await replaceShortages(
       context,
-      'INSERT INTO product_shortages SELECT * FROM json_populate_recordset(NULL::product_shortages, $1)',
       [...latestReports.values()]
         .filter(report => !report.isClosing)
         .map(report => report.shortage),
