@@ -9,17 +9,16 @@ import {
   type LocalityMatch,
   type LocalityRow,
 } from './localityRepository';
-import {getSearchWords, listTypoVariants} from './searchWords';
+import {getSearchKey, getSearchWords, listTypoKeys} from './searchWords';
 
 const MAX_LOCALITY_COUNT = 50;
 const MIN_PREFIX_LENGTH = 2;
 const MIN_TYPO_LENGTH = 3;
+const MAX_TYPO_LENGTH = 30;
 const MAX_NAME_WORD_COUNT = 6;
 const MIN_CORRECTION_KM = 2;
 const MAX_CORRECTION_KM = 25;
 const POSTCODE_PATTERN = /(?:\bDE?[- ]?)?(?<!\d)(\d{5})(?!\d)/i;
-
-const getSearchKey = (name: string): string => getSearchWords(name).join(' ');
 
 /** True for `Berlin Kreuzberg` and `Berlin`, but not for `Essen (Oldenburg)` and `Essen`. */
 const isPartOf = (part: LocalityRow, whole: LocalityRow): boolean =>
@@ -57,8 +56,9 @@ const findByName = async (pool: Pool, name: string): Promise<LocalityMatch[]> =>
   if (exactMatches.length > 0) {
     return exactMatches;
   }
-  const typoVariants = searchKey.length < MIN_TYPO_LENGTH ? [] : listTypoVariants(searchKey);
-  const similarMatches = await findByPrefixesOrKeys(pool, words, typoVariants);
+  const allowsTypo = name.length >= MIN_TYPO_LENGTH && name.length <= MAX_TYPO_LENGTH;
+  const typoKeys = allowsTypo ? listTypoKeys(name) : [];
+  const similarMatches = await findByPrefixesOrKeys(pool, words, typoKeys);
   return similarMatches.length > 0 ? similarMatches : findWithoutQualifier(pool, words);
 };
 
@@ -91,7 +91,7 @@ const resolvePostcode = async (
 /** Resolves a name, a postcode or both, larger localities first. A postcode is one hit. */
 export const searchLocalities = async (pool: Pool, query: string): Promise<LocalityRow[]> => {
   const postcode = POSTCODE_PATTERN.exec(query)?.[1];
-  const name = query.replace(POSTCODE_PATTERN, ' ');
+  const name = query.replace(POSTCODE_PATTERN, ' ').trim();
   const area = postcode && (await resolvePostcode(pool, postcode, name));
   return area ? [area] : selectBestMatches(await findByName(pool, name));
 };

@@ -10,7 +10,7 @@ const SYNONYMS = new Map([
   ['nuremberg', 'nurnberg'],
 ]);
 
-const TYPO_CHARACTERS = [...'abcdefghijklmnopqrstuvwxyz '];
+const TYPO_CHARACTERS = [...'abcdefghijklmnopqrstuvwxyzäöüß '];
 
 /** Splits a name into lower-case ASCII words. `München`, `Muenchen` and `Munchen` are equal. */
 export const getSearchWords = (text: string): string[] =>
@@ -19,16 +19,18 @@ export const getSearchWords = (text: string): string[] =>
     .toLowerCase()
     .replace(/\p{Mark}/gu, '')
     .replaceAll('ß', 'ss')
-    .replace(/([aou])e+/g, '$1')
+    .replace(/(a|o|(?<![aeq])u)e+/g, '$1')
     .split(/[^a-z0-9]+/)
     .filter(word => word !== '' && !STOP_WORDS.has(word))
     .map(word => SYNONYMS.get(word) ?? word);
 
-/** Lists the strings that differ by one deletion, transposition, substitution or insertion. */
-export const listTypoVariants = (searchKey: string): string[] =>
-  Array.from({length: searchKey.length + 1}, (_, index) => {
-    const head = searchKey.slice(0, index);
-    const tail = searchKey.slice(index);
+export const getSearchKey = (text: string): string => getSearchWords(text).join(' ');
+
+/** Lists the search keys of `text` with one deletion, transposition, substitution or insertion. */
+export const listTypoKeys = (text: string): string[] => {
+  const variants = Array.from({length: text.length + 1}, (_, index) => {
+    const head = text.slice(0, index);
+    const tail = text.slice(index);
     return [
       head + tail.slice(1),
       head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
@@ -36,3 +38,7 @@ export const listTypoVariants = (searchKey: string): string[] =>
       ...TYPO_CHARACTERS.map(character => head + character + tail),
     ];
   }).flat();
+  const searchKey = getSearchKey(text);
+  // The last letter of `Frankfurt a. M.` is an abbreviation, not a typing error.
+  return [...new Set(variants.map(getSearchKey))].filter(key => !searchKey.startsWith(`${key} `));
+};

@@ -15,11 +15,14 @@ export const normalisePostcode = (text: RawText): string | null =>
 
 /** Returns the first number in E.164 form, or null when it lacks an area code. */
 export const normalisePhone = (text: RawText): string | null => {
-  const [firstNumber = ''] = /\+?\d[\d\s()./\p{Pd}]*/u.exec(text ?? '') ?? [];
-  const phone = firstNumber
-    .replace(/[^\d+]/g, '')
+  const [numberText = ''] = /[+\d][\d\s()./\p{Pd}]*/u.exec(text ?? '') ?? [];
+  const phone = numberText
+    .replace(/[^\d+/]/g, '')
     .replace(/^00/, '+')
-    .replace(/^(\+49)?0/, '+49');
+    .replace(/^(\+49)?0/, '+49')
+    // An early slash ends the area code, and a late one starts a second number.
+    .replace(/^(.{10,}?)\/.*/, '$1')
+    .replaceAll('/', '');
   return /^\+[1-9]\d{7,14}$/.test(phone) ? phone : null;
 };
 

@@ -22,7 +22,8 @@ export const overpassImporter: Importer = {
   description: 'Replace the pharmacies with an OpenStreetMap extract in Overpass JSON',
   importFile: async context => {
     const {client, filePath, reportSkippedRow} = context;
-    const sampleDays = listSampleDays(new Date());
+    const currentTime = new Date();
+    const sampleDays = listSampleDays(currentTime);
     const convertHours = memoiseByText(value => convertOpeningHours(value, sampleDays));
     const importedIds = new Set<string>();
     let date: string | undefined;
@@ -53,7 +54,7 @@ export const overpassImporter: Importer = {
 
     await assertLocalitiesExist(client);
     await savePharmacies(context, readPharmacies());
-    await unlistOtherPharmacies(client, [...importedIds]);
+    await unlistOtherPharmacies(client, [...importedIds], currentTime);
     await reassignUnlistedDuties(context);
     await deleteUnusedPharmacies(client);
     return {

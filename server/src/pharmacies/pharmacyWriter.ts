@@ -60,11 +60,24 @@ export const deleteUnusedPharmacies = async (client: Client): Promise<void> => {
   );
 };
 
-export const unlistOtherPharmacies = async (client: Client, listedIds: string[]): Promise<void> => {
+/**
+ * Withdraws the pharmacies that are not among `listedIds`. They may have closed down, so they lose
+ * their hours and their past duties; only a duty that has not ended keeps them in the results.
+ */
+export const unlistOtherPharmacies = async (
+  client: Client,
+  listedIds: string[],
+  currentTime: Date,
+): Promise<void> => {
   await client.query(
-    `UPDATE pharmacies SET is_listed = false
+    `UPDATE pharmacies
+     SET is_listed = false, opening_hours = NULL, holiday_hours = '[]', opening_hours_note = NULL
      WHERE is_listed AND NOT EXISTS (SELECT FROM unnest($1::text[]) listed_id WHERE listed_id = id)`,
     [listedIds],
+  );
+  await client.query(
+    'DELETE FROM duties USING pharmacies WHERE pharmacy_id = id AND NOT is_listed AND ends_at < $1',
+    [currentTime],
   );
 };
 

@@ -39,8 +39,23 @@ const intersectRanges = (firstRanges: TimeRange[], secondRanges: TimeRange[]): T
     )
     .filter(range => range.from < range.to);
 
+const mergeAdjacentRanges = (ranges: TimeRange[]): TimeRange[] =>
+  ranges.reduce<TimeRange[]>((merged, range) => {
+    const previous = merged.at(-1);
+    return previous?.to === range.from
+      ? merged.with(-1, {from: previous.from, to: range.to})
+      : [...merged, range];
+  }, []);
+
 const listCommonRanges = (hours: OpeningHours, days: SampleDay[]): TimeRange[] =>
-  days.map(day => listCertainRanges(hours, day)).reduce(intersectRanges);
+  mergeAdjacentRanges(days.map(day => listCertainRanges(hours, day)).reduce(intersectRanges));
+
+/**
+ * `02:30-18:30` and `19:00-16:00` are typing errors that would show a pharmacy as open at night.
+ * Plausible night hours cover the whole day, or run from midnight until the morning at most.
+ */
+const isImplausibleAtNight = ({from, to}: TimeRange): boolean =>
+  from < '05:00' && !(from === '00:00' && (to === '24:00' || to <= '09:00'));
 
 const getWeeklyHours = (hours: OpeningHours, days: SampleDay[]): OpeningInterval[] | null => {
   const intervals = WEEKDAYS.flatMap(weekday => {
@@ -85,8 +100,12 @@ export const convertOpeningHours = (value: string, sampleDays: SampleDays): Phar
     }
     const irregularRules = listIrregularRules(expression);
     const days = irregularRules.length > 0 ? sampleDays.ordinaryYear : sampleDays.ordinaryWeek;
+    const openingHours = getWeeklyHours(hours, days);
+    if (openingHours?.some(isImplausibleAtNight)) {
+      return unknownHours;
+    }
     return {
-      openingHours: getWeeklyHours(hours, days),
+      openingHours,
       holidayHours: getHolidayHours(hours, expression, sampleDays.holidays),
       openingHoursNote: formatHoursNote(irregularRules),
     };
