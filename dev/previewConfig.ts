@@ -26,6 +26,18 @@ const workletsPlugin: Plugin = {
   },
 };
 
+// react-native-svg forwards Victory's `accessibilityHint` to the DOM, which has no such attribute.
+const victoryPlugin: Plugin = {
+  name: 'victory',
+  transform: {
+    filter: {id: /victory-native/, code: 'accessibilityHint:'},
+    handler: code => ({
+      code: code.replaceAll('accessibilityHint:', "'aria-description':"),
+      map: null,
+    }),
+  },
+};
+
 export const createPreviewConfig = (apiUrl: string, port: number): InlineConfig => ({
   configFile: false,
   root: path.join(__dirname, 'preview'),
@@ -36,7 +48,7 @@ export const createPreviewConfig = (apiUrl: string, port: number): InlineConfig 
   resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
   optimizeDeps: {
     rolldownOptions: {
-      plugins: [workletsPlugin],
+      plugins: [workletsPlugin, victoryPlugin],
       resolve: {extensions: EXTENSIONS},
       transform: {define: GLOBALS},
       moduleTypes: {'.js': 'jsx'},
