@@ -14,10 +14,6 @@ export const sanitiseHtml = (html: string): string =>
       th: ['colspan', 'rowspan'],
     },
     nonTextTags: ['script', 'style', 'textarea', 'option', 'noscript', 'title'],
-    transformTags: {
-      a: (tagName, {href = ''}) => ({
-        tagName: /^https?:\/\//i.test(href) ? tagName : 'span',
-        attribs: {href},
-      }),
-    },
+    exclusiveFilter: ({tag, attribs}) =>
+      tag === 'a' && !/^https?:\/\//i.test(attribs.href ?? '') && 'excludeTag',
   }).trim();
