@@ -1,11 +1,10 @@
 import {clear, entries, setMany} from 'idb-keyval';
 
-import {MINUTE_MS} from '../../src/shared/datetime/localDate';
 import {createDevice, type Device} from '../standIns/device';
 
 const PERSISTENT_KEYS = ['files', 'secrets', 'languageCode', 'notificationPermission'];
 
-/** Returns a device whose clock runs and whose storage survives a page reload. */
+/** Returns a device whose storage survives a page reload. */
 export const loadPersistentDevice = async (): Promise<Device> => {
   const device = createDevice({
     currentTime: new Date(),
@@ -15,13 +14,6 @@ export const loadPersistentDevice = async (): Promise<Device> => {
   });
   device.subscribeToChanges(changes =>
     setMany(Object.entries(changes).filter(([key]) => PERSISTENT_KEYS.includes(key))),
-  );
-  setInterval(
-    () =>
-      device.updateState({
-        currentTime: new Date(device.getState().currentTime.getTime() + MINUTE_MS),
-      }),
-    MINUTE_MS,
   );
   return device;
 };

@@ -4,16 +4,26 @@ import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import {App} from '../../src/app/App';
 import {registerNotificationHandler} from '../../src/features/reminders/notificationHandler';
+import type {NotificationEvent} from '../../src/shared/dependencies/notifier';
 import type {Device} from '../standIns/device';
 import {createStandIns, type StandIns} from '../standIns/standIns';
 import {chooseFile, downloadFile, readFont} from './browserFiles';
 import {PREVIEW_VIEWS} from './views/previewViews';
 
+const PERMISSION_KEYS = [
+  'isLocationAllowed',
+  'isCameraAllowed',
+  'notificationPermission',
+  'areExactAlarmsAllowed',
+  'isBatteryOptimised',
+];
+const CLOCK_STEP_MS = 10_000;
+
 export type Preview = {
   device: Device;
   getStandIns: () => StandIns;
   /** Cold-starts the app. The device keeps its storage and notifications. */
-  startApp: () => void;
+  startApp: (launchEvent?: NotificationEvent) => void;
 };
 
 export const createPreview = async (device: Device, container: HTMLElement): Promise<Preview> => {
@@ -22,19 +32,31 @@ export const createPreview = async (device: Device, container: HTMLElement): Pro
   let standIns: StandIns;
   let startCount = 0;
 
-  device.subscribeToChanges(({currentTime, sharedFiles}) => {
-    if (currentTime) {
-      standIns.notifier.deliverDueNotifications();
-    }
+  device.subscribeToChanges(({sharedFiles}) => {
     if (sharedFiles) {
       downloadFile(sharedFiles[sharedFiles.length - 1]);
     }
   });
 
+  // On a phone, a permission changes in the system settings, from which the user returns.
+  device.subscribeToChanges(changes => {
+    if (PERMISSION_KEYS.some(key => key in changes)) {
+      device.updateState({lifecycleState: device.getState().lifecycleState});
+    }
+  });
+
+  setInterval(
+    () =>
+      standIns.notifier.advanceClock(
+        new Date(device.getState().currentTime.getTime() + CLOCK_STEP_MS),
+      ),
+    CLOCK_STEP_MS,
+  );
+
   return {
     device,
     getStandIns: () => standIns,
-    startApp: () => {
+    startApp: launchEvent => {
       standIns = createStandIns(device, {
         sqlJs,
         httpOptions: {baseUrl: `${location.origin}/api`},
@@ -42,6 +64,9 @@ export const createPreview = async (device: Device, container: HTMLElement): Pro
         chooseFile,
         readFont,
       });
+      if (launchEvent) {
+        standIns.notifier.setLaunchEvent(launchEvent);
+      }
       registerNotificationHandler(standIns);
       root.render(<App key={++startCount} dependencies={standIns} />);
     },

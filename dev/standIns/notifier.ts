@@ -1,9 +1,13 @@
-import type {NotificationEvent, Notifier} from '../../src/shared/dependencies/notifier';
+import type {
+  NotificationEvent,
+  NotificationRequest,
+  Notifier,
+} from '../../src/shared/dependencies/notifier';
 import type {Device} from './device';
 
 export type StandInNotifier = Notifier & {
-  /** Displays the pending notifications that are due on the device's clock. */
-  deliverDueNotifications: () => Promise<void>;
+  /** Lets time pass with the phone switched on: each notification is delivered when it is due. */
+  advanceClock: (targetTime: Date) => Promise<void>;
   respondToNotification: (id: string, type: 'press' | 'taken' | 'snooze') => Promise<void>;
   setLaunchEvent: (event: NotificationEvent) => void;
 };
@@ -14,6 +18,28 @@ const removeByIds = <Item extends {id: string}>(items: Item[], ids: string[]): I
 export const createNotifier = ({getState, updateState}: Device): StandInNotifier => {
   let eventHandler: ((event: NotificationEvent) => Promise<void>) | undefined;
   let launchEvent: NotificationEvent | null = null;
+
+  const findNextDue = (latestTime: Date): NotificationRequest | undefined =>
+    getState()
+      .pendingNotifications.filter(({date}) => date <= latestTime)
+      .sort((first, second) => first.date.getTime() - second.date.getTime())[0];
+
+  const deliverNotification = async (notification: NotificationRequest): Promise<void> => {
+    const {currentTime, pendingNotifications, displayedNotifications} = getState();
+    updateState({
+      currentTime: notification.date > currentTime ? notification.date : currentTime,
+      pendingNotifications: removeByIds(pendingNotifications, [notification.id]),
+    });
+    if (getState().notificationPermission === 'granted') {
+      updateState({
+        displayedNotifications: [
+          ...removeByIds(displayedNotifications, [notification.id]),
+          notification,
+        ],
+      });
+      await eventHandler?.({type: 'delivered', notification});
+    }
+  };
 
   return {
     get capacity() {
@@ -67,25 +93,11 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
       };
     },
 
-    deliverDueNotifications: async () => {
-      const {currentTime, pendingNotifications, displayedNotifications, notificationPermission} =
-        getState();
-      const dueNotifications = pendingNotifications.filter(request => request.date <= currentTime);
-      const dueIds = dueNotifications.map(request => request.id);
-      const deliveredNotifications = notificationPermission === 'granted' ? dueNotifications : [];
-      if (dueIds.length === 0) {
-        return;
+    advanceClock: async targetTime => {
+      for (let next = findNextDue(targetTime); next; next = findNextDue(targetTime)) {
+        await deliverNotification(next);
       }
-      updateState({
-        pendingNotifications: removeByIds(pendingNotifications, dueIds),
-        displayedNotifications: [
-          ...removeByIds(displayedNotifications, dueIds),
-          ...deliveredNotifications,
-        ],
-      });
-      for (const notification of deliveredNotifications) {
-        await eventHandler?.({type: 'delivered', notification});
-      }
+      updateState({currentTime: targetTime});
     },
     respondToNotification: async (id, type) => {
       const {displayedNotifications} = getState();

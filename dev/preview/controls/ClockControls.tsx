@@ -13,13 +13,14 @@ const TIME_ZONES = {
   'New York': 'America/New_York',
 };
 
-export const ClockControls = ({preview: {device}}: {preview: Preview}): ReactElement => {
+export const ClockControls = ({preview}: {preview: Preview}): ReactElement => {
+  const {device} = preview;
+  const advanceClock = (targetTime: Date): Promise<void> =>
+    preview.getStandIns().notifier.advanceClock(targetTime);
   const {currentTime, timeZone} = useDeviceState(device);
   const {date, time} = toLocalDateTime(currentTime, timeZone);
-  const setClock = (text: string): void =>
-    device.updateState({
-      currentTime: toInstant({date: text.slice(0, 10), time: text.slice(11, 16)}, timeZone),
-    });
+  const setClock = (text: string): Promise<void> =>
+    advanceClock(toInstant({date: text.slice(0, 10), time: text.slice(11, 16)}, timeZone));
 
   return (
     <section>
@@ -36,9 +37,7 @@ export const ClockControls = ({preview: {device}}: {preview: Preview}): ReactEle
         {Object.entries(STEPS_MS).map(([title, stepMs]) => (
           <button
             key={title}
-            onClick={() =>
-              device.updateState({currentTime: new Date(currentTime.getTime() + stepMs)})
-            }>
+            onClick={() => advanceClock(new Date(currentTime.getTime() + stepMs))}>
             {title}
           </button>
         ))}

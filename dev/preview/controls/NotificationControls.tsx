@@ -1,3 +1,58 @@
-import type {Preview} from '../preview';
+import type {ReactElement} from 'react';
 
-export const NotificationControls = (_props: {preview: Preview}): null => null;
+import {toLocalDateTime} from '../../../src/shared/datetime/zonedTime';
+import type {Preview} from '../preview';
+import {DeviceSelect} from './DeviceSelect';
+import {useDeviceState} from './useDeviceState';
+
+export const NotificationControls = ({preview}: {preview: Preview}): ReactElement => {
+  const {displayedNotifications, pendingNotifications, timeZone} = useDeviceState(preview.device);
+  const sendResponse = (id: string, type: 'press' | 'taken' | 'snooze'): Promise<void> =>
+    preview.getStandIns().notifier.respondToNotification(id, type);
+  const pendingLines = pendingNotifications.map(({date: dueAt, title}) => {
+    const {date, time} = toLocalDateTime(dueAt, timeZone);
+    return `${date} ${time} · ${title}`;
+  });
+
+  return (
+    <section>
+      <h2>Notifications</h2>
+      <DeviceSelect
+        device={preview.device}
+        name="notificationCapacity"
+        label="Capacity"
+        options={{'64 (iOS)': 64, '400 (Android)': 400}}
+      />
+      {displayedNotifications.length === 0 && <p>None delivered. Advance the clock.</p>}
+      {displayedNotifications.map(notification => {
+        const {id, title, body, actions} = notification;
+        return (
+          <article key={id} aria-label={title}>
+            <strong>{title}</strong>
+            <p>{body}</p>
+            <div className="buttons">
+              <button onClick={() => sendResponse(id, 'press')}>Tap</button>
+              <button onClick={() => preview.startApp({type: 'press', notification})}>
+                Cold start
+              </button>
+              {actions === 'takenAndSnooze' && (
+                <button onClick={() => sendResponse(id, 'taken')}>Taken</button>
+              )}
+              {actions !== 'none' && (
+                <button onClick={() => sendResponse(id, 'snooze')}>Snooze</button>
+              )}
+            </div>
+          </article>
+        );
+      })}
+      <details>
+        <summary>{pendingLines.length} pending</summary>
+        <ul>
+          {pendingLines.sort().map(line => (
+            <li key={line}>{line}</li>
+          ))}
+        </ul>
+      </details>
+    </section>
+  );
+};

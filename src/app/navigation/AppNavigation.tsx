@@ -1,19 +1,13 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {type ReactElement, useMemo, useState} from 'react';
 
-import type {RootStackParams} from '../../features/navigation/routes';
 import {useTheme} from '../../shared/theme/ThemeContext';
-import {useReminders} from '../useReminders';
+import {ReminderEffects} from '../ReminderEffects';
 import {RootStack} from './RootStack';
 
 export const AppNavigation = (): ReactElement => {
   const {colorScheme, colors} = useTheme();
-  const navigationRef = useNavigationContainerRef<RootStackParams>();
-  useReminders(navigationRef);
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -24,8 +18,9 @@ export const AppNavigation = (): ReactElement => {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme}>
+    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <RootStack />
+      {isReady && <ReminderEffects />}
     </NavigationContainer>
   );
 };

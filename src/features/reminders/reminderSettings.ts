@@ -8,3 +8,17 @@ export const MEDICINE_NAMES_SETTING: Setting<boolean | null> = {
   schema: z.boolean().nullable(),
   defaultValue: null,
 };
+
+/** The instant of the last requested test reminder. */
+export const TEST_REMINDER_SETTING: Setting<string | null> = {
+  name: 'testReminderAt',
+  schema: z.string().nullable(),
+  defaultValue: null,
+};
+
+/** The zone that the user knows reminders to follow. A different phone zone shows a notice. */
+export const KNOWN_TIME_ZONE_SETTING: Setting<string | null> = {
+  name: 'knownTimeZone',
+  schema: z.string().nullable(),
+  defaultValue: null,
+};

@@ -1,11 +1,9 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import {useSaveSetting, useSetting} from '../settings/useSetting';
 import {MEDICINE_NAMES_SETTING} from './reminderSettings';
-import {PERMISSION_QUERY_KEY} from './useNotificationPermission';
+import {useRequestNotificationPermission} from './useNotificationPermission';
 
 /**
  * Returns a function to call after a reminder is saved. It asks for the notification permission
@@ -13,16 +11,13 @@ import {PERMISSION_QUERY_KEY} from './useNotificationPermission';
  */
 export const useReminderSetup = (): (() => Promise<void>) => {
   const {t} = useTranslation('reminders');
-  const {notifier} = useDependencies();
-  const queryClient = useQueryClient();
+  const requestPermission = useRequestNotificationPermission();
   const requestConfirmation = useConfirmation();
   const showsMedicineNames = useSetting(MEDICINE_NAMES_SETTING);
   const saveShowsMedicineNames = useSaveSetting(MEDICINE_NAMES_SETTING);
 
   return async () => {
-    // A failed request leaves the permission missing, which the permission banner reports.
-    await notifier.requestPermission().catch(() => {});
-    await queryClient.invalidateQueries({queryKey: PERMISSION_QUERY_KEY});
+    await requestPermission();
     if (showsMedicineNames === null) {
       saveShowsMedicineNames(
         await requestConfirmation({

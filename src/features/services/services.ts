@@ -2,6 +2,7 @@ import {type Database, openDatabase} from '../../shared/database/database';
 import type {Dependencies} from '../../shared/dependencies/dependencies';
 import {type ApiClient, createApiClient} from '../api/apiClient';
 import {createResponseCache, type ResponseCache} from '../api/responseCache';
+import {createReminderState, type ReminderState} from '../reminders/reminderState';
 import {PERSONAL_MIGRATIONS} from '../storage/personalMigrations';
 
 /** The dependencies with what the app builds on them. Usable without React. */
@@ -9,6 +10,7 @@ export type Services = Dependencies & {
   database: Database;
   apiClient: ApiClient;
   responseCache: ResponseCache;
+  reminderState: ReminderState;
 };
 
 const createServices = async (dependencies: Dependencies): Promise<Services> => ({
@@ -16,6 +18,7 @@ const createServices = async (dependencies: Dependencies): Promise<Services> => 
   database: await openDatabase(dependencies.sqliteDriver, 'personal', PERSONAL_MIGRATIONS),
   apiClient: createApiClient(dependencies.httpOptions),
   responseCache: createResponseCache(dependencies.sqliteDriver),
+  reminderState: createReminderState(),
 });
 
 const servicesByDependencies = new WeakMap<Dependencies, Promise<Services>>();

@@ -5,15 +5,17 @@ import {useTranslation} from 'react-i18next';
 
 import {useNotificationPermission} from '../../features/reminders/useNotificationPermission';
 import {useReminderSetup} from '../../features/reminders/useReminderSetup';
+import {useReminderStatus} from '../../features/reminders/useReminderStatus';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
-/** Renders only when the system blocks or delays reminders. Show it where a reminder is on. */
+/** Renders only when the system blocks, refuses or delays reminders. Show it where a reminder is on. */
 export const ReminderPermissionBanner = (): ReactElement | null => {
   const {t} = useTranslation(['reminders', 'common']);
   const {notifier} = useDependencies();
   const permission = useNotificationPermission();
+  const status = useReminderStatus();
   const setUpReminders = useReminderSetup();
 
   if (permission && permission.notifications !== 'granted') {
@@ -29,6 +31,19 @@ export const ReminderPermissionBanner = (): ReactElement | null => {
           title={t('blocked.title')}
           message={t('blocked.message')}
           action={action}
+        />
+      </Gutter>
+    );
+  }
+  if (status.isError) {
+    return (
+      <Gutter>
+        <Banner
+          tone="danger"
+          icon={BellOff}
+          title={t('failed.title')}
+          message={t('failed.message')}
+          action={{title: t('failed.retry'), onPress: () => status.refetch()}}
         />
       </Gutter>
     );

@@ -1,0 +1,102 @@
+import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {getMedication} from '../../../src/features/medications/medicationRepository';
+import {syncReminders} from '../../../src/features/reminders/reminderSync';
+import {markDose} from '../../support/medicationBuilders';
+import {createReminderPhone} from '../../support/reminderPhone';
+
+const MORNING_ID = 'intake-2027-01-11-08:00';
+
+const listStates = async ({database}) =>
+  (await listDueDoses(database, {startDate: '2027-01-11', endDate: '2027-01-12'})).map(
+    dose => dose.log?.state ?? 'unmarked',
+  );
+
+const createPhoneAfterDelivery = async () => {
+  const phone = await createReminderPhone({showsNames: true, medications: [{stockCount: 10}]});
+  await phone.advanceClock('2027-01-11T08:05+01:00');
+  return phone;
+};
+
+describe('a dose due at 23:30 and confirmed at 00:20', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await createReminderPhone({showsNames: true, medications: [{times: ['23:30']}]});
+    await phone.advanceClock('2027-01-12T00:20+01:00');
+    await phone.notifier.respondToNotification('intake-2027-01-11-23:30', 'taken');
+  });
+
+  it('is logged for the day on which it was due', async () => {
+    expect(await listStates(phone.services)).toEqual(['taken', 'unmarked']);
+  });
+
+  it("does not suppress the next day's reminder", async () => {
+    await phone.advanceClock('2027-01-12T23:30+01:00');
+
+    expect(phone.listDisplayedIds()).toEqual(['intake-2027-01-12-23:30']);
+  });
+});
+
+it('deducts the stock once when a dose is confirmed from the notification and from Today', async () => {
+  const {services, notifier} = await createPhoneAfterDelivery();
+
+  await notifier.respondToNotification(MORNING_ID, 'taken');
+  await markDose(services);
+
+  expect((await getMedication(services.database, 'ramipril')).stockCount).toBe(9);
+});
+
+it('keeps a skipped dose skipped when an outdated notification is confirmed', async () => {
+  const {services, notifier} = await createPhoneAfterDelivery();
+  await markDose(services, {state: 'skipped'});
+
+  await notifier.respondToNotification(MORNING_ID, 'taken');
+
+  expect(await listStates(services)).toEqual(['skipped', 'unmarked']);
+});
+
+it('reminds again 15 minutes after a snooze, also after another synchronisation', async () => {
+  const {services, notifier, advanceClock, device} = await createPhoneAfterDelivery();
+
+  await notifier.respondToNotification(MORNING_ID, 'snooze');
+  await syncReminders(services);
+  await advanceClock('2027-01-11T08:20+01:00');
+
+  expect(device.getState().displayedNotifications).toMatchObject([
+    {id: 'intake-2027-01-11-08:20', title: 'Anna: medication at 08:00'},
+  ]);
+});
+
+it('removes a displayed notification once its dose is marked in the app', async () => {
+  const {services, listDisplayedIds} = await createPhoneAfterDelivery();
+
+  await markDose(services);
+  await syncReminders(services);
+
+  expect(listDisplayedIds()).toEqual([]);
+});
+
+it('keeps reminding for a month without the app being opened when deliveries run the handler', async () => {
+  const {advanceClock, listDisplayedIds} = await createReminderPhone();
+
+  await advanceClock('2027-02-11T08:00+01:00');
+
+  expect(listDisplayedIds()).toContain('intake-2027-02-11-08:00');
+});
+
+it('ends with a request to open the app when deliveries run no handler', async () => {
+  const {advanceClock, removeHandler, listDisplayedIds} = await createReminderPhone();
+  removeHandler();
+
+  await advanceClock('2027-02-11T08:00+01:00');
+
+  expect(listDisplayedIds().at(-1)).toBe('coverageEnd-2027-01-24-08:01');
+});
+
+it('removes a reminder that Android replays after the phone was off', async () => {
+  const {device, advanceClock, listDisplayedIds} = await createReminderPhone();
+  device.updateState({currentTime: new Date('2027-01-11T15:00+01:00')});
+
+  await advanceClock('2027-01-11T15:01+01:00');
+
+  expect(listDisplayedIds()).toEqual([]);
+});

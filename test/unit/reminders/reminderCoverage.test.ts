@@ -1,0 +1,169 @@
+import fc from 'fast-check';
+import moment from 'moment-timezone';
+
+import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {
+  pauseMedication,
+  resumeMedication,
+} from '../../../src/features/medications/medicationActions';
+import {findMedication} from '../../../src/features/medications/medicationRepository';
+import {listTargets} from '../../../src/features/reminders/notificationContent';
+import {syncReminders} from '../../../src/features/reminders/reminderSync';
+import {addDays} from '../../../src/shared/datetime/localDate';
+import {getCurrentLocalDateTime} from '../../../src/shared/datetime/zonedTime';
+import {markDose, storeMedication} from '../../support/medicationBuilders';
+import {createReminderPhone} from '../../support/reminderPhone';
+
+const SEEDED = {seed: 20270111, numRuns: 40};
+// The days before the spring and autumn clock changes of Berlin and of New York.
+const START_TIMES = [
+  '2027-03-26T23:10Z',
+  '2027-10-29T23:10Z',
+  '2027-03-12T06:40Z',
+  '2027-11-05T05:20Z',
+];
+
+const timeArbitrary = fc.constantFrom(
+  '00:00',
+  '01:30',
+  '02:00',
+  '02:30',
+  '03:30',
+  '08:00',
+  '12:15',
+  '18:00',
+  '23:59',
+);
+const idArbitrary = fc.constantFrom('anna-1', 'anna-2', 'ben-1');
+const medicationArbitrary = fc
+  .record({
+    id: idArbitrary,
+    frequency: fc.oneof(
+      fc.constant({kind: 'daily'}),
+      fc.record({
+        kind: fc.constant('weekdays'),
+        weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], {minLength: 1}),
+      }),
+      fc.record({kind: fc.constant('interval'), intervalDays: fc.integer({min: 2, max: 20})}),
+      fc.record({
+        kind: fc.constant('cycle'),
+        intakeDays: fc.integer({min: 1, max: 21}),
+        breakDays: fc.integer({min: 1, max: 7}),
+      }),
+    ),
+    intakeTimes: fc.uniqueArray(
+      fc.record({
+        time: timeArbitrary,
+        amount: fc.constant(1),
+        reminderOn: fc.constantFrom(true, true, true, false),
+      }),
+      {minLength: 1, maxLength: 8, selector: ({time}) => time},
+    ),
+  })
+  .map(medication => ({...medication, profileId: medication.id.split('-')[0]}));
+
+const stepArbitrary = fc.oneof(
+  fc.record({
+    type: fc.constant('saveMedication'),
+    medication: medicationArbitrary,
+    changeStart: fc.constantFrom('today', 'tomorrow'),
+  }),
+  fc.record({type: fc.constant('togglePause'), medicationId: idArbitrary}),
+  fc.record({
+    type: fc.constant('markDose'),
+    medicationId: idArbitrary,
+    time: timeArbitrary,
+    state: fc.constantFrom('taken', 'skipped', null),
+  }),
+  fc.record({type: fc.constant('advanceClock'), minutes: fc.integer({min: 1, max: 3000})}),
+  fc.record({
+    type: fc.constant('changeZone'),
+    timeZone: fc.constantFrom(
+      'Europe/Berlin',
+      'America/New_York',
+      'Asia/Kolkata',
+      'Pacific/Auckland',
+    ),
+  }),
+);
+
+const STEP_RUNNERS = {
+  saveMedication: ({services}, {medication, changeStart}) =>
+    storeMedication(services, medication, changeStart),
+  togglePause: ({services: {database, clock}}, {medicationId}) =>
+    database.runTransaction(async transaction => {
+      const isPaused = (await findMedication(transaction, medicationId))?.status === 'paused';
+      await (isPaused ? resumeMedication : pauseMedication)(transaction, medicationId, clock);
+    }),
+  markDose: ({services}, step) =>
+    markDose(services, {...step, date: getCurrentLocalDateTime(services.clock).date}),
+  advanceClock: ({services, advanceClock}, {minutes}) =>
+    advanceClock(services.clock.getCurrentTime().getTime() + minutes * 60_000),
+  changeZone: ({device}, {timeZone}) => device.updateState({timeZone}),
+};
+
+const assertAfterEachStep = checkInvariant =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...START_TIMES),
+      fc.constantFrom(12, 64),
+      medicationArbitrary,
+      fc.array(stepArbitrary, {minLength: 3}),
+      async (time, notificationCapacity, medication, steps) => {
+        const phone = await createReminderPhone({
+          time,
+          notificationCapacity,
+          medications: [medication],
+        });
+        phone.removeHandler();
+        for (const step of steps) {
+          await STEP_RUNNERS[step.type](phone, step);
+          await checkInvariant(phone, await syncReminders(phone.services));
+        }
+      },
+    ),
+    SEEDED,
+  );
+
+const listUpcomingDoses = async ({clock, database}) => {
+  const startDate = getCurrentLocalDateTime(clock).date;
+  const doses = await listDueDoses(database, {startDate, endDate: addDays(startDate, 40)});
+  return doses
+    .filter(dose => dose.reminderOn && !dose.log)
+    .map(({id, date, time}) => ({
+      id,
+      dueAt: moment.tz(`${date}T${time}`, clock.getTimeZone()).toDate(),
+    }))
+    .filter(({dueAt}) => dueAt > clock.getCurrentTime());
+};
+
+it('covers each due dose with exactly one notification at its time, up to the covered date', () =>
+  assertAfterEachStep(async ({services, listPending}, {coveredUntil}) => {
+    const expectedDoses = (await listUpcomingDoses(services)).filter(
+      ({dueAt}) => coveredUntil === null || dueAt <= coveredUntil,
+    );
+    const notifiedDoses = listPending('intake').flatMap(notification =>
+      listTargets(notification).map(
+        ({recordId, date, time}) =>
+          `${recordId}/${date}/${time} ${notification.date.toISOString()}`,
+      ),
+    );
+
+    expect(notifiedDoses.sort()).toEqual(
+      expectedDoses.map(({id, dueAt}) => `${id} ${dueAt.toISOString()}`).sort(),
+    );
+  }));
+
+it('asks the user to open the app exactly when doses follow the covered date', () =>
+  assertAfterEachStep(async ({services, listPending}, {coveredUntil}) => {
+    const hasLaterDose = (await listUpcomingDoses(services)).some(
+      ({dueAt}) => dueAt > coveredUntil,
+    );
+
+    expect(listPending('coverageEnd')).toHaveLength(hasLaterDose ? 1 : 0);
+  }));
+
+it('never plans more notifications than the capacity', () =>
+  assertAfterEachStep(({notifier}, {plannedCount}) => {
+    expect(plannedCount).toBeLessThanOrEqual(notifier.capacity);
+  }));
