@@ -10,7 +10,7 @@ module.exports = {
     {
       test: filename =>
         /src[\\/]native[\\/]/.test(filename ?? '') && !filename.includes('node_modules'),
-      plugins: ['module:react-native-dotenv'],
+      plugins: [['module:react-native-dotenv', {path: `${__dirname}/.env`}]],
     },
   ],
 };

@@ -7,6 +7,8 @@ export type DeviceAuthentication = {
   authenticateUser: (labels: {
     prompt: string;
     cancel: string;
+    /** The iOS button that switches from biometrics to the phone's passcode. */
+    passcodeFallback: string;
   }) => Promise<'succeeded' | 'cancelled' | 'failed'>;
 };
 

@@ -1,0 +1,262 @@
+import type {NotificationRequest, Notifier} from '../../src/shared/dependencies/notifier';
+
+// notifee's JavaScript runs with its validators. Only its native module is replaced.
+const EVENT_NAME = 'app.notifee.notification-event';
+const EVENT_TYPES = {press: 1, actionPress: 2, delivered: 3, triggerCreated: 7};
+
+const LABELS = {
+  channelName: 'Reminders',
+  takenAction: 'Taken',
+  snoozeAction: 'Snooze',
+  hiddenPreview: 'Reminder',
+};
+
+const REQUEST: NotificationRequest = {
+  id: 'intake-0800',
+  title: 'Anna & Ben',
+  body: 'Ramipril <5 mg>',
+  actions: 'takenAndSnooze',
+  data: {date: '2100-01-11'},
+  date: new Date('2100-01-11T07:00:00Z'),
+};
+
+const loadNotifier = async (os: 'ios' | 'android', {alarm = 1, authorizationStatus = 1} = {}) => {
+  const listeners: Record<string, (event: unknown) => void> = {};
+  const headlessTasks: Record<string, () => (event: unknown) => Promise<void>> = {};
+  const nativeModule = {
+    ANDROID_API_LEVEL: 35,
+    createChannel: jest.fn(async () => {}),
+    setNotificationCategories: jest.fn(),
+    createTriggerNotification: jest.fn().mockResolvedValue(undefined),
+    cancelAllNotificationsWithIds: jest.fn(),
+    getTriggerNotifications: jest.fn(),
+    getDisplayedNotifications: jest.fn(),
+    getInitialNotification: jest.fn(),
+    getNotificationSettings: async () => ({authorizationStatus, android: {alarm}, ios: {}}),
+    isChannelBlocked: jest.fn(async () => false),
+    isBatteryOptimizationEnabled: async () => true,
+    getPowerManagerInfo: async () => ({activity: 'PowerManagerActivity'}),
+  };
+  const openAppSettings = jest.fn();
+  jest.resetModules();
+  jest.doMock('react-native', () => ({
+    Platform: {OS: os},
+    Linking: {openSettings: openAppSettings},
+    NativeModules: {NotifeeApiModule: nativeModule},
+    AppRegistry: {registerHeadlessTask: (name, getTask) => (headlessTasks[name] = getTask)},
+    NativeEventEmitter: class {
+      addListener = (name, listener) => (listeners[name] = listener);
+    },
+  }));
+  const notifier: Notifier = require('../../src/native/notifications/notifier').createNotifier();
+  const handleEvent = jest.fn();
+  notifier.setEventHandler(handleEvent);
+  await notifier.configureLabels(LABELS);
+  await notifier.scheduleNotification(REQUEST);
+  const [notification, trigger] = nativeModule.createTriggerNotification.mock.calls[0];
+  const buildEvent = (type: number, id?: string) => ({
+    type,
+    detail: {notification, pressAction: id && {id}},
+  });
+
+  return {
+    notifier,
+    nativeModule,
+    notification,
+    trigger,
+    handleEvent,
+    openAppSettings,
+    library: require('@notifee/react-native'),
+    emitInForeground: (type: number, id?: string) => listeners[EVENT_NAME](buildEvent(type, id)),
+    emitInBackground: (type: number, id?: string) =>
+      headlessTasks[EVENT_NAME]()(buildEvent(type, id)),
+  };
+};
+
+describe('on Android', () => {
+  it('creates a channel with sound and high importance', async () => {
+    const {nativeModule, notification, library} = await loadNotifier('android');
+
+    expect(nativeModule.createChannel).toHaveBeenCalledWith(
+      expect.objectContaining({
+        id: notification.android.channelId,
+        sound: 'default',
+        importance: library.AndroidImportance.HIGH,
+      }),
+    );
+  });
+
+  it.each([
+    {alarm: 1, expectedType: 'SET_EXACT_AND_ALLOW_WHILE_IDLE'},
+    {alarm: 0, expectedType: 'SET_AND_ALLOW_WHILE_IDLE'},
+  ])('sets $expectedType when the alarm permission is $alarm', async ({alarm, expectedType}) => {
+    const {trigger, library} = await loadNotifier('android', {alarm});
+
+    expect(trigger).toMatchObject({
+      timestamp: REQUEST.date.getTime(),
+      repeatFrequency: library.RepeatFrequency.NONE,
+      alarmManager: {type: library.AlarmType[expectedType]},
+    });
+  });
+
+  it('escapes text that the system would parse as HTML', async () => {
+    const {notification} = await loadNotifier('android');
+
+    expect(notification).toMatchObject({title: 'Anna &amp; Ben', body: 'Ramipril &lt;5 mg>'});
+  });
+
+  it('opens the app for a tap but not for an action', async () => {
+    const {notification} = await loadNotifier('android');
+
+    expect(notification.android.pressAction).toEqual({id: 'default', launchActivity: 'default'});
+    expect(notification.android.actions).toEqual([
+      {title: 'Taken', pressAction: {id: 'taken'}},
+      {title: 'Snooze', pressAction: {id: 'snooze'}},
+    ]);
+  });
+
+  it('lists a pending notification as it was scheduled', async () => {
+    const {notifier, nativeModule, notification, trigger} = await loadNotifier('android');
+    nativeModule.getTriggerNotifications.mockResolvedValue([{notification, trigger}]);
+
+    expect(await notifier.listPendingNotifications()).toEqual([REQUEST]);
+  });
+
+  it("omits the system's group summary from the displayed notifications", async () => {
+    const {notifier, nativeModule, notification} = await loadNotifier('android');
+    nativeModule.getDisplayedNotifications.mockResolvedValue([
+      {notification: {id: '2147483647'}},
+      {notification},
+    ]);
+
+    expect(await notifier.listDisplayedNotifications()).toEqual([REQUEST]);
+  });
+
+  it('cancels nothing for an empty list of ids', async () => {
+    const {notifier, nativeModule} = await loadNotifier('android');
+
+    await notifier.cancelNotifications([]);
+
+    expect(nativeModule.cancelAllNotificationsWithIds.mock.calls[0][0]).toEqual([]);
+  });
+
+  it('reports each restriction, and a blocked channel as denied', async () => {
+    const {notifier, nativeModule} = await loadNotifier('android', {alarm: 0});
+    nativeModule.isChannelBlocked.mockResolvedValue(true);
+
+    expect(await notifier.getPermissionStatus()).toEqual({
+      notifications: 'denied',
+      areExactAlarmsAllowed: false,
+      isBatteryOptimised: true,
+      hasPowerManager: true,
+    });
+  });
+});
+
+describe('on iOS', () => {
+  it('schedules a time-sensitive notification with sound and unescaped text', async () => {
+    const {notification} = await loadNotifier('ios');
+
+    expect(notification).toMatchObject({
+      title: 'Anna & Ben',
+      ios: {sound: 'default', interruptionLevel: 'timeSensitive'},
+    });
+  });
+
+  it('registers actions that open the app', async () => {
+    const {nativeModule, notification} = await loadNotifier('ios');
+
+    const [categories] = nativeModule.setNotificationCategories.mock.calls[0];
+
+    expect(categories.find(({id}) => id === notification.ios.categoryId)).toMatchObject({
+      hiddenPreviewsBodyPlaceholder: 'Reminder',
+      actions: [
+        {id: 'taken', title: 'Taken', foreground: true},
+        {id: 'snooze', title: 'Snooze', foreground: true},
+      ],
+    });
+  });
+
+  it("reports none of Android's restrictions", async () => {
+    const {notifier} = await loadNotifier('ios', {authorizationStatus: -1});
+
+    expect(await notifier.getPermissionStatus()).toEqual({
+      notifications: 'undetermined',
+      areExactAlarmsAllowed: true,
+      isBatteryOptimised: false,
+      hasPowerManager: false,
+    });
+  });
+
+  it("opens the app's page in the system settings", async () => {
+    const {notifier, openAppSettings} = await loadNotifier('ios');
+
+    await notifier.openSettings('notifications');
+
+    expect(openAppSettings).toHaveBeenCalled();
+  });
+});
+
+describe('events', () => {
+  it.each([
+    {type: EVENT_TYPES.press, actionId: 'default', expectedType: 'press'},
+    {type: EVENT_TYPES.actionPress, actionId: 'taken', expectedType: 'taken'},
+    {type: EVENT_TYPES.delivered, actionId: undefined, expectedType: 'delivered'},
+  ])('forwards $expectedType from the background', async ({type, actionId, expectedType}) => {
+    const {emitInBackground, handleEvent} = await loadNotifier('android');
+
+    await emitInBackground(type, actionId);
+
+    expect(handleEvent.mock.calls).toEqual([[{type: expectedType, notification: REQUEST}]]);
+  });
+
+  it('forwards an action from the foreground', async () => {
+    const {emitInForeground, handleEvent} = await loadNotifier('ios');
+
+    emitInForeground(EVENT_TYPES.actionPress, 'snooze');
+
+    expect(handleEvent.mock.calls).toEqual([[{type: 'snooze', notification: REQUEST}]]);
+  });
+
+  it('ignores the event that scheduling raises', async () => {
+    const {emitInBackground, handleEvent} = await loadNotifier('android');
+
+    await emitInBackground(EVENT_TYPES.triggerCreated);
+
+    expect(handleEvent).not.toHaveBeenCalled();
+  });
+
+  it('returns no launch event for a response that the handler has received', async () => {
+    const {notifier, nativeModule, notification, emitInBackground} = await loadNotifier('android');
+    nativeModule.getInitialNotification.mockResolvedValue({
+      notification,
+      pressAction: {id: 'snooze'},
+    });
+
+    await emitInBackground(EVENT_TYPES.actionPress, 'snooze');
+
+    expect(await notifier.getLaunchEvent()).toBeNull();
+  });
+
+  it('does not forward a response that it has returned as the launch event', async () => {
+    const {notifier, nativeModule, notification, emitInForeground, handleEvent} =
+      await loadNotifier('ios');
+    nativeModule.getInitialNotification.mockResolvedValue({
+      notification,
+      pressAction: {id: 'taken'},
+    });
+
+    const launchEvent = await notifier.getLaunchEvent();
+    emitInForeground(EVENT_TYPES.actionPress, 'taken');
+
+    expect(launchEvent).toEqual({type: 'taken', notification: REQUEST});
+    expect(handleEvent).not.toHaveBeenCalled();
+  });
+
+  it('returns no launch event for an intent that Android replays', async () => {
+    const {notifier, nativeModule, notification} = await loadNotifier('android');
+    nativeModule.getInitialNotification.mockResolvedValue({notification});
+
+    expect(await notifier.getLaunchEvent()).toBeNull();
+  });
+});
