@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {DiseaseGroup} from '../../features/vaccinations/diseases';
 import {formatDate} from '../../shared/datetime/dateFormat';
@@ -30,20 +30,24 @@ export const DiseaseCard = ({group, onSelect}: DiseaseCardProps): ReactElement =
         </AppText>
       </WrapRow>
       {group.vaccinations.map(({id, date, vaccineName, doseNumber}) => {
-        const details = [vaccineName, doseNumber && t('history.dose', {doseNumber})].filter(
-          Boolean,
-        );
+        const doseText = doseNumber === null ? null : t('history.dose', {doseNumber});
+        const dateText = formatDate(date, 'medium', i18n.language);
         return (
           <Touchable
             key={id}
-            aria-label={[diseaseName, formatDate(date, 'medium', i18n.language), ...details].join(
-              ', ',
-            )}
+            aria-label={[diseaseName, dateText, vaccineName, doseText].filter(Boolean).join(', ')}
             style={styles.dose}
             onPress={() => onSelect(id)}>
             <WrapRow style={styles.doseContent}>
               <Badge text={formatDate(date, 'numeric', i18n.language)} />
-              <AppText>{details.join(' · ')}</AppText>
+              <View style={styles.vaccine}>
+                <AppText>{vaccineName}</AppText>
+                {doseText !== null && (
+                  <AppText variant="metadata" color="textSecondary">
+                    {doseText}
+                  </AppText>
+                )}
+              </View>
             </WrapRow>
             <Icon icon={ChevronRight} color="iconDecorative" />
           </Touchable>
@@ -62,5 +66,6 @@ const styles = StyleSheet.create({
     gap: SPACING.chip,
     paddingVertical: SPACING.chip,
   },
-  doseContent: {flex: 1},
+  doseContent: {flex: 1, columnGap: SPACING.gutter},
+  vaccine: {flexGrow: 1, flexBasis: 120},
 });

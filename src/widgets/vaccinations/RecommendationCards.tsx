@@ -11,7 +11,6 @@ import {formatDate} from '../../shared/datetime/dateFormat';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
-import {Banner} from '../../shared/ui/feedback/Banner';
 import {Card} from '../../shared/ui/layout/Card';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
@@ -73,7 +72,9 @@ export const RecommendationCards = ({
         />
       </RowGroup>
       <Gutter>
-        <Banner message={t('info.disclaimer')} />
+        <AppText variant="metadata" color="textSecondary" isCentered>
+          {t('info.disclaimer')}
+        </AppText>
       </Gutter>
     </>
   );

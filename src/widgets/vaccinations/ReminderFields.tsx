@@ -54,10 +54,15 @@ export const ReminderFields = ({form, context}: ReminderFieldsProps): ReactEleme
         <Banner
           icon={CalendarClock}
           title={formatCalendarDose(suggestion.calendarRow, t)}
-          message={t('edit.suggestion', {
-            diseases: formatDiseaseNames(suggestion.diseaseCodes, t),
-            age: formatCalendarAge(suggestion.calendarRow, t),
-          })}
+          message={t(
+            suggestion.calendarRow.kind === 'booster'
+              ? 'edit.boosterSuggestion'
+              : 'edit.suggestion',
+            {
+              diseases: formatDiseaseNames(suggestion.diseaseCodes, t),
+              age: formatCalendarAge(suggestion.calendarRow, t),
+            },
+          )}
           action={{
             title: t('edit.acceptSuggestion', {
               date: formatDate(suggestion.dueDate, 'medium', i18n.language),

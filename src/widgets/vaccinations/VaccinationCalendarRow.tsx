@@ -33,7 +33,7 @@ export const VaccinationCalendarRow = ({
       accessible
       style={[
         styles.row,
-        {backgroundColor: isHighlighted ? colors.accentTint : colors.background},
+        {backgroundColor: isHighlighted ? colors.accentTint : colors.surfaceMuted},
       ]}>
       <WrapRow style={styles.heading}>
         <AppText variant="button" color={isHighlighted ? 'accent' : 'textPrimary'}>

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     gap: SPACING.chip,
     paddingHorizontal: SPACING.row,
   },
-  card: {gap: 0, paddingBottom: SPACING.chip},
+  card: {gap: SPACING.tight, paddingBottom: SPACING.chip},
 });

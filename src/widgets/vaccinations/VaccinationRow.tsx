@@ -19,7 +19,7 @@ export const VaccinationRow = ({vaccination, onPress}: VaccinationRowProps): Rea
   const diseaseNames = formatDiseaseNames(vaccination.diseaseCodes, t);
   return (
     <ActionRow
-      leading={<VaccineAvatar name={vaccineName} />}
+      leading={<VaccineAvatar name={vaccineName} size={36} />}
       title={vaccineName}
       subtitle={`${details.join(' · ')}\n${diseaseNames}`.trim()}
       label={[vaccineName, ...details, diseaseNames].filter(Boolean).join(', ')}

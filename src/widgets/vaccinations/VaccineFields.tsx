@@ -65,7 +65,7 @@ export const VaccineFields = ({
           <ClearButton fieldLabel={label} onPress={clearVaccine} />
         </FieldFrame>
       )}
-      <WrapRow style={styles.buttons}>
+      <WrapRow>
         <Button
           variant="tinted"
           icon={List}
@@ -98,7 +98,6 @@ export const VaccineFields = ({
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 0},
-  buttons: {paddingTop: SPACING.chip},
+  card: {gap: SPACING.chip},
   button: {flexGrow: 1, paddingHorizontal: SPACING.gutter},
 });
