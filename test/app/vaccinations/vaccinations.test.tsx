@@ -1,0 +1,309 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {
+  listOpenVaccinationReminders,
+  listVaccinations,
+} from '../../../src/features/vaccinations/vaccinationRepository';
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {ANNA, BEN, buildProfile} from '../../support/profileBuilders';
+import {renderApp, restartApp} from '../../support/renderApp';
+import {
+  pickDateTime,
+  pressButton,
+  pressControl,
+  pressTab,
+  typeText,
+  updateDevice,
+} from '../../support/userActions';
+import {getVaccine, storeVaccinations, VACCINE_ROUTES} from '../../support/vaccinationBuilders';
+
+const ROUTES = {
+  ...VACCINE_ROUTES,
+  '/vaccines': ['boostrix', 'hexyon', 'repevax'].map(getVaccine),
+  '/vaccines/by-barcode/02042959': [getVaccine('repevax')],
+};
+const OVERDUE_DOSE = {
+  vaccineCode: 'avaxim',
+  date: '2026-02-02',
+  doseNumber: 1,
+  dueDate: '2026-08-03',
+};
+
+const navigateToVaccinations = async () => {
+  await pressTab('My Health');
+  await pressButton(/^Vaccinations/);
+};
+
+const openVaccinations = async (entries = [], options = {}) => {
+  const app = await renderApp({
+    routes: ROUTES,
+    seedRecords: services => storeVaccinations(services, entries),
+    ...options,
+  });
+  await navigateToVaccinations();
+  return {...app, database: app.services.database};
+};
+
+const startRecord = async method => {
+  await pressButton('Add vaccination');
+  await pressButton(method);
+};
+
+const saveRecord = async () => {
+  await pressButton('Save');
+  await screen.findByText('Vaccination saved');
+};
+
+describe('Vaccinations', () => {
+  it('shows a vaccination only under the profile that it was added to', async () => {
+    await openVaccinations([], {profiles: [ANNA, BEN]});
+    await pressButton('Switch profile, currently Anna');
+    await pressControl('radio', 'Ben');
+    await screen.findByLabelText('Switch profile, currently Ben');
+
+    await startRecord('Choose from the list');
+    await pressButton(/^Boostrix, /);
+    await saveRecord();
+    expect(await screen.findByLabelText(/^Boostrix, 11 Jan 2027/)).toBeOnTheScreen();
+    await pressButton('Switch profile, currently Ben');
+    await pressControl('radio', 'Anna');
+
+    expect(await screen.findByText('No vaccinations yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Boostrix')).toBeNull();
+  });
+
+  it('lists a combination vaccine accessibly under each of its diseases', async () => {
+    await openVaccinations([{vaccineCode: 'repevax'}, OVERDUE_DOSE]);
+
+    await pressTab('By disease');
+
+    expect(screen.getAllByLabelText(/2 Mar 2026, Repevax$/)).toHaveLength(4);
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+
+  it('puts overdue reminders above upcoming ones, and both above the records', async () => {
+    await openVaccinations([{vaccineCode: 'tetana', dueDate: '2036-03-02'}, OVERDUE_DOSE]);
+
+    const rows = await screen.findAllByLabelText(/Avaxim|Tetana/);
+
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+      'Hepatitis A, Last dose: Avaxim, Overdue since 3 Aug 2026',
+      'Tetanus, Last dose: Tetana, Due 2 Mar 2036',
+      'Tetana, 2 Mar 2026, Tetanus',
+      'Avaxim, 2 Feb 2026, Dose 1, Hepatitis A',
+    ]);
+  });
+
+  it('completes a reminder by recording the next dose', async () => {
+    await openVaccinations([OVERDUE_DOSE]);
+
+    await pressButton(/Overdue since/);
+    await pressButton('Record the next dose');
+    await screen.findByText('Completes your reminder for Avaxim, due 3 Aug 2026.');
+    await saveRecord();
+
+    expect(await screen.findByLabelText(/^Avaxim, 11 Jan 2027, Dose 2/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Overdue since/)).toBeNull();
+  });
+
+  it('marks a reminder as done without a dose', async () => {
+    await openVaccinations([OVERDUE_DOSE]);
+
+    await pressButton(/Overdue since/);
+    await pressButton('Mark as done');
+
+    await waitFor(() => expect(screen.queryByText('Next vaccinations')).not.toBeOnTheScreen());
+  });
+});
+
+describe('Vaccination edit', () => {
+  it('saves a typed vaccine with its diseases while offline', async () => {
+    const {database} = await openVaccinations([], {deviceState: {isConnected: false}});
+
+    await startRecord('Type it in');
+    await typeText('Vaccine', ' Tetanol ');
+    await pressButton(/^Against/);
+    await pressControl('checkbox', 'Tetanus');
+    await pressButton('Done');
+    await typeText('Dose number (optional)', '3');
+    await typeText('Practice or pharmacy (optional)', 'Praxis am Markt');
+    await typeText('Notes (optional)', 'Left arm');
+    await saveRecord();
+
+    expect(await listVaccinations(database, 'anna')).toMatchObject([
+      {
+        vaccineCode: null,
+        vaccineName: 'Tetanol',
+        diseaseCodes: ['tetanus'],
+        date: '2027-01-11',
+        doseNumber: 3,
+        vaccinationLocation: 'Praxis am Markt',
+        notes: 'Left arm',
+      },
+    ]);
+  });
+
+  it('fills in the vaccine and batch from a scan and keeps the typed notes', async () => {
+    const {database} = await openVaccinations();
+    await startRecord('Type it in');
+    await typeText('Notes (optional)', 'Left arm');
+
+    await pressButton('Scan the pack');
+    fireEvent(await screen.findByTestId('scanner'), 'scan', '01041500204295991728033110X3B41');
+    await screen.findByLabelText('Vaccine, Repevax');
+    await saveRecord();
+
+    expect(await listVaccinations(database, 'anna')).toMatchObject([
+      {vaccineCode: 'repevax', batch: 'X3B41', notes: 'Left arm'},
+    ]);
+  });
+
+  it('blocks a date in the future', async () => {
+    const {database} = await openVaccinations([{date: '2026-03-02'}]);
+    await pressButton(/^Boostrix, /);
+
+    await pickDateTime('Date of vaccination', '2027-01-12');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Choose today or an earlier day.')).toBeOnTheScreen();
+    expect(await listVaccinations(database, 'anna')).toMatchObject([{date: '2026-03-02'}]);
+  });
+
+  it('offers the ten-year booster accessibly, and sets no reminder by itself', async () => {
+    const {database} = await openVaccinations([{date: '2026-03-02'}]);
+    await pressButton(/^Boostrix, /);
+    await screen.findByText('Booster, every 10 years');
+    expect(findAccessibilityViolations()).toEqual([]);
+
+    await saveRecord();
+
+    expect(await listOpenVaccinationReminders(database)).toEqual([]);
+  });
+
+  it('saves the confirmed booster date and requests the notification permission', async () => {
+    const {database, device} = await openVaccinations([{date: '2026-03-02'}], {
+      deviceState: {notificationPermission: 'undetermined'},
+    });
+    await pressButton(/^Boostrix, /);
+
+    await pressButton('Use 2 Mar 2036');
+    await pressButton('Save');
+
+    await waitFor(() => expect(device.getState().notificationPermission).toBe('granted'));
+    expect(await listOpenVaccinationReminders(database)).toMatchObject([
+      {dueDate: '2036-03-02', diseaseCodes: ['tetanus', 'diphtheria']},
+    ]);
+  });
+
+  it('withdraws the ten-year offer when an infant vaccine is picked', async () => {
+    await openVaccinations([{vaccineCode: 'boostrix'}]);
+    await pressButton(/^Boostrix, /);
+    await screen.findByText('Booster, every 10 years');
+
+    await pressButton('Choose from the list');
+    await pressButton(/^Hexyon, /);
+
+    await screen.findByLabelText('Vaccine, Hexyon');
+    expect(screen.queryByText('Booster, every 10 years')).toBeNull();
+  });
+
+  it('keeps the input when saving fails', async () => {
+    const {sqlFaults} = await openVaccinations();
+    await startRecord('Type it in');
+    await typeText('Vaccine', 'Tetanol');
+
+    sqlFaults.failWriteAfter(0);
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^That could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Vaccine')).toHaveDisplayValue('Tetanol');
+  });
+
+  it('asks before discarding a newly picked vaccine', async () => {
+    await openVaccinations([{vaccineCode: 'boostrix'}]);
+    await pressButton(/^Boostrix, /);
+    await pressButton('Choose from the list');
+    await pressButton(/^Repevax, /);
+    await screen.findByLabelText('Vaccine, Repevax');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('deletes a record with its reminder after confirmation', async () => {
+    await openVaccinations([OVERDUE_DOSE]);
+    await pressButton(/^Avaxim, /);
+
+    await pressButton('Delete vaccination');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No vaccinations yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Next vaccinations')).toBeNull();
+  });
+});
+
+describe('Vaccine list and information', () => {
+  it('filters the accessible list by disease', async () => {
+    await openVaccinations();
+    await startRecord('Choose from the list');
+    await screen.findByText('Boostrix');
+
+    await typeText('Vaccine or disease', 'polio');
+
+    expect(await screen.findByText('Repevax')).toBeOnTheScreen();
+    expect(screen.queryByText('Boostrix')).toBeNull();
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+
+  it('carries the search text into the form when the list cannot be loaded', async () => {
+    await openVaccinations([], {deviceState: {isConnected: false}});
+    await startRecord('Choose from the list');
+    await screen.findByText('No connection');
+
+    await typeText('Vaccine or disease', 'Tetanol');
+    await pressButton('Type it in');
+
+    expect(await screen.findByLabelText('Vaccine')).toHaveDisplayValue('Tetanol');
+  });
+
+  it("marks the calendar row for the profile's age, opened from a record", async () => {
+    await openVaccinations([{vaccineCode: 'boostrix'}], {
+      profiles: [buildProfile({birthDate: '1985-04-02'})],
+    });
+    await pressButton(/^Boostrix, /);
+
+    await pressButton('Vaccine information');
+    await pressControl('radio', 'Whooping cough');
+
+    expect(await screen.findAllByText('Anna’s age')).toHaveLength(1);
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+
+  it('shows the source and marks no row without a birth date, opened from the list', async () => {
+    await openVaccinations();
+    await startRecord('Choose from the list');
+
+    await pressButton('Information on Boostrix');
+
+    expect(
+      await screen.findByRole('link', {name: /^Source, as of 10 Sept? 2026, .*STIKO/}),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Anna’s age')).toBeNull();
+  });
+
+  it('keeps the information readable offline once the list was opened', async () => {
+    const app = await openVaccinations();
+    await pressButton(/^Recommendations/);
+    await screen.findByText('Boostrix');
+    await updateDevice(app.device, {isConnected: false});
+    await restartApp(app);
+    await navigateToVaccinations();
+
+    await pressButton(/^Recommendations/);
+    await pressButton(/^Boostrix, /);
+
+    expect(await screen.findByText('Booster, every 10 years')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Last updated 11 Jan 2027/)).toBeOnTheScreen();
+  });
+});
