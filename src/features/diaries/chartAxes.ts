@@ -1,6 +1,6 @@
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {DAY_MS} from '../../shared/datetime/localDate';
-import {formatDecimal} from '../../shared/numbers/decimalFormat';
+import {formatFixedDecimal} from '../../shared/numbers/decimalFormat';
 import {summariseValues} from './aggregation';
 import type {ChartData} from './chartSeries';
 import {type DiaryPeriod, getMonthStart, listPeriodDates} from './diaryPeriod';
@@ -28,7 +28,14 @@ export const createValueAxis = ({kind, series}: ChartData, language: string): Ch
   const min = Math.floor(extent.min / step) * step - margin;
   const max = Math.ceil(extent.max / step) * step + margin;
   const values = Array.from({length: (max - min) / step + 1}, (_, index) => min + index * step);
-  return {min, max, ticks: values.map(value => ({value, label: formatDecimal(value, language)}))};
+  return {
+    min,
+    max,
+    ticks: values.map(value => ({
+      value,
+      label: formatFixedDecimal(value, language, step < 1 ? 1 : 0),
+    })),
+  };
 };
 
 /** Selects at most `maxCount` evenly spaced items, clear of both ends. */

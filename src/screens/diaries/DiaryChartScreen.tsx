@@ -56,5 +56,5 @@ export const DiaryChartScreen = ({
 
 const styles = StyleSheet.create({
   actions: {paddingHorizontal: SPACING.gutter},
-  action: {flexGrow: 1, minWidth: '45%'},
+  action: {flexGrow: 1, minWidth: '48%'},
 });

@@ -20,7 +20,7 @@ import {TYPOGRAPHY} from '../../../shared/theme/typography';
 export const SERIES_COLORS: ColorToken[] = ['accentGraphic', 'chartSecondary'];
 
 const HEIGHT = 220;
-const PADDING = {top: 12, right: 8, bottom: 28, left: 36};
+const PADDING = {top: 12, right: 8, bottom: 28, left: 40};
 const MIN_MARKER_SPACING = 8;
 const BAR_WIDTH = {min: 2, max: 22, dayFraction: 0.7};
 /** Keeps a day with symptoms but no pain visible. */
@@ -78,8 +78,8 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
         <VictoryScatter
           key={`markers${color}`}
           data={means}
-          size={3.5}
-          style={{data: {fill: color, stroke: colors.surface, strokeWidth: 1.5}}}
+          size={3}
+          style={{data: {fill: color}}}
         />
       ),
     ];

@@ -52,5 +52,5 @@ export const DiaryAnalysisView = ({
 };
 
 const styles = StyleSheet.create({
-  statistics: {padding: SPACING.gutter},
+  statistics: {padding: SPACING.chip},
 });

@@ -5,7 +5,6 @@ import type {StatisticText} from '../../../features/diaries/analysisText';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {AppText} from '../../../shared/ui/AppText';
-import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 
 type StatisticsGridProps = {statistics: StatisticText[]};
 
@@ -13,30 +12,27 @@ type StatisticsGridProps = {statistics: StatisticText[]};
 export const StatisticsGrid = ({statistics}: StatisticsGridProps): ReactElement => {
   const {colors} = useTheme();
   return (
-    <WrapRow style={styles.grid}>
+    <View style={styles.grid}>
       {statistics.map(({label, value, spokenValue}) => (
-        <View
-          key={label}
-          accessible
-          aria-label={`${label}: ${spokenValue}`}
-          style={[styles.pill, {backgroundColor: colors.surfaceMuted}]}>
-          <AppText variant="metadata">{label}</AppText>
-          <AppText variant="figure" color="accent">
-            {value}
-          </AppText>
+        <View key={label} accessible aria-label={`${label}: ${spokenValue}`} style={styles.cell}>
+          <View style={[styles.pill, {backgroundColor: colors.surfaceMuted}]}>
+            <AppText variant="metadata">{label}</AppText>
+            <AppText variant="figure" color="accent">
+              {value}
+            </AppText>
+          </View>
         </View>
       ))}
-    </WrapRow>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  grid: {alignItems: 'stretch'},
+  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACING.tight},
   pill: {
-    flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.card,
+    paddingLeft: SPACING.card,
+    paddingRight: SPACING.chip,
     paddingVertical: 10,
     borderRadius: RADIUS.control,
   },

@@ -64,6 +64,8 @@ export const MigraineFields = ({control}: MigraineFieldsProps): ReactElement => 
             }}
           />
         )}
+      </Card>
+      <Card>
         <FormTextField
           control={control}
           name="medicationTaken"
