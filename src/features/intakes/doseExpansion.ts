@@ -10,6 +10,7 @@ import {
   type IntakeTime,
   isPastEndDate,
   isRecurring,
+  MAX_FREQUENCY_DAYS,
   type RecurringFrequency,
   type Regimen,
 } from '../medications/medication';
@@ -67,6 +68,18 @@ export const listRegimenTimes = (regimen: Regimen, date: LocalDate): IntakeTime[
   matchesFrequency(regimen.frequency, regimen.startDate, date)
     ? regimen.intakeTimes
     : [];
+
+/** Returns the first date from `today` on for which `regimen` prescribes a dose, if there is one. */
+export const findNextIntakeDate = (regimen: Regimen, today: LocalDate): LocalDate | null => {
+  const firstDate = regimen.startDate > today ? regimen.startDate : today;
+  for (let dayOffset = 0; dayOffset <= MAX_FREQUENCY_DAYS; dayOffset++) {
+    const date = addDays(firstDate, dayOffset);
+    if (listRegimenTimes(regimen, date).length > 0) {
+      return date;
+    }
+  }
+  return null;
+};
 
 /** Returns the doses by date, and within a date in the order of `schedules`. */
 export const expandSchedules = (

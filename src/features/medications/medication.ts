@@ -23,6 +23,9 @@ export type DoseUnit = string;
 
 export type Dose = {amount: number; unit: DoseUnit};
 
+/** The longest interval, and the longest part of a cycle. */
+export const MAX_FREQUENCY_DAYS = 365;
+
 /** Intervals and cycles count from the medication's `startDate`. Weekdays are ISO, 1 to 7. */
 export type RecurringFrequency =
   | {kind: 'daily'}

@@ -3,7 +3,13 @@ import {z} from 'zod';
 
 import type {FileInfo} from '../../shared/dependencies/fileServices';
 import {DOSE_LIMITS, type NumberLimits, parseAmountInput, STOCK_LIMITS} from './amountInput';
-import {type Frequency, type IntakeTime, isRecurring, type MedicationInput} from './medication';
+import {
+  type Frequency,
+  type IntakeTime,
+  isRecurring,
+  MAX_FREQUENCY_DAYS,
+  type MedicationInput,
+} from './medication';
 import type {MedicationFormValues} from './medicationFormValues';
 import type {ScheduleDescription} from './scheduleFormat';
 
@@ -14,7 +20,7 @@ const NUMBER_LIMITS = {
   amount: DOSE_LIMITS,
   stock: STOCK_LIMITS,
   threshold: {...STOCK_LIMITS, isInteger: true},
-  dayCount: {minimum: 1, maximum: 365, isInteger: true},
+  dayCount: {minimum: 1, maximum: MAX_FREQUENCY_DAYS, isInteger: true},
 } satisfies Record<string, NumberLimits>;
 
 type NumberKind = keyof typeof NUMBER_LIMITS;

@@ -5,7 +5,11 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Medication} from '../../features/medications/medication';
 import {getPhotoPath} from '../../features/medications/medicationPhotos';
-import {formatPeriod, formatScheduleSummary} from '../../features/medications/scheduleFormat';
+import {
+  formatDosage,
+  formatFrequency,
+  formatPeriod,
+} from '../../features/medications/scheduleFormat';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
@@ -21,13 +25,17 @@ export const MedicationFacts = ({
 }: MedicationFactsProps): ReactElement => {
   const {t} = useTranslation('medication');
   const {fileStorage} = useDependencies();
-  const {frequency, intakeAdvice, notes, photoUri, productId} = medication;
+  const {frequency, intakeTimes, intakeAdvice, notes, photoUri, productId} = medication;
+  const dosageLines =
+    intakeTimes.length === 0
+      ? [formatDosage(medication, t)]
+      : intakeTimes.map(intakeTime => formatDosage({...medication, intakeTimes: [intakeTime]}, t));
   return (
     <RowGroup>
       {frequency !== null && (
         <RowLayout
           caption={t('detail.schedule')}
-          title={formatScheduleSummary(medication, t)}
+          title={[formatFrequency(frequency, t), ...dosageLines].join('\n')}
           subtitle={formatPeriod(medication, t)}
         />
       )}

@@ -1,3 +1,4 @@
+import {findNextIntakeDate} from '../../../src/features/intakes/doseExpansion';
 import {listDueDoses} from '../../../src/features/intakes/dueDoses';
 import {setIntakeReminder} from '../../../src/features/intakes/scheduleRepository';
 import {getMedicationStatus} from '../../../src/features/medications/medication';
@@ -6,7 +7,12 @@ import {
   pauseMedication,
   resumeMedication,
 } from '../../../src/features/medications/medicationActions';
-import {buildIntakeTime, markDose, storeMedication} from '../../support/medicationBuilders';
+import {
+  buildIntakeTime,
+  buildMedication,
+  markDose,
+  storeMedication,
+} from '../../support/medicationBuilders';
 import {AS_NEEDED, createMedicationFixture} from './medicationFixture';
 
 const listDaysOfMonth = doses => doses.map(dose => Number(dose.date.slice(8)));
@@ -79,6 +85,14 @@ describe('due doses', () => {
     expect(await listDoses('2027-01-11')).toMatchObject(expected);
     expect((await readMedication()).intakeTimes).toMatchObject(expected);
   });
+});
+
+it.each([
+  [{frequency: {kind: 'interval', intervalDays: 3}}, '2027-01-13'],
+  [{frequency: {kind: 'weekdays', weekdays: [1]}, startDate: '2027-02-02'}, '2027-02-08'],
+  [{endDate: '2027-01-10'}, null],
+])('finds the next intake date of %j on 11 January as %s', (overrides, expected) => {
+  expect(findNextIntakeDate(buildMedication(overrides), '2027-01-11')).toBe(expected);
 });
 
 describe('an edit', () => {

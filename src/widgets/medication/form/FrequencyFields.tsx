@@ -1,14 +1,15 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Frequency} from '../../../features/medications/medication';
 import type {MedicationControl} from '../../../features/medications/useMedicationForm';
+import {SPACING} from '../../../shared/theme/metrics';
+import {AppText} from '../../../shared/ui/AppText';
 import {ChoiceChip} from '../../../shared/ui/buttons/ChoiceChip';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
-import {Footnote} from '../../../shared/ui/layout/Footnote';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 import {ChoiceError} from './ChoiceError';
@@ -35,6 +36,7 @@ export const FrequencyFields = ({control}: FrequencyFieldsProps): ReactElement =
               role="radio"
               title={t(`form.frequencies.${kind}`)}
               isChecked={field.value === kind}
+              style={styles.chip}
               onPress={() => field.onChange(kind)}
             />
           ))}
@@ -55,10 +57,17 @@ export const FrequencyFields = ({control}: FrequencyFieldsProps): ReactElement =
                 />
               ))}
             </FieldRow>
-            <Footnote text={t('form.countsFromStart')} />
+            <AppText variant="caption" color="textSecondary" style={styles.hint}>
+              {t('form.countsFromStart')}
+            </AppText>
           </View>
         )}
       </Card>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  chip: {flexGrow: 1, minWidth: '35%'},
+  hint: {paddingHorizontal: SPACING.card},
+});

@@ -3,9 +3,12 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 
+import {findNextIntakeDate} from '../../../features/intakes/doseExpansion';
 import {parseFormSchedule} from '../../../features/medications/medicationFormSchema';
 import {formatPeriod, formatScheduleSummary} from '../../../features/medications/scheduleFormat';
 import type {MedicationControl} from '../../../features/medications/useMedicationForm';
+import {formatDate} from '../../../shared/datetime/dateFormat';
+import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
 import {AppText} from '../../../shared/ui/AppText';
 
 /** The footer does not scroll, so larger text would take the form's height. */
@@ -15,21 +18,28 @@ type ScheduleSummaryProps = {control: MedicationControl};
 
 /** Restates the schedule as a sentence above the save button. */
 export const ScheduleSummary = ({control}: ScheduleSummaryProps): ReactElement | null => {
-  const {t} = useTranslation('medication');
+  const {t, i18n} = useTranslation('medication');
+  const {today} = useCurrentTime();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const schedule = useWatch({control, compute: parseFormSchedule});
+  if (schedule === null) {
+    return null;
+  }
+  const sentences = [formatScheduleSummary(schedule, t), formatPeriod(schedule, t)];
+  const nextDate =
+    schedule.frequency?.kind === 'daily' ? null : findNextIntakeDate(schedule, today);
+  if (nextDate !== null) {
+    sentences.push(
+      t('form.nextIntakeDate', {date: formatDate(nextDate, 'weekdayAndDate', i18n.language)}),
+    );
+  }
   return (
-    schedule && (
-      <AppText
-        variant="chip"
-        isCentered
-        maxFontSizeMultiplier={MAX_SUMMARY_SCALE}
-        numberOfLines={isKeyboardVisible ? 1 : undefined}>
-        {t('form.summary', {
-          schedule: formatScheduleSummary(schedule, t),
-          period: formatPeriod(schedule, t),
-        })}
-      </AppText>
-    )
+    <AppText
+      variant="chip"
+      isCentered
+      maxFontSizeMultiplier={MAX_SUMMARY_SCALE}
+      numberOfLines={isKeyboardVisible ? 1 : undefined}>
+      {`${sentences.join('. ')}.`}
+    </AppText>
   );
 };

@@ -1,0 +1,89 @@
+import {screen} from '@testing-library/react-native';
+
+import {pauseMedication} from '../../../src/features/medications/medicationActions';
+import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {markDose} from '../../support/medicationBuilders';
+import {buildPharmacy} from '../../support/pharmacyBuilders';
+import {ANNA, BEN} from '../../support/profileBuilders';
+import {pressButton, pressTab, typeText} from '../../support/userActions';
+import {openMedicationDetail, openMedicationList} from './medicationScreens';
+
+it("lists the active profile's current, paused and ended medications in that order", async () => {
+  const {services} = await openMedicationList({
+    profiles: [ANNA, BEN],
+    medications: [
+      {id: 'a', name: 'Drug A', endDate: '2027-01-05'},
+      {id: 'b', name: 'Drug B'},
+      {id: 'c', name: 'Drug C', frequency: null},
+      {id: 'd', name: 'Drug D', profileId: 'ben'},
+    ],
+  });
+  await services.database.runTransaction(transaction =>
+    pauseMedication(transaction, 'b', services.clock),
+  );
+  await screen.findByText('Paused');
+
+  expect(screen.getAllByText(/^Drug/).map(text => text.props.children)).toEqual([
+    'Drug C',
+    'Drug B',
+    'Drug A',
+  ]);
+  expect(screen.getByText('No schedule yet')).toBeOnTheScreen();
+  expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('shows the share of doses taken in the chosen range', async () => {
+  const {services} = await openMedicationDetail();
+  await markDose(services, {date: '2027-01-02', state: 'skipped'});
+  await markDose(services, {date: '2027-01-10'});
+  await screen.findByLabelText('Doses taken: 100%');
+
+  await pressTab('30 days');
+
+  expect(await screen.findByLabelText('Doses taken: 50%')).toBeOnTheScreen();
+  expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('pauses and resumes a medication', async () => {
+  await openMedicationDetail();
+
+  await pressButton('Pause');
+  await screen.findByText('Paused');
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText('Pause')).toBeOnTheScreen();
+});
+
+it('ends a medication after a confirmation', async () => {
+  await openMedicationDetail();
+
+  await pressButton('End');
+  await pressButton('End now');
+
+  expect(await screen.findByText('Ended')).toBeOnTheScreen();
+});
+
+it('shows the new stock and run-out date after a restock', async () => {
+  await openMedicationDetail({stockCount: 3, refillThreshold: 5});
+  await pressButton('Restock');
+  await typeText('Amount bought (tablets)', '20');
+
+  await pressButton('Add to stock');
+
+  expect(await screen.findByLabelText('Left: 23 tablets')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Runs out: 3 Feb')).toBeOnTheScreen();
+});
+
+it('calls the favourite pharmacy from the restock screen', async () => {
+  const {device} = await openMedicationDetail(
+    {stockCount: 3},
+    {settings: [[FAVOURITE_PHARMACY_SETTING, buildPharmacy({phone: '+49 30 23125001'})]]},
+  );
+  await pressButton('Restock');
+
+  await pressButton('Call Stadt-Apotheke');
+
+  expect(device.getState().openedUrls).toEqual(['tel:+493023125001']);
+  expect(findAccessibilityViolations()).toEqual([]);
+});
