@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import List from 'lucide-react-native/icons/list';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Syringe from 'lucide-react-native/icons/syringe';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -76,7 +76,7 @@ export const VaccinationsScreen = ({navigation}: TabScreenProps<'Vaccinations'>)
         actions={[
           {icon: List, title: t('add.fromList'), onPress: () => navigation.navigate('VaccineList')},
           {
-            icon: ScanLine,
+            icon: ScanBarcode,
             title: t('add.scan'),
             onPress: () => navigation.navigate('Scanner', {purpose: 'vaccination'}),
           },

@@ -1,13 +1,14 @@
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {Avatar} from '../../shared/ui/Avatar';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
-import type {RowContent} from '../../shared/ui/rows/RowLayout';
 
 type ActionSheetProps = {
   title: string;
-  actions: (RowContent & {onPress: () => void})[];
+  actions: {icon: LucideIcon; title: string; onPress: () => void}[];
   isOpen: boolean;
   onClose: () => void;
 };
@@ -15,14 +16,15 @@ type ActionSheetProps = {
 export const ActionSheet = ({title, actions, isOpen, onClose}: ActionSheetProps): ReactElement => (
   <Sheet title={title} isOpen={isOpen} onClose={onClose}>
     <View>
-      {actions.map(({onPress, ...content}) => (
+      {actions.map(action => (
         <ActionRow
-          key={content.title}
-          {...content}
+          key={action.title}
+          title={action.title}
+          leading={<Avatar icon={action.icon} hue="blue" shape="circle" size={44} />}
           isCompact
           onPress={() => {
             onClose();
-            onPress();
+            action.onPress();
           }}
         />
       ))}

@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import List from 'lucide-react-native/icons/list';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -76,7 +76,7 @@ export const VaccineFields = ({
         />
         <Button
           variant="tinted"
-          icon={ScanLine}
+          icon={ScanBarcode}
           title={t('edit.scan')}
           label={t('add.scan')}
           style={styles.button}
