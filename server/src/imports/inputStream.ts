@@ -1,22 +1,20 @@
 import {createReadStream} from 'node:fs';
-import {stat} from 'node:fs/promises';
 
 import {JSONParser} from '@streamparser/json';
 
-/** The size limit of a file that is parsed in chunks. */
-const MAX_STREAMED_FILE_MB = 256;
-/** The size limit of a file that is parsed as one string. */
-const MAX_BUFFERED_FILE_MB = 32;
+import {assertFileSize} from './inputFile';
 
-/** Yields the file's text. Throws when the file is not UTF-8 or exceeds `maxSizeMb`. */
+/** The size limit of a file that is parsed in chunks. */
+const MAX_STREAMED_BYTE_COUNT = 256 * 2 ** 20;
+/** The size limit of a file that is parsed as one string. */
+const MAX_BUFFERED_BYTE_COUNT = 32 * 2 ** 20;
+
+/** Yields the file's text. Throws when the file is not UTF-8 or exceeds `maxByteCount`. */
 export async function* streamText(
   filePath: string,
-  maxSizeMb = MAX_STREAMED_FILE_MB,
+  maxByteCount = MAX_STREAMED_BYTE_COUNT,
 ): AsyncGenerator<string> {
-  const sizeMb = Math.ceil((await stat(filePath)).size / 2 ** 20);
-  if (sizeMb > maxSizeMb) {
-    throw new Error(`${filePath} must be at most ${maxSizeMb} MB, received ${sizeMb} MB`);
-  }
+  await assertFileSize(filePath, maxByteCount);
   const decoder = new TextDecoder('utf-8', {fatal: true});
   for await (const chunk of createReadStream(filePath)) {
     yield decoder.decode(chunk, {stream: true});
@@ -26,7 +24,7 @@ export async function* streamText(
 
 export const readText = async (filePath: string): Promise<string> => {
   let text = '';
-  for await (const chunk of streamText(filePath, MAX_BUFFERED_FILE_MB)) {
+  for await (const chunk of streamText(filePath, MAX_BUFFERED_BYTE_COUNT)) {
     text += chunk;
   }
   return text;

@@ -17,20 +17,27 @@ export type PharmacyRow = {
 const formatInstant = (column: string): string =>
   `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-// $1 and $2 are the position and $3 is the current time. The duties of the past day are included
-// because the phone computes the status by its own clock.
+// Builds a map from pharmacy id to duties in one index scan, which is several times faster than a
+// lookup per pharmacy, and formats each period once. The past day is included because the phone
+// computes the status by its own clock.
+const buildDutyMapQuery = (condition: string): string =>
+  `WITH periods AS MATERIALIZED (
+     SELECT array_agg(DISTINCT id) AS ids, format('{"start":"%s","end":"%s","kind":"%s"}',
+       ${formatInstant('starts_at')}, ${formatInstant('ends_at')}, kind) AS duty_json
+     FROM (SELECT pharmacy_id AS id, * FROM duties) duties
+     WHERE ${condition} AND tstzrange(starts_at, ends_at)
+       && tstzrange($3::timestamptz - interval '24 hours', $3 + interval '${DUTY_HORIZON_DAYS} days')
+     GROUP BY starts_at, ends_at, kind
+   )
+   SELECT jsonb_object_agg(id, duties_json) FROM (
+     SELECT id, '[' || string_agg(duty_json, ',' ORDER BY duty_json) || ']' AS duties_json
+     FROM periods, unnest(ids) id GROUP BY id
+   ) pharmacy_duties`;
+
+/** `condition` may use `id`, `lat` and `lon`. $1 and $2 are the position; $3 is the current time. */
 const buildPharmacyQuery = (condition: string): string =>
   `SELECT id, get_distance_km($1, $2, lat, lon) AS "distanceKm", record_json AS "recordJson",
-     array_to_json(ARRAY(
-       SELECT duty FROM (
-         SELECT DISTINCT ${formatInstant('starts_at')} AS start,
-           ${formatInstant('ends_at')} AS "end", kind
-         FROM duties
-         WHERE pharmacy_id = id AND ends_at > $3::timestamptz - interval '24 hours'
-           AND starts_at < $3::timestamptz + interval '${DUTY_HORIZON_DAYS} days'
-         ORDER BY start, "end", kind
-       ) duty
-     ))::text AS "dutiesJson"
+     coalesce((${buildDutyMapQuery(condition)}) ->> id, '[]') AS "dutiesJson"
    FROM pharmacies WHERE ${condition} ORDER BY "distanceKm", id`;
 
 export const findWithinRadius = (pool: Pool, query: NearbyQuery): Promise<PharmacyRow[]> =>
