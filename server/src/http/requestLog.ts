@@ -8,9 +8,11 @@ export const logRequests =
   async (context, next) => {
     const startTime = performance.now();
     await next();
-    logger.info({
+    const entry = {
       route: routePath(context),
       status: context.res.status,
       durationMs: Math.round(performance.now() - startTime),
-    });
+    };
+    // The write is synchronous, so it is deferred until the response has been sent.
+    setImmediate(() => logger.info(entry));
   };

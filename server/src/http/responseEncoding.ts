@@ -20,9 +20,11 @@ const matchesEntityTag = (request: HonoRequest, entityTag: string): boolean =>
     .map(removeWeakPrefix)
     .some(candidate => candidate === '*' || candidate === removeWeakPrefix(entityTag));
 
-const encodeResponse = async (request: HonoRequest, response: Response): Promise<Response> => {
-  const {headers} = response;
-  const body = Buffer.from(await response.arrayBuffer());
+const encodeBody = (
+  request: HonoRequest,
+  headers: Headers,
+  body: Buffer<ArrayBuffer>,
+): Response => {
   const isCompressible = COMPRESSIBLE_CONTENT_TYPE.test(headers.get('Content-Type') ?? '');
   // The tag is weak because the compressed and the uncompressed body share it.
   const entityTag = headers.get('ETag') ?? `W/"${hash('sha1', body)}"`;
@@ -48,7 +50,9 @@ const encodeResponse = async (request: HonoRequest, response: Response): Promise
 export const encodeResponses: MiddlewareHandler = async (context, next) => {
   await next();
   if (context.res.status === 200) {
-    const response = await encodeResponse(context.req, context.res);
+    const text = context.get('responseText');
+    const body = text ? Buffer.from(text) : Buffer.from(await context.res.arrayBuffer());
+    const response = encodeBody(context.req, context.res.headers, body);
     // Replacing a response that is still set makes Hono copy the new body into a stream.
     context.res = undefined;
     context.res = response;

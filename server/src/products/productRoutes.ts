@@ -5,6 +5,7 @@ import {Hono} from 'hono';
 import type {Pool} from 'pg';
 
 import {sendError} from '../http/errorResponses';
+import {sendJsonText} from '../http/jsonResponse';
 import {parsePath, parseQuery} from '../http/requestValidation';
 import {
   findProductById,
@@ -17,7 +18,7 @@ export const createProductRoutes = (pool: Pool): Hono =>
   new Hono()
     .get('/', async context => {
       const {q, offset} = parseQuery(context, productSearchParameterSchema);
-      return context.json(await searchProducts(pool, q, offset));
+      return sendJsonText(context, JSON.stringify(await searchProducts(pool, q, offset)));
     })
     .get('/by-barcode/:code', async context => {
       const {code} = parsePath(context, barcodeParameterSchema);

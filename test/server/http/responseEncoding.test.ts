@@ -2,6 +2,7 @@ import {gunzipSync} from 'node:zlib';
 
 import {Hono} from 'hono';
 
+import {sendJsonText} from '../../../server/src/http/jsonResponse';
 import {encodeResponses} from '../../../server/src/http/responseEncoding';
 
 const LARGE_BODY = {text: 'Größe '.repeat(500)};
@@ -9,6 +10,7 @@ const LARGE_BODY = {text: 'Größe '.repeat(500)};
 const app = new Hono()
   .use(encodeResponses)
   .get('/large', context => context.json(LARGE_BODY, 200, {'Cache-Control': 'no-cache'}))
+  .get('/text', context => sendJsonText(context, JSON.stringify(LARGE_BODY)))
   .get('/small', context => context.json([]))
   .get('/missing', context => context.json({}, 404))
   .get('/image', context =>
@@ -53,6 +55,10 @@ it('sends the body when the entity tag belongs to other content', async () => {
   const response = await sendRequest('/large', {'If-None-Match': await getEntityTag('/small')});
 
   expect(await response.json()).toEqual(LARGE_BODY);
+});
+
+it('gives serialised JSON the entity tag of the same value', async () => {
+  expect(await getEntityTag('/text')).toBe(await getEntityTag('/large'));
 });
 
 it('keeps the entity tag that a route sets', async () => {

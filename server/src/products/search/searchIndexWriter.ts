@@ -36,8 +36,11 @@ async function* generateTermRows(client: Client): AsyncGenerator<object> {
      ORDER BY term`,
   );
   for await (const row of terms) {
-    const phoneticKey = getPhoneticKey(row.term);
-    yield {...row, phonetic_key: phoneticKey, deletion_keys: getDeletionKeys(phoneticKey)};
+    yield {
+      ...row,
+      phonetic_key: getPhoneticKey(row.term),
+      deletion_keys: getDeletionKeys(row.term),
+    };
   }
 }
 

@@ -18,10 +18,11 @@ export type TermLookup = {
 };
 
 export const lookUpTerms = (pool: Pool, terms: string[]): Promise<TermLookup[]> => {
-  const words = terms.map(term => {
-    const key = getPhoneticKey(term);
-    return {prefix: term, key, deletions: getDeletionKeys(key)};
-  });
+  const words = terms.map(term => ({
+    prefix: term,
+    key: getPhoneticKey(term),
+    deletions: getDeletionKeys(term),
+  }));
   return queryRows<TermLookup>(pool, {
     name: 'look-up-product-terms',
     text: `
@@ -63,34 +64,40 @@ export const findProductsByTerms = (
 ): Promise<ProductSummary[]> =>
   queryRows<ProductSummary>(pool, {
     name: 'find-products-by-terms',
+    // Separate parameters would make PostgreSQL plan each execution, which takes longer than the query.
     text: `
-      WITH completions AS (
-        SELECT term, product_count FROM product_terms WHERE term BETWEEN $1 AND $1 || '~'
-        ORDER BY term <> $1, product_count DESC, term LIMIT ${MAX_COMPLETION_COUNT}
-      ), filters AS (
-        SELECT 0 AS filter_rank, $2::text[] AS patterns
-        UNION ALL
-        SELECT 1, $3::text[] WHERE cardinality($3::text[]) > 0
-      ), page AS (
-        SELECT product_id, min(ARRAY[
-          filter_rank, (term <> $1)::integer, (posting_rank > 1)::integer, -product_count, posting_rank
-        ]) AS rank
-        FROM filters, completions, LATERAL (
-          SELECT product_id,
-            (row_number() OVER (ORDER BY sort_key, product_id ROWS CURRENT ROW))::integer AS posting_rank
-          FROM product_postings
-          WHERE term = completions.term AND search_text LIKE ALL (patterns)
-          ORDER BY sort_key, product_id LIMIT $4::integer + ${PRODUCT_PAGE_SIZE}
-        ) AS postings
-        GROUP BY product_id
-        ORDER BY rank, product_id OFFSET $4::integer LIMIT ${PRODUCT_PAGE_SIZE}
-      )
-      SELECT ${SUMMARY_COLUMNS} FROM page JOIN products ON id = product_id
+      SELECT ${SUMMARY_COLUMNS}
+      FROM json_to_record($1) AS search (
+          prefix text, word_patterns text[], prefix_patterns text[], page_offset integer),
+        LATERAL (
+          SELECT product_id, min(ARRAY[
+            filter_rank, (term <> prefix)::integer, (list_rank > 1)::integer, -product_count, list_rank
+          ]) AS rank
+          FROM (
+            SELECT term, product_count FROM product_terms WHERE term BETWEEN prefix AND prefix || '~'
+            ORDER BY term <> prefix, product_count DESC, term LIMIT ${MAX_COMPLETION_COUNT}
+          ) AS completions, (
+            SELECT 0 AS filter_rank, word_patterns AS patterns
+            UNION ALL
+            SELECT 1, prefix_patterns WHERE cardinality(prefix_patterns) > 0
+          ) AS filters, LATERAL (
+            SELECT product_id,
+              row_number() OVER (ORDER BY sort_key, product_id ROWS CURRENT ROW) AS list_rank
+            FROM product_postings
+            WHERE term = completions.term AND search_text LIKE ALL (patterns)
+            ORDER BY sort_key, product_id LIMIT page_offset + ${PRODUCT_PAGE_SIZE}
+          ) AS postings
+          GROUP BY product_id
+          ORDER BY rank, product_id OFFSET page_offset LIMIT ${PRODUCT_PAGE_SIZE}
+        ) AS page
+        JOIN products ON id = product_id
       ORDER BY rank, product_id`,
     values: [
-      indexTerm,
-      filterTerms.map(term => `% ${term} %`),
-      filterTerms.map(term => `% ${term}%`),
-      offset,
+      JSON.stringify({
+        prefix: indexTerm,
+        word_patterns: filterTerms.map(term => `% ${term} %`),
+        prefix_patterns: filterTerms.map(term => `% ${term}%`),
+        page_offset: offset,
+      }),
     ],
   });

@@ -1,6 +1,6 @@
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
-const MIN_LENGTH_FOR_TWO_EDITS = 9;
-const MIN_LENGTH_FOR_EDITED_PREFIX = 6;
+/** The shortest typed word that may be 0, 1 or 2 edits away from a term or from its beginning. */
+const MIN_WORD_LENGTH_BY_DISTANCE = [2, 4, 9];
+const MIN_PREFIX_LENGTH_BY_DISTANCE = [3, 6];
 /** Ranks a completion behind a whole word with the same number of edits. */
 const COMPLETION_COST = 1.5;
 
@@ -22,10 +22,14 @@ export type CorrectionCandidate = {term: string; spelling: string; productCount:
 export const getPhoneticKey = (term: string): string =>
   PHONETIC_RULES.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), term);
 
-/** Returns `key` and its one-letter deletions. Two keys that are one edit apart share an entry. */
-export const getDeletionKeys = (key: string): string[] => [
-  key,
-  ...Array.from(key, (_, index) => key.slice(0, index) + key.slice(index + 1)),
+const addDeletions = (text: string): string[] => [
+  text,
+  ...Array.from(text, (_, index) => text.slice(0, index) + text.slice(index + 1)),
+];
+
+/** Two terms share a deletion key when their letters or their sounds are at most one edit apart. */
+export const getDeletionKeys = (term: string): string[] => [
+  ...new Set([term, getPhoneticKey(term)].flatMap(addDeletions)),
 ];
 
 /** Returns the edit distance of `source` to each prefix of `target`. A transposition is one edit. */
@@ -52,13 +56,11 @@ const computeEditCost = (typed: string, target: string): number => {
   const distances = computePrefixDistances(typed, target);
   const wordDistance = distances[target.length];
   const prefixDistance = Math.min(...distances);
-  const maxWordDistance =
-    Number(typed.length >= MIN_LENGTH_FOR_ONE_EDIT) +
-    Number(typed.length >= MIN_LENGTH_FOR_TWO_EDITS);
-  const maxPrefixDistance = Number(typed.length >= MIN_LENGTH_FOR_EDITED_PREFIX);
+  const isWordMatch = typed.length >= (MIN_WORD_LENGTH_BY_DISTANCE[wordDistance] ?? Infinity);
+  const isPrefixMatch = typed.length >= (MIN_PREFIX_LENGTH_BY_DISTANCE[prefixDistance] ?? Infinity);
   return Math.min(
-    wordDistance <= maxWordDistance ? wordDistance : Infinity,
-    prefixDistance <= maxPrefixDistance ? prefixDistance + COMPLETION_COST : Infinity,
+    isWordMatch ? wordDistance : Infinity,
+    isPrefixMatch ? prefixDistance + COMPLETION_COST : Infinity,
   );
 };
 
