@@ -1,0 +1,97 @@
+import {readdirSync, readFileSync} from 'node:fs';
+
+import {
+  generateSearchQueries,
+  hasIntendedProduct,
+  loadProductSummaries,
+} from '../../benchmarks/server/products/searchQueries';
+import {assessDoping} from '../../server/src/doping/dopingAssessment';
+import {bfarmImporter} from '../../server/src/products/bfarm/bfarmImporter';
+import {productCsvImporter} from '../../server/src/products/csv/productCsvImporter';
+import {shortageImporter} from '../../server/src/shortages/shortageImporter';
+import {startCatalogueApi} from '../support/catalogueApi';
+import {getRealDataPath} from '../support/realData';
+
+let api;
+let products;
+let skippedRows;
+
+const findFiles = (directory, pattern) =>
+  readdirSync(getRealDataPath(directory))
+    .filter(name => pattern.test(name))
+    .map(name => getRealDataPath(`${directory}/${name}`));
+
+beforeAll(async () => {
+  api = await startCatalogueApi();
+  const reports = [];
+  for (const filePath of findFiles('products', /^(?!.*lieferengpass).*\.csv$/)) {
+    reports.push(await api.importFile(productCsvImporter, filePath));
+  }
+  reports.push(await api.importFile(bfarmImporter, findFiles('products', /\.zip$/)[0]));
+  skippedRows = reports.flatMap(report => report.skippedRows);
+  products = await loadProductSummaries(api.databaseUrl);
+});
+
+afterAll(() => api.stopApi());
+
+it('imports more than 94,000 products without skipping a row', () => {
+  expect(products.length).toBeGreaterThan(94_000);
+  expect(skippedRows).toEqual([]);
+});
+
+it('has no strength with a bare decimal point or a zero amount', () => {
+  expect(products.filter(({strength}) => /(^|\s)([.,]\d|0 )/.test(strength))).toEqual([]);
+});
+
+it('has no substance name with registry markup', () => {
+  const names = new Set(products.flatMap(({activeIngredients}) => activeIngredients));
+
+  expect([...names].filter(name => /<\w+>|\s\(\(|\s\s|^$/.test(name))).toEqual([]);
+});
+
+it('warns of every beta blocker, beta-2 agonist and thiazide by its name stem', () => {
+  const names = new Set(products.flatMap(({activeIngredients}) => activeIngredients));
+  const classMembers = [...names].filter(name => /olol|[^s]terol|thiazid/.test(name));
+
+  expect(classMembers.length).toBeGreaterThan(20);
+  expect(
+    classMembers.filter(name => !assessDoping({name, activeIngredients: [name]}).dopingWarning),
+  ).toEqual([]);
+});
+
+it('finds a pack by its EAN-13', async () => {
+  const {id} = products.find(product => product.id.length === 13);
+
+  expect((await api.getJson(`/products/by-barcode/${id}`)).body).toMatchObject([{id}]);
+});
+
+it('has the intended product in the top five for 99% of generated queries', async () => {
+  const queries = generateSearchQueries(products, {seed: 'test', substanceCount: 1000});
+  let foundCount = 0;
+
+  for (const query of queries) {
+    foundCount += Number(hasIntendedProduct(query, await api.searchProducts(query.text)));
+  }
+
+  expect(foundCount / queries.length).toBeGreaterThanOrEqual(0.99);
+});
+
+it('skips only the shortage reports without a valid PZN', async () => {
+  const report = await api.importFile(shortageImporter, findFiles('products', /lieferengpass/)[0]);
+
+  expect(report.importedRowCount).toBeGreaterThan(1000);
+  expect(report.skippedRows.filter(({reason}) => !reason.startsWith('PZN'))).toEqual([]);
+});
+
+it('keeps the text of real leaflets', async () => {
+  const rows = findFiles('leaflets/patient', /\.html$/).map((filePath, index) => ({
+    id: products[index].id,
+    leafletHtml: readFileSync(filePath, 'utf8'),
+  }));
+
+  await api.importRows(rows);
+
+  for (const {id} of rows) {
+    expect((await api.getProduct(id)).leafletHtml).toMatch(/Nebenwirkungen/i);
+  }
+});
