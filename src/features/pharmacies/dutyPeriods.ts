@@ -1,4 +1,6 @@
-import type {Duty, Pharmacy} from '@apobell/contract/pharmacies';
+import {type Duty, DUTY_HORIZON_DAYS, type Pharmacy} from '@apobell/contract/pharmacies';
+
+import {DAY_MS} from '../../shared/datetime/localDate';
 
 export type DutyPeriod = {kind: Duty['kind']; start: Date; end: Date};
 
@@ -24,6 +26,17 @@ export const listDutyPeriods = (pharmacy: Pharmacy, currentTime: Date): DutyPeri
 export const findDutyAt = (periods: DutyPeriod[], time: Date): DutyPeriod | undefined => {
   const activePeriods = periods.filter(({start, end}) => start <= time && time < end);
   return activePeriods.find(period => period.kind === 'standby') ?? activePeriods[0];
+};
+
+/** A response holds only the duties within the horizon, however far the roster itself reaches. */
+export const limitRosterEnd = (
+  dutyRosterValidUntil: string | null,
+  fetchedAt: string,
+): string | null => {
+  const horizon = new Date(Date.parse(fetchedAt) + DUTY_HORIZON_DAYS * DAY_MS);
+  return isRosterValidAt(dutyRosterValidUntil, horizon)
+    ? horizon.toISOString()
+    : dutyRosterValidUntil;
 };
 
 export const isRosterValidAt = (

@@ -1,9 +1,127 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
+import type {TabScreenProps} from '../../features/navigation/routes';
+import {roundCoordinates} from '../../features/pharmacies/distance';
+import {FAVOURITE_PHARMACY_SETTING} from '../../features/pharmacies/favouritePharmacySetting';
+import {
+  buildPharmacyList,
+  buildStoredEntry,
+  type PharmacyEntry,
+} from '../../features/pharmacies/pharmacyList';
+import {usePharmacySearch} from '../../features/pharmacies/usePharmacySearch';
+import {usePlaceInput} from '../../features/pharmacies/usePlaceInput';
+import {usePosition} from '../../features/pharmacies/usePosition';
+import {useSetting} from '../../features/settings/useSetting';
+import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {PharmaciesFooter} from '../../widgets/pharmacies/PharmaciesFooter';
+import {PharmacyFilters} from '../../widgets/pharmacies/PharmacyFilters';
+import {PharmacyListView} from '../../widgets/pharmacies/PharmacyListView';
+import {PharmacyMapView} from '../../widgets/pharmacies/PharmacyMapView';
+import {PharmacyRow} from '../../widgets/pharmacies/PharmacyRow';
+import {PlaceSearchBar} from '../../widgets/pharmacies/PlaceSearchBar';
+import {ResultNotices} from '../../widgets/pharmacies/ResultNotices';
+import {SearchPrompt} from '../../widgets/pharmacies/SearchPrompt';
 
-export const PharmaciesScreen = (): ReactElement => (
-  <Screen title="Pharmacies" isTabRoot>
-    {null}
-  </Screen>
-);
+const VIEW_MODES = ['list', 'map'] as const;
+
+export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): ReactElement => {
+  const {t} = useTranslation('pharmacies');
+  const {currentTime} = useCurrentTime();
+  const favourite = useSetting(FAVOURITE_PHARMACY_SETTING);
+  const placeInput = usePlaceInput();
+  const positionControls = usePosition();
+  const {position} = positionControls;
+  const {query, result} = usePharmacySearch(placeInput.target, position);
+  const [viewMode, setViewMode] = useState<(typeof VIEW_MODES)[number]>('list');
+  const [isFiltered, setIsFiltered] = useState(true);
+  const [chosenTime, setChosenTime] = useState<Date | null>(null);
+  const laterTime = chosenTime && chosenTime > currentTime ? chosenTime : null;
+  const statusTime = laterTime ?? currentTime;
+  const list = useMemo(
+    () => result && buildPharmacyList(result, {statusTime, isFiltered, favourite}),
+    [result, statusTime, isFiltered, favourite],
+  );
+
+  const openDetail = ({pharmacy, distanceKm, isStoredCopy}: PharmacyEntry): void =>
+    navigation.navigate('PharmacyDetail', {
+      pharmacy,
+      distanceKm,
+      dutyRosterValidUntil: isStoredCopy ? null : result?.dutyRosterValidUntil,
+      laterTime: laterTime?.toISOString(),
+      cachedAt: query.failure && !isStoredCopy ? query.fetchedAt : undefined,
+    });
+
+  const renderContent = (): ReactElement => {
+    if (!result || !list || placeInput.isIncomplete) {
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          {favourite && placeInput.text === '' && (
+            <PharmacyRow entry={buildStoredEntry(favourite, statusTime)} onOpen={openDetail} />
+          )}
+          <SearchPrompt query={query} placeInput={placeInput} positionControls={positionControls} />
+          <PharmaciesFooter />
+        </ScrollView>
+      );
+    }
+    const viewProps = {
+      list,
+      notices: (
+        <ResultNotices
+          query={query}
+          result={result}
+          list={list}
+          statusTime={statusTime}
+          positionControls={positionControls}
+        />
+      ),
+      onOpen: openDetail,
+      onShowAll: () => setIsFiltered(false),
+    };
+    // A new key returns the list to its nearest row.
+    const listKey = JSON.stringify([roundCoordinates(result.origin), isFiltered, laterTime]);
+    return viewMode === 'list' ? (
+      <PharmacyListView key={listKey} {...viewProps} />
+    ) : (
+      <PharmacyMapView
+        {...viewProps}
+        center={result.origin}
+        userPosition={position.kind === 'located' ? position.coordinates : undefined}
+        onShowList={() => setViewMode('list')}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t('title')}
+      isTabRoot
+      background="surface"
+      headerActions={
+        <View style={styles.viewSwitch}>
+          <SegmentedTabs
+            options={VIEW_MODES.map(value => ({value, title: t(`view.${value}`)}))}
+            value={viewMode}
+            onChange={setViewMode}
+          />
+        </View>
+      }>
+      <PlaceSearchBar placeInput={placeInput} positionControls={positionControls} />
+      <PharmacyFilters
+        isFiltered={isFiltered}
+        laterTime={laterTime}
+        onChangeFilter={setIsFiltered}
+        onChangeLaterTime={setChosenTime}
+      />
+      <View style={styles.content}>{renderContent()}</View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  viewSwitch: {width: '41%', maxWidth: 200},
+  content: {flex: 1},
+});

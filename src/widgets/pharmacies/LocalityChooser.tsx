@@ -1,0 +1,60 @@
+import type {Locality} from '@apobell/contract/pharmacies';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+
+import {useAnnouncement} from '../../shared/ui/feedback/useAnnouncement';
+import {Gutter} from '../../shared/ui/layout/Gutter';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {Sheet} from '../../shared/ui/overlays/Sheet';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+
+type LocalityChooserProps = {
+  localities: Locality[];
+  /** A sheet would interrupt typing, so the matches are listed inline until the text is submitted. */
+  isSheetOpen: boolean;
+  onChoose: (locality: Locality) => void;
+  onCloseSheet: () => void;
+};
+
+export const LocalityChooser = ({
+  localities,
+  isSheetOpen,
+  onChoose,
+  onCloseSheet,
+}: LocalityChooserProps): ReactElement => {
+  const {t} = useTranslation('pharmacies');
+  const title = t('search.choosePlace');
+  useAnnouncement(title);
+  const options = (
+    <View>
+      {localities.map(locality => (
+        <ActionRow
+          key={`${locality.name} ${locality.lat} ${locality.lon}`}
+          isCompact
+          icon={MapPin}
+          title={locality.name}
+          subtitle={[locality.postcode, locality.district].filter(Boolean).join(' · ')}
+          onPress={() => {
+            Keyboard.dismiss();
+            onChoose(locality);
+          }}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <>
+      {!isSheetOpen && (
+        <>
+          <SectionHeading title={title} />
+          <Gutter>{options}</Gutter>
+        </>
+      )}
+      <Sheet title={title} isOpen={isSheetOpen} onClose={onCloseSheet}>
+        {options}
+      </Sheet>
+    </>
+  );
+};

@@ -1,0 +1,100 @@
+import Phone from 'lucide-react-native/icons/phone';
+import Star from 'lucide-react-native/icons/star';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {useExternalLinks} from '../../features/links/useExternalLinks';
+import {
+  formatDistance,
+  formatStatus,
+  formatStatusNote,
+  getDistinctiveName,
+} from '../../features/pharmacies/pharmacyFormat';
+import type {PharmacyEntry} from '../../features/pharmacies/pharmacyList';
+import {useFormatContext} from '../../features/pharmacies/useFormatContext';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Avatar} from '../../shared/ui/Avatar';
+import {IconButton} from '../../shared/ui/buttons/IconButton';
+import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {PharmacyStatusLine} from './PharmacyStatusLine';
+
+/** On a narrower screen, or with larger text, the status needs the avatar's width. */
+const MIN_WIDTH_FOR_AVATAR = 360;
+
+type PharmacyRowProps = {entry: PharmacyEntry; onOpen: (entry: PharmacyEntry) => void};
+
+export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => {
+  const context = useFormatContext();
+  const {width, fontScale} = useWindowDimensions();
+  const {dialNumber} = useExternalLinks();
+  const {t} = context;
+  const {pharmacy, status, distanceKm, isFavourite, isNearest, isStoredCopy} = entry;
+  const {id, name, street, town, phone} = pharmacy;
+  const caption = [isNearest && t('list.nearest'), isFavourite && t('favourite.title')]
+    .filter(Boolean)
+    .join(' · ');
+  const address = street ? `${street}, ${town}` : town;
+  const distance =
+    distanceKm === undefined ? undefined : formatDistance(pharmacy, distanceKm, context);
+  const note = formatStatusNote(status, !isStoredCopy, context);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={[name, caption, formatStatus(status, t), note, distance, address]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onOpen(entry)}
+        style={styles.summary}>
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+          <Avatar
+            name={getDistinctiveName(pharmacy)}
+            icon={isFavourite ? Star : undefined}
+            recordId={id}
+            size={44}
+          />
+        )}
+        <View style={styles.texts}>
+          {caption !== '' && (
+            <AppText variant="chip" color="accent">
+              {caption}
+            </AppText>
+          )}
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText variant="metadata" color="textSecondary">
+            {distance !== undefined && <AppText variant="chip">{distance} · </AppText>}
+            {address}
+          </AppText>
+          <PharmacyStatusLine status={status} note={note} />
+        </View>
+      </Touchable>
+      {phone !== null && (
+        <IconButton
+          icon={Phone}
+          label={t('list.call', {name, address})}
+          color="accent"
+          background="accentTint"
+          onPress={() => dialNumber(phone)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+    paddingHorizontal: SPACING.gutter,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.chip,
+    paddingVertical: SPACING.gutter,
+  },
+  texts: {flex: 1, gap: 2, paddingLeft: SPACING.tight},
+});
