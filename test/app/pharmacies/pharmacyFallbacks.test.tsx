@@ -1,0 +1,191 @@
+import {screen, waitFor} from '@testing-library/react-native';
+
+import {
+  LAST_LOCATION_SETTING,
+  LAST_PLACE_SETTING,
+} from '../../../src/features/pharmacies/searchAreaSettings';
+import {readSetting} from '../../../src/features/settings/settingsRepository';
+import {buildLocality} from '../../support/pharmacyBuilders';
+import {findPharmacyRow, renderPharmacies, searchPlace} from '../../support/pharmacyScreens';
+import {restartApp} from '../../support/renderApp';
+import {pressButton, updateDevice} from '../../support/userActions';
+
+const CACHE_NOTICE = 'Last updated 11 Jan 2027, 10:00. This may be outdated.';
+
+const waitForSetting = ({services}, setting) =>
+  waitFor(async () => expect(await readSetting(services.database, setting)).not.toBeNull());
+
+const loadNearbyList = async (response = {}) => {
+  const app = await renderPharmacies(response);
+  await waitForSetting(app, LAST_LOCATION_SETTING);
+  return app;
+};
+
+const restartWithDeviceState = (app, deviceState) =>
+  restartApp(app, () => app.device.updateState(deviceState));
+
+describe('offline', () => {
+  it('recomputes the status from the last list after a cold start', async () => {
+    const app = await loadNearbyList();
+
+    await restartWithDeviceState(app, {
+      isConnected: false,
+      currentTime: new Date('2027-01-12T17:40+01:00'),
+    });
+
+    await screen.findByText(CACHE_NOTICE);
+    expect(await screen.findByText('Closes in 20 min')).toBeOnTheScreen();
+  });
+
+  it('shows the last list with distances from the new position after moving', async () => {
+    const app = await loadNearbyList();
+
+    await restartWithDeviceState(app, {isConnected: false, position: {lat: 52.5771, lon: 13.3846}});
+
+    await screen.findByText(/saved for another location/);
+    expect(await findPharmacyRow('Stadt-Apotheke')).toHaveAccessibleName(/, 5 km, /);
+  });
+
+  it('replaces the list of another location when the connection returns', async () => {
+    const app = await loadNearbyList();
+    await restartWithDeviceState(app, {isConnected: false, position: {lat: 52.5771, lon: 13.3846}});
+    await screen.findByText(CACHE_NOTICE);
+
+    await updateDevice(app.device, {isConnected: true});
+
+    expect(await screen.findByText('Near you')).toBeOnTheScreen();
+  });
+
+  it('shows the last searched place after a cold start without location access', async () => {
+    const app = await renderPharmacies({localities: [buildLocality()]}, {isLocationAllowed: false});
+    await searchPlace('10115');
+    await waitForSetting(app, LAST_PLACE_SETTING);
+
+    await restartWithDeviceState(app, {isConnected: false});
+
+    await screen.findByText(CACHE_NOTICE);
+    expect(screen.getByText('Near 10115 Berlin')).toBeOnTheScreen();
+  });
+
+  it('shows the offline message for a search that is not cached', async () => {
+    const {device} = await loadNearbyList();
+    await updateDevice(device, {isConnected: false});
+
+    await searchPlace('Hamburg');
+
+    expect(await screen.findByText('Connect to the internet and try again.')).toBeOnTheScreen();
+  });
+
+  it('shows "Duty unknown" with a number to call when the cached roster ended yesterday', async () => {
+    const app = await loadNearbyList({dutyRosterValidUntil: '2027-01-12T08:00:00+01:00'});
+
+    await restartWithDeviceState(app, {
+      isConnected: false,
+      currentTime: new Date('2027-01-13T23:00+01:00'),
+    });
+
+    await screen.findByText('Duty unknown');
+    expect(screen.getByRole('button', {name: 'Call 0800 00 22833'})).toBeOnTheScreen();
+  });
+
+  it('shows "Duty unknown" when the cached response is older than the duty horizon', async () => {
+    const app = await loadNearbyList({dutyRosterValidUntil: '2027-12-31T08:00:00+01:00'});
+
+    await restartWithDeviceState(app, {
+      isConnected: false,
+      currentTime: new Date('2027-03-01T23:00+01:00'),
+    });
+
+    expect(await screen.findByText('Duty unknown')).toBeOnTheScreen();
+  });
+
+  it('dials the emergency numbers with nothing cached', async () => {
+    const {device} = await renderPharmacies({}, {isConnected: false});
+    await screen.findByText('No connection');
+
+    await pressButton(/^Call 112,/);
+    await pressButton(/^Call 116117,/);
+    await pressButton(/^Call 0800 00 22833,/);
+
+    expect(device.getState().openedUrls).toEqual(['tel:112', 'tel:116117', 'tel:08000022833']);
+  });
+});
+
+it.each(['serverError', 'captivePortal', 'malformedJson'])(
+  'keeps showing the cached list with the notice under the backend fault %s',
+  async fault => {
+    const app = await loadNearbyList();
+    app.backend.fault = fault;
+    await restartWithDeviceState(app, {currentTime: new Date('2027-01-11T12:00+01:00')});
+    await screen.findByText('Apobell cannot be reached');
+
+    await restartApp(app);
+
+    await screen.findByText(CACHE_NOTICE);
+    expect(await findPharmacyRow('Stadt-Apotheke')).toBeOnTheScreen();
+  },
+);
+
+it('says that duty is unknown when the backend has no roster', async () => {
+  await renderPharmacies({dutyRosterValidUntil: null});
+
+  expect(await screen.findByText('Duty unknown')).toBeOnTheScreen();
+});
+
+describe('the position', () => {
+  it('is stored rounded to two decimals', async () => {
+    const {services} = await loadNearbyList();
+
+    expect(await readSetting(services.database, LAST_LOCATION_SETTING)).toEqual({
+      lat: 52.53,
+      lon: 13.38,
+    });
+  });
+
+  it('falls back to the last location when there is no fix', async () => {
+    const app = await loadNearbyList();
+
+    await restartWithDeviceState(app, {position: null});
+
+    expect(await screen.findByText('Near your last known location')).toBeOnTheScreen();
+  });
+
+  it('is no longer sent once the permission is withdrawn', async () => {
+    const app = await loadNearbyList();
+    app.backend.requests = [];
+
+    await restartWithDeviceState(app, {isLocationAllowed: false});
+
+    await screen.findByText('Search by place or postcode');
+    expect(app.backend.requests.map(request => request.path)).not.toContain('/pharmacies');
+  });
+
+  it('can be requested again after a failed fix', async () => {
+    const {device} = await renderPharmacies({}, {position: null});
+    await screen.findByText('Your location was not found');
+    await updateDevice(device, {position: {lat: 52.53, lon: 13.38}});
+
+    await pressButton('Locate again');
+
+    expect(await findPharmacyRow('Stadt-Apotheke')).toBeOnTheScreen();
+  });
+
+  it('is used on return from the settings where access was allowed', async () => {
+    const {device} = await renderPharmacies({}, {isLocationAllowed: false});
+    await pressButton('Allow location');
+
+    await updateDevice(device, {isLocationAllowed: true, lifecycleState: 'active'});
+
+    expect(await findPharmacyRow('Stadt-Apotheke')).toBeOnTheScreen();
+  });
+
+  it('is not requested again on return to the foreground after a refusal', async () => {
+    const {device, standIns} = await renderPharmacies({}, {isLocationAllowed: false});
+    await screen.findByText('Search by place or postcode');
+    const getCurrentPosition = jest.spyOn(standIns.geolocation, 'getCurrentPosition');
+
+    await updateDevice(device, {lifecycleState: 'active'});
+
+    expect(getCurrentPosition).not.toHaveBeenCalled();
+  });
+});

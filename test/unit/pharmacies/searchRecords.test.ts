@@ -1,0 +1,71 @@
+import {pharmacySearchResponseSchema} from '@apobell/contract/pharmacies';
+import {expect, it, vi} from 'vitest';
+
+import {cacheResponse, getCacheKey} from '../../../src/features/api/cachedRequest';
+import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
+import {createPharmacyRequest} from '../../../src/features/pharmacies/pharmaciesApi';
+import {findClosestArea, recordSearchResult} from '../../../src/features/pharmacies/pharmacySearch';
+import {readSetting, writeSetting} from '../../../src/features/settings/settingsRepository';
+import {buildDuty, buildPharmacy, buildPharmacyResponse} from '../../support/pharmacyBuilders';
+import {createTestServices} from '../../support/testServices';
+
+const POSITION = {lat: 52.5321, lon: 13.3846};
+
+const buildResult = (pharmacy = buildPharmacy()) => ({
+  mode: 'position',
+  origin: POSITION,
+  response: pharmacySearchResponseSchema.parse(buildPharmacyResponse({pharmacies: [pharmacy]})),
+});
+
+const createServicesWithFavourite = async () => {
+  const {services} = await createTestServices();
+  await services.database.runTransaction(transaction =>
+    writeSetting(transaction, FAVOURITE_PHARMACY_SETTING, buildPharmacy()),
+  );
+  return services;
+};
+
+it('updates the details of the favourite from a response, except its duties', async () => {
+  const {database} = await createServicesWithFavourite();
+
+  await recordSearchResult(
+    database,
+    buildResult(buildPharmacy({phone: '+49 30 23125002', duties: [buildDuty()]})),
+  );
+
+  expect(await readSetting(database, FAVOURITE_PHARMACY_SETTING)).toEqual(
+    buildPharmacy({phone: '+49 30 23125002'}),
+  );
+});
+
+it('commits nothing for an unchanged result', async () => {
+  const {database} = await createServicesWithFavourite();
+  await recordSearchResult(database, buildResult());
+  const handleCommit = vi.fn();
+  database.subscribeToCommits(handleCommit);
+
+  await recordSearchResult(database, buildResult());
+
+  expect(handleCommit).not.toHaveBeenCalled();
+});
+
+it('keeps the response for the last location cached through 30 searches', async () => {
+  const {services} = await createTestServices();
+  const request = createPharmacyRequest(POSITION);
+  await cacheResponse(services, request, buildPharmacyResponse());
+  await recordSearchResult(services.database, buildResult());
+
+  for (let postcode = 10115; postcode < 10145; postcode++) {
+    await cacheResponse(services, createPharmacyRequest(String(postcode)), buildPharmacyResponse());
+  }
+
+  expect(await services.responseCache.listKeys('pharmacies')).toContain(getCacheKey(request));
+});
+
+it('falls back to the last searched place when it is closer than the last location', () => {
+  const lastPlace = {lat: 48.14, lon: 11.58, placeName: 'München'};
+
+  expect(findClosestArea({lat: 48.2, lon: 11.6}, {lastLocation: POSITION, lastPlace})).toBe(
+    lastPlace,
+  );
+});
