@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
+import {getServices} from '../../../src/features/services/services';
 import {eraseDevice} from '../persistentDevice';
 import type {Preview} from '../preview';
+import {loadSampleFamily} from '../sampleFamily';
 import {ClockControls} from './ClockControls';
 import {DeviceCheckbox} from './DeviceCheckbox';
 import {DeviceSelect} from './DeviceSelect';
@@ -74,6 +76,9 @@ export const Controls = ({preview}: {preview: Preview}): ReactElement => {
         <div className="buttons">
           <button onClick={() => startApp()}>Restart app</button>
           <button onClick={eraseDevice}>Reinstall app</button>
+          <button onClick={() => getServices(preview.getStandIns()).then(loadSampleFamily)}>
+            Load sample family
+          </button>
         </div>
       </section>
       <section>

@@ -1,10 +1,10 @@
 import {createHash} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 
 import {isAxiosError} from 'axios';
 
 import {sanitiseHtml} from '../html/htmlSanitiser';
 import type {ImportContext, Importer, ImportResult} from '../imports/importer';
+import {readInputFile} from '../imports/inputFile';
 import {InvalidImageError, MAX_IMAGE_BYTE_COUNT, saveImage} from '../media/mediaRepository';
 import {downloadFile} from './download';
 import {parseFeedDate, parseNewsFeed} from './feedParser';
@@ -20,7 +20,7 @@ const parseWebUrl = (text: string | undefined, baseUrl?: URL): URL | undefined =
 const readFeedText = async (filePath: string): Promise<string> => {
   const content = parseWebUrl(filePath)
     ? await downloadFile(filePath, {maxByteCount: MAX_FEED_BYTE_COUNT, allowsPrivateAddress: true})
-    : await readFile(filePath);
+    : await readInputFile(filePath, MAX_FEED_BYTE_COUNT);
   return new TextDecoder('utf-8', {fatal: true}).decode(content);
 };
 

@@ -8,7 +8,7 @@ import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 
 export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement => {
-  const {t} = useTranslation(['profiles', 'common']);
+  const {t} = useTranslation(['profiles', 'common', 'reminders']);
   return (
     <ScrollScreen title={t('common:tabs.MoreTab')} isTabRoot>
       <RowGroup>
@@ -16,6 +16,10 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
           icon={Users}
           title={t('title')}
           onPress={() => navigation.navigate('Profiles')}
+        />
+        <ActionRow
+          title={t('reminders:settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
       </RowGroup>
     </ScrollScreen>

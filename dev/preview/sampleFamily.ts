@@ -1,0 +1,239 @@
+import type {DiaryEntryContent} from '../../src/features/diaries/diaryEntry';
+import {saveDiaryEntry} from '../../src/features/diaries/diaryRepository';
+import {logAsNeededDose} from '../../src/features/intakes/asNeededIntakes';
+import {listDueDoses} from '../../src/features/intakes/dueDoses';
+import {setDoseStates} from '../../src/features/intakes/intakeLogging';
+import type {MedicationInput} from '../../src/features/medications/medication';
+import {saveMedication} from '../../src/features/medications/medicationActions';
+import {ACTIVE_PROFILE_SETTING} from '../../src/features/profiles/activeProfileSetting';
+import {saveProfile} from '../../src/features/profiles/profileRepository';
+import type {Services} from '../../src/features/services/services';
+import {writeSetting} from '../../src/features/settings/settingsRepository';
+import {saveVaccination} from '../../src/features/vaccinations/vaccinationRepository';
+import type {Transaction} from '../../src/shared/database/database';
+import {addDays, HOUR_MS, type LocalDate} from '../../src/shared/datetime/localDate';
+import {getCurrentLocalDateTime} from '../../src/shared/datetime/zonedTime';
+import type {Clock} from '../../src/shared/dependencies/deviceServices';
+import {createRecordId} from '../../src/shared/identifiers/recordId';
+
+const PARENT = {
+  id: 'sample-parent',
+  name: 'Miriam',
+  birthDate: '1983-04-12',
+  color: 'magenta',
+} as const;
+const CHILD = {id: 'sample-child', name: 'Jonas', birthDate: '2020-09-03', color: 'green'} as const;
+const GRANDPARENT = {
+  id: 'sample-grandparent',
+  name: 'Opa Karl',
+  birthDate: '1949-02-27',
+  color: 'orange',
+} as const;
+
+type SampleMedication = Partial<MedicationInput> & {
+  name: string;
+  amountsByTime: Record<string, number>;
+};
+
+const MEDICATIONS: SampleMedication[] = [
+  {
+    name: 'Ramipril 5 mg',
+    amountsByTime: {'08:00': 1, '20:00': 0.5},
+    intakeAdvice: 'Mit einem Glas Wasser',
+    stockCount: 30,
+    refillThreshold: 10,
+    refillReminder: true,
+  },
+  {
+    name: 'Vitamin D3',
+    amountsByTime: {'08:00': 1000},
+    doseUnit: 'iu',
+    intakeAdvice: 'Zum Frühstück',
+  },
+  {
+    name: 'Paracetamol 500 mg',
+    id: 'sample-as-needed',
+    amountsByTime: {},
+    frequency: {kind: 'asNeeded'},
+    stockCount: 12,
+  },
+  {name: 'Cetirizin Saft', profileId: CHILD.id, amountsByTime: {'19:00': 5}, doseUnit: 'ml'},
+  {
+    name: 'Metformin 850 mg',
+    profileId: GRANDPARENT.id,
+    amountsByTime: {'08:00': 1, '18:00': 1},
+    intakeAdvice: 'Zum Essen',
+  },
+  {
+    name: 'Alendronsäure 70 mg',
+    profileId: GRANDPARENT.id,
+    amountsByTime: {'07:00': 1},
+    frequency: {kind: 'weekdays', weekdays: [1]},
+  },
+];
+
+const VACCINATIONS = [
+  {
+    profileId: PARENT.id,
+    vaccineCode: 'boostrix-polio',
+    vaccineName: 'Boostrix Polio',
+    diseaseCodes: ['tetanus', 'diphtheria', 'pertussis', 'polio'],
+    ageDays: 900,
+  },
+  {
+    profileId: PARENT.id,
+    vaccineCode: 'encepur-erwachsene',
+    vaccineName: 'Encepur Erwachsene',
+    diseaseCodes: ['tickBorneEncephalitis'],
+    ageDays: 20,
+    dueInDays: 25,
+  },
+  {
+    profileId: CHILD.id,
+    vaccineCode: 'priorix',
+    vaccineName: 'Priorix',
+    diseaseCodes: ['measles', 'mumps', 'rubella'],
+    ageDays: 1800,
+  },
+];
+
+const addMedications = async (
+  transaction: Transaction,
+  today: LocalDate,
+  clock: Clock,
+): Promise<void> => {
+  const startDate = addDays(today, -14);
+  for (const {amountsByTime, id = createRecordId(), ...overrides} of MEDICATIONS) {
+    const intakeTimes = Object.entries(amountsByTime).map(([time, amount]) => ({
+      time,
+      amount,
+      reminderOn: true,
+    }));
+    const medication: MedicationInput = {
+      id,
+      profileId: PARENT.id,
+      productId: null,
+      doseAmount: intakeTimes[0]?.amount ?? 1,
+      doseUnit: 'tablet',
+      frequency: {kind: 'daily'},
+      intakeTimes,
+      intakeAdvice: null,
+      notes: null,
+      photoUri: null,
+      startDate,
+      endDate: null,
+      refillThreshold: null,
+      refillReminder: false,
+      ...overrides,
+    };
+    await saveMedication(transaction, medication, clock);
+    const pastDoses = await listDueDoses(transaction, {
+      medicationId: id,
+      startDate,
+      endDate: addDays(today, -1),
+    });
+    await setDoseStates(
+      transaction,
+      pastDoses.filter((_, index) => index % 9 !== 8),
+      'taken',
+      clock,
+    );
+  }
+  const takenAt = new Date(clock.getCurrentTime().getTime() - 4 * HOUR_MS);
+  await logAsNeededDose(transaction, {medicationId: 'sample-as-needed', takenAt}, clock);
+};
+
+const addVaccinations = async (transaction: Transaction, today: LocalDate): Promise<void> => {
+  for (const {ageDays, dueInDays, ...vaccine} of VACCINATIONS) {
+    const id = createRecordId();
+    const {profileId, diseaseCodes, vaccineName} = vaccine;
+    await saveVaccination(transaction, {
+      vaccination: {
+        ...vaccine,
+        id,
+        date: addDays(today, -ageDays),
+        doseNumber: null,
+        batch: null,
+        vaccinationLocation: 'Hausarztpraxis',
+        notes: null,
+      },
+      reminder: dueInDays
+        ? {
+            id,
+            vaccinationId: id,
+            profileId,
+            diseaseCodes,
+            title: vaccineName,
+            dueDate: addDays(today, dueInDays),
+            isCompleted: false,
+          }
+        : null,
+    });
+  }
+};
+
+const buildDiaryEntries = (date: LocalDate, ageDays: number): DiaryEntryContent[] => {
+  const variation = Math.round(4 * Math.sin(ageDays * 1.7) + ageDays / 8);
+  const morning = {recordedAt: `${date}T07:30`, note: null};
+  const evening = {recordedAt: `${date}T19:30`, note: null};
+  const entries: (DiaryEntryContent | false)[] = [
+    {
+      ...morning,
+      type: 'bloodPressure',
+      systolic: 128 + variation,
+      diastolic: 81 + (ageDays % 5),
+      pulse: 66 + (ageDays % 7),
+    },
+    {
+      ...evening,
+      type: 'bloodPressure',
+      systolic: 124 + variation,
+      diastolic: 79 + (ageDays % 4),
+      pulse: null,
+    },
+    ageDays % 3 === 0 && {
+      ...morning,
+      type: 'weight',
+      weightKg: (712 + Math.round(ageDays / 4) + variation) / 10,
+    },
+    ageDays % 4 === 0 && {
+      ...morning,
+      type: 'bloodSugar',
+      glucoseMgPerDl: 90 + variation,
+      context: 'fasting',
+    },
+    ageDays % 11 === 5 && {
+      ...evening,
+      type: 'migraine',
+      intensity: 4 + (ageDays % 4),
+      durationMinutes: 180,
+      medicationTaken: 'Paracetamol',
+    },
+    ageDays % 28 > 23 && {
+      ...morning,
+      type: 'menstrual',
+      flow: 2,
+      pain: (ageDays % 28) - 22,
+      symptoms: ['cramps'],
+    },
+  ];
+  return entries.filter(entry => entry !== false);
+};
+
+/** Adds three fictional profiles with records up to yesterday. Loading again resets them. */
+export const loadSampleFamily = ({clock, database}: Services): Promise<void> =>
+  database.runTransaction(async transaction => {
+    const today = getCurrentLocalDateTime(clock).date;
+    for (const profile of [PARENT, CHILD, GRANDPARENT]) {
+      await transaction.executeStatement('DELETE FROM profiles WHERE id = ?', [profile.id]);
+      await saveProfile(transaction, {...profile, createdAt: clock.getCurrentTime().toISOString()});
+    }
+    await writeSetting(transaction, ACTIVE_PROFILE_SETTING, PARENT.id);
+    await addMedications(transaction, today, clock);
+    await addVaccinations(transaction, today);
+    for (let ageDays = 1; ageDays <= 90; ageDays++) {
+      for (const content of buildDiaryEntries(addDays(today, -ageDays), ageDays)) {
+        await saveDiaryEntry(transaction, {...content, id: createRecordId(), profileId: PARENT.id});
+      }
+    }
+  });

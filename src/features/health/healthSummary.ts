@@ -1,0 +1,53 @@
+import type {SqlReader} from '../../shared/database/database';
+import {addDays, type LocalDate} from '../../shared/datetime/localDate';
+import type {DiaryEntry} from '../diaries/diaryEntry';
+import {readLatestDiaryEntries} from '../diaries/diaryRepository';
+import {type DueDose, listDueDoses} from '../intakes/dueDoses';
+import {getMedicationStatus} from '../medications/medication';
+import {listMedications} from '../medications/medicationRepository';
+import {isStockLow} from '../medications/stock';
+import {filterOpenReminders} from '../vaccinations/reminderCompletion';
+import type {VaccinationReminder} from '../vaccinations/vaccination';
+import {readVaccinationRecords} from '../vaccinations/vaccinationRepository';
+
+/** Far enough to find the next dose of a weekly medicine. */
+const LOOKAHEAD_DAY_COUNT = 7;
+
+export type HealthSummary = {
+  /** From today on. */
+  doses: DueDose[];
+  medicationCount: number;
+  activeMedicationCount: number;
+  lowStockCount: number;
+  vaccinationCount: number;
+  nextVaccination?: VaccinationReminder;
+  latestDiaryEntry?: DiaryEntry;
+};
+
+export const readHealthSummary = async (
+  reader: SqlReader,
+  profileId: string,
+  today: LocalDate,
+): Promise<HealthSummary> => {
+  const medications = await listMedications(reader, profileId);
+  const activeMedications = medications.filter(
+    medication => getMedicationStatus(medication, today) === 'active',
+  );
+  const {vaccinations, reminders} = await readVaccinationRecords(reader, profileId);
+  const {entries} = await readLatestDiaryEntries(reader, profileId);
+  return {
+    doses: await listDueDoses(reader, {
+      profileId,
+      startDate: today,
+      endDate: addDays(today, LOOKAHEAD_DAY_COUNT),
+    }),
+    medicationCount: medications.length,
+    activeMedicationCount: activeMedications.length,
+    lowStockCount: activeMedications.filter(isStockLow).length,
+    vaccinationCount: vaccinations.length,
+    nextVaccination: filterOpenReminders(reminders, vaccinations)[0],
+    latestDiaryEntry: entries.sort((first, second) =>
+      first.recordedAt < second.recordedAt ? 1 : -1,
+    )[0],
+  };
+};

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {DueDose} from '../../features/intakes/dueDoses';
+import {formatDuration} from '../../features/today/durationFormat';
+import type {LocalDate} from '../../shared/datetime/localDate';
+import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {toInstant} from '../../shared/datetime/zonedTime';
+import {RADIUS, SPACING} from '../../shared/theme/metrics';
+import {useTheme} from '../../shared/theme/ThemeContext';
+import {AppText} from '../../shared/ui/AppText';
+import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {MedicationAvatar} from '../medication/MedicationAvatar';
+
+type NextDoseCardProps = {doses: DueDose[]; onOpenDate: (date: LocalDate) => void};
+
+export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactElement | null => {
+  const {t} = useTranslation('health', {keyPrefix: 'nextDose'});
+  const {t: translateToday} = useTranslation('today');
+  const {colors} = useTheme();
+  const {currentTime, timeZone} = useCurrentTime();
+  const unmarkedDoses = doses.filter(dose => !dose.log);
+  const nextDose = unmarkedDoses.find(dose => toInstant(dose, timeZone) > currentTime);
+  if (!nextDose) {
+    return null;
+  }
+  const countdown = t('countdown', {
+    duration: formatDuration(currentTime, toInstant(nextDose, timeZone), translateToday),
+  });
+  const names = unmarkedDoses
+    .filter(({date, time}) => date === nextDose.date && time === nextDose.time)
+    .map(dose => dose.medication.name)
+    .join(', ');
+
+  return (
+    <Touchable
+      aria-label={`${t('title')} ${countdown}: ${names}`}
+      onPress={() => onOpenDate(nextDose.date)}
+      style={[styles.card, {backgroundColor: colors.gradientScrim}]}>
+      <WrapRow style={styles.heading}>
+        <AppText color="textOnGradient">{t('title')}</AppText>
+        <AppText variant="pageTitle" color="textOnGradient">
+          {countdown}
+        </AppText>
+      </WrapRow>
+      <View style={styles.medication}>
+        <View style={[styles.avatarDisc, {backgroundColor: colors.surface}]}>
+          <MedicationAvatar medication={nextDose.medication} size={28} />
+        </View>
+        <AppText variant="rowTitle" color="textOnGradient">
+          {names}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.chip, padding: SPACING.card, borderRadius: RADIUS.card},
+  heading: {justifyContent: 'space-between', rowGap: 0},
+  medication: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  avatarDisc: {padding: SPACING.tight, borderRadius: RADIUS.full},
+});

@@ -1,0 +1,122 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Check from 'lucide-react-native/icons/check';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {DueDose} from '../../features/intakes/dueDoses';
+import {formatDose} from '../../features/medications/doseFormat';
+import type {MarkDoses} from '../../features/today/useMarkDoses';
+import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {IconButton} from '../../shared/ui/buttons/IconButton';
+import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Icon} from '../../shared/ui/Icon';
+import {MedicationAvatar} from '../medication/MedicationAvatar';
+
+const STATE_COLORS = {
+  upcoming: 'accent',
+  unmarked: 'accent',
+  taken: 'success',
+  skipped: 'textSecondary',
+} as const;
+
+const BELL_ICONS = {
+  on: {icon: Bell, color: 'accent', fill: 'accentTint'},
+  off: {icon: BellOff, color: 'textSecondary'},
+  blocked: {icon: BellOff, color: 'danger'},
+} as const;
+
+type DoseRowProps = {
+  dose: DueDose;
+  personName: string;
+  isPastDue: boolean;
+  areNotificationsBlocked: boolean;
+  onMark: MarkDoses;
+  onOpen: () => void;
+};
+
+export const DoseRow = ({
+  dose,
+  personName,
+  isPastDue,
+  areNotificationsBlocked,
+  onMark,
+  onOpen,
+}: DoseRowProps): ReactElement => {
+  const {t} = useTranslation('today');
+  const {t: translateMedication} = useTranslation('medication');
+  const {name, intakeAdvice} = dose.medication;
+  const identity = {name, time: dose.time, person: personName};
+  const state = dose.log?.state ?? (isPastDue ? 'unmarked' : 'upcoming');
+  const enabledBell = areNotificationsBlocked ? 'blocked' : 'on';
+  const bell = dose.reminderOn ? enabledBell : 'off';
+  const doseText = formatDose(dose, translateMedication);
+  const label = [
+    t('dose.label', identity),
+    doseText,
+    intakeAdvice,
+    t(`states.${state}`),
+    t(`bell.${bell}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <View style={styles.row}>
+      <Touchable aria-label={label} onPress={onOpen} style={styles.summary}>
+        <MedicationAvatar medication={dose.medication} size={40} />
+        <View style={styles.texts}>
+          <View style={styles.stateLine}>
+            <AppText variant="chip" color={STATE_COLORS[state]}>
+              {t(`states.${state}`)}
+            </AppText>
+            <Icon {...BELL_ICONS[bell]} size={16} strokeWidth={1.75} />
+          </View>
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText>{doseText}</AppText>
+          {Boolean(intakeAdvice) && (
+            <AppText variant="metadata" color="textSecondary">
+              {intakeAdvice}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      {dose.log ? (
+        <IconButton
+          icon={Undo}
+          label={t('dose.undoLabel', identity)}
+          onPress={() => onMark([dose], null)}
+        />
+      ) : (
+        <IconButton
+          icon={Check}
+          color="accent"
+          background="accentTint"
+          label={t('dose.markTaken', identity)}
+          onPress={() => onMark([dose], 'taken')}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tight,
+    paddingHorizontal: SPACING.card,
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gutter,
+    paddingVertical: SPACING.gutter,
+  },
+  texts: {flex: 1},
+  stateLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
+});

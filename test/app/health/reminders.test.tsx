@@ -1,0 +1,131 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {markDose, storeMedication} from '../../support/medicationBuilders';
+import {ANNA, BEN} from '../../support/profileBuilders';
+import {renderApp, restartApp} from '../../support/renderApp';
+import {pressButton, pressControl, pressTab} from '../../support/userActions';
+
+const listPendingTitles = device => device.getState().pendingNotifications.map(({title}) => title);
+
+const startWithBensMedication = async (overrides = {}) => {
+  const app = await renderApp({
+    profiles: [ANNA, BEN],
+    deviceState: {currentTime: new Date('2027-01-11T10:00+01:00')},
+    seedRecords: services =>
+      storeMedication(services, {profileId: 'ben', times: ['23:30'], ...overrides}),
+  });
+  await waitFor(() => expect(listPendingTitles(app.device)).toContain('Please open Apobell'));
+  return app;
+};
+
+const advanceClock = ({standIns}, time) =>
+  act(() => standIns.notifier.advanceClock(new Date(time)));
+const tapNotification = ({standIns}, id) =>
+  act(() => standIns.notifier.respondToNotification(id, 'press'));
+
+const openNotificationSettings = async () => {
+  const app = await startWithBensMedication();
+  await pressTab('More');
+  await pressButton(/^Notifications/);
+  return app;
+};
+
+describe('a tap on a notification', () => {
+  const expectBensDoseOfMonday = async () => {
+    expect(await screen.findByRole('heading', {name: /^Monday,? 11 January/})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {name: /^Ramipril, 23:30, for Ben/}),
+    ).toBeOnTheScreen();
+  };
+
+  it("opens Today for the dose's date and person", async () => {
+    const app = await startWithBensMedication();
+    await advanceClock(app, '2027-01-12T00:20+01:00');
+
+    await tapNotification(app, 'intake-2027-01-11-23:30');
+
+    await expectBensDoseOfMonday();
+  });
+
+  it("opens Today for the dose's date and person from a cold start", async () => {
+    const app = await startWithBensMedication();
+    await advanceClock(app, '2027-01-12T00:20+01:00');
+    const [notification] = app.device.getState().displayedNotifications;
+
+    await restartApp(app, ({notifier}) => notifier.setLaunchEvent({type: 'press', notification}));
+
+    await expectBensDoseOfMonday();
+  });
+});
+
+it('schedules the repurchase reminder after two doses take a stock of 10 to its threshold of 8', async () => {
+  const {device, services} = await startWithBensMedication({
+    times: ['08:00'],
+    stockCount: 10,
+    refillThreshold: 8,
+    refillReminder: true,
+  });
+
+  await markDose(services, {date: '2027-01-10'});
+  await markDose(services, {date: '2027-01-11'});
+
+  await waitFor(() => expect(listPendingTitles(device)).toContain('Ben: time to buy more'));
+});
+
+it('cancels the notifications of a profile that the user deletes', async () => {
+  const {device} = await startWithBensMedication();
+  await pressTab('More');
+  await pressButton(/^Profiles/);
+  await pressButton('Edit profile Ben');
+
+  await pressButton('Delete profile');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(listPendingTitles(device)).toEqual([]));
+});
+
+it('warns on My Health when the phone refuses a reminder', async () => {
+  const {services} = await startWithBensMedication();
+  jest.spyOn(services.notifier, 'scheduleNotification').mockRejectedValue(new Error('Alarm limit'));
+
+  await storeMedication(services, {id: 'metformin'});
+  await pressTab('My Health');
+
+  expect(await screen.findByText('Some reminders are not set')).toBeOnTheScreen();
+});
+
+describe('notification settings', () => {
+  it('shows the date until which reminders are set', async () => {
+    await openNotificationSettings();
+
+    expect(await screen.findByText(/24 January, 23:30/)).toBeOnTheScreen();
+  });
+
+  it('adds medicine names to pending notifications when they are turned on', async () => {
+    const {device} = await openNotificationSettings();
+
+    await pressControl('switch', 'Show medicine names');
+
+    await waitFor(() =>
+      expect(device.getState().pendingNotifications.map(({body}) => body)).toContain(
+        'Ramipril (1 tablet)',
+      ),
+    );
+  });
+
+  it('schedules a test reminder', async () => {
+    const {device} = await openNotificationSettings();
+
+    await pressButton('Send a test reminder');
+
+    await waitFor(() => expect(listPendingTitles(device)).toContain('Test reminder'));
+  });
+
+  it('gives every control a role and a distinct name', async () => {
+    await openNotificationSettings();
+    await screen.findByRole('button', {name: 'Send a test reminder'});
+
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+});

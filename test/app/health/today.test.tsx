@@ -1,0 +1,167 @@
+import {screen} from '@testing-library/react-native';
+
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {storeMedication} from '../../support/medicationBuilders';
+import {ANNA, BEN} from '../../support/profileBuilders';
+import {renderApp} from '../../support/renderApp';
+import {pressButton, pressControl, pressTab, updateDevice} from '../../support/userActions';
+
+const AS_NEEDED = {id: 'ibuprofen', name: 'Ibuprofen', frequency: {kind: 'asNeeded'}, times: []};
+const BENS_MEDICATION = {id: 'cetirizin', name: 'Cetirizin', profileId: 'ben'};
+
+const openMyHealth = async (medications = [{}], deviceState = {}) => {
+  const app = await renderApp({
+    profiles: [ANNA, BEN],
+    deviceState: {currentTime: new Date('2027-01-11T10:00+01:00'), ...deviceState},
+    seedRecords: services =>
+      Promise.all(medications.map(medication => storeMedication(services, medication))),
+  });
+  await pressTab('My Health');
+  return app;
+};
+
+const openToday = async (medications, deviceState) => {
+  const app = await openMyHealth(medications, deviceState);
+  await pressButton(/^Today/);
+  return app;
+};
+
+const findButton = name => screen.findByRole('button', {name});
+
+describe('My Health', () => {
+  it('offers an add button for each empty list', async () => {
+    await openMyHealth([]);
+
+    expect(
+      await screen.findAllByRole('button', {name: /^Add a (medicine|vaccination|diary entry)$/}),
+    ).toHaveLength(3);
+  });
+
+  it('counts down to the next dose', async () => {
+    await openMyHealth([{times: ['08:00', '12:30']}]);
+
+    expect(await findButton('Next dose in 2 h 30 min: Ramipril')).toBeOnTheScreen();
+  });
+
+  it('gives every control a role and a distinct name', async () => {
+    await openMyHealth();
+    await findButton(/^Next dose/);
+
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+});
+
+describe('Today', () => {
+  it('lists doses by time with amount, advice, state and reminder', async () => {
+    await openToday([{times: ['20:00', '08:00'], intakeAdvice: 'With water'}]);
+
+    const rows = await screen.findAllByRole('button', {name: /^Ramipril, /});
+
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+      'Ramipril, 08:00, for Anna, 1 tablet, With water, Not marked, reminder on',
+      'Ramipril, 20:00, for Anna, 1 tablet, With water, Scheduled, reminder on',
+    ]);
+  });
+
+  it('returns a taken dose to unmarked on undo', async () => {
+    await openToday();
+
+    await pressButton('Mark Ramipril, 08:00, as taken for Anna');
+    await pressButton('Undo the mark of Ramipril, 08:00, for Anna');
+
+    expect(await findButton(/^Ramipril, .*Not marked/)).toBeOnTheScreen();
+  });
+
+  it('marks a dose as skipped from its sheet', async () => {
+    await openToday();
+
+    await pressButton(/^Ramipril, /);
+    await pressButton('Skip this dose');
+
+    expect(await findButton(/^Ramipril, .*Skipped/)).toBeOnTheScreen();
+  });
+
+  it("turns a dose's reminder off from its sheet", async () => {
+    await openToday();
+
+    await pressButton(/^Ramipril, /);
+    await pressControl('switch', 'Reminder at 08:00');
+    await pressButton('Close');
+
+    expect(await findButton(/reminder off$/)).toBeOnTheScreen();
+  });
+
+  it("marks only one person's doses with All taken in the family view", async () => {
+    await openToday([{}, {id: 'metformin', name: 'Metformin'}, BENS_MEDICATION]);
+    await pressTab('Whole family');
+
+    await pressButton('Mark all doses at 08:00 as taken for Anna');
+
+    expect(await screen.findAllByRole('button', {name: /for Anna, .*Taken/})).toHaveLength(2);
+    expect(await findButton(/for Ben, .*Not marked/)).toBeOnTheScreen();
+  });
+
+  it("asks before marking tomorrow's dose", async () => {
+    await openToday();
+    await pressButton('Next day');
+    await findButton(/^Ramipril, .*Scheduled/);
+
+    await pressButton('Mark Ramipril, 08:00, as taken for Anna');
+
+    expect(await screen.findByText('Mark a dose of another day?')).toBeOnTheScreen();
+  });
+
+  it('follows midnight while open', async () => {
+    const {device} = await openToday();
+
+    await updateDevice(device, {currentTime: new Date('2027-01-12T00:00+01:00')});
+
+    expect(await screen.findByRole('heading', {name: 'Today, 12 Jan'})).toBeOnTheScreen();
+  });
+
+  it('shows an as-needed dose from 22:00 as four hours ago at 02:00', async () => {
+    const {device} = await openToday([AS_NEEDED], {
+      currentTime: new Date('2027-01-11T22:00+01:00'),
+    });
+    await pressButton('Log a dose of Ibuprofen for Anna');
+    await pressButton('Log dose');
+    await findButton(/^Undo dose 1/);
+
+    await updateDevice(device, {currentTime: new Date('2027-01-12T02:00+01:00')});
+
+    expect(await screen.findByText('Last dose 4 h ago 1 dose in 24 h')).toBeOnTheScreen();
+  });
+
+  it('shows the bells as blocked when notifications are refused', async () => {
+    await openToday([{}], {notificationPermission: 'denied'});
+
+    expect(await findButton(/reminder blocked$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{notificationPermission: 'denied'}, 'Open settings', 'app-settings:notifications'],
+    [{areExactAlarmsAllowed: false}, 'Allow exact alarms', 'app-settings:exactAlarms'],
+  ])('links to the system setting with %j', async (deviceState, buttonName, expectedUrl) => {
+    const {device} = await openToday([{}], deviceState);
+
+    await pressButton(buttonName);
+
+    expect(device.getState().openedUrls).toEqual([expectedUrl]);
+  });
+
+  it('names both zones after the phone moves to New York', async () => {
+    const {device} = await openToday();
+    await findButton(/^Ramipril, /);
+
+    await updateDevice(device, {timeZone: 'America/New_York'});
+
+    expect(await screen.findByText(/New York instead of Berlin/)).toBeOnTheScreen();
+  });
+
+  it('gives every control a role and a distinct name', async () => {
+    await openToday([{times: ['08:00', '20:00']}, AS_NEEDED]);
+    await findButton(/^Log a dose/);
+
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+});
