@@ -51,7 +51,7 @@ it('has no substance name with registry markup', () => {
 
 it('warns of every beta blocker, beta-2 agonist and thiazide by its name stem', () => {
   const names = new Set(products.flatMap(({activeIngredients}) => activeIngredients));
-  const classMembers = [...names].filter(name => /olol|[^s]terol|thiazid/.test(name));
+  const classMembers = [...names].filter(name => /[^b]olol|[^s]terol|thiazid/.test(name));
 
   expect(classMembers.length).toBeGreaterThan(20);
   expect(

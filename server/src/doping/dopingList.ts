@@ -71,4 +71,4 @@ export const DOPING_ABBREVIATIONS = new Map([
 
 /** Names that contain a listed name but denote another substance or a device. */
 export const UNRELATED_NAMES =
-  /dextranomer|eisen.*dextran|albumintannat|tannin.albumin|albumin.?gebunden|insulin.?(spritze|nadel|pumpe)/gi;
+  /dextranomer|eisen.*dextran|albumintannat|(tannin|paclitaxel).albumin|albumin.?gebunden|insulin.?(spritze|nadel|pumpe)/gi;

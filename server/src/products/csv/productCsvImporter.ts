@@ -8,8 +8,8 @@ import {type ProductColumn, type ProductRecord, saveProducts} from '../productWr
 import {InvalidCellError, parseIdCell} from './productCells';
 import {CELL_CONVERTERS, type ContentColumn, PRODUCT_CSV_LAYOUT} from './productColumns';
 
-// The whole table is held in memory; these limits keep the process under 512 MB.
-const MAX_FILE_BYTE_COUNT = 25_000_000;
+// The whole table is held in memory; these limits bound its size.
+const MAX_FILE_BYTE_COUNT = 16_000_000;
 const MAX_LINE_COUNT = 400_000;
 
 const convertCells = async (
