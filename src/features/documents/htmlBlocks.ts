@@ -11,18 +11,19 @@ export const stripTags = (html: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** `html` must be sanitiser output: balanced lower-case tags, and no other `<` or `>`. */
+/** `html` must be sanitiser output: lower-case tags, and no other `<` or `>`. */
 export const splitIntoBlocks = (html: string): HtmlBlock[] => {
-  // A wrapper may span several chapters. Replacing its tags with empty elements keeps the line break.
+  // A `div` may span several chapters. Empty elements at its edges keep the line breaks.
   const flatHtml = html.replace(/<\/?div>/g, '<div></div>');
   const blocks: HtmlBlock[] = [];
   let depth = 0;
   for (const [token, slash, tagName] of flatHtml.matchAll(/<(\/?)(\w+)[^>]*>|[^<]+/g)) {
     if (depth === 0) {
-      blocks.push({tagName: tagName ?? null, html: ''});
+      blocks.push({tagName: tagName && !slash ? tagName : null, html: ''});
     }
-    blocks[blocks.length - 1].html += token;
-    if (tagName && !VOID_ELEMENTS.includes(tagName)) {
+    const block = blocks[blocks.length - 1];
+    block.html += token;
+    if (tagName === block.tagName && !VOID_ELEMENTS.includes(tagName)) {
       depth += slash ? -1 : 1;
     }
   }
