@@ -1,6 +1,8 @@
 import {parsePzn} from '@apobell/contract/productCodes';
 import type {ProductSummary} from '@apobell/contract/products';
 
+const MAX_LISTED_SUBSTANCE_COUNT = 3;
+
 export const formatPackDescription = ({strength, form, packSize}: ProductSummary): string =>
   [strength, form, packSize].filter(Boolean).join(' · ');
 
@@ -18,7 +20,11 @@ export const formatProductIdentity = ({id, name, activeIngredients}: ProductSumm
   const isNamedBySubstances = activeIngredients.every(substance =>
     name.toLowerCase().includes(substance.toLowerCase()),
   );
-  return [!isNamedBySubstances && activeIngredients.join(', '), parsePzn(id) === id && `PZN ${id}`]
+  const substances =
+    activeIngredients.length > MAX_LISTED_SUBSTANCE_COUNT
+      ? [...activeIngredients.slice(0, MAX_LISTED_SUBSTANCE_COUNT), '…']
+      : activeIngredients;
+  return [!isNamedBySubstances && substances.join(', '), parsePzn(id) === id && `PZN ${id}`]
     .filter(Boolean)
     .join(' · ');
 };

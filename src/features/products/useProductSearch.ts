@@ -30,7 +30,8 @@ export const useProductSearch = (query: string): ProductSearch => {
     queryKey: ['productSearchPages', query],
     queryFn: ({pageParam}) => apiClient.fetchJson(createProductSearchRequest(query, pageParam)),
     initialPageParam: PRODUCT_PAGE_SIZE,
-    getNextPageParam: (_lastPage, _pages, lastOffset) => lastOffset + PRODUCT_PAGE_SIZE,
+    getNextPageParam: (lastPage, _pages, lastOffset) =>
+      isFullPage(lastPage) ? lastOffset + PRODUCT_PAGE_SIZE : undefined,
     enabled: false,
     gcTime: 0,
   });
@@ -46,7 +47,7 @@ export const useProductSearch = (query: string): ProductSearch => {
     isFetchingNextPage: laterPages.isFetching,
     hasNextPageFailed: laterPages.isError && !laterPages.isFetching,
     fetchNextPage: () => {
-      if (isFullPage(pages?.at(-1) ?? firstPage.data)) {
+      if (isFullPage(firstPage.data)) {
         laterPages.fetchNextPage({cancelRefetch: false});
       }
     },

@@ -40,7 +40,7 @@ export const resolveVideoSource = (
 export const createVideoDocument = ({element, url}: VideoSource, title: string): string => {
   const attributes =
     element === 'video'
-      ? 'controls playsinline'
+      ? 'controls playsinline autoplay'
       : 'sandbox="allow-scripts allow-same-origin" allow="fullscreen; encrypted-media"';
   return `<!doctype html>
 <meta charset="utf-8">

@@ -38,5 +38,5 @@ export const ProductPhotos = ({paths}: ProductPhotosProps): ReactElement => {
 
 const styles = StyleSheet.create({
   row: {gap: SPACING.chip},
-  photo: {height: 200},
+  photo: {aspectRatio: 4 / 3},
 });

@@ -23,7 +23,7 @@ export const ProductRow = ({product, onPress}: ProductRowProps): ReactElement =>
           {product.name}
         </AppText>
         {details.map(detail => (
-          <AppText key={detail} variant="metadata" color="textSecondary" numberOfLines={3}>
+          <AppText key={detail} variant="metadata" color="textSecondary">
             {detail}
           </AppText>
         ))}
