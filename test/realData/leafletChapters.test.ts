@@ -6,7 +6,9 @@ import {sanitiseHtml} from '../../server/src/html/htmlSanitiser';
 import {splitIntoChapters} from '../../src/features/documents/chapters';
 import {getRealDataPath} from '../support/realData';
 
-const FILE_PATHS = readdirSync(getRealDataPath('leaflets'), {recursive: true}).filter(name => name.endsWith('.html'));
+const FILE_PATHS = readdirSync(getRealDataPath('leaflets'), {recursive: true}).filter(name =>
+  name.endsWith('.html'),
+);
 
 const extractCharacters = html => html.replace(/<[^>]*>|\s/g, '');
 

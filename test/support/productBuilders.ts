@@ -23,7 +23,9 @@ export const buildProduct = (overrides = {}) => ({
 export const createProductRoutes = products => {
   const routes = {
     '/products': ({q, offset}) =>
-      products.filter(({name}) => name.toLowerCase().startsWith(q.toLowerCase())).slice(offset, offset + 20),
+      products
+        .filter(({name}) => name.toLowerCase().startsWith(q.toLowerCase()))
+        .slice(offset, offset + 20),
   };
   for (const product of products) {
     routes[`/products/${product.id}`] = product;

@@ -7,7 +7,9 @@ const OPTIONS = {introductionTitle: 'General', isExpanded: false};
 const listTitles = html => splitIntoChapters(html).chapters.map(({titleHtml}) => titleHtml);
 
 it('splits at the highest heading level that occurs twice', () => {
-  const outline = splitIntoChapters('<h1>Dolorin</h1><h3>Dosis</h3><h4>Kinder</h4><p>Eine</p><h3>Lagerung</h3>Kühl');
+  const outline = splitIntoChapters(
+    '<h1>Dolorin</h1><h3>Dosis</h3><h4>Kinder</h4><p>Eine</p><h3>Lagerung</h3>Kühl',
+  );
 
   expect(outline).toEqual({
     introductionHtml: '<h1>Dolorin</h1>',
@@ -41,13 +43,21 @@ it('does not split a table at a heading in a cell', () => {
 });
 
 it('finds the chapters after an unmatched end tag', () => {
-  expect(listTitles('<p>A</span></p></span><h2>Dosis</h2>B<h2>Lagerung</h2>C')).toEqual(['Dosis', 'Lagerung']);
+  expect(listTitles('<p>A</span></p></span><h2>Dosis</h2>B<h2>Lagerung</h2>C')).toEqual([
+    'Dosis',
+    'Lagerung',
+  ]);
 });
 
 it('keeps the text before the first chapter in a chapter of its own', () => {
-  const html = createChapterListHtml('<p>Zuerst lesen</p><h2>Dosis</h2>A<h2>Lagerung</h2>B', OPTIONS);
+  const html = createChapterListHtml(
+    '<p>Zuerst lesen</p><h2>Dosis</h2>A<h2>Lagerung</h2>B',
+    OPTIONS,
+  );
 
-  expect(html).toContain('<details><summary><h2>General</h2></summary><p>Zuerst lesen</p></details>');
+  expect(html).toContain(
+    '<details><summary><h2>General</h2></summary><p>Zuerst lesen</p></details>',
+  );
 });
 
 it('creates no chapter list for a text without chapters', () => {

@@ -4,14 +4,25 @@ import {createThemedDocument} from '../../../src/features/documents/themedDocume
 import {COLORS} from '../../../src/shared/theme/colors';
 
 const createDocument = overrides =>
-  createThemedDocument({bodyHtml: '', language: 'de', colorScheme: 'light', textScale: 1, mediaBaseUrl: 'https://api.apobell.test/media/', ...overrides});
+  createThemedDocument({
+    bodyHtml: '',
+    language: 'de',
+    colorScheme: 'light',
+    textScale: 1,
+    mediaBaseUrl: 'https://api.apobell.test/media/',
+    ...overrides,
+  });
 
 it('allows no resource except images from the API', () => {
-  expect(createDocument()).toContain("default-src 'none'; img-src https://api.apobell.test/media/;");
+  expect(createDocument()).toContain(
+    "default-src 'none'; img-src https://api.apobell.test/media/;",
+  );
 });
 
 it('resolves media paths against the API', () => {
-  expect(createDocument({bodyHtml: '<img src="/media/abc">'})).toContain('<img src="https://api.apobell.test/media/abc">');
+  expect(createDocument({bodyHtml: '<img src="/media/abc">'})).toContain(
+    '<img src="https://api.apobell.test/media/abc">',
+  );
 });
 
 it('uses the dark surface colour in the dark theme', () => {

@@ -1,6 +1,11 @@
 import {expect, it} from 'vitest';
 
-import {cacheProduct, listCachedProducts, loadProduct, readCachedProduct} from '../../../src/features/products/productCache';
+import {
+  cacheProduct,
+  listCachedProducts,
+  loadProduct,
+  readCachedProduct,
+} from '../../../src/features/products/productCache';
 import {PRODUCT_CACHE_POLICY} from '../../../src/features/products/productsApi';
 import {storeMedication} from '../../support/medicationBuilders';
 import {buildProduct} from '../../support/productBuilders';
@@ -21,7 +26,11 @@ it('lists the most recently opened product first', async () => {
     await cacheProduct(services, buildProduct({id}));
   }
 
-  expect((await listCachedProducts(services)).map(({id}) => id)).toEqual(['first', 'third', 'second']);
+  expect((await listCachedProducts(services)).map(({id}) => id)).toEqual([
+    'first',
+    'third',
+    'second',
+  ]);
 });
 
 it('evicts the oldest product from a full cache', async () => {
@@ -43,10 +52,13 @@ it('never evicts a product in the medication list of any profile', async () => {
   expect(await readCachedProduct(services, PRODUCT.id)).toEqual(PRODUCT);
 });
 
-it.each(['serverError', 'captivePortal', 'malformedJson'])('loads the cached product during the fault %s', async fault => {
-  const {services, backend} = await createTestServices();
-  await cacheProduct(services, PRODUCT);
-  backend.fault = fault;
+it.each(['serverError', 'captivePortal', 'malformedJson'])(
+  'loads the cached product during the fault %s',
+  async fault => {
+    const {services, backend} = await createTestServices();
+    await cacheProduct(services, PRODUCT);
+    backend.fault = fault;
 
-  expect(await loadProduct(services, PRODUCT.id)).toEqual(PRODUCT);
-});
+    expect(await loadProduct(services, PRODUCT.id)).toEqual(PRODUCT);
+  },
+);

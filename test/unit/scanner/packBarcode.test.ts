@@ -9,12 +9,17 @@ const NTIN = '04150170000105';
 const PPN = '111700001070';
 const SWISS_GTIN = '07680555000019';
 
-it.each(['17000010', '-17000010', '*-17000010*', ']A0-17000010', 'PZN - 1700 0010', 'pzn: 17000010\n', PPN])(
-  'reads the PZN in %j',
-  text => {
-    expect(parsePackBarcode(text)).toEqual({pzn: PZN});
-  },
-);
+it.each([
+  '17000010',
+  '-17000010',
+  '*-17000010*',
+  ']A0-17000010',
+  'PZN - 1700 0010',
+  'pzn: 17000010\n',
+  PPN,
+])('reads the PZN in %j', text => {
+  expect(parsePackBarcode(text)).toEqual({pzn: PZN});
+});
 
 it('adds a leading zero to a 7-digit PZN', () => {
   expect(parsePackBarcode('-1700018')).toEqual({pzn: '01700018'});
@@ -64,14 +69,33 @@ it.each(['', '123', 'https://example.org/17000010', `10AB17${GS}17280229`, '0104
 describe('properties', () => {
   const parameters = {seed: 20270111, numRuns: 1000};
   const generateDigits = length => fc.stringMatching(new RegExp(`^[0-9]{${length}}$`));
-  const sumWeighted = (values, getWeight) => values.reduce((sum, value, index) => sum + value * getWeight(index), 0);
+  const sumWeighted = (values, getWeight) =>
+    values.reduce((sum, value, index) => sum + value * getWeight(index), 0);
   const listAcceptedCheckValues = (valueCount, createText) =>
-    Array.from({length: valueCount}, (_, value) => value).filter(value => parsePackBarcode(createText(value)) !== null);
+    Array.from({length: valueCount}, (_, value) => value).filter(
+      value => parsePackBarcode(createText(value)) !== null,
+    );
   const getPznRemainder = body => sumWeighted([...body].map(Number), index => index + 1) % 11;
 
   it('returns null or a product code for any text, without throwing', () => {
     const fragment = fc.oneof(
-      fc.constantFrom(GS, '\x1E', '[)>', ']d2', '(', '01', '10', '17', '710', '9N', '8P', 'D', PZN, `01${NTIN}`, `9N${PPN}`),
+      fc.constantFrom(
+        GS,
+        '\x1E',
+        '[)>',
+        ']d2',
+        '(',
+        '01',
+        '10',
+        '17',
+        '710',
+        '9N',
+        '8P',
+        'D',
+        PZN,
+        `01${NTIN}`,
+        `9N${PPN}`,
+      ),
       generateDigits(6),
       fc.string({unit: 'binary'}),
     );
@@ -88,34 +112,52 @@ describe('properties', () => {
 
   it('accepts only the correct check digit of a PZN', () => {
     fc.assert(
-      fc.property(generateDigits(7), fc.constantFrom('', '-', `01${SWISS_GTIN}710`), (body, prefix) => {
-        const expectedDigits = [getPznRemainder(body)].filter(remainder => remainder < 10);
+      fc.property(
+        generateDigits(7),
+        fc.constantFrom('', '-', `01${SWISS_GTIN}710`),
+        (body, prefix) => {
+          const expectedDigits = [getPznRemainder(body)].filter(remainder => remainder < 10);
 
-        expect(listAcceptedCheckValues(10, digit => prefix + body + digit)).toEqual(expectedDigits);
-      }),
+          expect(listAcceptedCheckValues(10, digit => prefix + body + digit)).toEqual(
+            expectedDigits,
+          );
+        },
+      ),
       parameters,
     );
   });
 
   it('accepts only the correct check digit of a GTIN', () => {
     fc.assert(
-      fc.property(generateDigits(12), fc.constantFrom('', '010', ']d2010', '8P0'), (body, prefix) => {
-        const sum = sumWeighted([...body].map(Number), index => (index % 2 ? 3 : 1));
+      fc.property(
+        generateDigits(12),
+        fc.constantFrom('', '010', ']d2010', '8P0'),
+        (body, prefix) => {
+          const sum = sumWeighted([...body].map(Number), index => (index % 2 ? 3 : 1));
 
-        expect(listAcceptedCheckValues(10, digit => prefix + body + digit)).toEqual([(1000 - sum) % 10]);
-      }),
+          expect(listAcceptedCheckValues(10, digit => prefix + body + digit)).toEqual([
+            (1000 - sum) % 10,
+          ]);
+        },
+      ),
       parameters,
     );
   });
 
   it('accepts only the correct check digits of a PPN', () => {
     fc.assert(
-      fc.property(generateDigits(7).filter(body => getPznRemainder(body) < 10), fc.constantFrom('', '9N'), (pznBody, prefix) => {
-        const body = `11${pznBody}${getPznRemainder(pznBody)}`;
-        const sum = sumWeighted([...Buffer.from(body)], index => index + 2);
+      fc.property(
+        generateDigits(7).filter(body => getPznRemainder(body) < 10),
+        fc.constantFrom('', '9N'),
+        (pznBody, prefix) => {
+          const body = `11${pznBody}${getPznRemainder(pznBody)}`;
+          const sum = sumWeighted([...Buffer.from(body)], index => index + 2);
 
-        expect(listAcceptedCheckValues(100, value => prefix + body + String(value).padStart(2, '0'))).toEqual([sum % 97]);
-      }),
+          expect(
+            listAcceptedCheckValues(100, value => prefix + body + String(value).padStart(2, '0')),
+          ).toEqual([sum % 97]);
+        },
+      ),
       parameters,
     );
   });

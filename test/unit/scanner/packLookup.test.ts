@@ -8,14 +8,17 @@ import {createTestServices} from '../../support/testServices';
 const PRODUCT = buildProduct({id: '17000010'});
 const DATA_MATRIX = '01041501700001051728022910BATCH7\x1D21SERIAL9';
 
-it.each(['product', 'medication', 'vaccination'])('sends only the product code for the purpose %s', async purpose => {
-  const {services, backend} = await createTestServices();
+it.each(['product', 'medication', 'vaccination'])(
+  'sends only the product code for the purpose %s',
+  async purpose => {
+    const {services, backend} = await createTestServices();
 
-  await lookUpPack(services, DATA_MATRIX, purpose);
+    await lookUpPack(services, DATA_MATRIX, purpose);
 
-  expect(backend.requests.at(-1).path).toBe('/products/by-barcode/17000010');
-  expect(JSON.stringify(backend.requests)).not.toMatch(/SERIAL9|BATCH7|280229|2028/);
-});
+    expect(backend.requests.at(-1).path).toBe('/products/by-barcode/17000010');
+    expect(JSON.stringify(backend.requests)).not.toMatch(/SERIAL9|BATCH7|280229|2028/);
+  },
+);
 
 it('sends nothing for an unreadable code', async () => {
   const {services, backend} = await createTestServices();
@@ -28,15 +31,24 @@ it('sends nothing for an unreadable code', async () => {
 it('reports an empty list as not found', async () => {
   const {services} = await createTestServices({routes: {'/products/by-barcode/17000010': []}});
 
-  expect(await lookUpPack(services, DATA_MATRIX, 'product')).toEqual({kind: 'failed', failure: 'notFound'});
+  expect(await lookUpPack(services, DATA_MATRIX, 'product')).toEqual({
+    kind: 'failed',
+    failure: 'notFound',
+  });
 });
 
-it.each(['serverError', 'captivePortal', 'malformedJson'])('reports the fault %s as unavailable, not as an unknown product', async fault => {
-  const {services, backend} = await createTestServices({routes: createProductRoutes([PRODUCT])});
-  backend.fault = fault;
+it.each(['serverError', 'captivePortal', 'malformedJson'])(
+  'reports the fault %s as unavailable, not as an unknown product',
+  async fault => {
+    const {services, backend} = await createTestServices({routes: createProductRoutes([PRODUCT])});
+    backend.fault = fault;
 
-  expect(await lookUpPack(services, DATA_MATRIX, 'product')).toEqual({kind: 'failed', failure: 'unavailable'});
-});
+    expect(await lookUpPack(services, DATA_MATRIX, 'product')).toEqual({
+      kind: 'failed',
+      failure: 'unavailable',
+    });
+  },
+);
 
 it('matches a cached product while offline', async () => {
   const {services} = await createTestServices({deviceState: {isConnected: false}});

@@ -1,0 +1,239 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {buildProduct, createProductRoutes} from '../../support/productBuilders';
+import {renderApp} from '../../support/renderApp';
+import {pressButton, pressTab, typeText, updateDevice} from '../../support/userActions';
+
+const KNOWN_EAN = '4150170000105';
+const UNKNOWN_EAN = '4150017000183';
+const SHARED_EAN = '7680555000019';
+const ROUTES = createProductRoutes([
+  buildProduct({id: '17000010', name: 'Dolorin', barcodes: [`0${SHARED_EAN}`]}),
+  buildProduct({id: '17000027', name: 'Cardiol', barcodes: [`0${SHARED_EAN}`]}),
+]);
+
+const openScanner = async (deviceState = {}) => {
+  const app = await renderApp({routes: ROUTES, deviceState});
+  await pressTab('Medicines');
+  await pressButton('Scan a pack');
+  return app;
+};
+
+const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
+
+const findHeading = name => screen.findByRole('heading', {name});
+
+it('opens the product detail for a known EAN', async () => {
+  await openScanner();
+
+  await scanCode(KNOWN_EAN);
+
+  expect(await findHeading('Dolorin')).toBeOnTheScreen();
+});
+
+it('speaks the name of the product', async () => {
+  const {device} = await openScanner();
+
+  await scanCode(KNOWN_EAN);
+
+  await findHeading('Dolorin');
+  expect(device.getState().announcements).toContain('Found: Dolorin');
+});
+
+it.each([
+  ['Product not found', UNKNOWN_EAN, true],
+  ['Code not readable', '4150170000106', true],
+  ['No connection', KNOWN_EAN, false],
+])('shows and speaks "%s" for %s', async (expectedTitle, code, isConnected) => {
+  const {device} = await openScanner({isConnected});
+
+  await scanCode(code);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(device.getState().announcements.at(-1)).toBe(expectedTitle);
+});
+
+it('offers the name search for an unknown code', async () => {
+  await openScanner();
+  await scanCode(UNKNOWN_EAN);
+
+  await pressButton('Search by name');
+
+  expect(await screen.findByLabelText('Name, substance or PZN')).toBeOnTheScreen();
+});
+
+it('retries the scanned code after the connection returns', async () => {
+  const {device} = await openScanner({isConnected: false});
+  await scanCode(KNOWN_EAN);
+  await screen.findByText('No connection');
+  await updateDevice(device, {isConnected: true});
+
+  await pressButton('Try again');
+
+  expect(await findHeading('Dolorin')).toBeOnTheScreen();
+});
+
+it('sends one request for a code that stays in view', async () => {
+  const {backend} = await openScanner();
+
+  await Promise.all([scanCode(UNKNOWN_EAN), scanCode(UNKNOWN_EAN)]);
+  await screen.findByText('Product not found');
+  await scanCode(UNKNOWN_EAN);
+
+  await screen.findByText('Product not found');
+  expect(backend.requests.filter(({path}) => path.includes('by-barcode'))).toHaveLength(1);
+});
+
+it('opens the product that is chosen among several with one code', async () => {
+  await openScanner();
+  await scanCode(SHARED_EAN);
+
+  await pressButton(/^Cardiol/);
+
+  expect(await findHeading('Cardiol')).toBeOnTheScreen();
+});
+
+it('warns of a pack that has expired', async () => {
+  await openScanner();
+
+  await scanCode(`010${KNOWN_EAN}17261200`);
+
+  expect(await screen.findByText('This pack expired on 31 Dec 2026.')).toBeOnTheScreen();
+});
+
+it('looks up a typed PZN when the camera is refused', async () => {
+  await openScanner({isCameraAllowed: false});
+
+  await typeText('PZN or barcode number', '1700 0010');
+  await pressButton('Look up number');
+
+  expect(await findHeading('Dolorin')).toBeOnTheScreen();
+});
+
+it('shows an error at the field for a typed PZN with a wrong check digit', async () => {
+  await openScanner();
+
+  await typeText('PZN or barcode number', '17000011');
+  await pressButton('Look up number');
+
+  expect(await screen.findByText(/^This number is not valid/)).toBeOnTheScreen();
+});
+
+it('links to the system settings when the camera is refused', async () => {
+  const {device} = await openScanner({isCameraAllowed: false});
+
+  await pressButton('Open settings');
+
+  expect(device.getState().openedUrls).toEqual(['app-settings:']);
+});
+
+it('starts the camera on return from granting the permission', async () => {
+  const {device} = await openScanner({isCameraAllowed: false});
+  await screen.findByText('No access to the camera');
+
+  await updateDevice(device, {lifecycleState: 'background'});
+  await updateDevice(device, {lifecycleState: 'active', isCameraAllowed: true});
+
+  expect(screen.getByTestId('scanner')).toHaveProp('isActive', true);
+});
+
+it('turns the torch on', async () => {
+  await openScanner();
+
+  await pressButton('Turn torch on');
+
+  expect(screen.getByTestId('scanner')).toHaveProp('isTorchOn', true);
+});
+
+it('stops the camera in the background', async () => {
+  const {device} = await openScanner();
+
+  await updateDevice(device, {lifecycleState: 'background'});
+
+  expect(screen.getByTestId('scanner', {includeHiddenElements: true})).toHaveProp(
+    'isActive',
+    false,
+  );
+});
+
+it('reports a camera error', async () => {
+  await openScanner();
+
+  fireEvent(await screen.findByTestId('scanner'), 'error');
+
+  expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Product not found', UNKNOWN_EAN],
+  ['Which product is it?', SHARED_EAN],
+])('has no accessibility violation while it shows "%s"', async (title, code) => {
+  await openScanner();
+  await scanCode(code);
+  await screen.findByText(title);
+
+  expect(findAccessibilityViolations()).toEqual([]);
+});
+
+describe('returning to a form', () => {
+  const VACCINE = {
+    code: 'tetanus',
+    name: 'Tetanex',
+    barcodes: [],
+    diseaseCodes: ['tetanus'],
+    infoHtml: '',
+  };
+
+  const startEntry = async (buttonNames, routes = {}) => {
+    await renderApp({routes: {...ROUTES, ...routes}});
+    await pressTab('My Health');
+    for (const name of buttonNames) {
+      fireEvent.press((await screen.findAllByRole('button', {name}))[0]);
+    }
+  };
+
+  it('fills the medication form with a scanned product', async () => {
+    await startEntry([/^Medication/, 'Add medication', /^Scan the pack/]);
+
+    await scanCode(KNOWN_EAN);
+
+    expect(await screen.findByDisplayValue(/^Dolorin/)).toBeOnTheScreen();
+  });
+
+  it('fills the medication form with a product from the name search', async () => {
+    await startEntry([/^Medication/, 'Add medication', /^Search for a medicine/]);
+
+    await typeText('Name, substance or PZN', 'card');
+    await pressButton(/^Cardiol/);
+
+    expect(await screen.findByDisplayValue(/^Cardiol/)).toBeOnTheScreen();
+  });
+
+  it('has no accessibility violation on the name search', async () => {
+    await startEntry([/^Medication/, 'Add medication', /^Search for a medicine/]);
+    await findHeading('Look up a medicine');
+
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
+
+  it('fills the vaccination form with a scanned vaccine and its batch', async () => {
+    await startEntry([/^Vaccinations/, 'Add vaccination', /^Scan the pack/], {
+      '/vaccines/by-barcode/17000010': [VACCINE],
+    });
+
+    await scanCode(`010${KNOWN_EAN}10AB17`);
+
+    expect(await screen.findByDisplayValue('AB17')).toBeOnTheScreen();
+    expect(screen.getByText('Tetanex')).toBeOnTheScreen();
+  });
+
+  it('fills the vaccination form with the product name of an uncatalogued vaccine', async () => {
+    await startEntry([/^Vaccinations/, 'Add vaccination', /^Scan the pack/]);
+
+    await scanCode(`010${KNOWN_EAN}10AB17`);
+
+    expect(await screen.findByDisplayValue('Dolorin')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('AB17')).toBeOnTheScreen();
+  });
+});
