@@ -30,9 +30,9 @@ export const AddMedicationSheet = ({
   onSelect,
   onClose,
 }: AddMedicationSheetProps): ReactElement => {
-  const {t} = useTranslation('medication');
+  const {t} = useTranslation(['medication', 'common']);
   return (
-    <Sheet title={t('list.add')} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t('common:add')} isOpen={isOpen} onClose={onClose}>
       <View>
         {ENTRY_METHODS.map(({method, icon}) => (
           <ActionRow

@@ -25,7 +25,10 @@ export const ScheduleSummary = ({control}: ScheduleSummaryProps): ReactElement |
   if (schedule === null) {
     return null;
   }
-  const sentences = [formatScheduleSummary(schedule, t), formatPeriod(schedule, t)];
+  const sentences = [formatScheduleSummary(schedule, t)];
+  if (schedule.startDate >= today || schedule.endDate !== null) {
+    sentences.push(formatPeriod(schedule, t));
+  }
   const nextDate =
     schedule.frequency?.kind === 'daily' ? null : findNextIntakeDate(schedule, today);
   if (nextDate !== null) {
