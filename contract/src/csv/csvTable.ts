@@ -101,9 +101,11 @@ const mapCells = <Column extends string>(
 
 /** Reads CSV with any common delimiter, header case, column order, title rows and empty rows. */
 export const parseCsvTable = <Column extends string>(
-  text: string,
+  fileText: string,
   layout: CsvLayout<Column>,
 ): CsvTable<Column> => {
+  // Papa Parse accepts only one kind of line ending per file.
+  const text = fileText.replace(/\r\n?/g, '\n');
   const {delimiter, rowIndex, columns} = findHeader(text, layout);
   const {data, errors} = Papa.parse<string[]>(text, {delimiter});
   if (errors.length > 0) {
