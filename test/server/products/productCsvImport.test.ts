@@ -82,6 +82,7 @@ it.each([
   ['id', '12345679'],
   ['id', '7,68069E+12'],
   ['name', 'x'.repeat(501)],
+  ['name', 'Dolo\0min'],
   ['strength', '1.000 mg'],
   ['barcodes', '2000000000016'],
   ['videoUrls', 'javascript:run()'],

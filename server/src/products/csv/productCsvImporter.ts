@@ -18,6 +18,9 @@ const convertCells = async (
 ): Promise<Omit<ProductRecord, 'id'>> => {
   const fields = {};
   for (const [column, text] of Object.entries(cells)) {
+    if (text.includes('\0')) {
+      throw new InvalidCellError(column, 'printable text', 'a NUL byte');
+    }
     Object.assign(fields, await CELL_CONVERTERS[column as ContentColumn](text, context));
   }
   return fields;

@@ -58,15 +58,15 @@ export const findSimilarTerms = (pool: Pool, term: string): Promise<CorrectionCa
  * Whole words come first, then the best product of each completion, then the remaining products.
  * Each posting list is read in index order and only up to the end of the page.
  */
-export const findProductsByTerms = (
+export const findProductsByTerms = async (
   pool: Pool,
   {indexTerm, filterTerms, offset}: {indexTerm: string; filterTerms: string[]; offset: number},
-): Promise<ProductSummary[]> =>
-  queryRows<ProductSummary>(pool, {
+): Promise<ProductSummary[]> => {
+  const [{summaries}] = await queryRows<{summaries: ProductSummary[] | null}>(pool, {
     name: 'find-products-by-terms',
     // Separate parameters would make PostgreSQL plan each execution, which takes longer than the query.
     text: `
-      SELECT ${SUMMARY_COLUMNS}
+      SELECT json_agg(summary ORDER BY rank, product_id) AS summaries
       FROM json_to_record($1) AS search (
           prefix text, word_patterns text[], prefix_patterns text[], page_offset integer),
         LATERAL (
@@ -90,8 +90,7 @@ export const findProductsByTerms = (
           GROUP BY product_id
           ORDER BY rank, product_id OFFSET page_offset LIMIT ${PRODUCT_PAGE_SIZE}
         ) AS page
-        JOIN products ON id = product_id
-      ORDER BY rank, product_id`,
+        JOIN (SELECT ${SUMMARY_COLUMNS} FROM products) AS summary ON id = product_id`,
     values: [
       JSON.stringify({
         prefix: indexTerm,
@@ -101,3 +100,5 @@ export const findProductsByTerms = (
       }),
     ],
   });
+  return summaries ?? [];
+};
