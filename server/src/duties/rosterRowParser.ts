@@ -1,3 +1,5 @@
+import {hash} from 'node:crypto';
+
 import {parseDateTimeCell} from '@apobell/contract/csv/dateCell';
 import type {Duty} from '@apobell/contract/pharmacies';
 
@@ -26,7 +28,7 @@ const KINDS_BY_SPELLING = new Map<string, Duty['kind']>([
   ['rufbereitschaft', 'onCall'],
 ]);
 
-const parseCoordinate = (text = ''): number => Number(text.replace(',', '.'));
+const parseCoordinate = (text = ''): number => Number(text.normalize('NFKC').replace(',', '.'));
 
 const parsePharmacy = (row: RosterRow, locatePostcode: PostcodeLocator): RosterPharmacy | null => {
   const postcode = normalisePostcode(row.postcode);
@@ -56,8 +58,15 @@ export const createRosterRowParser = (
   locatePostcode: PostcodeLocator,
 ): ((row: RosterRow) => RosterDuty | {skipReason: string}) => {
   const parseTime = memoiseByText(text => parseDateTimeCell(text, 'Europe/Berlin'));
-  // Parsing the JSON also copies the strings, which would otherwise keep the file's text in memory.
-  const internPharmacy = memoiseByText((json): RosterPharmacy => JSON.parse(json));
+  const pharmaciesByHash = new Map<string, RosterPharmacy>();
+  const internPharmacy = (pharmacy: RosterPharmacy): RosterPharmacy => {
+    const json = JSON.stringify(pharmacy);
+    const key = hash('sha1', json, 'base64');
+    // Parsing the JSON copies the strings, which would otherwise keep the file's text in memory.
+    const sharedPharmacy: RosterPharmacy = pharmaciesByHash.get(key) ?? JSON.parse(json);
+    pharmaciesByHash.set(key, sharedPharmacy);
+    return sharedPharmacy;
+  };
 
   return row => {
     const {start: startText = '', end: endText = '', kind: kindText = ''} = row;
@@ -88,6 +97,6 @@ export const createRosterRowParser = (
     if (pharmacy.isPositionApproximate && !pharmacy.name) {
       return {skipReason: 'name is required when the row has no valid position'};
     }
-    return {pharmacy: internPharmacy(JSON.stringify(pharmacy)), start, end, kind};
+    return {pharmacy: internPharmacy(pharmacy), start, end, kind};
   };
 };

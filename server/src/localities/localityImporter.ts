@@ -1,6 +1,7 @@
 import {estimateDistanceKm, isInGermany} from '../geography/position';
 import type {Importer} from '../imports/importer';
 import {readText} from '../imports/inputStream';
+import {normaliseText} from '../pharmacies/contactDetails';
 import {type PostalArea, replaceLocalities} from './localityWriter';
 
 const COLUMN_COUNT = 12;
@@ -55,7 +56,7 @@ export const localityImporter: Importer = {
       if (line.trim() === '') {
         continue;
       }
-      const cells = line.split('\t').map(cell => cell.trim());
+      const cells = line.split('\t').map(cell => normaliseText(cell) ?? '');
       if (cells.length !== COLUMN_COUNT) {
         throw new Error(
           `${context.filePath} is truncated or not a GeoNames postal code file: row ${index + 1} has ${cells.length} of ${COLUMN_COUNT} tab-separated columns`,

@@ -27,7 +27,10 @@ export const rosterCsvFormat: RosterFormat = {
       columns: COLUMNS,
       requiredColumns: ['name', 'start', 'end'],
     });
-    for (const {rowNumber, values, hasExtraCells} of rows) {
+    // Removing each row as it is read frees its memory.
+    rows.reverse();
+    for (let row = rows.pop(); row; row = rows.pop()) {
+      const {rowNumber, values, hasExtraCells} = row;
       if (hasExtraCells) {
         reportSkippedRow(rowNumber, 'the row has more cells than the header');
       } else {
