@@ -125,6 +125,7 @@ it.each([
   };
 
   await renderPharmacies({}, {}, {'/sources': [source]});
+  await findPharmacyRow('Stadt-Apotheke');
 
   expect(await screen.findByText(expectedLine)).toBeOnTheScreen();
 });
