@@ -3,8 +3,8 @@ import type {PharmacyEntry} from './pharmacyList';
 const FRAMED_PHARMACY_COUNT = 5;
 const MIN_RADIUS_KM = 0.4;
 
-/** The distance that 140 points span at zoom level 0 at Germany's latitude, with 512-point tiles. */
-const RADIUS_AT_LEVEL_ZERO_KM = 6700;
+/** The distance that 155 points span at zoom level 0 at Germany's latitude, with 512-point tiles. */
+const RADIUS_AT_LEVEL_ZERO_KM = 7500;
 
 /** Returns the zoom level at which the closest few of `entries` are in view around the origin. */
 export const getZoomLevel = (entries: PharmacyEntry[]): number => {

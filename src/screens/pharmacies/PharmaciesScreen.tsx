@@ -17,6 +17,7 @@ import {useSetting} from '../../features/settings/useSetting';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {AreaHeading} from '../../widgets/pharmacies/AreaHeading';
 import {PharmaciesFooter} from '../../widgets/pharmacies/PharmaciesFooter';
 import {PharmacyFilters} from '../../widgets/pharmacies/PharmacyFilters';
 import {PharmacyListView} from '../../widgets/pharmacies/PharmacyListView';
@@ -69,6 +70,7 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
     }
     const viewProps = {
       list,
+      heading: <AreaHeading result={result} />,
       notices: (
         <ResultNotices
           query={query}

@@ -10,6 +10,7 @@ import {PharmacyRow} from './PharmacyRow';
 
 type PharmacyListViewProps = {
   list: PharmacyList;
+  heading: ReactElement;
   notices: ReactElement;
   onOpen: (entry: PharmacyEntry) => void;
   onShowAll: () => void;
@@ -17,6 +18,7 @@ type PharmacyListViewProps = {
 
 export const PharmacyListView = ({
   list,
+  heading,
   notices,
   onOpen,
   onShowAll,
@@ -36,7 +38,12 @@ export const PharmacyListView = ({
           <PharmacyRow entry={item} onOpen={onOpen} />
         </>
       )}
-      ListHeaderComponent={notices}
+      ListHeaderComponent={
+        <>
+          {heading}
+          {notices}
+        </>
+      }
       ListFooterComponent={
         <>
           <HiddenPharmacies counts={list.hiddenCounts} onShowAll={onShowAll} />

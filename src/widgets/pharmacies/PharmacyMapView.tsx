@@ -19,6 +19,7 @@ type PharmacyMapViewProps = {
   list: PharmacyList;
   center: Coordinates;
   userPosition?: Coordinates;
+  heading: ReactElement;
   notices: ReactElement;
   onOpen: (entry: PharmacyEntry) => void;
   onShowAll: () => void;
@@ -29,6 +30,7 @@ export const PharmacyMapView = ({
   list,
   center,
   userPosition,
+  heading,
   notices,
   onOpen,
   onShowAll,
@@ -46,6 +48,7 @@ export const PharmacyMapView = ({
 
   return (
     <>
+      {heading}
       <View style={[styles.map, {backgroundColor: colors.surfaceMuted}]}>
         <PharmacyMap
           {...loadHandlers}
