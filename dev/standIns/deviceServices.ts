@@ -32,6 +32,7 @@ export const createDeviceServices = ({
     },
     clock: {
       getCurrentTime: () => getState().currentTime,
+      getMonotonicMs: () => performance.now(),
       getTimeZone: () => getState().timeZone,
       subscribeToTicks: listener =>
         subscribeToChanges(({currentTime, timeZone}) => (currentTime ?? timeZone) && listener()),

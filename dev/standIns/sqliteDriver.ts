@@ -47,14 +47,13 @@ export const createSqliteDriver = (device: Device, sqlJs: SqlJsStatic): SqliteDr
     const database = new sqlJs.Database(device.getState().files[path]?.slice());
 
     const saveFile = (): void => {
-      const [{foreign_keys: foreignKeys}] = executeStatement(
-        database,
-        'PRAGMA foreign_keys',
-        [],
-      ).rows;
+      const pragmaStatements = ['foreign_keys', 'secure_delete'].map(name => {
+        const [row] = executeStatement(database, `PRAGMA ${name}`, []).rows;
+        return `PRAGMA ${name} = ${row[name]}`;
+      });
       const content = database.export();
       // `export` reopens the connection, which resets its pragmas.
-      database.run(`PRAGMA foreign_keys = ${foreignKeys}`);
+      pragmaStatements.forEach(statement => database.run(statement));
       device.updateState({files: {...device.getState().files, [path]: content}});
     };
 

@@ -3,6 +3,7 @@ import {
   type Migration,
   openDatabase,
   type Transaction,
+  truncateWriteAheadLog,
 } from '../../shared/database/database';
 import {insertRow} from '../../shared/database/rowWriter';
 import type {SqliteDriver} from '../../shared/dependencies/sqliteDriver';
@@ -115,6 +116,7 @@ export const createResponseCache = (driver: SqliteDriver): ResponseCache => {
     deleteAllResponses: async () => {
       const {runTransaction} = await getDatabase();
       await runTransaction(transaction => transaction.executeStatement('DELETE FROM responses'));
+      await truncateWriteAheadLog(await getDatabase());
     },
   };
 };

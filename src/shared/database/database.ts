@@ -90,6 +90,11 @@ const applyMigrations = async (database: Database, migrations: Migration[]): Pro
   }
 };
 
+/** Android's write-ahead log keeps old copies of deleted rows. Call it outside a transaction. */
+export const truncateWriteAheadLog = async (database: Database): Promise<void> => {
+  await database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
+};
+
 /** Opens and migrates a database. On failure it rejects and leaves the stored data as it is. */
 export const openDatabase = async (
   driver: SqliteDriver,
@@ -98,6 +103,8 @@ export const openDatabase = async (
 ): Promise<Database> => {
   const connection = await driver.openConnection(name);
   await enableForeignKeys(connection);
+  // Otherwise deleted rows stay readable in the file's free pages.
+  await connection.executeSql('PRAGMA secure_delete = ON', []);
   const database = createDatabase(connection);
   await applyMigrations(database, migrations);
   return database;

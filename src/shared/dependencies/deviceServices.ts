@@ -4,6 +4,8 @@ export type Unsubscribe = () => void;
 
 export type Clock = {
   getCurrentTime: () => Date;
+  /** For durations within one process. The user cannot set it; it may pause while the phone sleeps. */
+  getMonotonicMs: () => number;
   /** The current IANA zone. Hermes caches the zone of `Date`, so never use local `Date` getters. */
   getTimeZone: () => string;
   /** Calls `listener` at each full minute and when the app returns to the foreground. */
