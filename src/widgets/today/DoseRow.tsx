@@ -1,7 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Check from 'lucide-react-native/icons/check';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -11,10 +9,10 @@ import {formatDose} from '../../features/medications/doseFormat';
 import type {MarkDoses} from '../../features/today/useMarkDoses';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
-import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
 import {MedicationAvatar} from '../medication/MedicationAvatar';
+import {DoseMark} from './DoseMark';
 
 const STATE_COLORS = {
   upcoming: 'accent',
@@ -84,21 +82,12 @@ export const DoseRow = ({
           )}
         </View>
       </Touchable>
-      {dose.log ? (
-        <IconButton
-          icon={Undo}
-          label={t('dose.undoLabel', identity)}
-          onPress={() => onMark([dose], null)}
-        />
-      ) : (
-        <IconButton
-          icon={Check}
-          color="accent"
-          background="accentTint"
-          label={t('dose.markTaken', identity)}
-          onPress={() => onMark([dose], 'taken')}
-        />
-      )}
+      <Touchable
+        aria-label={t(dose.log ? 'dose.undoLabel' : 'dose.markTaken', identity)}
+        onPress={() => onMark([dose], dose.log ? null : 'taken')}
+        style={styles.markTarget}>
+        <DoseMark state={dose.log?.state} />
+      </Touchable>
     </View>
   );
 };
@@ -118,5 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gutter,
   },
   texts: {flex: 1},
+  markTarget: {padding: SPACING.chip},
   stateLine: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });
