@@ -2,10 +2,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import {useIsAppLocked} from '../appLock/useIsAppLocked';
 
 type CameraAccess = {
   permission: 'pending' | 'granted' | 'denied';
-  /** The screen is focused and the app is in the foreground. */
+  /** The screen is focused and the app is unlocked and in the foreground. */
   isScreenVisible: boolean;
 };
 
@@ -13,7 +14,8 @@ type CameraAccess = {
 export const useCameraAccess = (): CameraAccess => {
   const {appLifecycle, cameraPermission} = useDependencies();
   const lifecycleState = useSyncExternalStore(appLifecycle.subscribeToState, appLifecycle.getState);
-  const isScreenVisible = useIsFocused() && lifecycleState === 'active';
+  const isAppLocked = useIsAppLocked();
+  const isScreenVisible = useIsFocused() && lifecycleState === 'active' && !isAppLocked;
   const [isRequestSettled, setIsRequestSettled] = useState(false);
 
   useEffect(() => {
