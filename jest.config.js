@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
   '@shopify',
   '@notifee',
