@@ -1,5 +1,10 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {Screen} from '../../shared/ui/layout/Screen';
+import type {BackupFile} from '../../features/backup/backupCreation';
+import {CreateDeliveryStep} from './CreateDeliveryStep';
+import {CreatePasswordStep} from './CreatePasswordStep';
 
-export const BackupCreateScreen = (): ReactElement => <Screen title="BackupCreate">{null}</Screen>;
+export const BackupCreateScreen = (): ReactElement => {
+  const [file, setFile] = useState<BackupFile | null>(null);
+  return file ? <CreateDeliveryStep file={file} /> : <CreatePasswordStep onCreate={setFile} />;
+};

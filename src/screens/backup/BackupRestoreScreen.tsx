@@ -1,7 +1,36 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {Screen} from '../../shared/ui/layout/Screen';
+import type {DecryptedBackup, EncryptedBackup} from '../../features/backup/backupRestore';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {RestoreFileStep} from './RestoreFileStep';
+import {RestorePasswordStep} from './RestorePasswordStep';
+import {RestoreReviewStep} from './RestoreReviewStep';
 
-export const BackupRestoreScreen = (): ReactElement => (
-  <Screen title="BackupRestore">{null}</Screen>
-);
+type RestoreStep =
+  | {kind: 'file'}
+  | {kind: 'password'; file: EncryptedBackup}
+  | {kind: 'review'; backup: DecryptedBackup};
+
+export const BackupRestoreScreen = ({
+  navigation,
+}: RootScreenProps<'BackupRestore'>): ReactElement => {
+  const [step, setStep] = useState<RestoreStep>({kind: 'file'});
+  // A reset also closes the screens in other tabs, which may show a replaced record.
+  const resetNavigation = (): void =>
+    navigation.reset({routes: [{name: 'Tabs', params: {screen: 'HealthTab'}}]});
+
+  switch (step.kind) {
+    case 'file':
+      return <RestoreFileStep onPick={file => setStep({kind: 'password', file})} />;
+    case 'password':
+      return (
+        <RestorePasswordStep
+          file={step.file}
+          onDecrypt={backup => setStep({kind: 'review', backup})}
+          onChangeFile={() => setStep({kind: 'file'})}
+        />
+      );
+    case 'review':
+      return <RestoreReviewStep backup={step.backup} onReplace={resetNavigation} />;
+  }
+};

@@ -71,10 +71,21 @@ const enableForeignKeys = async (connection: SqliteConnection): Promise<void> =>
   }
 };
 
+export const readSchemaVersion = async (reader: SqlReader): Promise<number> =>
+  (await reader.selectRows<{user_version: number}>('PRAGMA user_version'))[0].user_version;
+
+/** Runs the statements of `migration`, and leaves `user_version` to the caller. */
+export const executeMigration = async (
+  transaction: Transaction,
+  migration: Migration,
+): Promise<void> => {
+  for (const statement of migration) {
+    await transaction.executeStatement(statement);
+  }
+};
+
 const applyMigrations = async (database: Database, migrations: Migration[]): Promise<void> => {
-  const [{user_version: storedVersion}] = await database.selectRows<{user_version: number}>(
-    'PRAGMA user_version',
-  );
+  const storedVersion = await readSchemaVersion(database);
   if (storedVersion > migrations.length) {
     throw new Error(
       `Schema version must be at most ${migrations.length}, received ${storedVersion}`,
@@ -82,9 +93,7 @@ const applyMigrations = async (database: Database, migrations: Migration[]): Pro
   }
   for (let index = storedVersion; index < migrations.length; index++) {
     await database.runTransaction(async transaction => {
-      for (const statement of migrations[index]) {
-        await transaction.executeStatement(statement);
-      }
+      await executeMigration(transaction, migrations[index]);
       await transaction.executeStatement(`PRAGMA user_version = ${index + 1}`);
     });
   }

@@ -1,0 +1,16 @@
+import {FAVOURITE_PHARMACY_SETTING} from '../pharmacies/favouritePharmacySetting';
+import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
+import {MEDICINE_NAMES_SETTING} from '../reminders/reminderSettings';
+import {LANGUAGE_SETTING, THEME_SETTING} from '../settings/appearanceSettings';
+
+/** Every other setting, such as the app lock, belongs to the device and is never transferred. */
+const PORTABLE_SETTINGS = [
+  ACTIVE_PROFILE_SETTING,
+  FAVOURITE_PHARMACY_SETTING,
+  LANGUAGE_SETTING,
+  MEDICINE_NAMES_SETTING,
+  THEME_SETTING,
+];
+
+/** An SQL condition on a row of `settings`. */
+export const IS_PORTABLE_SETTING = `name IN (${PORTABLE_SETTINGS.map(({name}) => `'${name}'`).join(', ')})`;

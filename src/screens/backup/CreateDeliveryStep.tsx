@@ -1,0 +1,78 @@
+import {useMutation} from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share-2';
+import {type ReactElement, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {BackupFile} from '../../features/backup/backupCreation';
+import {
+  deleteTemporaryBackups,
+  deliverBackup,
+  type DeliveryMethod,
+} from '../../features/backup/backupDelivery';
+import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
+import {useServices} from '../../features/services/ServicesContext';
+import {Button} from '../../shared/ui/buttons/Button';
+import {Banner} from '../../shared/ui/feedback/Banner';
+import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
+import {useAnnouncement} from '../../shared/ui/feedback/useAnnouncement';
+import {Footnote} from '../../shared/ui/layout/Footnote';
+import {Gutter} from '../../shared/ui/layout/Gutter';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {BackupFileCard} from '../../widgets/backup/BackupFileCard';
+
+type CreateDeliveryStepProps = {file: BackupFile};
+
+export const CreateDeliveryStep = ({file}: CreateDeliveryStepProps): ReactElement => {
+  const {t} = useTranslation(['backup', 'common']);
+  const services = useServices();
+  const showToast = useShowToast();
+  const [status, setStatus] = useState<'unsaved' | 'saved' | 'shared'>('unsaved');
+  const {closeForm} = useDiscardGuard(status === 'unsaved');
+  const delivery = useMutation({
+    mutationFn: (method: DeliveryMethod) => deliverBackup(services, file, method),
+    onSuccess: result => result !== 'cancelled' && setStatus(result),
+    onError: () => showToast(t('delivery.failed'), 'danger'),
+  });
+  const statusTitle = t(`delivery.${status}.title`);
+  // A banner announces itself, except in the info tone.
+  useAnnouncement(status === 'saved' ? undefined : statusTitle);
+  useEffect(
+    () => () => {
+      deleteTemporaryBackups(services.fileStorage);
+    },
+    [services],
+  );
+
+  return (
+    <ScrollScreen
+      title={t('create.title')}
+      footer={status !== 'unsaved' && <Button title={t('common:done')} onPress={closeForm} />}>
+      <Gutter>
+        <Banner
+          tone={status === 'saved' ? 'success' : 'info'}
+          title={statusTitle}
+          message={t(`delivery.${status}.message`)}
+        />
+      </Gutter>
+      <BackupFileCard name={file.name} byteCount={file.content.length} />
+      <Gutter>
+        <Button
+          title={t('delivery.save')}
+          icon={Download}
+          variant={status === 'unsaved' ? 'primary' : 'tinted'}
+          isDisabled={delivery.isPending}
+          onPress={() => delivery.mutate('save')}
+        />
+        <Button
+          title={t('delivery.share')}
+          icon={Share}
+          variant="tinted"
+          isDisabled={delivery.isPending}
+          onPress={() => delivery.mutate('share')}
+        />
+      </Gutter>
+      <Footnote text={t('delivery.footnote')} />
+    </ScrollScreen>
+  );
+};
