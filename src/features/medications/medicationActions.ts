@@ -17,6 +17,7 @@ import {
   type DayPlan,
   planRegimenChange,
   planResume,
+  planStartNow,
   planStop,
   type RegimenChange,
 } from './regimenChange';
@@ -114,19 +115,28 @@ export const readRegimenChange = async (
 /**
  * Creates a medication with doses from its `startDate`, or edits one without changing past days.
  * `changeStart` is the user's answer for an edit whose `RegimenChange` has `needsChoice`.
+ * With `now`, a new or changed regimen follows `planStartNow`.
  */
 export const saveMedication = async (
   transaction: Transaction,
   input: MedicationInput,
   clock: Clock,
-  changeStart: ChangeStart = 'tomorrow',
+  changeStart: ChangeStart | 'now' = 'tomorrow',
 ): Promise<void> => {
   const now = getCurrentLocalDateTime(clock);
   const stored = await findMedication(transaction, input.id);
   const change = await readRegimenChange(transaction, input, now);
   await writeMedicationRow(transaction, input, stored, clock);
   await writeIntakeTimes(transaction, input, now.date);
-  if (!stored) {
+  if (changeStart === 'now') {
+    if (!stored || change) {
+      const doses = await listMedicationDoses(transaction, {
+        medicationId: input.id,
+        date: now.date,
+      });
+      await replaceSchedules(transaction, input, now.date, planStartNow(input, doses, now));
+    }
+  } else if (!stored) {
     await openSchedules(transaction, input, () => input.startDate);
   } else if (change) {
     const plan = change.plans[change.needsChoice ? changeStart : 'today'];

@@ -21,7 +21,13 @@ const UNITS_BY_FORM: [RegExp, StandardDoseUnit][] = [
 ];
 
 /** Units of which a pack's piece count is the number of doses. One inhaler holds many puffs. */
-const PIECE_UNITS: StandardDoseUnit[] = ['tablet', 'capsule', 'patch', 'suppository', 'sachet'];
+export const PIECE_UNITS: StandardDoseUnit[] = [
+  'tablet',
+  'capsule',
+  'patch',
+  'suppository',
+  'sachet',
+];
 
 const PACK_SIZE = /^(?:(\d+)\s*[x×]\s*)?([\d.,]+)\s*(stück|stk|st|ml|g)\b/i;
 
@@ -41,15 +47,23 @@ const parsePackAmount = (packSize: string, doseUnit: StandardDoseUnit): number |
 const listNumbers = (text: string): string[] => text.replace(/,/g, '.').match(/\d+(\.\d+)?/g) ?? [];
 
 /** Appends the strength unless the name has its numbers: two strengths must not share a name. */
-const getNameWithStrength = ({name, strength}: Product): string =>
+export const getNameWithStrength = ({
+  name,
+  strength,
+}: Pick<Product, 'name' | 'strength'>): string =>
   strength === null || listNumbers(strength).every(number => listNumbers(name).includes(number))
     ? name
     : `${name} ${strength}`;
 
+const getFormUnit = (formText: string): StandardDoseUnit =>
+  UNITS_BY_FORM.find(([pattern]) => pattern.test(formText))?.[1] ?? 'unit';
+
+export const findPieceUnit = (formText: string): StandardDoseUnit | undefined =>
+  PIECE_UNITS.find(unit => unit === getFormUnit(formText));
+
 /** `packAmount` is null when the pack is not measured in the dose unit, such as drops in ml. */
 export const getProductPrefill = (product: Product): ProductPrefill => {
-  const formText = product.form ?? product.name;
-  const doseUnit = UNITS_BY_FORM.find(([pattern]) => pattern.test(formText))?.[1] ?? 'unit';
+  const doseUnit = getFormUnit(product.form ?? product.name);
   return {
     name: getNameWithStrength(product),
     doseUnit,

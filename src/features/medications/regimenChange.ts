@@ -18,7 +18,7 @@ export type RegimenChange = {
   needsChoice: boolean;
 };
 
-const serialiseRegimen = ({
+export const serialiseRegimen = ({
   doseUnit,
   frequency,
   intakeTimes,
@@ -109,4 +109,24 @@ export const planResume = (
   );
   const excessCount = todayDoses.length + upcomingDoses.length - regimenDoses.length;
   return {keptDoses: todayDoses, addedDoses: upcomingDoses.slice(Math.max(excessCount, 0))};
+};
+
+/**
+ * Applies `regimen` at once, without a question: no unmarked dose of the former regimen stays.
+ * A dose whose time has passed may have been taken, so it counts towards the day's number.
+ */
+export const planStartNow = (
+  regimen: Regimen,
+  todayDoses: DueDose[],
+  now: LocalDateTime,
+): DayPlan => {
+  const earlierDoses = planStop(todayDoses, now).keptDoses;
+  const unmarkedDoses = earlierDoses.filter(dose => !dose.log);
+  return {
+    keptDoses: earlierDoses.filter(dose => dose.log),
+    addedDoses: [
+      ...listRegimenDoses(regimen, now).filter(dose => hasTime(unmarkedDoses, dose.time)),
+      ...planResume(regimen, earlierDoses, now).addedDoses,
+    ],
+  };
 };

@@ -6,6 +6,7 @@ import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useListedPlanRow} from '../../features/medicationPlans/useListedPlanRow';
 import {
   type MedicationOverview,
   useMedicationOverviews,
@@ -26,6 +27,7 @@ import {MedicationFacts} from '../../widgets/medication/MedicationFacts';
 import {MedicationHeading} from '../../widgets/medication/MedicationHeading';
 import {MedicationStatusActions} from '../../widgets/medication/MedicationStatusActions';
 import {StockFigures} from '../../widgets/medication/StockFigures';
+import {PlanWordingCard} from '../../widgets/medicationPlans/PlanWordingCard';
 
 export const MedicationDetailScreen = ({
   navigation,
@@ -35,6 +37,7 @@ export const MedicationDetailScreen = ({
   const {medicationId} = route.params;
   const activeProfile = useActiveProfile();
   const query = useMedicationOverviews({medicationId});
+  const planRow = useListedPlanRow(medicationId);
   const isFocused = useIsFocused();
   const isDeleted = query.data?.length === 0;
   useEffect(() => {
@@ -68,6 +71,7 @@ export const MedicationDetailScreen = ({
           medication={medication}
           onOpenProduct={productId => navigation.navigate('ProductDetail', {productId})}
         />
+        {planRow && <PlanWordingCard row={planRow} />}
         <SectionHeading title={t('stock.title')} />
         <Card>
           {medication.stockCount === null && (

@@ -16,6 +16,7 @@ import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {AddMedicationSheet, type EntryMethod} from '../../widgets/medication/AddMedicationSheet';
 import {MedicationRow} from '../../widgets/medication/MedicationRow';
+import {SavedPlanNotes} from '../../widgets/medicationPlans/SavedPlanNotes';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 import {ReminderPermissionBanner} from '../../widgets/reminders/ReminderPermissionBanner';
 
@@ -82,6 +83,7 @@ export const MedicationListScreen = ({
           )
         }
       </QueryContent>
+      <SavedPlanNotes profileId={profile.id} />
       <AddMedicationSheet
         isOpen={isSheetOpen}
         onSelect={method => entryActions[method]()}

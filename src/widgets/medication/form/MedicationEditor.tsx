@@ -1,8 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useDiscardGuard} from '../../../features/forms/useDiscardGuard';
+import {isWeeklyRowTakenDaily} from '../../../features/medicationPlans/planDosing';
+import {useListedPlanRow} from '../../../features/medicationPlans/useListedPlanRow';
 import {hasReminder, type Medication} from '../../../features/medications/medication';
 import {
   deleteMedicationWithPhoto,
@@ -19,6 +22,7 @@ import {Button} from '../../../shared/ui/buttons/Button';
 import {useShowToast} from '../../../shared/ui/feedback/ToastProvider';
 import {ScrollScreen} from '../../../shared/ui/layout/ScrollScreen';
 import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
+import {PlanWordingCard} from '../../medicationPlans/PlanWordingCard';
 import {ChangeStartSheet} from '../ChangeStartSheet';
 import {FrequencyFields} from './FrequencyFields';
 import {IntakeTimeFields} from './IntakeTimeFields';
@@ -66,6 +70,8 @@ export const MedicationEditor = ({
   const [medication] = useState(initialMedication);
   const form = useMedicationForm(medication, params);
   const {control, formState, handleSubmit} = form;
+  const {field: ownerField} = useController({control, name: 'profileId'});
+  const planRow = useListedPlanRow(medication?.id);
   const {closeForm} = useDiscardGuard(formState.isDirty);
   const saving = usePersonalMutation(saveMedicationDraft);
   const deletion = usePersonalMutation(deleteMedicationWithPhoto);
@@ -84,9 +90,27 @@ export const MedicationEditor = ({
     closeForm();
   };
 
+  const saveDraft = async (submission: DraftSubmission): Promise<void> => {
+    // A submission with `changeStart` repeats one that was already confirmed.
+    const needsConfirmation =
+      planRow &&
+      !submission.changeStart &&
+      isWeeklyRowTakenDaily(planRow, submission.draft.frequency);
+    const isConfirmed =
+      !needsConfirmation ||
+      (await requestConfirmation({
+        title: t('weeklyWarning.title'),
+        message: t('weeklyWarning.message'),
+        confirmTitle: t('weeklyWarning.confirm'),
+      }));
+    if (isConfirmed) {
+      saving.mutate(submission, {onSuccess: handleResult});
+    }
+  };
+
   const submitForm = (changeStart?: ChangeStart): Promise<void> =>
     handleSubmit(
-      draft => saving.mutate({draft, changeStart}, {onSuccess: handleResult}),
+      draft => saveDraft({draft, changeStart}),
       // The form is longer than the screen, so an invalid field may be out of view.
       errors => {
         const labels = VALIDATED_FIELDS.filter(name => name in errors).map(name =>
@@ -120,7 +144,11 @@ export const MedicationEditor = ({
           />
         </>
       }>
-      <OwnerRow control={control} isNew={!medication} />
+      <OwnerRow
+        profileId={ownerField.value}
+        onChange={medication ? undefined : ownerField.onChange}
+      />
+      {planRow && <PlanWordingCard row={planRow} />}
       <MedicineFields form={form} onSearch={onSearch} onScan={onScan} />
       <FrequencyFields control={control} />
       <IntakeTimeFields form={form} />

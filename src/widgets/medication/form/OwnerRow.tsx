@@ -1,8 +1,6 @@
 import {type ReactElement, useState} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import type {MedicationControl} from '../../../features/medications/useMedicationForm';
 import {useProfiles} from '../../../features/profiles/useProfiles';
 import {ActionRow} from '../../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../../shared/ui/rows/RowGroup';
@@ -10,15 +8,14 @@ import {RowLayout} from '../../../shared/ui/rows/RowLayout';
 import {ProfileAvatar} from '../../profiles/ProfileAvatar';
 import {ProfileSheet} from '../../profiles/ProfileSheet';
 
-type OwnerRowProps = {control: MedicationControl; isNew: boolean};
+type OwnerRowProps = {profileId: string; onChange?: (profileId: string) => void};
 
-/** Names the person. A new medication can be given to another profile before it is saved. */
-export const OwnerRow = ({control, isNew}: OwnerRowProps): ReactElement | null => {
+/** Names the person. With `onChange`, another profile can be chosen. */
+export const OwnerRow = ({profileId, onChange}: OwnerRowProps): ReactElement | null => {
   const {t} = useTranslation('medication');
   const profiles = useProfiles();
-  const {field} = useController({control, name: 'profileId'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const owner = profiles.find(({id}) => id === field.value);
+  const owner = profiles.find(({id}) => id === profileId);
   if (!owner) {
     return null;
   }
@@ -29,7 +26,7 @@ export const OwnerRow = ({control, isNew}: OwnerRowProps): ReactElement | null =
   return (
     <>
       <RowGroup>
-        {isNew && profiles.length > 1 ? (
+        {onChange && profiles.length > 1 ? (
           <ActionRow
             {...content}
             label={t('form.changeOwner', {name: owner.name})}
@@ -44,7 +41,7 @@ export const OwnerRow = ({control, isNew}: OwnerRowProps): ReactElement | null =
         profiles={profiles}
         selectedProfileId={owner.id}
         isOpen={isSheetOpen}
-        onSelect={field.onChange}
+        onSelect={selectedId => onChange?.(selectedId)}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -1,0 +1,156 @@
+import type {ProductSummary} from '@apobell/contract/products';
+
+import {parseAmountInput, STOCK_LIMITS} from '../medications/amountInput';
+import type {
+  DoseUnit,
+  Frequency,
+  RecurringFrequency,
+  StandardDoseUnit,
+} from '../medications/medication';
+import {findPieceUnit, PIECE_UNITS} from '../medications/productPrefill';
+import {DAY_PERIODS, type DayPeriod, type PlanMedication, type PlanRow} from './medicationPlan';
+import {formatSubstances} from './planWording';
+
+/** Why a row gets no schedule until the user chooses one. */
+export type UnscheduledReason = 'weekly' | 'freeText' | 'section' | 'instructions' | 'unclear';
+
+export type PeriodDose = {period: DayPeriod; amount: number};
+
+export type PlanDosing = {doses: PeriodDose[]} & (
+  | {frequency: RecurringFrequency; unscheduledReason?: undefined}
+  | {frequency: null; unscheduledReason: UnscheduledReason}
+);
+
+/** `name` is the medication's name in the app, which the user may have typed. */
+type DosingContext = {product?: ProductSummary; name?: string; nextRow?: PlanRow};
+
+/** An allow-list: any other heading may limit its rows to a need, a date or a period. */
+const DAILY_SECTION =
+  /^(dauermedikation|selbstmedikation|fertigspritze|anwendung unter die haut|intra(muskuläre|venöse) anwendung)$/i;
+const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
+
+const WEEKLY_WORDING =
+  /w(ö|oe)ch|woche|\/\s*wo\b|week|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend/i;
+
+const TIMING_WORDINGS = [
+  /\b(Mo|Di|Mi|Do|Fr|Sa|So|MO|DI|MI|DO|FR|SA|SO|mo|di|mi|do|fr|sa)\b/,
+  /monat|quartal|jahr|jährlich|tägig|\btagen?\b|\d\.?\s*(tag|tg\b|d\b|wo\b)|\btag\s*\d|jede[nm]\s+\S+\s+tag/i,
+  /wochen\b|jede\s+\S+\s+woche|(\d|zwei|drei|vier)-?(täglich|wöchentlich)/i,
+  /\bwechsel\b|abwechselnd|zyklus|schema|dialyse/i,
+  /bedarf|\bb\.\s?b(ed)?\b|notfall|\bnur (bei|wenn|falls|an)\b|(wenn|falls) (nötig|erforderlich)/i,
+  /paus(e|ier)|abgesetzt|absetzen|ausschleich|befristet|\b\d{1,2}\.\d{1,2}\.|\b(bis|ab)( zum| dem)? \d+\./i,
+];
+
+/** Methotrexate is taken weekly, and daily intake can be fatal. */
+const WEEKLY_SUBSTANCE = /methotrexat|\bmtx\b|metex|lantarel/i;
+
+const PIECE_UNIT_NAME = 'Stück';
+
+const STANDARD_UNITS = new Map<string, StandardDoseUnit>([
+  ['Beutel', 'sachet'],
+  ['Hub', 'puff'],
+  ['Tropfen', 'drop'],
+  ['Sprühstoß', 'spray'],
+  ['E', 'unit'],
+  ['IE', 'iu'],
+  ['I.E.', 'iu'],
+  ['ml', 'ml'],
+  ['mg', 'mg'],
+  ['g', 'g'],
+]);
+
+const findRowPieceUnit = (row: PlanMedication, product?: ProductSummary): DoseUnit | undefined =>
+  findPieceUnit(row.form ?? product?.form ?? '');
+
+/** Returns `storedUnit` when the plan's unit counts the same things, so that the stock stays valid. */
+export const getDoseUnit = (
+  row: PlanMedication,
+  product?: ProductSummary,
+  storedUnit?: DoseUnit,
+): DoseUnit => {
+  const pieceUnit = findRowPieceUnit(row, product);
+  if (row.unit === PIECE_UNIT_NAME || (row.unit === undefined && pieceUnit)) {
+    const storedPieceUnit = [...PIECE_UNITS, PIECE_UNIT_NAME, 'unit'].find(
+      unit => unit === storedUnit,
+    );
+    return storedPieceUnit ?? pieceUnit ?? PIECE_UNIT_NAME;
+  }
+  if (row.unit === undefined) {
+    return storedUnit ?? 'unit';
+  }
+  const unit = STANDARD_UNITS.get(row.unit) ?? row.unit;
+  return unit === 'iu' && storedUnit === 'unit' ? storedUnit : unit;
+};
+
+const isWeeklyRow = ({weekday, sectionTitle = ''}: PlanMedication): boolean =>
+  weekday !== undefined || /wöchentlich/i.test(sectionTitle);
+
+export const isWeeklyRowTakenDaily = (row: PlanMedication, frequency: Frequency | null): boolean =>
+  isWeeklyRow(row) &&
+  (frequency?.kind === 'daily' ||
+    (frequency?.kind === 'weekdays' && frequency.weekdays.length === 7) ||
+    (frequency?.kind === 'interval' && frequency.intervalDays === 1) ||
+    (frequency?.kind === 'cycle' && frequency.intakeDays > 1));
+
+/** Returns no dose when one of the four is unreadable, since a part of a dosage is a wrong dosage. */
+const parseDoses = (row: PlanMedication): PeriodDose[] => {
+  const doses: PeriodDose[] = [];
+  for (const period of DAY_PERIODS) {
+    const amount = parseAmountInput(row.doses[period] ?? '0', STOCK_LIMITS);
+    if (amount === null) {
+      return [];
+    }
+    doses.push({period, amount});
+  }
+  return doses.filter(({amount}) => amount > 0);
+};
+
+const findUnscheduledReason = (
+  row: PlanMedication,
+  {product, name, nextRow}: DosingContext,
+): UnscheduledReason | undefined => {
+  const {weekday, sectionTitle} = row;
+  const remarks = [row.instructions, row.additionalText, row.reason, row.unit].join(' ');
+  const names = [
+    name,
+    row.name,
+    formatSubstances(row),
+    product?.name,
+    product?.activeIngredients,
+  ].join(' ');
+  // Before a row could carry an additional line, its remarks were put in the following note.
+  const followingNote =
+    nextRow?.kind === 'note' && nextRow.sectionTitle === sectionTitle ? nextRow.text : '';
+  const hasWeekday = /^[1-7]$/.test(weekday ?? '');
+  const mayBeWeekly =
+    isWeeklyRow(row) ||
+    WEEKLY_SUBSTANCE.test(names) ||
+    WEEKLY_WORDING.test(`${names} ${remarks} ${followingNote}`);
+
+  if (row.kind === 'recipe' || row.dosingText !== undefined) {
+    return 'freeText';
+  }
+  if (mayBeWeekly && !hasWeekday) {
+    return 'weekly';
+  }
+  if (sectionTitle && !DAILY_SECTION.test(sectionTitle) && !WEEKLY_SECTION.test(sectionTitle)) {
+    return 'section';
+  }
+  if (parseDoses(row).length === 0 || !(row.unit ?? findRowPieceUnit(row, product))) {
+    return 'unclear';
+  }
+  return TIMING_WORDINGS.some(pattern => pattern.test(remarks)) ? 'instructions' : undefined;
+};
+
+/** Free text is never interpreted as a schedule. It can only withhold one. */
+export const getPlanDosing = (row: PlanMedication, context: DosingContext): PlanDosing => {
+  const doses = parseDoses(row);
+  const unscheduledReason = findUnscheduledReason(row, context);
+  if (unscheduledReason) {
+    return {doses, frequency: null, unscheduledReason};
+  }
+  return {
+    doses,
+    frequency: row.weekday ? {kind: 'weekdays', weekdays: [Number(row.weekday)]} : {kind: 'daily'},
+  };
+};

@@ -1,0 +1,65 @@
+import type {ProductSummary} from '@apobell/contract/products';
+
+import {getNameWithStrength} from '../medications/productPrefill';
+import {DAY_PERIODS, type PlanMedication} from './medicationPlan';
+
+const joinTexts = (texts: (string | undefined)[], separator: string): string =>
+  texts.filter(Boolean).join(separator);
+
+export const formatSubstances = ({substances}: PlanMedication): string =>
+  substances.map(({name, strength}) => joinTexts([name, strength], ' ')).join(', ');
+
+/** Writes `1 – 0 – 1/2 – 0 Stück`, or the free-text dosing with its unit. */
+export const formatPlanDosage = ({doses, dosingText, unit}: PlanMedication): string => {
+  if (!DAY_PERIODS.some(period => doses[period])) {
+    return joinTexts([dosingText, unit && `(${unit})`], ' ');
+  }
+  const amounts = DAY_PERIODS.map(period => doses[period] ?? '0').join(' – ');
+  return joinTexts([joinTexts([amounts, unit], ' '), dosingText], ', ');
+};
+
+/** What the plan states overrides the catalogue. Returns undefined when neither has a name. */
+export const findRowName = (row: PlanMedication, product?: ProductSummary): string | undefined => {
+  const strengths = row.substances.map(({strength}) => strength);
+  if (row.name) {
+    const strength = joinTexts(strengths, ' / ') || (product?.strength ?? null);
+    return getNameWithStrength({name: row.name.replaceAll('\n', ' '), strength});
+  }
+  return formatSubstances(row) || (product && getNameWithStrength(product));
+};
+
+/** Stands in for a name until the user or the catalogue supplies one. */
+export const getFallbackName = ({pzn, reason}: PlanMedication): string =>
+  joinTexts([reason?.replaceAll('\n', ' '), pzn && `PZN ${pzn}`], ' · ') || '?';
+
+const listAdviceLines = (row?: PlanMedication): string[] =>
+  joinTexts(
+    [row?.dosingText && formatPlanDosage(row), row?.instructions, row?.additionalText],
+    '\n',
+  ).split('\n');
+
+/** Replaces the lines that came from `earlierRow`, and keeps those that the user wrote. */
+export const mergeIntakeAdvice = (
+  row: PlanMedication,
+  earlierRow: PlanMedication | undefined,
+  storedAdvice: string | null,
+): string | null => {
+  const earlierLines = listAdviceLines(earlierRow);
+  const userLines = (storedAdvice ?? '').split('\n').filter(line => !earlierLines.includes(line));
+  return joinTexts([...new Set([...listAdviceLines(row), ...userLines])], '\n') || null;
+};
+
+const listTexts = (row: PlanMedication): (string | undefined)[] => [
+  row.sectionTitle,
+  findRowName(row),
+  row.form,
+  row.pzn && `PZN ${row.pzn}`,
+  formatPlanDosage(row),
+  row.instructions,
+  row.additionalText,
+  row.reason,
+];
+
+/** Returns the wording of `earlierRow` that `row` no longer has. */
+export const listReplacedTexts = (row: PlanMedication, earlierRow: PlanMedication): string[] =>
+  listTexts(earlierRow).flatMap(text => (text && !listTexts(row).includes(text) ? text : []));

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+
+import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
+import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
+import {isRecurring} from '../medications/medication';
+import {useReminderSetup} from '../reminders/useReminderSetup';
+import {usePersonalMutation} from '../storage/usePersonalMutation';
+import {listDuplicatePeriods} from './periodTimes';
+import type {PlanImport, PlanReview} from './planReview';
+import {saveMedicationPlan} from './planSaving';
+
+type PlanSubmission = {
+  isSaving: boolean;
+  submitPlan: (planImport: PlanImport, review: PlanReview) => Promise<void>;
+};
+
+export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
+  const {t} = useTranslation('medicationPlans');
+  const showToast = useShowToast();
+  const requestConfirmation = useConfirmation();
+  const setUpReminders = useReminderSetup();
+  const saving = usePersonalMutation(saveMedicationPlan);
+
+  // The save button is pinned, so it can be pressed before these consequences were in view.
+  const listConsequences = ({plan, profile}: PlanImport, review: PlanReview): string[] => {
+    const groups = {
+      ended: review.omissions.filter(({isContinued}) => !isContinued),
+      stopped: review.rows.filter(({notices}) => notices.includes('scheduleStopped')),
+      frequencyChanged: review.rows.filter(({notices}) => notices.includes('frequencyChanged')),
+    };
+    return [
+      ...review.warnings.map(warning =>
+        t(`warnings.${warning}`, {patient: plan.patient.fullName, profile: profile.name}),
+      ),
+      ...(['ended', 'stopped', 'frequencyChanged'] as const)
+        .filter(kind => groups[kind].length > 0)
+        .map(kind =>
+          t(`confirmation.${kind}`, {
+            names: groups[kind].map(({medication}) => medication.name).join(', '),
+          }),
+        ),
+    ];
+  };
+
+  const handleSuccess = async ({rows}: PlanReview): Promise<void> => {
+    if (rows.some(({medication}) => isRecurring(medication.frequency))) {
+      await setUpReminders();
+    }
+    const count = rows.filter(row => row.unscheduledReason).length;
+    showToast(
+      count > 0 ? t('review.savedUnscheduled', {count}) : t('review.saved'),
+      count > 0 ? 'warning' : 'success',
+    );
+    onSaved();
+  };
+
+  const submitPlan = async (planImport: PlanImport, review: PlanReview): Promise<void> => {
+    if (listDuplicatePeriods(planImport.times).length > 0) {
+      return showToast(t('times.invalid'), 'warning');
+    }
+    const consequences = listConsequences(planImport, review);
+    const isConfirmed =
+      consequences.length === 0 ||
+      (await requestConfirmation({
+        title: t('confirmation.title', {profile: planImport.profile.name}),
+        message: consequences.join('\n\n'),
+        confirmTitle: t('confirmation.confirm'),
+        variant: 'primary',
+      }));
+    if (isConfirmed) {
+      saving.mutate(planImport, {onSuccess: () => handleSuccess(review)});
+    }
+  };
+
+  return {isSaving: saving.isPending || saving.isSuccess, submitPlan};
+};

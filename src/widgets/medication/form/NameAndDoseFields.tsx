@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {formatUnit} from '../../../features/medications/doseFormat';
+import {DOSE_UNITS} from '../../../features/medications/medication';
+import type {MedicationForm} from '../../../features/medications/useMedicationForm';
+import {FormTextField} from '../../../shared/ui/fields/FormTextField';
+import {PickerField} from '../../../shared/ui/fields/PickerField';
+import {DoseField} from './DoseField';
+import {FieldRow} from './FieldRow';
+
+type NameAndDoseFieldsProps = {form: MedicationForm};
+
+export const NameAndDoseFields = ({
+  form: {control, formState},
+}: NameAndDoseFieldsProps): ReactElement => {
+  const {t} = useTranslation('medication');
+  const {field: unitField} = useController({control, name: 'doseUnit'});
+  // An imported unit with its own text stays selectable.
+  const units = [...new Set([...DOSE_UNITS, formState.defaultValues?.doseUnit ?? unitField.value])];
+  return (
+    <View>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoCorrect={false}
+      />
+      <FieldRow>
+        <DoseField control={control} name="doseAmount" label={t('fields.doseAmount')} />
+        <PickerField
+          label={t('form.unit')}
+          options={units.map(unit => ({value: unit, title: formatUnit(unit, 1, t)}))}
+          value={unitField.value}
+          onChange={unitField.onChange}
+        />
+      </FieldRow>
+    </View>
+  );
+};

@@ -1,0 +1,50 @@
+import {Fragment, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {PlanRow} from '../../features/medicationPlans/medicationPlan';
+import type {RowReview} from '../../features/medicationPlans/rowReview';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {RowLayout} from '../../shared/ui/rows/RowLayout';
+import {PlanRowCard} from './PlanRowCard';
+
+type PlanRowsProps = {
+  rows: PlanRow[];
+  reviews: RowReview[];
+  isLoadingNames: boolean;
+  onEdit: (review: RowReview) => void;
+};
+
+/** Every row of the plan, in printed order under the plan's headings. */
+export const PlanRows = ({rows, reviews, isLoadingNames, onEdit}: PlanRowsProps): ReactElement => {
+  const {t} = useTranslation('medicationPlans');
+  return (
+    <>
+      {rows.map((row, rowIndex) => {
+        const review = reviews.find(candidate => candidate.rowIndex === rowIndex);
+        const startsSection =
+          rowIndex === 0 || rows[rowIndex - 1].sectionTitle !== row.sectionTitle;
+        return (
+          <Fragment key={rowIndex}>
+            {startsSection && (
+              <SectionHeading title={row.sectionTitle ?? t('review.medications')} />
+            )}
+            {row.kind === 'note' && (
+              <RowGroup>
+                <RowLayout caption={t('note')} title={row.text} />
+              </RowGroup>
+            )}
+            {review && (
+              <PlanRowCard
+                review={review}
+                rowNumber={rowIndex + 1}
+                isLoadingNames={isLoadingNames}
+                onEdit={() => onEdit(review)}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+    </>
+  );
+};

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {PlanMedication} from '../../features/medicationPlans/medicationPlan';
+import {AppText} from '../../shared/ui/AppText';
+import {Card} from '../../shared/ui/layout/Card';
+import {PlanWording} from './PlanWording';
+
+type PlanWordingCardProps = {row: PlanMedication};
+
+export const PlanWordingCard = ({row}: PlanWordingCardProps): ReactElement => {
+  const {t} = useTranslation('medicationPlans');
+  return (
+    <Card>
+      <AppText role="heading" variant="rowTitle">
+        {t('wording.title')}
+      </AppText>
+      <PlanWording row={row} />
+    </Card>
+  );
+};
