@@ -9,6 +9,7 @@ import {DiaryEntryScreen} from '../../screens/diaries/DiaryEntryScreen';
 import {MedicationEditScreen} from '../../screens/medication/MedicationEditScreen';
 import {RefillScreen} from '../../screens/medication/RefillScreen';
 import {MedicationPlanReviewScreen} from '../../screens/medicationPlans/MedicationPlanReviewScreen';
+import {MedicationPlanRowScreen} from '../../screens/medicationPlans/MedicationPlanRowScreen';
 import {MedicationPlanScanScreen} from '../../screens/medicationPlans/MedicationPlanScanScreen';
 import {ProductDetailScreen} from '../../screens/medicines/ProductDetailScreen';
 import {ProductDocumentScreen} from '../../screens/medicines/ProductDocumentScreen';
@@ -58,6 +59,7 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />
           <Stack.Screen name="DiaryImport" getComponent={() => DiaryImportScreen} />
           <Stack.Screen name="Report" getComponent={() => ReportScreen} />
+          <Stack.Screen name="MedicationPlanRow" getComponent={() => MedicationPlanRowScreen} />
           <Stack.Screen name="MedicationPlanScan" getComponent={() => MedicationPlanScanScreen} />
           <Stack.Screen
             name="MedicationPlanReview"

@@ -7,7 +7,10 @@ import type {
   DiaryEntryParams,
   DiaryImportParams,
 } from '../diaries/diaryRouteParams';
-import type {MedicationPlanReviewParams} from '../medicationPlans/medicationPlanRouteParams';
+import type {
+  MedicationPlanReviewParams,
+  MedicationPlanRowParams,
+} from '../medicationPlans/medicationPlanRouteParams';
 import type {MedicationEditParams} from '../medications/medicationRouteParams';
 import type {PharmacyDetailParams} from '../pharmacies/pharmacyRouteParams';
 import type {
@@ -80,6 +83,7 @@ export type RootStackParams = {
   Report: undefined;
   MedicationPlanScan: undefined;
   MedicationPlanReview: MedicationPlanReviewParams;
+  MedicationPlanRow: MedicationPlanRowParams;
   BackupCreate: undefined;
   BackupRestore: undefined;
 };
