@@ -10,10 +10,15 @@ export const createSecurityServices = ({
 }: Device): Pick<Dependencies, 'deviceAuthentication' | 'secureStorage' | 'encryption'> => ({
   deviceAuthentication: {
     getAvailability: async () => getState().authenticationAvailability,
-    authenticateUser: async () =>
-      getState().authenticationAvailability === 'available'
-        ? getState().authenticationResult
-        : 'failed',
+    authenticateUser: async () => {
+      if (getState().authenticationAvailability !== 'available') {
+        return 'failed';
+      }
+      // The system prompt makes the app inactive while it is shown.
+      updateState({lifecycleState: 'inactive'});
+      updateState({lifecycleState: 'active'});
+      return getState().authenticationResult;
+    },
   },
   secureStorage: {
     readSecret: async key => getState().secrets[key] ?? null,

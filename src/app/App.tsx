@@ -8,6 +8,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {createI18n, resolveLanguage} from '../features/localisation/i18n';
 import type {Dependencies} from '../shared/dependencies/dependencies';
 import {DependenciesContext} from '../shared/dependencies/DependenciesContext';
+import {RenderErrorBoundary} from './RenderErrorBoundary';
 import {Startup} from './Startup';
 import {useAppQueryClient} from './useAppQueryClient';
 
@@ -24,7 +25,10 @@ export const App = ({dependencies}: AppProps): ReactElement => {
           <DependenciesContext value={dependencies}>
             <I18nextProvider i18n={i18n}>
               <QueryClientProvider client={queryClient}>
-                <Startup />
+                {/* Catches errors of the lock itself. Recovery then starts locked again. */}
+                <RenderErrorBoundary>
+                  <Startup />
+                </RenderErrorBoundary>
               </QueryClientProvider>
             </I18nextProvider>
           </DependenciesContext>

@@ -8,7 +8,9 @@ import {ToastProvider} from '../shared/ui/feedback/ToastProvider';
 import {ConfirmationProvider} from '../shared/ui/overlays/ConfirmationProvider';
 import {OverlayProvider} from '../shared/ui/overlays/OverlayProvider';
 import {AppearanceProvider} from './AppearanceProvider';
+import {AppLockGate} from './AppLockGate';
 import {AppNavigation} from './navigation/AppNavigation';
+import {RenderErrorBoundary} from './RenderErrorBoundary';
 import {useStartupData} from './useStartupData';
 
 export const Startup = (): ReactElement => {
@@ -25,13 +27,17 @@ export const Startup = (): ReactElement => {
       <StoredSettingsContext value={data.settings}>
         <ProfilesContext value={data.profiles}>
           <AppearanceProvider>
-            <ToastProvider>
-              <OverlayProvider>
-                <ConfirmationProvider>
-                  <AppNavigation />
-                </ConfirmationProvider>
-              </OverlayProvider>
-            </ToastProvider>
+            <AppLockGate>
+              <RenderErrorBoundary>
+                <ToastProvider>
+                  <OverlayProvider>
+                    <ConfirmationProvider>
+                      <AppNavigation />
+                    </ConfirmationProvider>
+                  </OverlayProvider>
+                </ToastProvider>
+              </RenderErrorBoundary>
+            </AppLockGate>
           </AppearanceProvider>
         </ProfilesContext>
       </StoredSettingsContext>

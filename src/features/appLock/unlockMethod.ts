@@ -1,0 +1,42 @@
+import type {DeviceAuthentication} from '../../shared/dependencies/securityServices';
+
+/** With `noDeviceLock` and `missingPin`, the phone has no means to identify its owner. */
+export type UnlockMethod = 'device' | 'pin' | 'noDeviceLock' | 'missingPin';
+
+export const getUnlockMethod = async (
+  deviceAuthentication: DeviceAuthentication,
+  hasPin: boolean,
+): Promise<UnlockMethod> => {
+  // A failed query must not count as a phone without a lock.
+  const availability = await deviceAuthentication
+    .getAvailability()
+    .catch(() => 'available' as const);
+  switch (availability) {
+    case 'available':
+      return 'device';
+    case 'unsupportedLock':
+      return hasPin ? 'pin' : 'missingPin';
+    case 'noLock':
+      return 'noDeviceLock';
+  }
+};
+
+export const isLockPaused = (
+  method: UnlockMethod | null,
+): method is 'noDeviceLock' | 'missingPin' => method === 'noDeviceLock' || method === 'missingPin';
+
+type ToggleRequirement = 'devicePrompt' | 'currentPin' | 'newPin' | 'deviceLock' | 'none';
+
+/** Returns what the user must provide to turn the lock on or off. */
+export const getToggleRequirement = (
+  method: UnlockMethod,
+  isTurningOn: boolean,
+): ToggleRequirement => {
+  if (method === 'device') {
+    return 'devicePrompt';
+  }
+  if (isTurningOn) {
+    return method === 'noDeviceLock' ? 'deviceLock' : 'newPin';
+  }
+  return method === 'pin' ? 'currentPin' : 'none';
+};
