@@ -8,14 +8,17 @@ import Library from 'lucide-react-native/icons/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {APP_LOCK_SETTING} from '../../features/appLock/appLockSetting';
+import {useDataDeletion} from '../../features/more/useDataDeletion';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {LANGUAGE_SETTING, THEME_SETTING} from '../../features/settings/appearanceSettings';
 import {useSaveSetting, useSetting} from '../../features/settings/useSetting';
+import {Button} from '../../shared/ui/buttons/Button';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
@@ -37,6 +40,7 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
   const saveLanguage = useSaveSetting(LANGUAGE_SETTING);
   const theme = useSetting(THEME_SETTING);
   const saveTheme = useSaveSetting(THEME_SETTING);
+  const {requestDeletion, isDeleting} = useDataDeletion();
 
   return (
     <ScrollScreen title={t('common:tabs.MoreTab')} isTabRoot>
@@ -96,6 +100,13 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
           />
         ))}
       </RowGroup>
+      <Button
+        title={t('deletion.action')}
+        icon={Trash2}
+        variant="dangerLink"
+        isBusy={isDeleting}
+        onPress={requestDeletion}
+      />
     </ScrollScreen>
   );
 };

@@ -1,0 +1,47 @@
+import {type Database, truncateWriteAheadLog} from '../../shared/database/database';
+import {deleteAppPin} from '../appLock/appPin';
+import {syncReminders} from '../reminders/reminderSync';
+import type {Services} from '../services/services';
+
+const deleteAllRows = (database: Database): Promise<void> =>
+  database.runTransaction(async transaction => {
+    const tables = await transaction.selectRows<{name: string}>(
+      `SELECT name FROM sqlite_master
+       WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name <> 'android_metadata'`,
+    );
+    for (const {name} of tables) {
+      await transaction.executeStatement(`DELETE FROM ${name}`);
+    }
+  });
+
+// A synchronisation alone keeps displayed notifications that belong to no record.
+const removeAllNotifications = async (services: Services): Promise<void> => {
+  const displayed = await services.notifier.listDisplayedNotifications();
+  await syncReminders(
+    services,
+    displayed.map(({id}) => id),
+  );
+};
+
+/**
+ * Rejects, with nothing changed, when the records cannot be deleted. After that it attempts every
+ * other step, and returns `incomplete` if one fails.
+ */
+export const deleteAllData = async (services: Services): Promise<'complete' | 'incomplete'> => {
+  const {database, fileStorage, responseCache, secureStorage} = services;
+  const deleteFiles = async (directory: string): Promise<void> => {
+    const files = await fileStorage.listFiles(directory);
+    await Promise.all(files.map(({path}) => fileStorage.deleteFile(path)));
+  };
+
+  await deleteAllRows(database);
+  const results = await Promise.allSettled([
+    truncateWriteAheadLog(database),
+    deleteFiles(fileStorage.photoDirectory),
+    deleteFiles(fileStorage.temporaryDirectory),
+    responseCache.deleteAllResponses(),
+    deleteAppPin(secureStorage),
+    removeAllNotifications(services),
+  ]);
+  return results.every(({status}) => status === 'fulfilled') ? 'complete' : 'incomplete';
+};
