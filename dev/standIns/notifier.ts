@@ -63,6 +63,8 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
         pendingNotifications: removeByIds(getState().pendingNotifications, ids),
         displayedNotifications: removeByIds(getState().displayedNotifications, ids),
       }),
+    dismissNotifications: async ids =>
+      updateState({displayedNotifications: removeByIds(getState().displayedNotifications, ids)}),
     listPendingNotifications: async () => getState().pendingNotifications,
     listDisplayedNotifications: async () => getState().displayedNotifications,
     getPermissionStatus: async () => {

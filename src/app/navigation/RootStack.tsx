@@ -32,9 +32,11 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 // With Metro's inline requires, `getComponent` defers loading a screen until it is first opened.
 export const RootStack = (): ReactElement => {
   const hasProfile = useProfiles().length > 0;
-  const [initialTab] = useState<'PharmaciesTab' | 'HealthTab'>(
-    hasProfile ? 'PharmaciesTab' : 'HealthTab',
-  );
+  const [initialTab, setInitialTab] = useState<'PharmaciesTab' | 'HealthTab'>('PharmaciesTab');
+  // Onboarding leads to My Health, also when it follows the deletion of the last profile.
+  if (!hasProfile && initialTab !== 'HealthTab') {
+    setInitialTab('HealthTab');
+  }
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -93,6 +93,7 @@ export const createNotifier = (): Notifier => {
       });
     },
     cancelNotifications: ids => notifee.cancelAllNotifications(ids),
+    dismissNotifications: ids => notifee.cancelDisplayedNotifications(ids),
     listPendingNotifications: async () => parseEntries(await notifee.getTriggerNotifications()),
     listDisplayedNotifications: async () => parseEntries(await notifee.getDisplayedNotifications()),
     getPermissionStatus,

@@ -42,6 +42,8 @@ export type Notifier = {
   scheduleNotification: (request: NotificationRequest) => Promise<void>;
   /** Removes the pending and the displayed notifications with these ids. */
   cancelNotifications: (ids: string[]) => Promise<void>;
+  /** Removes the displayed notifications with these ids, and keeps the pending ones. */
+  dismissNotifications: (ids: string[]) => Promise<void>;
   listPendingNotifications: () => Promise<NotificationRequest[]>;
   listDisplayedNotifications: () => Promise<NotificationContent[]>;
   getPermissionStatus: () => Promise<NotificationPermissionStatus>;
