@@ -28,14 +28,22 @@ export type CsvErrorReason = 'missingHeader' | 'duplicateColumn' | 'unclosedQuot
 
 export class CsvFormatError extends Error {
   readonly reason: CsvErrorReason;
+  /** The header text or row number at fault, for a translated message. */
+  readonly location: string | number | undefined;
 
-  constructor(reason: CsvErrorReason, message: string) {
+  constructor(reason: CsvErrorReason, message: string, location?: string | number) {
     super(message);
     this.reason = reason;
+    this.location = location;
   }
 }
 
-type CsvHeader<Column> = {delimiter: string; rowIndex: number; columns: (Column | undefined)[]};
+type CsvHeader<Column> = {
+  delimiter: string;
+  rowIndex: number;
+  cells: string[];
+  columns: (Column | undefined)[];
+};
 
 const normaliseHeader = (text: string): string =>
   text
@@ -59,11 +67,13 @@ const findHeader = <Column extends string>(
       (cells, rowIndex) => ({
         delimiter,
         rowIndex,
+        cells,
         columns: cells.map(cell => columnsBySpelling.get(normaliseHeader(cell))),
       }),
     ),
   );
   const [header] = candidates
+    .filter(({columns}) => columns.some(Boolean))
     .filter(({columns}) => layout.requiredColumns.every(column => columns.includes(column)))
     .sort(
       (first, second) =>
@@ -79,7 +89,11 @@ const findHeader = <Column extends string>(
     (column, index) => column && header.columns.indexOf(column) < index,
   );
   if (duplicate) {
-    throw new CsvFormatError('duplicateColumn', `The header has the column ${duplicate} twice`);
+    throw new CsvFormatError(
+      'duplicateColumn',
+      `The header has the column ${duplicate} twice`,
+      header.cells[header.columns.lastIndexOf(duplicate)].trim(),
+    );
   }
   return header;
 };
@@ -99,6 +113,12 @@ const mapCells = <Column extends string>(
   return values;
 };
 
+/** In a file written as `1, "text"`, the space would make the quotes part of the cell. */
+const removeQuotePadding = (text: string, headerCells: string[]): string =>
+  headerCells.slice(1).every(cell => cell.startsWith(' '))
+    ? text.replace(/(^|[;,\t|]) *((?:"[^"]*")+)/gm, '$1$2')
+    : text;
+
 /** Reads CSV with any common delimiter, header case, column order, title rows and empty rows. */
 export const parseCsvTable = <Column extends string>(
   fileText: string,
@@ -106,19 +126,18 @@ export const parseCsvTable = <Column extends string>(
 ): CsvTable<Column> => {
   // Papa Parse accepts only one kind of line ending per file.
   const text = fileText.replace(/\r\n?/g, '\n');
-  const {delimiter, rowIndex, columns} = findHeader(text, layout);
-  const {data, errors} = Papa.parse<string[]>(text, {delimiter});
+  const {delimiter, rowIndex, cells: headerCells, columns} = findHeader(text, layout);
+  const {data, errors} = Papa.parse<string[]>(removeQuotePadding(text, headerCells), {delimiter});
   if (errors.length > 0) {
-    throw new CsvFormatError(
-      'unclosedQuote',
-      `Row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`,
-    );
+    const rowNumber = (errors[0].row ?? 0) + 1;
+    throw new CsvFormatError('unclosedQuote', `Row ${rowNumber}: ${errors[0].message}`, rowNumber);
   }
   const lastCells = data[data.length - 1];
   if (hasContent(lastCells) && lastCells.length < columns.length) {
     throw new CsvFormatError(
       'truncated',
       `The file is truncated: row ${data.length} ends after ${lastCells.length} of ${columns.length} cells`,
+      data.length,
     );
   }
   const rows = data
