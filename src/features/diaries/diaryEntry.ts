@@ -9,6 +9,9 @@ export const DIARY_TYPES = [
 ] as const;
 export type DiaryType = (typeof DIARY_TYPES)[number];
 
+/** The diaries whose values come from a measuring device. */
+export type MeasurementType = Extract<DiaryType, 'bloodPressure' | 'bloodSugar' | 'weight'>;
+
 export const GLUCOSE_CONTEXTS = ['fasting', 'beforeMeal', 'afterMeal', 'bedtime'] as const;
 export type GlucoseContext = (typeof GLUCOSE_CONTEXTS)[number];
 

@@ -1,5 +1,5 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
-import {saveRow} from '../../shared/database/rowWriter';
+import {insertRows, saveRow} from '../../shared/database/rowWriter';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
 import {type Diary, DIARY_TYPES, type DiaryEntry, type DiaryType} from './diaryEntry';
 import type {DiaryPeriod} from './diaryPeriod';
@@ -81,15 +81,23 @@ export const findDiaryEntry = async (
 ): Promise<DiaryEntry | null> =>
   (await selectEntries(reader, diary, 'AND id = ?', [entryId]))[0] ?? null;
 
+const toEntryRow = (entry: DiaryEntry): Record<string, SqlValue> & {id: string} => ({
+  id: entry.id,
+  profile_id: entry.profileId,
+  diary_type: entry.type,
+  recorded_at: entry.recordedAt,
+  note: entry.note,
+  ...toValueColumns(entry),
+});
+
 export const saveDiaryEntry = (transaction: Transaction, entry: DiaryEntry): Promise<void> =>
-  saveRow(transaction, 'diary_entries', {
-    id: entry.id,
-    profile_id: entry.profileId,
-    diary_type: entry.type,
-    recorded_at: entry.recordedAt,
-    note: entry.note,
-    ...toValueColumns(entry),
-  });
+  saveRow(transaction, 'diary_entries', toEntryRow(entry));
+
+/** All `entries` must be new and of one type. */
+export const insertDiaryEntries = (
+  transaction: Transaction,
+  entries: DiaryEntry[],
+): Promise<void> => insertRows(transaction, 'diary_entries', entries.map(toEntryRow));
 
 export const deleteDiaryEntry = async (
   transaction: Transaction,

@@ -1,5 +1,5 @@
-import type {DiaryType} from './diaryEntry';
+import type {DiaryType, MeasurementType} from './diaryEntry';
 
 export type DiaryChartParams = {type: DiaryType};
 export type DiaryEntryParams = {type: DiaryType; entryId?: string};
-export type DiaryImportParams = {type: 'bloodPressure' | 'bloodSugar' | 'weight'};
+export type DiaryImportParams = {type: MeasurementType};

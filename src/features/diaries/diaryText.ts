@@ -1,4 +1,4 @@
-import type {TFunction} from 'i18next';
+import type {i18n, TFunction} from 'i18next';
 
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {addDays, type LocalDate} from '../../shared/datetime/localDate';
@@ -13,6 +13,15 @@ export type DiaryTextOptions = {
   language: string;
   glucoseUnit: GlucoseUnit;
 };
+
+export const createDiaryTextOptions = (
+  translator: i18n,
+  glucoseUnit: GlucoseUnit,
+): DiaryTextOptions => ({
+  t: translator.getFixedT(null, 'diaries'),
+  language: translator.language,
+  glucoseUnit,
+});
 
 /** `spokenValue` spells out the units and the slash, which screen readers misread. */
 export type ValueText = {value: string; spokenValue: string};

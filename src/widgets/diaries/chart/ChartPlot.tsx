@@ -12,19 +12,14 @@ import {
 
 import {createTimeAxis, createValueAxis} from '../../../features/diaries/chartAxes';
 import type {ChartData, ChartPoint} from '../../../features/diaries/chartSeries';
+import {getBarValue, getBarWidth, SERIES_COLORS} from '../../../features/diaries/chartStyle';
 import {countPeriodDays, type DiaryPeriod} from '../../../features/diaries/diaryPeriod';
-import type {ColorToken} from '../../../shared/theme/colors';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {TYPOGRAPHY} from '../../../shared/theme/typography';
-
-export const SERIES_COLORS: ColorToken[] = ['accentGraphic', 'chartSecondary'];
 
 const HEIGHT = 220;
 const PADDING = {top: 12, right: 8, bottom: 28, left: 40};
 const MIN_MARKER_SPACING = 8;
-const BAR_WIDTH = {min: 2, max: 22, dayFraction: 0.7};
-/** Keeps a day with symptoms but no pain visible. */
-const MIN_BAR_VALUE = 0.25;
 
 type ChartPlotProps = {chart: ChartData; period: DiaryPeriod; width: number};
 
@@ -40,12 +35,11 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
 
   // Victory reads the props of its direct children, so a series cannot be a component of its own.
   const renderBars = (points: ChartPoint[], color: string): ReactNode => {
-    const preferredWidth = (plotWidth / countPeriodDays(period)) * BAR_WIDTH.dayFraction;
-    const barWidth = Math.min(Math.max(preferredWidth, BAR_WIDTH.min), BAR_WIDTH.max);
+    const barWidth = getBarWidth(plotWidth, countPeriodDays(period));
     return (
       <VictoryBar
         key={color}
-        data={points.map(point => ({x: point.timestamp, y: Math.max(point.max, MIN_BAR_VALUE)}))}
+        data={points.map(point => ({x: point.timestamp, y: getBarValue(point)}))}
         barWidth={barWidth}
         cornerRadius={{top: Math.min(barWidth / 2, 4)}}
         style={{data: {fill: color}}}

@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {describeChart} from '../../../features/diaries/analysisText';
+import {SERIES_COLORS} from '../../../features/diaries/chartStyle';
 import type {DiaryAnalysis} from '../../../features/diaries/diaryAnalysis';
 import {useDiaryTextOptions} from '../../../features/diaries/useDiaryTextOptions';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
@@ -10,7 +11,7 @@ import {useTheme} from '../../../shared/theme/ThemeContext';
 import {AppText} from '../../../shared/ui/AppText';
 import {EmptyState} from '../../../shared/ui/feedback/EmptyState';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
-import {ChartPlot, SERIES_COLORS} from './ChartPlot';
+import {ChartPlot} from './ChartPlot';
 
 type TrendChartProps = {analysis: DiaryAnalysis};
 

@@ -1,0 +1,83 @@
+import type {TFunction} from 'i18next';
+
+import type {SqlReader} from '../../../shared/database/database';
+import {formatDate} from '../../../shared/datetime/dateFormat';
+import {isRecurring, type Medication} from '../../medications/medication';
+import {
+  formatDosage,
+  formatFrequency,
+  formatPeriod,
+  formatScheduleSummary,
+} from '../../medications/scheduleFormat';
+import {formatDiseaseNames} from '../../vaccinations/diseases';
+import {listVaccinations} from '../../vaccinations/vaccinationRepository';
+import {listCurrentMedications} from '../reportOverview';
+import type {ReportScope} from '../reportScope';
+import type {TableBlock} from './reportBlocks';
+
+const joinLines = (...lines: (string | null)[]): string => lines.filter(Boolean).join('\n');
+
+/** Gives each intake time a line, so that no line break separates an amount from its unit. */
+const formatSchedule = (medication: Medication, t: TFunction<'medication'>): string =>
+  isRecurring(medication.frequency)
+    ? joinLines(
+        `${formatFrequency(medication.frequency, t)}:`,
+        ...medication.intakeTimes.map(time =>
+          formatDosage({...medication, intakeTimes: [time]}, t),
+        ),
+      )
+    : formatScheduleSummary(medication, t);
+
+/** Paused medications have a table of their own, so that nobody reads them as being taken. */
+export const readMedicationTables = async (
+  reader: SqlReader,
+  {profile, clockReading, i18n}: ReportScope,
+): Promise<TableBlock[]> => {
+  const t = i18n.getFixedT(null, 'reports');
+  const tMedication = i18n.getFixedT(null, 'medication');
+  const medications = await listCurrentMedications(reader, profile.id, clockReading.today);
+  return ['active', 'paused'].map(status => ({
+    kind: 'table',
+    title: status === 'paused' ? tMedication('status.paused') : undefined,
+    columns: [
+      {title: t('columns.medication'), weight: 28, isEmphasised: true},
+      {title: t('columns.schedule'), weight: 44},
+      {title: t('columns.advice'), weight: 28},
+    ],
+    rows: medications
+      .filter(medication => medication.status === status)
+      .map(medication => [
+        medication.name,
+        joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication)),
+        joinLines(medication.intakeAdvice, medication.notes),
+      ]),
+  }));
+};
+
+/** Ignores the period: a vaccination protects for years. */
+export const readVaccinationTable = async (
+  reader: SqlReader,
+  {profile, i18n}: ReportScope,
+): Promise<TableBlock> => {
+  const t = i18n.getFixedT(null, 'reports');
+  const vaccinations = await listVaccinations(reader, profile.id);
+  return {
+    kind: 'table',
+    columns: [
+      {title: t('columns.date'), weight: 14},
+      {title: t('columns.vaccine'), weight: 19, isEmphasised: true},
+      {title: t('columns.diseases'), weight: 24},
+      {title: t('columns.dose'), weight: 7},
+      {title: t('columns.batch'), weight: 15},
+      {title: t('columns.advice'), weight: 21},
+    ],
+    rows: vaccinations.map(vaccination => [
+      formatDate(vaccination.date, 'numeric', i18n.language),
+      vaccination.vaccineName,
+      formatDiseaseNames(vaccination.diseaseCodes, i18n.getFixedT(null, 'vaccinations')),
+      String(vaccination.doseNumber ?? ''),
+      vaccination.batch ?? '',
+      joinLines(vaccination.vaccinationLocation, vaccination.notes),
+    ]),
+  };
+};

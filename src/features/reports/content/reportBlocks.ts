@@ -1,0 +1,39 @@
+import type {ChartAxis} from '../../diaries/chartAxes';
+import type {ChartData} from '../../diaries/chartSeries';
+
+/** `weight` is the column's share of the table's width, relative to the other columns. */
+export type TableColumn = {
+  title: string;
+  weight: number;
+  isEmphasised?: boolean;
+  isNumeric?: boolean;
+};
+
+export type TableBlock = {kind: 'table'; title?: string; columns: TableColumn[]; rows: string[][]};
+
+export type StatisticsBlock = {kind: 'statistics'; statistics: {label: string; value: string}[]};
+
+export type ChartBlock = {
+  kind: 'chart';
+  chart: ChartData;
+  timeAxis: ChartAxis;
+  valueAxis: ChartAxis;
+  seriesNames: string[];
+  caption: string | null;
+};
+
+export type ReportBlock =
+  TableBlock | StatisticsBlock | ChartBlock | {kind: 'footnote'; text: string};
+
+/** The translated content of a report, with no layout. */
+export type ReportContent = {
+  language: string;
+  createdAt: Date;
+  title: string;
+  profileName: string;
+  /** The birth date and the period. */
+  subtitle: string;
+  footer: string;
+  sections: {title: string; continuationTitle: string; blocks: ReportBlock[]}[];
+  formatPageNumber: (pageNumber: number, pageCount: number) => string;
+};

@@ -1,0 +1,44 @@
+import type {TFunction} from 'i18next';
+
+import type {SqlReader} from '../../shared/database/database';
+import type {LocalDateTime} from '../../shared/datetime/zonedTime';
+import {toWallClockTime, toWallTimestamp} from '../diaries/wallClockTime';
+import {readIntakeHistory} from '../intakes/intakeHistory';
+import type {Dose} from '../medications/medication';
+import {listMedications} from '../medications/medicationRepository';
+import type {ReportScope} from './reportScope';
+
+export const SCHEDULED_STATES = ['taken', 'skipped', 'unrecorded'] as const;
+
+type Intake = Dose & LocalDateTime & {medicationId: string};
+
+export type IntakeRecord = Intake & {
+  medicationName: string;
+  timestamp: number;
+  state: (typeof SCHEDULED_STATES)[number] | 'asNeeded';
+};
+
+/** Lists scheduled and as-needed doses together, oldest first. */
+export const listIntakeRecords = async (
+  reader: SqlReader,
+  {profile, period, clockReading}: ReportScope,
+): Promise<IntakeRecord[]> => {
+  const medications = await listMedications(reader, profile.id);
+  const namesById = Object.fromEntries(medications.map(({id, name}) => [id, name]));
+  const history = await readIntakeHistory(reader, {profileId: profile.id, ...period}, clockReading);
+  const toRecord = (intake: Intake, state: IntakeRecord['state']): IntakeRecord => ({
+    ...intake,
+    state,
+    medicationName: namesById[intake.medicationId],
+    timestamp: toWallTimestamp(toWallClockTime(intake)),
+  });
+  return [
+    ...history.doses.map(dose => toRecord(dose, dose.log?.state ?? 'unrecorded')),
+    ...history.asNeededLogs.map(log => toRecord(log, 'asNeeded')),
+  ].sort((first, second) => first.timestamp - second.timestamp);
+};
+
+export const formatIntakeState = (
+  state: IntakeRecord['state'],
+  t: TFunction<'medication'>,
+): string => (state === 'asNeeded' ? t('schedule.asNeeded') : t(`history.states.${state}`));

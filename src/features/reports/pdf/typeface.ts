@@ -1,0 +1,53 @@
+import './fontkitPolyfills';
+
+import fontkit from '@cantoo/fontkit';
+import {type PDFDocument, PDFHexString, type PDFRef} from '@cantoo/pdf-lib';
+
+const MISSING_GLYPH = '□';
+
+/** Soft hyphens, direction marks, and the joiners and variation selectors of emoji. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F]|\uFE0E|\uFE0F/g;
+
+/** `width` is for a font size of 1. */
+type Glyph = {hexCode: string; width: number};
+
+export type Typeface = {
+  reference: PDFRef;
+  measureText: (text: string, fontSize: number) => number;
+  encodeText: (text: string) => PDFHexString;
+};
+
+export const normaliseText = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[\t\r]/g, ' ');
+
+/** Each character is shaped once: fontkit's layout is too slow to run for every table cell. */
+export const embedTypeface = async (
+  document: PDFDocument,
+  fontFile: Uint8Array,
+): Promise<Typeface> => {
+  document.registerFontkit(fontkit);
+  const font = await document.embedFont(fontFile, {subset: true});
+  const codePoints = new Set(font.getCharacterSet());
+  const glyphs = new Map<string, Glyph>();
+
+  const getGlyph = (character: string): Glyph => {
+    let glyph = glyphs.get(character);
+    if (!glyph) {
+      const text = codePoints.has(character.codePointAt(0) ?? 0) ? character : MISSING_GLYPH;
+      glyph = {hexCode: font.encodeText(text).asString(), width: font.widthOfTextAtSize(text, 1)};
+      glyphs.set(character, glyph);
+    }
+    return glyph;
+  };
+
+  return {
+    reference: font.ref,
+    measureText: (text, fontSize) =>
+      [...text].reduce((width, character) => width + getGlyph(character).width, 0) * fontSize,
+    encodeText: text =>
+      PDFHexString.of([...text].map(character => getGlyph(character).hexCode).join('')),
+  };
+};

@@ -1,0 +1,27 @@
+import type {FileStorage} from '../../shared/dependencies/fileServices';
+import type {Services} from '../services/services';
+
+export type SharedFile = {name: string; mimeType: string; content: Uint8Array};
+
+/**
+ * On Android the share call returns as soon as an app is chosen, before that app has read the
+ * file. The file therefore stays until `deleteSharedFiles`, unless sharing fails.
+ */
+export const shareTemporaryFile = async (
+  {fileStorage, fileSharing}: Services,
+  {name, mimeType, content}: SharedFile,
+): Promise<void> => {
+  const path = `${fileStorage.temporaryDirectory}/${name}`;
+  try {
+    await fileStorage.writeFile(path, content);
+    await fileSharing.shareFile({path, mimeType});
+  } catch (error) {
+    await fileStorage.deleteFile(path);
+    throw error;
+  }
+};
+
+export const deleteSharedFiles = async (fileStorage: FileStorage): Promise<void> => {
+  const files = await fileStorage.listFiles(fileStorage.temporaryDirectory);
+  await Promise.all(files.map(file => fileStorage.deleteFile(file.path)));
+};

@@ -1,0 +1,79 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {createPeriod, type DiaryPeriod} from '../../features/diaries/diaryPeriod';
+import type {LocalDate} from '../../shared/datetime/localDate';
+import {SPACING} from '../../shared/theme/metrics';
+import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
+import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
+import {Card} from '../../shared/ui/layout/Card';
+import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {FieldRow} from '../diaries/form/FieldRow';
+
+type PeriodCardProps = {
+  period: DiaryPeriod;
+  earliestDate: LocalDate;
+  today: LocalDate;
+  onChange: (period: DiaryPeriod) => void;
+};
+
+export const PeriodCard = ({
+  period,
+  earliestDate,
+  today,
+  onChange,
+}: PeriodCardProps): ReactElement => {
+  const {t} = useTranslation(['reports', 'diaries']);
+  const {startDate, endDate} = period;
+  const presets = [
+    {title: t('diaries:values.days', {count: 30}), period: createPeriod(today, 30)},
+    {title: t('diaries:values.days', {count: 90}), period: createPeriod(today, 90)},
+    {title: t('diaries:chart.year'), period: createPeriod(today, 365)},
+    {title: t('period.all'), period: {startDate: earliestDate, endDate: today}},
+  ];
+  const selectedPreset = presets.find(
+    preset => preset.period.startDate === startDate && preset.period.endDate === endDate,
+  );
+
+  return (
+    <Card style={styles.card}>
+      <WrapRow role="radiogroup" aria-label={t('period.title')}>
+        {presets.map(preset => (
+          <ChoiceChip
+            key={preset.title}
+            role="radio"
+            title={preset.title}
+            isChecked={preset === selectedPreset}
+            style={styles.preset}
+            onPress={() => onChange(preset.period)}
+          />
+        ))}
+      </WrapRow>
+      <FieldRow>
+        <DateTimeField
+          mode="date"
+          label={t('period.start')}
+          value={startDate}
+          maximumDate={today}
+          onChange={date => onChange({startDate: date, endDate: date > endDate ? date : endDate})}
+        />
+        <DateTimeField
+          mode="date"
+          label={t('period.end')}
+          value={endDate}
+          maximumDate={today}
+          onChange={date =>
+            onChange({startDate: date < startDate ? date : startDate, endDate: date})
+          }
+        />
+      </FieldRow>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The fields reserve a line for a message below them.
+  card: {paddingBottom: SPACING.tight},
+  preset: {flexGrow: 1, paddingHorizontal: SPACING.chip},
+});

@@ -1,0 +1,61 @@
+import {readFileSync} from 'node:fs';
+
+import {saveImport} from '../../src/features/diaryImport/importPreview';
+import {getRealDataPath} from '../support/realData';
+import {listEntryContents, previewImport} from '../support/reportBuilders';
+import {createTestServices} from '../support/testServices';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createTestServices();
+});
+
+const previewFile = (name, type = 'bloodPressure') =>
+  previewImport(phone, type, readFileSync(getRealDataPath(`diaries/${name}`)));
+
+it('imports an export of 9,478 rows', async () => {
+  const preview = await previewFile('v1.5.8.csv');
+  await saveImport(phone.services.database, preview);
+
+  expect([preview.accepted.length, preview.duplicate.length, preview.refused.length]).toEqual([
+    9478, 0, 0,
+  ]);
+  expect(await listEntryContents(phone.services, 'bloodPressure')).toHaveLength(
+    preview.accepted.length,
+  );
+});
+
+it('finds nothing new when the large export is imported again', async () => {
+  await saveImport(phone.services.database, await previewFile('v1.5.8.csv'));
+
+  expect((await previewFile('v1.5.8.csv')).accepted).toEqual([]);
+});
+
+it('refuses only the impossible reading of an export with padded cells', async () => {
+  expect(await previewFile('v1.0.csv')).toMatchObject({
+    accepted: [
+      {
+        entry: {
+          recordedAt: '2023-12-21T17:20',
+          systolic: 123,
+          note: expect.not.stringContaining('"'),
+        },
+      },
+    ],
+    refused: [{rowNumber: 2, field: 'systolic'}],
+  });
+});
+
+it('refuses the rows that have null in place of a blood pressure', async () => {
+  expect(await previewFile('empty_notes.csv')).toMatchObject({
+    accepted: [{rowNumber: 3, entry: {note: null}}],
+    refused: [2, 4].map(rowNumber => ({rowNumber, message: 'The value is missing.'})),
+  });
+});
+
+it('refuses the impossible weight of a combined export', async () => {
+  const {refused} = await previewFile('empty_notes.csv', 'weight');
+
+  expect(refused[2].message).toMatch(/1 to 400 kg/);
+});
