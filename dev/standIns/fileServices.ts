@@ -5,6 +5,7 @@ import type {FileInfo, FileStorage, OutgoingFile} from '../../src/shared/depende
 import type {Device, NamedFile} from './device';
 
 const TEMPORARY_DIRECTORY = '/caches';
+const SYSTEM_CACHE_DIRECTORY = '/systemCaches';
 
 export type FileServiceOptions = {
   readFont: FileStorage['readFont'];
@@ -38,6 +39,11 @@ const createFileStorage = (
       Object.entries(getState().files)
         .map(([path, content]) => ({path, name: getFileName(path), byteCount: content.length}))
         .filter(file => file.path === `${directory}/${file.name}`),
+    clearSystemCaches: async () => {
+      for (const {path} of await fileStorage.listFiles(SYSTEM_CACHE_DIRECTORY)) {
+        await fileStorage.deleteFile(path);
+      }
+    },
     getImageUri: path =>
       `data:image/jpeg;base64,${Buffer.from(getState().files[path] ?? []).toString('base64')}`,
   };
@@ -50,11 +56,11 @@ export const createFileServices = (
 ): Pick<Dependencies, 'fileStorage' | 'photoPicker' | 'documentPicker' | 'fileSharing'> => {
   const fileStorage = createFileStorage(device, readFont);
 
-  const copyPickedFile = async ({
-    name,
-    content,
-  }: NamedFile): Promise<{kind: 'picked'; file: FileInfo}> => {
-    const path = `${TEMPORARY_DIRECTORY}/${name}`;
+  const copyPickedFile = async (
+    {name, content}: NamedFile,
+    directory = TEMPORARY_DIRECTORY,
+  ): Promise<{kind: 'picked'; file: FileInfo}> => {
+    const path = `${directory}/${name}`;
     await fileStorage.writeFile(path, content);
     return {kind: 'picked', file: {path, name, byteCount: content.length}};
   };
@@ -72,7 +78,7 @@ export const createFileServices = (
           return {kind: 'denied'};
         }
         const file = await chooseFile();
-        return file ? copyPickedFile(file) : {kind: 'cancelled'};
+        return file ? copyPickedFile(file, SYSTEM_CACHE_DIRECTORY) : {kind: 'cancelled'};
       },
     },
     documentPicker: {

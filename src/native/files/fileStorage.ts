@@ -15,6 +15,7 @@ import {Platform} from 'react-native';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 
 import type {FileStorage} from '../../shared/dependencies/fileServices';
+import NativeSystemServices from '../specs/NativeSystemServices';
 import {getParentDirectory, toFileUri} from './filePaths';
 
 export const fileStorage: FileStorage = {
@@ -42,6 +43,7 @@ export const fileStorage: FileStorage = {
       .filter(entry => entry.isFile())
       .map(({path, name, size}) => ({path, name, byteCount: size}));
   },
+  clearSystemCaches: () => NativeSystemServices.clearCaches(),
   getImageUri: toFileUri,
   readFont: async fontFamily =>
     toByteArray(

@@ -4,7 +4,7 @@ export type Unsubscribe = () => void;
 
 export type Clock = {
   getCurrentTime: () => Date;
-  /** For durations within one process. The user cannot set it; it may pause while the phone sleeps. */
+  /** For durations within one process. The user cannot set it, and it runs while the phone sleeps. */
   getMonotonicMs: () => number;
   /** The current IANA zone. Hermes caches the zone of `Date`, so never use local `Date` getters. */
   getTimeZone: () => string;

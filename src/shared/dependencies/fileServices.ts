@@ -13,6 +13,8 @@ export type FileStorage = {
   deleteFile: (path: string) => Promise<void>;
   /** Returns an empty list when the directory is missing. */
   listFiles: (directory: string) => Promise<FileInfo[]>;
+  /** Deletes the system's HTTP and image caches, and the copies that the pickers have made. */
+  clearSystemCaches: () => Promise<void>;
   getImageUri: (path: string) => string;
   /** Reads a TrueType font that ships with the app, such as `Inter-Regular`. */
   readFont: (fontFamily: string) => Promise<Uint8Array>;
