@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {listProfiles, type Profile} from '../features/profiles/profileRepository';
 import {getServices, type Services} from '../features/services/services';
 import {readStoredSettings, type StoredSettings} from '../features/settings/settingsRepository';
+import {deleteSharedFiles} from '../features/sharing/sharedFiles';
 import {PERSONAL_QUERY_KEY, refreshPersonalQueries} from '../features/storage/usePersonalQuery';
 import {useDependencies} from '../shared/dependencies/DependenciesContext';
 
@@ -17,6 +18,10 @@ type StartupData = {
 export const useStartupData = (): StartupData => {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
+  // The previous process may have ended while a report was being shared.
+  useEffect(() => {
+    deleteSharedFiles(dependencies.fileStorage);
+  }, [dependencies]);
   const servicesQuery = useQuery({
     queryKey: ['services'],
     queryFn: () => getServices(dependencies),
