@@ -48,10 +48,10 @@ const toElement = (
   return {
     name,
     attributes: Object.fromEntries(
-      // A tilde encodes a line break.
+      // A tilde encodes a line break. An empty `wo` still marks a dose as weekly.
       Object.entries(attributes).map(([key, text]) => [
         key,
-        text.replaceAll('~', '\n').trim() || undefined,
+        text.replaceAll('~', '\n').trim() || (key === 'wo' ? '?' : undefined),
       ]),
     ),
     children: content[name].map(child => toElement(child, name)),

@@ -5,6 +5,7 @@ import type {
   DoseUnit,
   Frequency,
   RecurringFrequency,
+  Regimen,
   StandardDoseUnit,
 } from '../medications/medication';
 import {findPieceUnit, PIECE_UNITS} from '../medications/productPrefill';
@@ -12,7 +13,8 @@ import {DAY_PERIODS, type DayPeriod, type PlanMedication, type PlanRow} from './
 import {formatSubstances} from './planWording';
 
 /** Why a row gets no schedule until the user chooses one. */
-export type UnscheduledReason = 'weekly' | 'freeText' | 'section' | 'instructions' | 'unclear';
+export type UnscheduledReason =
+  'weekly' | 'freeText' | 'section' | 'instructions' | 'unclear' | 'wasNotDaily';
 
 export type PeriodDose = {period: DayPeriod; amount: number};
 
@@ -30,12 +32,12 @@ const DAILY_SECTION =
 const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
 
 const WEEKLY_WORDING =
-  /w(ö|oe)ch|woche|\/\s*wo\b|week|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend/i;
+  /w(ö|oe)ch|woche|\bwo\b|week|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend/i;
 
 const TIMING_WORDINGS = [
   /\b(Mo|Di|Mi|Do|Fr|Sa|So|MO|DI|MI|DO|FR|SA|SO|mo|di|mi|do|fr|sa)\b/,
   /monat|quartal|jahr|jährlich|tägig|\btagen?\b|\d\.?\s*(tag|tg\b|d\b|wo\b)|\btag\s*\d|jede[nm]\s+\S+\s+tag/i,
-  /wochen\b|jede\s+\S+\s+woche|(\d|zwei|drei|vier)-?(täglich|wöchentlich)/i,
+  /wochen\b|jede\s+\S+\s+woche|(\d|zwei|drei|vier)-?(tägl|tgl|wöch)|\b(36|48|72|96)\s*(h|st)/i,
   /\bwechsel\b|abwechselnd|zyklus|schema|dialyse/i,
   /bedarf|\bb\.\s?b(ed)?\b|notfall|\bnur (bei|wenn|falls|an)\b|(wenn|falls) (nötig|erforderlich)/i,
   /paus(e|ier)|abgesetzt|absetzen|ausschleich|befristet|\b\d{1,2}\.\d{1,2}\.|\b(bis|ab)( zum| dem)? \d+\./i,
@@ -85,12 +87,14 @@ export const getDoseUnit = (
 const isWeeklyRow = ({weekday, sectionTitle = ''}: PlanMedication): boolean =>
   weekday !== undefined || /wöchentlich/i.test(sectionTitle);
 
+const isEveryDay = (frequency: Frequency | null): boolean =>
+  frequency?.kind === 'daily' ||
+  (frequency?.kind === 'weekdays' && frequency.weekdays.length === 7) ||
+  (frequency?.kind === 'interval' && frequency.intervalDays === 1);
+
 export const isWeeklyRowTakenDaily = (row: PlanMedication, frequency: Frequency | null): boolean =>
   isWeeklyRow(row) &&
-  (frequency?.kind === 'daily' ||
-    (frequency?.kind === 'weekdays' && frequency.weekdays.length === 7) ||
-    (frequency?.kind === 'interval' && frequency.intervalDays === 1) ||
-    (frequency?.kind === 'cycle' && frequency.intakeDays > 1));
+  (isEveryDay(frequency) || (frequency?.kind === 'cycle' && frequency.intakeDays > 1));
 
 /** Returns no dose when one of the four is unreadable, since a part of a dosage is a wrong dosage. */
 const parseDoses = (row: PlanMedication): PeriodDose[] => {
@@ -154,3 +158,9 @@ export const getPlanDosing = (row: PlanMedication, context: DosingContext): Plan
     frequency: row.weekday ? {kind: 'weekdays', weekdays: [Number(row.weekday)]} : {kind: 'daily'},
   };
 };
+
+/** Plans before version 2.8 cannot mark a dose as weekly, so a scan never makes `stored` daily. */
+export const withholdDailyDosing = (dosing: PlanDosing, stored?: Regimen): PlanDosing =>
+  isEveryDay(dosing.frequency) && stored && !isEveryDay(stored.frequency)
+    ? {doses: dosing.doses, frequency: null, unscheduledReason: 'wasNotDaily'}
+    : dosing;

@@ -15,6 +15,7 @@ import {
   isWeeklyRowTakenDaily,
   type PlanDosing,
   type UnscheduledReason,
+  withholdDailyDosing,
 } from './planDosing';
 import type {SourcedMedication} from './planRepository';
 import {findRowName, getFallbackName, mergeIntakeAdvice} from './planWording';
@@ -113,11 +114,21 @@ export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowRev
   const source = stored?.source;
   const base = stored ?? createBlankMedication(context);
   const name = edit?.name ?? findName(resolvedRow, stored);
-  const dosing = getPlanDosing(row, {product, name, nextRow: context.nextRow});
+  const dosing = withholdDailyDosing(
+    getPlanDosing(row, {product, name, nextRow: context.nextRow}),
+    stored,
+  );
   const dosingKey = getDosingKey(row, context.nextRow);
+  // A row that was saved without its name can turn out to be a weekly medicine.
+  const isNewlyWeekly =
+    dosing.unscheduledReason === 'weekly' &&
+    base.frequency?.kind === 'daily' &&
+    base.name === getFallbackName(row) &&
+    name !== undefined;
   const keepsSchedule =
     source?.isListed === true &&
     source.dosingKey === dosingKey &&
+    !isNewlyWeekly &&
     !isWeeklyRowTakenDaily(row, base.frequency);
   const storedStatus = getMedicationStatus(base, today);
   const isAdded = !stored || (storedStatus === 'ended' && !keepsSchedule);
@@ -162,7 +173,7 @@ export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowRev
     stored,
     medication,
     dosingKey,
-    unscheduledReason: schedule.frequency ? undefined : dosing.unscheduledReason,
+    unscheduledReason: schedule.frequency ? undefined : (dosing.unscheduledReason ?? 'wasNotDaily'),
     notices: noticeConditions.filter(([, applies]) => applies).map(([notice]) => notice),
   };
 };

@@ -1,0 +1,181 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {listMedications} from '../../../src/features/medications/medicationRepository';
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {
+  buildPlanXml,
+  buildRow,
+  buildSection,
+  METHOTREXATE,
+  PLAN_ROUTES,
+  RAMIPRIL,
+} from '../../support/planBuilders';
+import {ANNA, BEN} from '../../support/profileBuilders';
+import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
+import {openMedicationList} from '../medication/medicationScreens';
+
+const WEEKLY_SECTIONS = [buildSection([buildRow({p: METHOTREXATE.id})], {c: 425})];
+
+const scanText = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
+
+const openScanner = async (options = {}) => {
+  const app = await openMedicationList({routes: PLAN_ROUTES, ...options});
+  await pressButton('Add medication');
+  await pressButton(/^Scan a medication plan/);
+  return app;
+};
+
+const openReview = async (planOptions = {}, options = {}) => {
+  const app = await openScanner(options);
+  await scanText(buildPlanXml(planOptions));
+  await screen.findByRole('button', {name: 'Save plan', disabled: false});
+  return app;
+};
+
+const findButton = name => screen.findByRole('button', {name});
+
+it('collects pages in any order and refuses a page of another plan', async () => {
+  await openScanner();
+
+  await scanText(buildPlanXml({a: 2, z: 2}));
+  await scanText(buildPlanXml({a: 1, z: 2, U: 'B'.repeat(32)}));
+
+  expect(await screen.findByText('This page belongs to another plan')).toBeOnTheScreen();
+  expect(screen.getByText('Page 1 missing')).toBeOnTheScreen();
+  expect(findAccessibilityViolations()).toEqual([]);
+  await scanText(buildPlanXml({a: 1, z: 2}));
+  expect(await screen.findByText('New: 2')).toBeOnTheScreen();
+});
+
+it("shows every row and note in the plan's wording before anything is saved", async () => {
+  const {services} = await openReview({
+    patientNotes: {ai: 'Jod'},
+    rows: [
+      buildRow({v: '1/2', i: 'mit Wasser'}),
+      '<R t="Zinkpaste" x="dünn auftragen"/>',
+      '<X t="Viel trinken"/>',
+    ],
+  });
+
+  for (const text of [
+    /Jod/,
+    'Ramipril 5 mg',
+    '1 – 0 – 1/2 – 0 Stück',
+    'mit Wasser',
+    'dünn auftragen',
+    'Viel trinken',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(await listMedications(services.database)).toEqual([]);
+  expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('lists the medication at the chosen time, with the notes, after saving', async () => {
+  await openReview({rows: [buildRow(), '<X t="Viel trinken"/>']});
+
+  await pickDateTime('Morning', '06:45');
+  await pressButton('Save plan');
+
+  expect(await findButton('Ramipril 5 mg, Every day: 1 tablet at 06:45')).toBeOnTheScreen();
+  expect(screen.getByText('Viel trinken')).toBeOnTheScreen();
+});
+
+it('asks about medicine names in reminders after the first plan', async () => {
+  await openReview({}, {settings: []});
+
+  await pressButton('Save plan');
+
+  expect(await screen.findByRole('heading', {name: /names/i})).toBeOnTheScreen();
+});
+
+it('sends only PZN prefixes, from the scan to the saved medication', async () => {
+  const {backend} = await openReview();
+
+  await pressButton('Save plan');
+  await pressButton(/^Ramipril/);
+  await screen.findByRole('heading', {name: 'On the medication plan'});
+
+  const paths = backend.requests.map(({path}) => path);
+  expect(paths.filter(path => path.startsWith('/products'))).toEqual([
+    '/products/by-pzn-prefix/017',
+  ]);
+  expect(JSON.stringify(backend.requests)).not.toContain('1700001');
+});
+
+it('saves a row under a typed name while offline', async () => {
+  await openReview({}, {deviceState: {isConnected: false}});
+  expect(screen.getByText('Names could not be loaded')).toBeOnTheScreen();
+
+  await pressButton('Enter the name for row 1');
+  await typeText('Name', 'Blutdrucktablette');
+  await pressButton('Apply');
+  await pressButton('Save plan');
+
+  expect(await findButton('Blutdrucktablette, Every day: 1 Stück at 08:00')).toBeOnTheScreen();
+});
+
+it('refuses a daily schedule for a weekly row and accepts a weekday', async () => {
+  await openReview({sections: WEEKLY_SECTIONS});
+  await pressButton(/^Edit row 1/);
+
+  await pressControl('radio', 'Every day');
+  await pressButton('Apply');
+  expect(await screen.findByText('The plan says weekly. Choose the weekday.')).toBeOnTheScreen();
+  expect(findAccessibilityViolations()).toEqual([]);
+  await pressControl('radio', 'Chosen weekdays');
+  await pressControl('checkbox', 'Friday');
+  await pressButton('Apply');
+  await pressButton('Save plan');
+
+  expect(await findButton(/^Rheumarex 10 mg, Once a week on Friday/)).toBeOnTheScreen();
+});
+
+it('warns when a saved weekly row is edited to daily', async () => {
+  await openReview({sections: WEEKLY_SECTIONS});
+  await pressButton('Save plan');
+  await pressButton(/^Rheumarex/);
+  await pressButton('Choose a schedule');
+
+  await pressControl('radio', 'Every day');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Really every day?')).toBeOnTheScreen();
+});
+
+it("selects the patient's profile and warns when another is chosen", async () => {
+  await openReview({patient: {g: 'Ben'}}, {profiles: [ANNA, BEN]});
+
+  await pressButton('For Ben, change person');
+  await pressControl('radio', 'Anna');
+
+  expect(
+    await screen.findByText('The plan is for Ben Köhler, but the chosen profile is Anna.'),
+  ).toBeOnTheScreen();
+});
+
+it('asks before a running schedule stops', async () => {
+  const {services} = await openReview(
+    {rows: [buildRow({m: undefined, t: 'nach Messwert'})]},
+    {medications: [{productId: RAMIPRIL.id}]},
+  );
+
+  await pressButton('Save plan');
+  await screen.findByText('No more reminders until you choose a schedule: Ramipril.');
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await listMedications(services.database)).toMatchObject([{frequency: null}]),
+  );
+});
+
+it('keeps the review after a failed save', async () => {
+  const {sqlFaults} = await openReview();
+  sqlFaults.failWriteAfter(1);
+
+  await pressButton('Save plan');
+  await screen.findByText(/could not be saved/);
+  await pressButton('Save plan');
+
+  expect(await findButton(/^Ramipril 5 mg/)).toBeOnTheScreen();
+});

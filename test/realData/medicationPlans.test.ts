@@ -1,0 +1,108 @@
+import {readdirSync, readFileSync} from 'node:fs';
+
+import {bfarmImporter} from '../../server/src/products/bfarm/bfarmImporter';
+import {parseMedicationPlan} from '../../src/features/medicationPlans/medicationPlanParser';
+import {PERIOD_TIMES_SETTING} from '../../src/features/medicationPlans/periodTimes';
+import {assemblePlan} from '../../src/features/medicationPlans/planPages';
+import {saveMedicationPlan} from '../../src/features/medicationPlans/planSaving';
+import {listMedications} from '../../src/features/medications/medicationRepository';
+import {ANNA} from '../support/profileBuilders';
+import {getRealDataPath} from '../support/realData';
+import {startTestApi} from '../support/testApi';
+import {startTestBrowser} from '../support/testBrowser';
+import {createTestServices} from '../support/testServices';
+
+const listFiles = (directory, extension) =>
+  readdirSync(getRealDataPath(directory))
+    .filter(name => name.endsWith(extension))
+    .map(name => ({name, path: getRealDataPath(`${directory}/${name}`)}));
+
+const SAMPLES = listFiles('medication-plans', '.xml').map(({name, path}) => {
+  const bytes = readFileSync(path);
+  return {name, text: bytes.toString(bytes.includes('ISO-8859-1') ? 'latin1' : 'utf8')};
+});
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+describe.each(SAMPLES)('$name', ({text}) => {
+  it('parses with every row', () => {
+    const {medications, rows} = parseMedicationPlan(text);
+
+    expect(medications).toHaveLength(countMatches(text, /<M\s/g));
+    expect(rows).toHaveLength(countMatches(text, /<[MRX]\s/g));
+  });
+
+  it('has one medication for each medicine and recipe after it is saved twice', async () => {
+    const {services} = await createTestServices();
+    const page = parseMedicationPlan(text);
+    const pages = SAMPLES.map(sample => parseMedicationPlan(sample.text));
+    const plan = assemblePlan(
+      page.pageCount === 1 ? [page] : pages.filter(({planId}) => planId === page.planId),
+    );
+    const planImport = {
+      plan,
+      products: [],
+      profile: ANNA,
+      times: PERIOD_TIMES_SETTING.defaultValue,
+      edits: {},
+      continuations: {},
+    };
+
+    await saveMedicationPlan(services, planImport);
+    await saveMedicationPlan(services, planImport);
+
+    const medications = await listMedications(services.database);
+    expect(medications).toHaveLength(plan.rows.filter(({kind}) => kind !== 'note').length);
+    expect(medications.filter(({frequency}) => frequency?.kind === 'weekdays')).toHaveLength(
+      countMatches(text, /\swo=/g),
+    );
+  });
+});
+
+describe('in the browser', () => {
+  let api;
+  let browser;
+
+  beforeAll(async () => {
+    api = await startTestApi();
+    await api.importFile(bfarmImporter, listFiles('products', '.zip')[0].path);
+    browser = await startTestBrowser(api.url);
+  });
+
+  afterAll(async () => {
+    await browser?.stopBrowser();
+    await api?.stopApi();
+  });
+
+  it('turns the picture of a plan into doses in Today, sending only PZN prefixes', async () => {
+    const {page, phone, consoleErrors} = await browser.openPreview();
+    const requestUrls = [];
+    page.on(
+      'request',
+      request => request.url().includes('/api/products') && requestUrls.push(request.url()),
+    );
+    const pressButton = name => phone.getByRole('button', {name}).click();
+    await phone.getByLabel('Name', {exact: true}).fill('Jürgen');
+    await pressButton('Get started');
+    await pressButton(/^Medication/);
+    await pressButton('Add medication');
+    await pressButton('Scan a medication plan');
+
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      pressButton('Scan image'),
+    ]);
+    await fileChooser.setFiles(listFiles('medication-plans', '.png')[0].path);
+    await phone.getByText('1 medicine needs a schedule').waitFor();
+    await pressButton('Save plan');
+    await pressButton('Show names');
+    await phone.getByRole('button', {name: 'Add medication'}).waitFor();
+    await pressButton('Back');
+    await pressButton('Today, 0 of 6 marked');
+
+    await phone.getByRole('button', {name: /^Mark.*Ramipril/}).waitFor();
+    expect(await phone.getByRole('button', {name: /^Mark.*Insulin/i}).count()).toBe(2);
+    expect(requestUrls.filter(url => !/by-pzn-prefix\/\d{3}$/.test(url))).toEqual([]);
+    expect(consoleErrors).toEqual([]);
+  });
+});
