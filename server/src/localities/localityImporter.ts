@@ -1,6 +1,6 @@
 import {estimateDistanceKm, isInGermany} from '../geography/position';
 import type {Importer} from '../imports/importer';
-import {readText} from '../imports/inputStream';
+import {readInputText} from '../imports/inputFile';
 import {normaliseText} from '../pharmacies/contactDetails';
 import {type PostalArea, replaceLocalities} from './localityWriter';
 
@@ -52,7 +52,9 @@ export const localityImporter: Importer = {
   description: 'Replace the localities with the GeoNames postal codes of Germany (DE.txt)',
   importFile: async context => {
     const areas: PostalArea[] = [];
-    for (const [index, line] of (await readText(context.filePath)).split(/\r\n?|\n/).entries()) {
+    for (const [index, line] of (await readInputText(context.filePath))
+      .split(/\r\n?|\n/)
+      .entries()) {
       if (line.trim() === '') {
         continue;
       }

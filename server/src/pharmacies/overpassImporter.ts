@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {reassignUnlistedDuties} from '../duties/dutyAssignment';
 import type {Importer} from '../imports/importer';
-import {streamJsonMembers} from '../imports/inputStream';
+import {streamJsonMembers} from '../imports/jsonStream';
 import {memoiseByText} from '../imports/memoise';
 import {assertLocalitiesExist} from '../localities/localityWriter';
 import {convertOpeningHours} from './openingHours/hoursConverter';

@@ -1,6 +1,6 @@
 import {Parser} from 'htmlparser2';
 
-import {streamText} from '../../imports/inputStream';
+import {streamInputText} from '../../imports/inputFile';
 import type {RosterField, RosterFormat, RosterRow} from './rosterFormat';
 
 const FIELDS_BY_ELEMENT = new Map<string, RosterField>([
@@ -52,7 +52,7 @@ export const chamberXmlFormat: RosterFormat = {
       },
       {xmlMode: true},
     );
-    for await (const chunk of streamText(filePath)) {
+    for await (const chunk of streamInputText(filePath)) {
       parser.write(chunk);
     }
     parser.end();

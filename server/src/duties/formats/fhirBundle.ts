@@ -1,4 +1,4 @@
-import {streamJsonMembers} from '../../imports/inputStream';
+import {streamJsonMembers} from '../../imports/jsonStream';
 import {describeSchemaError} from '../../imports/schemaError';
 import {
   type FhirResource,

@@ -1,6 +1,6 @@
 import {parseCsvTable} from '@apobell/contract/csv/csvTable';
 
-import {readText} from '../../imports/inputStream';
+import {readInputText} from '../../imports/inputFile';
 import type {RosterFormat} from './rosterFormat';
 
 const COLUMNS = {
@@ -23,7 +23,7 @@ const joinDateAndTime = (date = '', time = ''): string => `${date} ${time}`.trim
 export const rosterCsvFormat: RosterFormat = {
   defaultSourceName: 'Notdienstplan',
   readRows: async ({filePath, reportSkippedRow}, addRow) => {
-    const {rows} = parseCsvTable(await readText(filePath), {
+    const {rows} = parseCsvTable(await readInputText(filePath), {
       columns: COLUMNS,
       requiredColumns: ['name', 'start', 'end'],
     });
