@@ -50,6 +50,8 @@ export const pharmacySchema = z.object({
   /** Null when the hours are unknown. */
   openingHours: z.array(openingIntervalSchema).nullable(),
   holidayHours: z.array(timeRangeSchema),
+  /** The dates on which the pharmacy opens for less than its weekday's hours, or not at all. */
+  reducedHours: z.record(z.iso.date(), z.array(timeRangeSchema)).nullish(),
   openingHoursNote: z.string().nullish(),
   duties: z.array(dutySchema),
   nearest: z.boolean().optional(),

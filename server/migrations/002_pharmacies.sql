@@ -65,6 +65,7 @@ CREATE TABLE pharmacies (
   web text,
   opening_hours json,
   holiday_hours json NOT NULL,
+  reduced_hours json,
   opening_hours_note text,
   -- A roster's values fill the gaps of the pharmacy file and outlast its next import.
   roster_name text,
@@ -87,7 +88,8 @@ BEGIN
       NEW.is_position_approximate AS "isPositionApproximate",
       coalesce(NEW.phone, NEW.roster_phone) AS phone,
       NEW.email, NEW.web, NEW.opening_hours AS "openingHours",
-      NEW.holiday_hours AS "holidayHours", NEW.opening_hours_note AS "openingHoursNote"
+      NEW.holiday_hours AS "holidayHours", NEW.reduced_hours AS "reducedHours",
+      NEW.opening_hours_note AS "openingHoursNote"
   ) fields;
   RETURN NEW;
 END $$;

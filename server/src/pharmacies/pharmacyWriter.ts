@@ -5,7 +5,10 @@ import {type WriteContext, writeInBatches} from '../imports/batchWriter';
 
 type OptionalField = 'name' | 'street' | 'postcode' | 'town' | 'phone' | 'email' | 'web';
 
-export type PharmacyHours = Pick<Pharmacy, 'openingHours' | 'holidayHours' | 'openingHoursNote'>;
+export type PharmacyHours = Pick<
+  Pharmacy,
+  'openingHours' | 'holidayHours' | 'reducedHours' | 'openingHoursNote'
+>;
 
 export type PharmacyInput = Pick<Pharmacy, 'id' | 'lat' | 'lon' | 'isPositionApproximate'> &
   Partial<Record<OptionalField, string | null>> &
@@ -16,14 +19,15 @@ export type PharmacyInput = Pick<Pharmacy, 'id' | 'lat' | 'lon' | 'isPositionApp
 const UPSERT_SQL = `
   INSERT INTO pharmacies (id, is_listed, name, street, postcode, town, state_code, lat, lon,
     is_position_approximate, phone, email, web, opening_hours, holiday_hours, opening_hours_note,
-    is_postcode_derived)
+    reduced_hours, is_postcode_derived)
   SELECT id, "isListed", input.name, street, coalesce(input.postcode, area.postcode),
     coalesce(town, area.name), area.state_code, input.lat, input.lon,
     coalesce("isPositionApproximate", false), phone, email, web, "openingHours",
-    coalesce("holidayHours", '[]'), "openingHoursNote", input.postcode IS NULL
+    coalesce("holidayHours", '[]'), "openingHoursNote", "reducedHours", input.postcode IS NULL
   FROM json_to_recordset($1) AS input(id text, "isListed" boolean, name text, street text,
     postcode text, town text, lat float8, lon float8, "isPositionApproximate" boolean, phone text,
-    email text, web text, "openingHours" json, "holidayHours" json, "openingHoursNote" text)
+    email text, web text, "openingHours" json, "holidayHours" json, "openingHoursNote" text,
+    "reducedHours" json)
   CROSS JOIN LATERAL (
     SELECT * FROM (
       (SELECT * FROM postal_areas WHERE postcode = input.postcode
@@ -42,7 +46,7 @@ const UPSERT_SQL = `
     is_position_approximate = excluded.is_position_approximate, phone = excluded.phone,
     email = excluded.email, web = excluded.web, opening_hours = excluded.opening_hours,
     holiday_hours = excluded.holiday_hours, opening_hours_note = excluded.opening_hours_note,
-    is_postcode_derived = excluded.is_postcode_derived`;
+    reduced_hours = excluded.reduced_hours, is_postcode_derived = excluded.is_postcode_derived`;
 
 /** Inserts or updates pharmacies. The localities supply the state and a missing town or postcode. */
 export const savePharmacies = async (
@@ -71,7 +75,8 @@ export const unlistOtherPharmacies = async (
 ): Promise<void> => {
   await client.query(
     `UPDATE pharmacies
-     SET is_listed = false, opening_hours = NULL, holiday_hours = '[]', opening_hours_note = NULL
+     SET is_listed = false, opening_hours = NULL, holiday_hours = '[]', reduced_hours = NULL,
+       opening_hours_note = NULL
      WHERE is_listed AND NOT EXISTS (SELECT FROM unnest($1::text[]) listed_id WHERE listed_id = id)`,
     [listedIds],
   );

@@ -9,6 +9,10 @@ export const PHARMACY_TIME_ZONE = 'Europe/Berlin';
 /** Reaches a weekly opening even when Christmas and New Year both fall on its weekday. */
 const LOOKAHEAD_DAY_COUNT = 22;
 
+/** On 24 and 31 December, duty replaces the regular hours from 14:00 (ApBetrO § 23 (1)). */
+const EARLY_CLOSING_DATE_PATTERN = /-12-(24|31)$/;
+const EARLY_CLOSING_TIME = '14:00';
+
 /** `end` is undefined when the pharmacy does not close within the lookahead. */
 export type OpeningPeriod = {start: Date; end?: Date};
 
@@ -27,13 +31,25 @@ const mergeRanges = (ranges: TimeRange[]): TimeRange[] => {
   return mergedRanges;
 };
 
+/** Ends `ranges` at 14:00, or later when the pharmacy's holiday hours run past that time. */
+const applyEarlyClosing = ({holidayHours}: Pharmacy, ranges: TimeRange[]): TimeRange[] => {
+  const closingTime =
+    holidayHours.find(({from, to}) => from <= EARLY_CLOSING_TIME && EARLY_CLOSING_TIME < to)?.to ??
+    EARLY_CLOSING_TIME;
+  return ranges
+    .filter(({from}) => from < closingTime)
+    .map(({from, to}) => ({from, to: to < closingTime ? to : closingTime}));
+};
+
 /** Returns the sorted, merged ranges of `date`, which are the holiday hours on a public holiday. */
 export const listHoursOnDate = (pharmacy: Pharmacy, date: LocalDate): TimeRange[] => {
   if (isPublicHoliday(pharmacy, date)) {
     return mergeRanges(pharmacy.holidayHours);
   }
   const weekday = getIsoWeekday(date);
-  return mergeRanges(pharmacy.openingHours?.filter(range => range.weekday === weekday) ?? []);
+  const weekdayRanges = pharmacy.openingHours?.filter(range => range.weekday === weekday) ?? [];
+  const ranges = mergeRanges(pharmacy.reducedHours?.[date] ?? weekdayRanges);
+  return EARLY_CLOSING_DATE_PATTERN.test(date) ? applyEarlyClosing(pharmacy, ranges) : ranges;
 };
 
 /** Follows a range that ends at midnight into the next days. */

@@ -71,6 +71,14 @@ describe('pharmacies', () => {
     expect(duties).toMatchObject([{start: '2027-02-10T08:00:00.000Z'}]);
   });
 
+  it('includes the reduced hours of a date exception', async () => {
+    await api.importPharmacies([
+      buildOsmNode(1, BERLIN, {opening_hours: 'Mo-Fr 08:00-18:00; Dec 24 off'}),
+    ]);
+
+    expect(await api.listPharmacies()).toMatchObject([{reducedHours: {'2027-12-24': []}}]);
+  });
+
   it('satisfies the contract with quotes and backslashes in a name', async () => {
     const name = 'Apotheke "Zum \\ Bären" }';
     await api.importRoster([{name}]);

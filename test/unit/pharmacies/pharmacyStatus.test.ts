@@ -180,6 +180,35 @@ describe('public holidays', () => {
   });
 });
 
+describe('dates with shorter hours', () => {
+  it.each(['2026-12-24', '2026-12-31'])('closes at 14:00 on %s', date => {
+    const status = getPharmacyStatus(buildPharmacy(), new Date(`${date}T10:00+01:00`));
+
+    expect(status).toEqual({kind: 'open', closesAt: new Date(`${date}T14:00+01:00`)});
+  });
+
+  it('does not open in the afternoon of 24 December', () => {
+    const pharmacy = buildPharmacy({openingHours: buildWeeklyHours('15:00', '18:00')});
+
+    const status = getPharmacyStatus(pharmacy, new Date('2026-12-24T14:30+01:00'));
+
+    expect(status).toEqual({kind: 'closed', opensAt: new Date('2026-12-28T15:00+01:00')});
+  });
+
+  it('stays open on 24 December as long as on a public holiday', () => {
+    const pharmacy = buildPharmacy({holidayHours: [{from: '08:00', to: '18:00'}]});
+
+    expect(getPharmacyStatus(pharmacy, new Date('2026-12-24T16:00+01:00')).kind).toBe('open');
+  });
+
+  it("replaces the weekday's hours with the reduced hours of the date", () => {
+    expect(getMondayStatus('10:00', {reducedHours: {'2027-01-11': []}})).toEqual({
+      kind: 'closed',
+      opensAt: getTuesdayInstant('08:00'),
+    });
+  });
+});
+
 describe('a duty and the hours 08:00-18:00', () => {
   it('is open at 17:40 when the duty starts at closing time', () => {
     expect(getMondayStatus('17:40', {duties: [buildMondayDuty('18:00', '22:00')]})).toEqual({

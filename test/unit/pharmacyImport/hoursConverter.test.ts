@@ -1,11 +1,15 @@
 import {convertOpeningHours} from '../../../server/src/pharmacies/openingHours/hoursConverter';
 import {listSampleDays} from '../../../server/src/pharmacies/openingHours/sampleDays';
 
-const convertHours = value =>
-  convertOpeningHours(value, listSampleDays(new Date('2027-01-11T12:00:00Z')));
+const IMPORT_TIME = new Date('2027-01-11T12:00:00Z');
+const SAMPLE_DAYS = listSampleDays(IMPORT_TIME);
 
-const listIntervals = value =>
-  convertHours(value).openingHours.map(({weekday, from, to}) => `${weekday} ${from}-${to}`);
+const convertHours = (value, sampleDays = SAMPLE_DAYS) => convertOpeningHours(value, sampleDays);
+
+const listIntervals = (value, sampleDays = SAMPLE_DAYS) =>
+  convertHours(value, sampleDays).openingHours.map(
+    ({weekday, from, to}) => `${weekday} ${from}-${to}`,
+  );
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -31,7 +35,6 @@ it.each([
   ['Fr 08:00-12:00; Sa 09:00-12:00 "im Wechsel; off"', 'Sa 09:00-12:00 (im Wechsel; off)'],
   ['Fr 08:00-12:00; Su open "bei Dienst"', 'So geöffnet (bei Dienst)'],
   ['Fr 08:00-12:00 || "nach Absprache"', 'nach Absprache'],
-  ['Fr 08:00-12:00; Dec 24 off', 'Dez 24 geschlossen'],
   ['Fr 08:00-12:00; Su,PH off', null],
 ])('keeps what always holds of %s and notes the rest', (value, openingHoursNote) => {
   expect(convertHours(value)).toEqual({
@@ -39,6 +42,19 @@ it.each([
     holidayHours: [],
     openingHoursNote,
   });
+});
+
+it.each([
+  ['Dec 24 off', {'2027-12-24': []}],
+  ['Dec 31 08:00-12:00', {'2027-12-31': [{from: '08:00', to: '12:00'}]}],
+  ['easter +40 days off', {'2027-05-07': []}],
+])('applies the rule %s to its date alone', (rule, reducedHours) => {
+  expect(convertHours(`Fr 08:00-18:00; PH off; ${rule}`)).toEqual(
+    expect.objectContaining({
+      openingHours: [{weekday: 5, from: '08:00', to: '18:00'}],
+      reducedHours,
+    }),
+  );
 });
 
 it.each([
@@ -75,9 +91,8 @@ it.each(['Europe/Berlin', 'America/Santiago', 'Pacific/Kiritimati'])(
   timeZone => {
     vi.stubEnv('TZ', timeZone);
 
-    expect(listIntervals('Sa 20:00-02:30; Jun Mo 10:00-12:00')).toEqual([
-      '6 20:00-24:00',
-      '7 00:00-02:30',
-    ]);
+    expect(
+      listIntervals('Sa 20:00-02:30; Jun Mo 10:00-12:00', listSampleDays(IMPORT_TIME)),
+    ).toEqual(['6 20:00-24:00', '7 00:00-02:30']);
   },
 );

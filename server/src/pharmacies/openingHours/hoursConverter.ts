@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {OpeningInterval, TimeRange} from '@apobell/contract/pharmacies';
 import type OpeningHours from 'opening_hours';
 
@@ -82,6 +84,22 @@ const getHolidayHours = (
   return intersectRanges(statedRanges, listCommonRanges(hours, holidays));
 };
 
+/** Returns the hours of those `days` on which a rule such as `Dec 24 off` cuts `weeklyHours`. */
+const getReducedHours = (
+  hours: OpeningHours,
+  weeklyHours: OpeningInterval[],
+  days: SampleDay[],
+): PharmacyHours['reducedHours'] => {
+  const entries = days.flatMap(day => {
+    const weekdayRanges = weeklyHours
+      .filter(({weekday}) => weekday === day.weekday)
+      .map(({from, to}) => ({from, to}));
+    const ranges = intersectRanges(weekdayRanges, listCommonRanges(hours, [day]));
+    return isDeepStrictEqual(ranges, weekdayRanges) ? [] : [[day.date, ranges] as const];
+  });
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+};
+
 /**
  * Converts an OpenStreetMap `opening_hours` value into the hours that hold in every week. The other
  * rules become the note, and so does a value that cannot be evaluated.
@@ -99,7 +117,8 @@ export const convertOpeningHours = (value: string, sampleDays: SampleDays): Phar
       return unknownHours;
     }
     const irregularRules = listIrregularRules(expression);
-    const days = irregularRules.length > 0 ? sampleDays.ordinaryYear : sampleDays.ordinaryWeek;
+    const isIrregular = irregularRules.length > 0;
+    const days = isIrregular ? sampleDays.ordinaryYear : sampleDays.ordinaryWeek;
     const openingHours = getWeeklyHours(hours, days);
     if (openingHours?.some(isImplausibleAtNight)) {
       return unknownHours;
@@ -107,6 +126,10 @@ export const convertOpeningHours = (value: string, sampleDays: SampleDays): Phar
     return {
       openingHours,
       holidayHours: getHolidayHours(hours, expression, sampleDays.holidays),
+      reducedHours:
+        isIrregular && openingHours
+          ? getReducedHours(hours, openingHours, sampleDays.specialDays)
+          : undefined,
       openingHoursNote: formatHoursNote(irregularRules),
     };
   } catch {
