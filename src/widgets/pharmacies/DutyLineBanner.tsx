@@ -2,11 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
+import type {DutyNotice} from '../../features/pharmacies/dutyNotice';
 import {EMERGENCY_NUMBERS} from '../../features/pharmacies/emergencyNumbers';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
-type DutyLineBannerProps = {reason: 'dutyUnknown' | 'noneServing'};
+type DutyLineBannerProps = {reason: DutyNotice};
 
 /** Refers to the pharmacy duty line when the data cannot say who is on duty. */
 export const DutyLineBanner = ({reason}: DutyLineBannerProps): ReactElement => {

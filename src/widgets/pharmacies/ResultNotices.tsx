@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RemoteQuery} from '../../features/api/useRemoteQuery';
-import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
+import {getDutyNotice} from '../../features/pharmacies/dutyNotice';
 import type {PharmacyList} from '../../features/pharmacies/pharmacyList';
 import type {SearchResult} from '../../features/pharmacies/pharmacySearch';
-import {canServe} from '../../features/pharmacies/pharmacyStatus';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
 import {SPACING} from '../../shared/theme/metrics';
 import {InlineEmptyState} from '../../shared/ui/feedback/InlineEmptyState';
@@ -34,8 +33,7 @@ export const ResultNotices = ({
 }: ResultNoticesProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
   const positionAction = usePositionAction(positionControls);
-  const isRosterValid = isRosterValidAt(dutyRosterValidUntil, statusTime);
-  const hasServingEntry = list.entries.some(entry => !entry.isStoredCopy && canServe(entry.status));
+  const dutyNotice = getDutyNotice(list.entries, dutyRosterValidUntil, statusTime);
 
   return (
     <View style={styles.notices}>
@@ -49,8 +47,7 @@ export const ResultNotices = ({
           />
         </Gutter>
       )}
-      {!isRosterValid && <DutyLineBanner reason="dutyUnknown" />}
-      {isRosterValid && !hasServingEntry && <DutyLineBanner reason="noneServing" />}
+      {dutyNotice && <DutyLineBanner reason={dutyNotice} />}
     </View>
   );
 };

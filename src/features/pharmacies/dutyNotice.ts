@@ -1,0 +1,24 @@
+import {isRosterValidAt} from './dutyPeriods';
+import {SEARCH_RADIUS_KM} from './pharmaciesApi';
+import type {PharmacyEntry} from './pharmacyList';
+import {canServe} from './pharmacyStatus';
+
+export type DutyNotice = 'dutyUnknown' | 'noneServing';
+
+const canServeNearby = ({status, distanceKm = Infinity, isStoredCopy}: PharmacyEntry): boolean =>
+  !isStoredCopy && canServe(status) && distanceKm <= SEARCH_RADIUS_KM;
+
+/**
+ * Returns the reason to refer to the duty line, if any. A valid roster may cover only some districts
+ * of its state, so a pharmacy on duty beyond the search radius need not be the nearest.
+ */
+export const getDutyNotice = (
+  entries: PharmacyEntry[],
+  dutyRosterValidUntil: string | null,
+  statusTime: Date,
+): DutyNotice | null => {
+  if (!isRosterValidAt(dutyRosterValidUntil, statusTime)) {
+    return 'dutyUnknown';
+  }
+  return entries.some(canServeNearby) ? null : 'noneServing';
+};
