@@ -1,4 +1,5 @@
 import type {Dependencies} from '../../src/shared/dependencies/dependencies';
+import type {PositionResult} from '../../src/shared/dependencies/deviceServices';
 import type {Device} from './device';
 
 type DeviceServices = Pick<
@@ -20,6 +21,13 @@ export const createDeviceServices = ({
 }: Device): DeviceServices => {
   const openUrl = async (url: string): Promise<void> =>
     updateState({openedUrls: [...getState().openedUrls, url]});
+  const getCurrentPosition = async (): Promise<PositionResult> => {
+    const {isLocationAllowed, position} = getState();
+    if (!isLocationAllowed) {
+      return {kind: 'denied'};
+    }
+    return position ? {kind: 'located', coordinates: position} : {kind: 'unavailable'};
+  };
   return {
     appLifecycle: {
       getState: () => getState().lifecycleState,
@@ -37,15 +45,7 @@ export const createDeviceServices = ({
       subscribeToTicks: listener =>
         subscribeToChanges(({currentTime, timeZone}) => (currentTime ?? timeZone) && listener()),
     },
-    geolocation: {
-      getCurrentPosition: async () => {
-        const {isLocationAllowed, position} = getState();
-        if (!isLocationAllowed) {
-          return {kind: 'denied'};
-        }
-        return position ? {kind: 'located', coordinates: position} : {kind: 'unavailable'};
-      },
-    },
+    geolocation: {getCurrentPosition, refreshPosition: getCurrentPosition},
     locale: {listLanguageCodes: () => [getState().languageCode]},
     networkState: {
       subscribeToConnection: listener =>

@@ -1,46 +1,38 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
-import {useExternalLinks} from '../links/useExternalLinks';
+import type {PositionResult} from '../../shared/dependencies/deviceServices';
 import type {PositionState} from './pharmacySearch';
 
-export type PositionControls = {
-  position: PositionState;
-  requestPosition: () => void;
-  openLocationSettings: () => void;
-};
+export type PositionControls = {position: PositionState; requestPosition: () => void};
 
 /** Determines the phone's position on mount and on each return to the foreground. */
 export const usePosition = (): PositionControls => {
   const {appLifecycle, geolocation} = useDependencies();
-  const {openAppSettings} = useExternalLinks();
   const [position, setPosition] = useState<PositionState>({kind: 'locating'});
-  // Android reports its permission dialog as a return to the foreground, which must not ask again.
-  const updatesInForeground = useRef(false);
+  const isRequestPending = useRef(false);
 
-  const updatePosition = useCallback(async () => {
-    updatesInForeground.current = false;
-    const result = await geolocation.getCurrentPosition();
-    updatesInForeground.current = result.kind !== 'denied';
-    setPosition(result);
-  }, [geolocation]);
+  const updatePosition = useCallback(async (getPosition: () => Promise<PositionResult>) => {
+    // Android reports the end of its permission dialog as a return to the foreground.
+    if (!isRequestPending.current) {
+      isRequestPending.current = true;
+      setPosition(await getPosition());
+      isRequestPending.current = false;
+    }
+  }, []);
 
   useEffect(() => {
-    updatePosition();
+    updatePosition(geolocation.getCurrentPosition);
     return appLifecycle.subscribeToState(
-      state => state === 'active' && updatesInForeground.current && updatePosition(),
+      state => state === 'active' && updatePosition(geolocation.refreshPosition),
     );
-  }, [appLifecycle, updatePosition]);
+  }, [appLifecycle, geolocation, updatePosition]);
 
   return {
     position,
     requestPosition: () => {
       setPosition(current => (current.kind === 'located' ? current : {kind: 'locating'}));
-      updatePosition();
-    },
-    openLocationSettings: () => {
-      updatesInForeground.current = true;
-      openAppSettings();
+      updatePosition(geolocation.getCurrentPosition);
     },
   };
 };

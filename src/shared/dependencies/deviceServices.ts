@@ -32,6 +32,8 @@ export type PositionResult =
 export type Geolocation = {
   /** Asks for the permission when it is undetermined. Never rejects. */
   getCurrentPosition: () => Promise<PositionResult>;
+  /** Like `getCurrentPosition`, but does not ask again after a refusal. */
+  refreshPosition: () => Promise<PositionResult>;
 };
 
 export type NetworkState = {
