@@ -6,9 +6,9 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {formatInstant} from '../../features/pharmacies/pharmacyFormat';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
+import {Chip} from '../../shared/ui/buttons/Chip';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
-import {ActionChip} from './ActionChip';
 import {EmergencyNumbers} from './EmergencyNumbers';
 import {LaterTimeForm} from './LaterTimeForm';
 
@@ -43,22 +43,23 @@ export const PharmacyFilters = ({
           role="checkbox"
           title={t(time ? 'filter.later' : 'filter.now')}
           isChecked={isFiltered}
+          style={styles.chip}
           onPress={() => onChangeFilter(!isFiltered)}
         />
-        <ActionChip
+        <Chip
           icon={Clock}
           title={time ?? t('time.later')}
-          label={time ? t('time.change', {time}) : t('time.choose')}
-          color={time ? 'textOnFill' : 'textPrimary'}
-          fill={time ? 'accent' : 'surfaceMuted'}
+          aria-label={time ? t('time.change', {time}) : t('time.choose')}
+          variant={time ? 'selected' : 'neutral'}
+          style={styles.chip}
           onPress={() => setOpenSheet('time')}
         />
-        <ActionChip
+        <Chip
           icon={Siren}
           title={t('emergency.shortTitle')}
-          label={t('emergency.title')}
-          color="danger"
-          fill="dangerTint"
+          aria-label={t('emergency.title')}
+          variant="danger"
+          style={styles.chip}
           onPress={() => setOpenSheet('emergency')}
         />
       </ScrollView>
@@ -80,5 +81,6 @@ export const PharmacyFilters = ({
 
 const styles = StyleSheet.create({
   bar: {flexGrow: 0, flexShrink: 0},
+  chip: {paddingHorizontal: SPACING.gutter},
   chips: {gap: SPACING.chip, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.chip},
 });
