@@ -5,6 +5,7 @@ import {cacheResponse, getCacheKey} from '../../../src/features/api/cachedReques
 import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
 import {createPharmacyRequest} from '../../../src/features/pharmacies/pharmaciesApi';
 import {findClosestArea, recordSearchResult} from '../../../src/features/pharmacies/pharmacySearch';
+import {LAST_LOCATION_SETTING} from '../../../src/features/pharmacies/searchAreaSettings';
 import {readSetting, writeSetting} from '../../../src/features/settings/settingsRepository';
 import {buildDuty, buildPharmacy, buildPharmacyResponse} from '../../support/pharmacyBuilders';
 import {createTestServices} from '../../support/testServices';
@@ -36,6 +37,17 @@ it('updates the details of the favourite from a response, except its duties', as
   expect(await readSetting(database, FAVOURITE_PHARMACY_SETTING)).toEqual(
     buildPharmacy({phone: '+49 30 23125002'}),
   );
+});
+
+it('stores the position rounded to two decimals', async () => {
+  const {services} = await createTestServices();
+
+  await recordSearchResult(services.database, buildResult());
+
+  expect(await readSetting(services.database, LAST_LOCATION_SETTING)).toEqual({
+    lat: 52.53,
+    lon: 13.38,
+  });
 });
 
 it('commits nothing for an unchanged result', async () => {
