@@ -44,10 +44,22 @@ export const CreateDeliveryStep = ({file}: CreateDeliveryStepProps): ReactElemen
     [services],
   );
 
+  const saveButton = (
+    <Button
+      title={t('delivery.save')}
+      icon={Download}
+      variant={status === 'unsaved' ? 'primary' : 'tinted'}
+      isDisabled={delivery.isPending}
+      onPress={() => delivery.mutate('save')}
+    />
+  );
+
   return (
     <ScrollScreen
       title={t('create.title')}
-      footer={status !== 'unsaved' && <Button title={t('common:done')} onPress={closeForm} />}>
+      footer={
+        status === 'unsaved' ? saveButton : <Button title={t('common:done')} onPress={closeForm} />
+      }>
       <Gutter>
         <Banner
           tone={status === 'saved' ? 'success' : 'info'}
@@ -57,13 +69,7 @@ export const CreateDeliveryStep = ({file}: CreateDeliveryStepProps): ReactElemen
       </Gutter>
       <BackupFileCard name={file.name} byteCount={file.content.length} />
       <Gutter>
-        <Button
-          title={t('delivery.save')}
-          icon={Download}
-          variant={status === 'unsaved' ? 'primary' : 'tinted'}
-          isDisabled={delivery.isPending}
-          onPress={() => delivery.mutate('save')}
-        />
+        {status !== 'unsaved' && saveButton}
         <Button
           title={t('delivery.share')}
           icon={Share}
