@@ -3,15 +3,12 @@ import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
 import type {FileStorage} from '../../shared/dependencies/fileServices';
 import {deleteUnreferencedPhotos} from '../medications/medicationPhotos';
 import type {Services} from '../services/services';
+import type {SharedFile} from '../sharing/sharedFiles';
 import {encryptPayload} from './backupCipher';
 import {assertBackupSize, encodeEnvelope} from './backupEnvelope';
 import {type BackupPhoto, encodePayload} from './backupPayload';
 import {listProfileSummaries} from './backupSummary';
 import {exportTables} from './tableExport';
-
-export const BACKUP_EXTENSION = '.apobell';
-
-export type BackupFile = {name: string; content: Uint8Array};
 
 const readPhotos = async (fileStorage: FileStorage): Promise<BackupPhoto[]> => {
   const files = await fileStorage.listFiles(fileStorage.photoDirectory);
@@ -23,7 +20,7 @@ const readPhotos = async (fileStorage: FileStorage): Promise<BackupPhoto[]> => {
   return photos;
 };
 
-export const createBackup = async (services: Services, password: string): Promise<BackupFile> => {
+export const createBackup = async (services: Services, password: string): Promise<SharedFile> => {
   const {clock, database, encryption, fileStorage} = services;
   await deleteUnreferencedPhotos(services);
   // The transaction keeps a notification action from writing between two reads.
@@ -37,7 +34,8 @@ export const createBackup = async (services: Services, password: string): Promis
     }),
   }));
   return {
-    name: `Apobell-${getCurrentLocalDateTime(clock).date}${BACKUP_EXTENSION}`,
+    name: `Apobell-${getCurrentLocalDateTime(clock).date}.apobell`,
+    mimeType: 'application/octet-stream',
     content: encodeEnvelope(await encryptPayload(encryption, snapshot, password)),
   };
 };

@@ -1,10 +1,10 @@
 import {type ReactElement, useState} from 'react';
 
-import type {BackupFile} from '../../features/backup/backupCreation';
+import type {SharedFile} from '../../features/sharing/sharedFiles';
 import {CreateDeliveryStep} from './CreateDeliveryStep';
 import {CreatePasswordStep} from './CreatePasswordStep';
 
 export const BackupCreateScreen = (): ReactElement => {
-  const [file, setFile] = useState<BackupFile | null>(null);
+  const [file, setFile] = useState<SharedFile | null>(null);
   return file ? <CreateDeliveryStep file={file} /> : <CreatePasswordStep onCreate={setFile} />;
 };

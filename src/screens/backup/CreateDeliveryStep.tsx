@@ -1,17 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share-2';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {BackupFile} from '../../features/backup/backupCreation';
-import {
-  deleteTemporaryBackups,
-  deliverBackup,
-  type DeliveryMethod,
-} from '../../features/backup/backupDelivery';
+import {deliverBackup, type DeliveryMethod} from '../../features/backup/backupDelivery';
 import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
 import {useServices} from '../../features/services/ServicesContext';
+import type {SharedFile} from '../../features/sharing/sharedFiles';
+import {useSharedFileCleanup} from '../../features/sharing/useSharedFileCleanup';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
@@ -21,7 +18,7 @@ import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {BackupFileCard} from '../../widgets/backup/BackupFileCard';
 
-type CreateDeliveryStepProps = {file: BackupFile};
+type CreateDeliveryStepProps = {file: SharedFile};
 
 export const CreateDeliveryStep = ({file}: CreateDeliveryStepProps): ReactElement => {
   const {t} = useTranslation(['backup', 'common']);
@@ -37,12 +34,7 @@ export const CreateDeliveryStep = ({file}: CreateDeliveryStepProps): ReactElemen
   const statusTitle = t(`delivery.${status}.title`);
   // A banner announces itself, except in the info tone.
   useAnnouncement(status === 'saved' ? undefined : statusTitle);
-  useEffect(
-    () => () => {
-      deleteTemporaryBackups(services.fileStorage);
-    },
-    [services],
-  );
+  useSharedFileCleanup();
 
   const saveButton = (
     <Button

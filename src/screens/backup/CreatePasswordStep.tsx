@@ -3,13 +3,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {type BackupFile, createBackup} from '../../features/backup/backupCreation';
+import {createBackup} from '../../features/backup/backupCreation';
 import {MAX_BACKUP_MEGABYTES} from '../../features/backup/backupEnvelope';
 import {getBackupErrorCode} from '../../features/backup/backupError';
 import {listProfileSummaries} from '../../features/backup/backupSummary';
 import {MIN_PASSWORD_LENGTH, useNewPasswordForm} from '../../features/backup/useNewPasswordForm';
 import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
 import {useServices} from '../../features/services/ServicesContext';
+import type {SharedFile} from '../../features/sharing/sharedFiles';
 import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
@@ -24,7 +25,7 @@ import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {BackupProfileList} from '../../widgets/backup/BackupProfileList';
 import {PASSWORD_INPUT_PROPS} from '../../widgets/backup/passwordInputProps';
 
-type CreatePasswordStepProps = {onCreate: (file: BackupFile) => void};
+type CreatePasswordStepProps = {onCreate: (file: SharedFile) => void};
 
 export const CreatePasswordStep = ({onCreate}: CreatePasswordStepProps): ReactElement => {
   const {t} = useTranslation('backup');

@@ -74,6 +74,16 @@ const enableForeignKeys = async (connection: SqliteConnection): Promise<void> =>
 export const readSchemaVersion = async (reader: SqlReader): Promise<number> =>
   (await reader.selectRows<{user_version: number}>('PRAGMA user_version'))[0].user_version;
 
+/** Lists the app's tables in creation order, without those that SQLite and Android add. */
+export const listTableNames = async (reader: SqlReader): Promise<string[]> => {
+  const tables = await reader.selectRows<{name: string}>(
+    `SELECT name FROM sqlite_master
+     WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'android_metadata'
+     ORDER BY rowid`,
+  );
+  return tables.map(table => table.name);
+};
+
 /** Runs the statements of `migration`, and leaves `user_version` to the caller. */
 export const executeMigration = async (
   transaction: Transaction,
