@@ -12,7 +12,7 @@ import {replaceWords, tokeniseText} from './searchTerms';
 import {type CorrectionCandidate, selectCorrection} from './spelling';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
-const CODE_QUERY = /^(pzn)?[\s:-]*\d[\d\s]*$/i;
+const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
 
 const findCorrection = async (
   pool: Pool,

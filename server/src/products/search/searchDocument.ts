@@ -1,4 +1,10 @@
-import {deriveCompoundWords, removeSaltSuffix, type SearchWord, tokeniseText} from './searchTerms';
+import {
+  deriveCompoundWords,
+  joinHyphenatedStart,
+  removeSaltSuffix,
+  type SearchWord,
+  tokeniseText,
+} from './searchTerms';
 
 const SORTED_NAME_LENGTH = 24;
 const MAX_DIGIT = 9;
@@ -39,7 +45,11 @@ export const buildSearchDocument = (product: SearchableProduct): SearchDocument 
     addSaltFreeWords(name.words.slice(0, 1)),
     addSaltFreeWords(ingredients.flatMap(({words}) => words.slice(0, 1))),
     addSaltFreeWords([name, ...ingredients].flatMap(({words}) => words.slice(1))),
-    [...details.words, ...[...name.words, ...details.words].flatMap(deriveCompoundWords)],
+    [
+      ...details.words,
+      ...joinHyphenatedStart(product.name),
+      ...[...name.words, ...details.words].flatMap(deriveCompoundWords),
+    ],
   ];
   const duplicateRank = product.isDuplicate && !product.hasLeaflet ? 1 : 0;
   const productSortKey = [

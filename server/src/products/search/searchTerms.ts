@@ -3,6 +3,10 @@ const UMLAUT_SPELLINGS: Record<string, string> = {ä: 'ae', ö: 'oe', ü: 'ue', 
 
 // A piece count is not a strength: `pantoprazol 20` must not match a 40 mg pack of 20 tablets.
 const PIECE_COUNT = /(\d+ ?x ?)?\d+ ?(stück|stk|st)(?!\p{L})/gu;
+// Prescriptions give the pack as a size class (`N3`), or as a count after the strength.
+const PACK_SIZE = /\bn[123]\b|(?<=\d ?m?g,? )\d+ ?(?=(film)?tabletten|kapseln)/gu;
+// The maker `1 A Pharma` would otherwise match a strength of 1 in each of its products.
+const NUMERIC_MAKER_NAME = /(?<![\d.,])1 ?a(?!\p{L})/gu;
 // Units are dropped because trade names omit them or spell them differently.
 const UNIT_AFTER_NUMBER =
   /(?<=\d) ?(mg|mcg|[μu]g|g|ml|m|mikrogramm|milligramm|gramm|i\.? ?[eu])( ?\/ ?(ml|g|h))?(?!\p{L})/gu;
@@ -47,6 +51,8 @@ const normaliseNumber = (text: string): string =>
 export const tokeniseText = (text: string): {words: SearchWord[]; numbers: string[]} => {
   const content = convertToLowerCase(text.replaceAll('™', ' '))
     .replace(PIECE_COUNT, ' ')
+    .replace(PACK_SIZE, ' ')
+    .replace(NUMERIC_MAKER_NAME, ' einsa ')
     .replace(UNIT_AFTER_NUMBER, ' ');
   return {
     words: (content.match(WORD) ?? []).map(createSearchWord).filter(({term}) => term !== ''),
@@ -66,6 +72,10 @@ export const deriveCompoundWords = ({spelling}: SearchWord): SearchWord[] => {
   const ending = COMPOUND_ENDING.exec(plural)?.[0];
   return ending ? [plural, ending].map(createSearchWord) : [];
 };
+
+/** Returns a hyphenated first word without its hyphens: `ben-u-ron` is also found as `benuron`. */
+export const joinHyphenatedStart = (name: string): SearchWord[] =>
+  tokeniseText(/^\p{L}+(-\p{L}{1,3}(?!\p{L}))+/u.exec(name)?.[0].replaceAll('-', '') ?? '').words;
 
 /** Returns `query` in lower case, with each word that is a key of `spellingsByTerm` replaced. */
 export const replaceWords = (query: string, spellingsByTerm: Map<string, string>): string =>
