@@ -140,6 +140,19 @@ describe('on Android', () => {
     expect(nativeModule.cancelAllNotificationsWithIds.mock.calls[0][0]).toEqual([]);
   });
 
+  it('dismisses a displayed notification without cancelling its trigger', async () => {
+    const {notifier, nativeModule} = await loadNotifier('android');
+    const displayedType = 1;
+
+    await notifier.dismissNotifications(['intake']);
+
+    expect(nativeModule.cancelAllNotificationsWithIds).toHaveBeenCalledWith(
+      ['intake'],
+      displayedType,
+      undefined,
+    );
+  });
+
   it('reports each restriction, and a blocked channel as denied', async () => {
     const {notifier, nativeModule} = await loadNotifier('android', {alarm: 0});
     nativeModule.isChannelBlocked.mockResolvedValue(true);

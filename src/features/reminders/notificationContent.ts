@@ -7,7 +7,7 @@ import type {
 } from '../../shared/dependencies/notifier';
 import {formatDose} from '../medications/doseFormat';
 import type {Profile} from '../profiles/profileRepository';
-import type {PlannedReminder, ReminderItem, ReminderTarget} from './reminder';
+import type {PlannedReminder, ReminderItem, ReminderKind, ReminderTarget} from './reminder';
 import {SNOOZE_MINUTES} from './snoozeRepository';
 
 type ContentOptions = {translator: i18n; profiles: Profile[]; showsNames: boolean};
@@ -62,24 +62,28 @@ export const buildNotificationRequest = (
 ): NotificationRequest => {
   const t = translator.getFixedT(null, 'reminders');
   const people = profiles.filter(profile => items.some(item => item.profileId === profile.id));
-  const times = [...new Set(items.map(item => item.time))];
+  const textValues = {
+    people: people.map(person => person.name).join(', '),
+    time: [...new Set(items.map(item => item.time))].join(', '),
+    count: items.length,
+  };
   // Taken confirms every dose at once, so it needs their names, and all must be one person's.
   const intakeActions = showsNames && people.length === 1 ? 'takenAndSnooze' : 'snooze';
   return {
     id,
     date: dueAt,
-    title: t(`notifications.${kind}.title`, {
-      people: people.map(person => person.name).join(', '),
-      time: times.join(', '),
-    }),
+    title: t(`notifications.${kind}.title`, textValues),
     body:
-      showsNames && items.length > 0
+      showsNames && items.length > 0 && kind !== 'actionFailure'
         ? describeItemsByPerson(items, people, translator)
-        : t(`notifications.${kind}.body`, {count: items.length}),
+        : t(`notifications.${kind}.body`, textValues),
     actions: kind === 'intake' ? intakeActions : 'none',
-    data: {dueAt: dueAt.toISOString(), targets: JSON.stringify(items.map(toTarget))},
+    data: {kind, dueAt: dueAt.toISOString(), targets: JSON.stringify(items.map(toTarget))},
   };
 };
+
+export const getNotificationKind = (notification: NotificationContent): ReminderKind =>
+  notification.data.kind as ReminderKind;
 
 export const listTargets = (notification: NotificationContent): ReminderTarget[] =>
   JSON.parse(notification.data.targets);

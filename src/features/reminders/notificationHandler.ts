@@ -5,8 +5,9 @@ import type {NotificationContent, NotificationEvent} from '../../shared/dependen
 import {type DueDose, listMedicationDoses} from '../intakes/dueDoses';
 import {setDoseStates} from '../intakes/intakeLogging';
 import {getServices, type Services} from '../services/services';
-import {getAgeMs, listTargets} from './notificationContent';
-import {MAX_DELIVERY_DELAY_MS} from './obsoleteNotifications';
+import {getAgeMs, getNotificationKind, listTargets} from './notificationContent';
+import {getMaxDeliveryDelayMs} from './obsoleteNotifications';
+import {getImmediateDate} from './reminder';
 import {syncReminders} from './reminderSync';
 import {snoozeDoses} from './snoozeRepository';
 
@@ -23,35 +24,48 @@ const listUnmarkedDoses = async (
   return unmarkedDoses;
 };
 
-export const handleNotificationEvent = async (
+/** The system has removed the notification, so a failed write is reported by a new one. */
+const handleAction = async (
   services: Services,
   {type, notification}: NotificationEvent,
 ): Promise<void> => {
   const {clock, database, reminderState} = services;
+  try {
+    await database.runTransaction(async transaction => {
+      const doses = await listUnmarkedDoses(transaction, notification);
+      await (type === 'taken'
+        ? setDoseStates(transaction, doses, 'taken', clock)
+        : snoozeDoses(transaction, doses, clock.getCurrentTime()));
+    });
+  } catch (error) {
+    reminderState.actionFailure = {
+      noticeAt: getImmediateDate(clock.getCurrentTime()),
+      targets: listTargets(notification),
+    };
+    throw error;
+  } finally {
+    await syncReminders(services);
+  }
+};
+
+export const handleNotificationEvent = async (
+  services: Services,
+  event: NotificationEvent,
+): Promise<void> => {
+  const {clock, reminderState} = services;
+  const {type, notification} = event;
   if (type === 'press') {
     reminderState.unhandledTap = notification;
     reminderState.tapEvents.emitEvent();
-  } else if (type === 'taken') {
-    await database.runTransaction(async transaction =>
-      setDoseStates(
-        transaction,
-        await listUnmarkedDoses(transaction, notification),
-        'taken',
-        clock,
-      ),
-    );
-  } else if (type === 'snooze') {
-    await database.runTransaction(async transaction =>
-      snoozeDoses(
-        transaction,
-        await listUnmarkedDoses(transaction, notification),
-        clock.getCurrentTime(),
-      ),
-    );
+    await syncReminders(services);
+  } else if (type === 'delivered') {
+    const isReplay =
+      getAgeMs(notification, clock.getCurrentTime()) >
+      getMaxDeliveryDelayMs(getNotificationKind(notification));
+    await syncReminders(services, isReplay ? [notification.id] : []);
+  } else {
+    await handleAction(services, event);
   }
-  const isReplay =
-    type === 'delivered' && getAgeMs(notification, clock.getCurrentTime()) > MAX_DELIVERY_DELAY_MS;
-  await syncReminders(services, isReplay ? [notification.id] : []);
 };
 
 /** Entry points call this before rendering, so that it also runs while no screen is mounted. */

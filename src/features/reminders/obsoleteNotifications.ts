@@ -1,16 +1,15 @@
 import {DAY_MS, HOUR_MS} from '../../shared/datetime/localDate';
 import type {NotificationContent} from '../../shared/dependencies/notifier';
-import {getAgeMs, listTargets} from './notificationContent';
-import type {ReminderTarget} from './reminder';
+import {getAgeMs, getNotificationKind, listTargets} from './notificationContent';
+import {isOneTimeKind, isSameTarget, type ReminderKind, type ReminderTarget} from './reminder';
 
 /** An inexact alarm can be this late. A later delivery is a replay after a reboot. */
-export const MAX_DELIVERY_DELAY_MS = 3 * HOUR_MS;
+export const getMaxDeliveryDelayMs = (kind: ReminderKind): number =>
+  isOneTimeKind(kind) ? Infinity : 3 * HOUR_MS;
 
-/** Android shows about 50 notifications per app. Those that fire only once stay while open. */
-const getMaxDisplayAgeMs = (notification: NotificationContent): number =>
-  listTargets(notification).some(({kind}) => kind === 'refill' || kind === 'vaccination')
-    ? Infinity
-    : DAY_MS;
+/** Android shows about 50 notifications per app. */
+const getMaxDisplayAgeMs = (kind: ReminderKind): number =>
+  isOneTimeKind(kind) ? Infinity : DAY_MS;
 
 type NotifierSnapshot = {
   pending: NotificationContent[];
@@ -21,13 +20,6 @@ type NotifierSnapshot = {
   currentTime: Date;
 };
 
-const isSameTarget = (first: ReminderTarget, second: ReminderTarget): boolean =>
-  first.date === second.date &&
-  first.time === second.time &&
-  first.kind === second.kind &&
-  first.recordId === second.recordId &&
-  first.profileId === second.profileId;
-
 /** Returns the ids to cancel. A planned id is overwritten instead: cancelling it first can race. */
 export const listObsoleteIds = ({
   pending,
@@ -37,9 +29,14 @@ export const listObsoleteIds = ({
   profileIds,
   currentTime,
 }: NotifierSnapshot): string[] => {
-  const isStillRelevant = (notification: NotificationContent, maxAgeMs: number): boolean => {
+  const isStillRelevant = (
+    notification: NotificationContent,
+    getMaxAgeMs: (kind: ReminderKind) => number,
+  ): boolean => {
+    const kind = getNotificationKind(notification);
     const ageMs = getAgeMs(notification, currentTime);
-    if (ageMs < 0 || ageMs > maxAgeMs) {
+    // `coverageEnd` asks for the synchronisation that is now running.
+    if (kind === 'coverageEnd' || ageMs < 0 || ageMs > getMaxAgeMs(kind)) {
       return false;
     }
     const targets = listTargets(notification);
@@ -52,10 +49,8 @@ export const listObsoleteIds = ({
 
   return [
     // A notification that is due but still pending is waiting for its inexact alarm.
-    ...pending.filter(notification => !isStillRelevant(notification, MAX_DELIVERY_DELAY_MS)),
-    ...displayed.filter(
-      notification => !isStillRelevant(notification, getMaxDisplayAgeMs(notification)),
-    ),
+    ...pending.filter(notification => !isStillRelevant(notification, getMaxDeliveryDelayMs)),
+    ...displayed.filter(notification => !isStillRelevant(notification, getMaxDisplayAgeMs)),
   ]
     .map(notification => notification.id)
     .filter(id => !plannedIds.includes(id));

@@ -18,10 +18,36 @@ export type ReminderItem = ReminderTarget & {snoozedUntil?: string} & (
     | {kind: 'measurement'; recordId: DiaryType}
   );
 
-/** One notification. `coverageEnd` asks the user to open the app, and has no items, like `test`. */
-export type PlannedReminder = {
-  id: string;
-  kind: ReminderTarget['kind'] | 'coverageEnd' | 'test';
-  dueAt: Date;
-  items: ReminderItem[];
-};
+/**
+ * `coverageEnd` asks the user to open the app, and has no items, like `test`. `actionFailure`
+ * reports a Taken or Snooze action that could not be saved.
+ */
+export type ReminderKind = ReminderTarget['kind'] | 'coverageEnd' | 'test' | 'actionFailure';
+
+/** One notification. */
+export type PlannedReminder = {id: string; kind: ReminderKind; dueAt: Date; items: ReminderItem[]};
+
+export type ActionFailure = {noticeAt: Date; targets: ReminderTarget[]};
+
+/** The notifier accepts only future dates, so a notification for "now" is scheduled this far ahead. */
+export const IMMEDIATE_DELAY_SECONDS = 10;
+
+export const getImmediateDate = (currentTime: Date): Date =>
+  new Date(currentTime.getTime() + IMMEDIATE_DELAY_SECONDS * 1000);
+
+/** No later reminder replaces these, so they stay valid for as long as their record is open. */
+export const isOneTimeKind = (kind: ReminderKind): boolean =>
+  kind === 'refill' || kind === 'vaccination';
+
+/** A medication has one refill reminder, whose date depends on the time zone. */
+export const isSameTarget = (first: ReminderTarget, second: ReminderTarget): boolean =>
+  first.recordId === second.recordId &&
+  (first.date === second.date || first.kind === 'refill') &&
+  first.time === second.time &&
+  first.kind === second.kind &&
+  first.profileId === second.profileId;
+
+export const filterItemsByTargets = (
+  items: ReminderItem[],
+  targets: ReminderTarget[],
+): ReminderItem[] => items.filter(item => targets.some(target => isSameTarget(item, target)));

@@ -3,7 +3,7 @@ import {addDays, DAY_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {listMeasurementReminders} from '../diaries/measurementReminderRepository';
 import {getDoseId, isScheduleDue} from '../intakes/doseExpansion';
-import {listDueDoses} from '../intakes/dueDoses';
+import {type DueDose, listDueDoses} from '../intakes/dueDoses';
 import {selectSchedules} from '../intakes/scheduleRepository';
 import {isPastEndDate} from '../medications/medication';
 import {selectMedications} from '../medications/medicationRepository';
@@ -33,6 +33,20 @@ const findNextReminderDate = async (
   return dueDates.sort()[0];
 };
 
+/** A pause keeps today's earlier doses for marking, but their snoozes must not fire. */
+const needsReminder = ({reminderOn, log, medication}: DueDose): boolean =>
+  reminderOn && !log && medication.status === 'active';
+
+/** Returns the doses of the first date after `endDate` that has an unmarked dose with a reminder. */
+const listLaterDoses = async (reader: SqlReader, endDate: LocalDate): Promise<DueDose[]> => {
+  const date = await findNextReminderDate(reader, addDays(endDate, 1));
+  if (!date) {
+    return [];
+  }
+  const doses = await listDueDoses(reader, {startDate: date, endDate: date});
+  return doses.some(dose => dose.reminderOn && !dose.log) ? doses : listLaterDoses(reader, date);
+};
+
 const listIntakeItems = async (
   reader: SqlReader,
   currentTime: Date,
@@ -43,22 +57,16 @@ const listIntakeItems = async (
   const [startDate] = [addDays(today, -1), ...snoozes.map(snooze => snooze.date)].sort();
   const endDate = addDays(today, PLANNED_DAY_COUNT);
   const doses = await listDueDoses(reader, {startDate, endDate});
-  const laterDate = await findNextReminderDate(reader, addDays(endDate, 1));
-  if (laterDate) {
-    doses.push(...(await listDueDoses(reader, {startDate: laterDate, endDate: laterDate})));
-  }
-  return doses
-    .filter(dose => dose.reminderOn && !dose.log)
-    .map(dose => ({
-      kind: 'intake',
-      profileId: dose.profileId,
-      recordId: dose.medicationId,
-      date: dose.date,
-      time: dose.time,
-      name: dose.medication.name,
-      dose,
-      snoozedUntil: snoozeEnds.get(dose.id),
-    }));
+  return [...doses, ...(await listLaterDoses(reader, endDate))].filter(needsReminder).map(dose => ({
+    kind: 'intake',
+    profileId: dose.profileId,
+    recordId: dose.medicationId,
+    date: dose.date,
+    time: dose.time,
+    name: dose.medication.name,
+    dose,
+    snoozedUntil: snoozeEnds.get(dose.id),
+  }));
 };
 
 const listMeasurementItems = async (

@@ -1,6 +1,13 @@
 import {addDays, MINUTE_MS} from '../../shared/datetime/localDate';
 import {toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
-import type {PlannedReminder, ReminderItem} from './reminder';
+import {
+  type ActionFailure,
+  filterItemsByTargets,
+  isOneTimeKind,
+  type PlannedReminder,
+  type ReminderItem,
+  type ReminderKind,
+} from './reminder';
 
 export const PLANNED_DAY_COUNT = 14;
 
@@ -10,6 +17,7 @@ const ONE_TIME_SLOT_COUNT = 6;
 type PlanInput = {
   items: ReminderItem[];
   testReminderAt: string | null;
+  actionFailure: ActionFailure | null;
   currentTime: Date;
   timeZone: string;
   capacity: number;
@@ -19,16 +27,12 @@ const isRecurringReminder = ({kind}: PlannedReminder): boolean =>
   kind === 'intake' || kind === 'measurement';
 
 // The id has the local time, so that a change of zone overwrites a notification by its id.
-const createReminder = (
-  kind: PlannedReminder['kind'],
-  dueAt: Date,
-  timeZone: string,
-): PlannedReminder => {
+const createReminder = (kind: ReminderKind, dueAt: Date, timeZone: string): PlannedReminder => {
   const {date, time} = toLocalDateTime(dueAt, timeZone);
   return {id: `${kind}-${date}-${time}`, kind, dueAt, items: []};
 };
 
-const getDueTimestamp = (item: ReminderItem, timeZone: string): number => {
+export const getDueTimestamp = (item: ReminderItem, timeZone: string): number => {
   const scheduledTimestamp = toInstant(item, timeZone).getTime();
   return item.snoozedUntil
     ? Math.max(scheduledTimestamp, Date.parse(item.snoozedUntil))
@@ -56,13 +60,17 @@ const groupUpcomingItems = ({items, currentTime, timeZone}: PlanInput): PlannedR
 
 /** Returns the notifications that should be pending, earliest first, and at most `capacity`. */
 export const planReminders = (input: PlanInput): PlannedReminder[] => {
-  const {testReminderAt, currentTime, timeZone, capacity} = input;
+  const {items, testReminderAt, actionFailure, currentTime, timeZone, capacity} = input;
   const upcomingReminders = groupUpcomingItems(input);
   const plan = upcomingReminders
-    .filter(reminder => !isRecurringReminder(reminder))
+    .filter(({kind}) => isOneTimeKind(kind))
     .slice(0, ONE_TIME_SLOT_COUNT);
   if (testReminderAt && new Date(testReminderAt) > currentTime) {
     plan.push(createReminder('test', new Date(testReminderAt), timeZone));
+  }
+  if (actionFailure && actionFailure.noticeAt > currentTime) {
+    const notice = createReminder('actionFailure', actionFailure.noticeAt, timeZone);
+    plan.push({...notice, items: filterItemsByTargets(items, actionFailure.targets)});
   }
 
   const now = toLocalDateTime(currentTime, timeZone);

@@ -1,11 +1,13 @@
-import type {NotificationRequest, Notifier} from '../../shared/dependencies/notifier';
+import type {NotificationRequest} from '../../shared/dependencies/notifier';
 import {createI18n, resolveLanguage} from '../localisation/i18n';
 import {listProfiles} from '../profiles/profileRepository';
 import type {Services} from '../services/services';
 import {LANGUAGE_SETTING} from '../settings/appearanceSettings';
 import {readSetting} from '../settings/settingsRepository';
+import {listLateReminders} from './lateReminders';
 import {buildNotificationLabels, buildNotificationRequest} from './notificationContent';
 import {listObsoleteIds} from './obsoleteNotifications';
+import {getImmediateDate, type PlannedReminder} from './reminder';
 import {listReminderItems} from './reminderItems';
 import {getCoverageEnd, planReminders} from './reminderPlanner';
 import {MEDICINE_NAMES_SETTING, TEST_REMINDER_SETTING} from './reminderSettings';
@@ -19,16 +21,33 @@ export type ReminderStatus = {
 const serialiseRequest = ({id, title, body, actions, data}: NotificationRequest): string =>
   JSON.stringify([id, title, body, actions, data.dueAt, data.targets]);
 
-/** Attempts every request, earliest first, and returns those that the notifier refused. */
-const scheduleRequests = async (
-  notifier: Notifier,
+const listIds = (entries: {id: string}[]): string[] => entries.map(({id}) => id);
+
+const filterChangedRequests = (
   requests: NotificationRequest[],
-): Promise<NotificationRequest[]> => {
-  const refusedRequests: NotificationRequest[] = [];
+  pending: NotificationRequest[],
+): NotificationRequest[] => {
+  const pendingKeys = new Set(pending.map(serialiseRequest));
+  return requests.filter(request => !pendingKeys.has(serialiseRequest(request)));
+};
+
+/** Attempts every request in order, and then rejects if the notifier refused any. */
+const scheduleRequests = async (
+  {clock, notifier}: Services,
+  requests: NotificationRequest[],
+): Promise<void> => {
+  const failedIds: string[] = [];
   for (const request of requests) {
-    await notifier.scheduleNotification(request).catch(() => refusedRequests.push(request));
+    await notifier.scheduleNotification(request).catch(() => {
+      // A request that fell due during this run is refused as past, which is not a failure.
+      if (request.date > clock.getCurrentTime()) {
+        failedIds.push(request.id);
+      }
+    });
   }
-  return refusedRequests;
+  if (failedIds.length > 0) {
+    throw new Error(`scheduleNotification failed for ids ${failedIds.join(', ')}`);
+  }
 };
 
 const reconcileNotifier = async (
@@ -39,22 +58,22 @@ const reconcileNotifier = async (
   const currentTime = clock.getCurrentTime();
   const timeZone = clock.getTimeZone();
   const items = await listReminderItems(database, currentTime, timeZone);
-  const testReminderAt = await readSetting(database, TEST_REMINDER_SETTING);
   const plan = planReminders({
     items,
-    testReminderAt,
+    testReminderAt: await readSetting(database, TEST_REMINDER_SETTING),
+    actionFailure: reminderState.actionFailure,
     currentTime,
     timeZone,
     capacity: notifier.capacity,
   });
+  const plannedIds = listIds(plan);
 
   const profiles = await listProfiles(database);
   const language = resolveLanguage(await readSetting(database, LANGUAGE_SETTING), locale);
   const translator = createI18n(language);
   const showsNames = (await readSetting(database, MEDICINE_NAMES_SETTING)) === true;
-  const requests = plan.map(reminder =>
-    buildNotificationRequest(reminder, {translator, profiles, showsNames}),
-  );
+  const buildRequest = (reminder: PlannedReminder): NotificationRequest =>
+    buildNotificationRequest(reminder, {translator, profiles, showsNames});
 
   // Android keeps listing triggers whose alarms a force stop or a revoked permission removed, so
   // its list is trusted only after this process has scheduled everything in this environment.
@@ -62,37 +81,45 @@ const reconcileNotifier = async (
   const environment = JSON.stringify([notifications, areExactAlarmsAllowed, language]);
   const isPendingListTrusted = environment === reminderState.synchronisedEnvironment;
   if (!isPendingListTrusted) {
+    reminderState.synchronisedEnvironment = null;
     await notifier.configureLabels(buildNotificationLabels(translator));
   }
 
   const pending = await notifier.listPendingNotifications();
   const displayed = await notifier.listDisplayedNotifications();
+  const displayedIds = listIds(displayed);
+  const lateReminders = listLateReminders(
+    pending.filter(({id}) => !plannedIds.includes(id) && !displayedIds.includes(id)),
+    {items, currentTime, timeZone},
+  );
   const cancelledIds = dismissedIds.concat(
     listObsoleteIds({
       pending,
       displayed,
-      plannedIds: plan.map(({id}) => id),
+      plannedIds: [...plannedIds, ...listIds(lateReminders)],
       openTargets: items,
-      profileIds: profiles.map(({id}) => id),
+      profileIds: listIds(profiles),
       currentTime,
     }),
   );
   if (cancelledIds.length > 0) {
     await notifier.cancelNotifications(cancelledIds);
   }
-
-  const unchangedRequests = new Set(isPendingListTrusted ? pending.map(serialiseRequest) : []);
-  const refusedRequests = await scheduleRequests(
-    notifier,
-    requests.filter(request => !unchangedRequests.has(serialiseRequest(request))),
-  );
-  // A request that fell due during this run is refused as past, which is not a failure.
-  const failedIds = refusedRequests
-    .filter(({date}) => date > clock.getCurrentTime())
-    .map(({id}) => id);
-  if (failedIds.length > 0) {
-    throw new Error(`scheduleNotification failed for ids ${failedIds.join(', ')}`);
+  // After travel to the west, Android delivers by the old zone what is still ahead in the new one.
+  const prematureIds = displayedIds.filter(id => plannedIds.includes(id));
+  if (prematureIds.length > 0) {
+    await notifier.dismissNotifications(prematureIds);
   }
+
+  const lateRequests = lateReminders.map(reminder => ({
+    ...buildRequest(reminder),
+    date: getImmediateDate(clock.getCurrentTime()),
+  }));
+  await scheduleRequests(services, [
+    // Scheduling an unchanged late request again would delay it further.
+    ...filterChangedRequests(lateRequests, pending),
+    ...filterChangedRequests(plan.map(buildRequest), isPendingListTrusted ? pending : []),
+  ]);
   reminderState.synchronisedEnvironment = environment;
   return {plannedCount: plan.length, coveredUntil: getCoverageEnd(plan)};
 };

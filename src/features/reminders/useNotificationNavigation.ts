@@ -1,6 +1,7 @@
 import {
   type NavigationProp,
   type NavigatorScreenParams,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
@@ -46,7 +47,8 @@ export const useNotificationNavigation = (): void => {
     const [{kind, profileId, recordId}] = targets;
     saveActiveProfileId(profileId);
     if (kind === 'refill' && targets.length === 1) {
-      navigation.navigate('Refill', {medicationId: recordId});
+      // `navigate` would give an amount typed for another medication to this one.
+      navigation.dispatch(StackActions.push('Refill', {medicationId: recordId}));
     } else {
       navigation.navigate(
         'Tabs',

@@ -3,6 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getImmediateDate, IMMEDIATE_DELAY_SECONDS} from '../../features/reminders/reminder';
 import {
   MEDICINE_NAMES_SETTING,
   TEST_REMINDER_SETTING,
@@ -30,8 +31,6 @@ import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 import {PhonePermissionRows} from '../../widgets/reminders/PhonePermissionRows';
 import {ReminderPermissionBanner} from '../../widgets/reminders/ReminderPermissionBanner';
 
-const TEST_DELAY_SECONDS = 10;
-
 export const NotificationSettingsScreen = (): ReactElement => {
   const {t, i18n} = useTranslation('reminders', {keyPrefix: 'settings'});
   const {clock, notifier} = useDependencies();
@@ -52,9 +51,8 @@ export const NotificationSettingsScreen = (): ReactElement => {
       : notifier.openSettings(page);
 
   const sendTestReminder = (): void => {
-    const dueAt = new Date(clock.getCurrentTime().getTime() + TEST_DELAY_SECONDS * 1000);
-    saveTestReminder(dueAt.toISOString(), {
-      onSuccess: () => showToast(t('testSent', {seconds: TEST_DELAY_SECONDS})),
+    saveTestReminder(getImmediateDate(clock.getCurrentTime()).toISOString(), {
+      onSuccess: () => showToast(t('testSent', {seconds: IMMEDIATE_DELAY_SECONDS})),
     });
   };
 

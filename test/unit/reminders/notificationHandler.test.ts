@@ -1,8 +1,11 @@
 import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {pauseMedication} from '../../../src/features/medications/medicationActions';
 import {getMedication} from '../../../src/features/medications/medicationRepository';
+import {handleNotificationEvent} from '../../../src/features/reminders/notificationHandler';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {markDose} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
+import {expectAtomicAction} from '../../support/sqlFaults';
 
 const MORNING_ID = 'intake-2027-01-11-08:00';
 
@@ -66,6 +69,46 @@ it('reminds again 15 minutes after a snooze, also after another synchronisation'
   ]);
 });
 
+it('cancels a snooze when its medication is paused', async () => {
+  const {services, notifier, listPending} = await createPhoneAfterDelivery();
+  await notifier.respondToNotification(MORNING_ID, 'snooze');
+
+  await services.database.runTransaction(transaction =>
+    pauseMedication(transaction, 'ramipril', services.clock),
+  );
+  await syncReminders(services);
+
+  expect(listPending()).toEqual([]);
+});
+
+describe.each(['taken', 'snooze'])('a failed write of the %s action', type => {
+  it('saves none of its doses', async () => {
+    const phone = await createReminderPhone({medications: [{stockCount: 10}, {id: 'metformin'}]});
+    await phone.advanceClock('2027-01-11T08:05+01:00');
+    const [notification] = phone.device.getState().displayedNotifications;
+
+    await expectAtomicAction(phone, () =>
+      handleNotificationEvent(phone.services, {type, notification}),
+    );
+  });
+
+  it('is reported by a new notification, also after another synchronisation', async () => {
+    const {services, notifier, sqlFaults, advanceClock, device} = await createPhoneAfterDelivery();
+    sqlFaults.failWriteAfter();
+
+    await expect(notifier.respondToNotification(MORNING_ID, type)).rejects.toThrow('disk is full');
+    await syncReminders(services);
+    await advanceClock('2027-01-11T08:06+01:00');
+
+    expect(device.getState().displayedNotifications).toMatchObject([
+      {
+        title: 'Your answer was not saved',
+        body: expect.stringContaining('Anna: the dose at 08:00'),
+      },
+    ]);
+  });
+});
+
 it('removes a displayed notification once its dose is marked in the app', async () => {
   const {services, listDisplayedIds} = await createPhoneAfterDelivery();
 
@@ -92,11 +135,12 @@ it('ends with a request to open the app when deliveries run no handler', async (
   expect(listDisplayedIds().at(-1)).toBe('coverageEnd-2027-01-24-08:01');
 });
 
-it('removes a reminder that Android replays after the phone was off', async () => {
-  const {device, advanceClock, listDisplayedIds} = await createReminderPhone();
-  device.updateState({currentTime: new Date('2027-01-11T15:00+01:00')});
+it('removes the request to open the app once the app has synchronised', async () => {
+  const {services, advanceClock, removeHandler, listDisplayedIds} = await createReminderPhone();
+  removeHandler();
+  await advanceClock('2027-01-24T09:00+01:00');
 
-  await advanceClock('2027-01-11T15:01+01:00');
+  await syncReminders(services);
 
-  expect(listDisplayedIds()).toEqual([]);
+  expect(listDisplayedIds()).toEqual(['intake-2027-01-24-08:00']);
 });

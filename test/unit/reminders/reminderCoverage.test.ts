@@ -7,14 +7,14 @@ import {
   resumeMedication,
 } from '../../../src/features/medications/medicationActions';
 import {findMedication} from '../../../src/features/medications/medicationRepository';
-import {listTargets} from '../../../src/features/reminders/notificationContent';
+import {getAgeMs, listTargets} from '../../../src/features/reminders/notificationContent';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {addDays} from '../../../src/shared/datetime/localDate';
 import {getCurrentLocalDateTime} from '../../../src/shared/datetime/zonedTime';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 
-const SEEDED = {seed: 20270111, numRuns: 20};
+const SAMPLE_OPTIONS = {seed: 20270111, numRuns: 20};
 // The days before the spring and autumn clock changes of Berlin and of New York.
 const START_TIMES = [
   '2027-03-26T23:10Z',
@@ -102,68 +102,80 @@ const STEP_RUNNERS = {
   changeZone: ({device}, {timeZone}) => device.updateState({timeZone}),
 };
 
-const assertAfterEachStep = checkInvariant =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.constantFrom(...START_TIMES),
-      fc.constantFrom(12, 64),
-      medicationArbitrary,
-      fc.array(stepArbitrary, {minLength: 3}),
-      async (time, notificationCapacity, medication, steps) => {
-        const phone = await createReminderPhone({
-          time,
-          notificationCapacity,
-          medications: [medication],
-        });
-        phone.removeHandler();
-        for (const step of steps) {
-          await STEP_RUNNERS[step.type](phone, step);
-          await checkInvariant(phone, await syncReminders(phone.services));
-        }
-      },
-    ),
-    SEEDED,
-  );
+const scenarioArbitrary = fc.record({
+  time: fc.constantFrom(...START_TIMES),
+  notificationCapacity: fc.constantFrom(12, 64),
+  medications: fc.tuple(medicationArbitrary),
+  steps: fc.array(stepArbitrary, {minLength: 3}),
+});
+
+// moment is independent of the app's own conversion, and slow enough to need a cache.
+const instantCache = {};
+const parseInstant = (text, timeZone) =>
+  (instantCache[`${text} ${timeZone}`] ??= moment.tz(text, timeZone).toDate());
 
 const listUpcomingDoses = async ({clock, database}) => {
   const startDate = getCurrentLocalDateTime(clock).date;
   const doses = await listDueDoses(database, {startDate, endDate: addDays(startDate, 40)});
   return doses
-    .filter(dose => dose.reminderOn && !dose.log)
+    .filter(dose => dose.reminderOn && !dose.log && dose.medication.status === 'active')
     .map(({id, date, time}) => ({
       id,
-      dueAt: moment.tz(`${date}T${time}`, clock.getTimeZone()).toDate(),
+      dueAt: parseInstant(`${date}T${time}`, clock.getTimeZone()),
     }))
     .filter(({dueAt}) => dueAt > clock.getCurrentTime());
 };
 
-it('covers each due dose with exactly one notification at its time, up to the covered date', () =>
-  assertAfterEachStep(async ({services, listPending}, {coveredUntil}) => {
-    const expectedDoses = (await listUpcomingDoses(services)).filter(
-      ({dueAt}) => coveredUntil === null || dueAt <= coveredUntil,
-    );
-    const notifiedDoses = listPending('intake').flatMap(notification =>
+// The scenarios run once, and each test checks its property on the state after every step.
+const snapshots = [];
+
+beforeAll(async () => {
+  for (const {steps, ...options} of fc.sample(scenarioArbitrary, SAMPLE_OPTIONS)) {
+    const phone = await createReminderPhone(options);
+    phone.removeHandler();
+    for (const [index, step] of steps.entries()) {
+      await STEP_RUNNERS[step.type](phone, step);
+      snapshots.push({
+        scenarioJson: JSON.stringify({...options, steps: steps.slice(0, index + 1)}),
+        capacity: options.notificationCapacity,
+        ...(await syncReminders(phone.services)),
+        upcomingDoses: await listUpcomingDoses(phone.services),
+        // A change of zone can leave a late reminder, whose dose is no longer upcoming.
+        intakeNotifications: phone
+          .listPending('intake')
+          .filter(request => getAgeMs(request, phone.services.clock.getCurrentTime()) < 0),
+        coverageEndCount: phone.listPending('coverageEnd').length,
+      });
+    }
+  }
+});
+
+it('covers each due dose with exactly one notification at its time, up to the covered date', () => {
+  for (const {scenarioJson, upcomingDoses, coveredUntil, intakeNotifications} of snapshots) {
+    const expectedDoses = upcomingDoses
+      .filter(({dueAt}) => coveredUntil === null || dueAt <= coveredUntil)
+      .map(({id, dueAt}) => `${id} ${dueAt.toISOString()}`);
+    const notifiedDoses = intakeNotifications.flatMap(notification =>
       listTargets(notification).map(
         ({recordId, date, time}) =>
           `${recordId}/${date}/${time} ${notification.date.toISOString()}`,
       ),
     );
 
-    expect(notifiedDoses.sort()).toEqual(
-      expectedDoses.map(({id, dueAt}) => `${id} ${dueAt.toISOString()}`).sort(),
-    );
-  }));
+    expect(notifiedDoses.sort(), scenarioJson).toEqual(expectedDoses.sort());
+  }
+});
 
-it('asks the user to open the app exactly when doses follow the covered date', () =>
-  assertAfterEachStep(async ({services, listPending}, {coveredUntil}) => {
-    const hasLaterDose = (await listUpcomingDoses(services)).some(
-      ({dueAt}) => dueAt > coveredUntil,
-    );
+it('asks the user to open the app exactly when doses follow the covered date', () => {
+  for (const {scenarioJson, upcomingDoses, coveredUntil, coverageEndCount} of snapshots) {
+    const hasLaterDose = upcomingDoses.some(({dueAt}) => dueAt > coveredUntil);
 
-    expect(listPending('coverageEnd')).toHaveLength(hasLaterDose ? 1 : 0);
-  }));
+    expect(coverageEndCount, scenarioJson).toBe(hasLaterDose ? 1 : 0);
+  }
+});
 
-it('never plans more notifications than the capacity', () =>
-  assertAfterEachStep(({notifier}, {plannedCount}) => {
-    expect(plannedCount).toBeLessThanOrEqual(notifier.capacity);
-  }));
+it('never plans more notifications than the capacity', () => {
+  for (const {scenarioJson, plannedCount, capacity} of snapshots) {
+    expect(plannedCount, scenarioJson).toBeLessThanOrEqual(capacity);
+  }
+});
