@@ -95,13 +95,16 @@ describe('profile form', () => {
     expect(await listProfiles(services.database)).toHaveLength(2);
   });
 
-  it('returns to profile creation after the last profile is deleted', async () => {
+  it('leads through profile creation to My Health after the last profile is deleted', async () => {
     await openProfileForm([ANNA]);
 
     await pressButton('Delete profile');
     await pressButton('Delete');
+    await screen.findByRole('heading', {name: 'Welcome'});
+    await typeText('Name', 'Ben');
+    await pressButton('Get started');
 
-    expect(await screen.findByRole('button', {name: 'Get started'})).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', {name: 'My Health'})).toBeSelected();
   });
 });
 
