@@ -1,14 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
 import {formatDate} from '../../shared/datetime/dateFormat';
-import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
+import {HOUR_MS} from '../../shared/datetime/localDate';
+import {getCurrentLocalDateTime, toInstant} from '../../shared/datetime/zonedTime';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import type {DueDose, IntakeState} from '../intakes/dueDoses';
 import {setDoseStates} from '../intakes/intakeLogging';
 import {usePersonalMutation} from '../storage/usePersonalMutation';
 
-/** `doses` are of one date. A `state` of null removes their mark. */
+/** Shortly after midnight, a dose this far ahead is easily mistaken for last evening's. */
+const MAX_UNCONFIRMED_LEAD_MS = 18 * HOUR_MS;
+
+/** `doses` are of one date and time. A `state` of null removes their mark. */
 export type MarkDoses = (doses: DueDose[], state: IntakeState | null) => void;
 
 export const useMarkDoses = (): MarkDoses => {
@@ -19,18 +23,26 @@ export const useMarkDoses = (): MarkDoses => {
     database.runTransaction(transaction => setDoseStates(transaction, doses, state, clock)),
   );
 
-  // Marking tomorrow's dose by mistake would cancel its reminder unnoticed.
-  const confirmDate = async ({date}: DueDose): Promise<boolean> =>
-    date <= getCurrentLocalDateTime(clock).date ||
-    requestConfirmation({
-      title: t('futureDose.title'),
-      message: t('futureDose.message', {date: formatDate(date, 'weekdayAndDate', i18n.language)}),
+  // Marking a later dose by mistake would cancel its reminder unnoticed.
+  const confirmEarlyMark = async (dose: DueDose): Promise<boolean> => {
+    const isLaterDate = dose.date > getCurrentLocalDateTime(clock).date;
+    const leadMs =
+      toInstant(dose, clock.getTimeZone()).getTime() - clock.getCurrentTime().getTime();
+    if (!isLaterDate && leadMs <= MAX_UNCONFIRMED_LEAD_MS) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t(isLaterDate ? 'futureDose.title' : 'futureDose.tonightTitle'),
+      message: isLaterDate
+        ? t('futureDose.message', {date: formatDate(dose.date, 'weekdayAndDate', i18n.language)})
+        : t('futureDose.tonightMessage', {time: dose.time}),
       confirmTitle: t('futureDose.confirm'),
       variant: 'primary',
     });
+  };
 
   return async (doses, state) => {
-    if (state === null || (await confirmDate(doses[0]))) {
+    if (state === null || (await confirmEarlyMark(doses[0]))) {
       mutate([doses, state], {
         onSuccess: () => screenReader.announceText(t(`states.${state ?? 'unmarked'}`)),
       });

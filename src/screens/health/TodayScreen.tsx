@@ -7,6 +7,7 @@ import type {DueDose} from '../../features/intakes/dueDoses';
 import {setIntakeReminder} from '../../features/intakes/scheduleRepository';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
+import {useReminderSetup} from '../../features/reminders/useReminderSetup';
 import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
 import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
 import {type DailyOverview, readDailyOverview} from '../../features/today/dailyOverview';
@@ -43,6 +44,7 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
     {keepsPreviousData: true},
   );
   const markDoses = useMarkDoses();
+  const setUpReminders = useReminderSetup();
   const reminderChange = usePersonalMutation(
     ({database}, {dose, isOn}: {dose: DueDose; isOn: boolean}) =>
       database.runTransaction(transaction => setIntakeReminder(transaction, dose, isOn)),
@@ -90,7 +92,9 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
         profileNames={profileNames}
         showsPerson={showsFamily}
         onMark={markDoses}
-        onChangeReminder={reminderChange.mutate}
+        onChangeReminder={change =>
+          reminderChange.mutate(change, {onSuccess: change.isOn ? setUpReminders : undefined})
+        }
         onOpenMedication={medicationId => navigation.navigate('MedicationDetail', {medicationId})}
       />
       {date <= today && asNeededEntries.length > 0 && (

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
+import {useFormMutation} from '../../features/forms/useFormMutation';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {
   createProfile,
@@ -34,7 +35,7 @@ export const ProfileEditScreen = ({route}: RootScreenProps<'ProfileEdit'>): Reac
   const profile = useProfiles().find(({id}) => id === route.params.profileId);
   const {control, formState, handleSubmit} = useProfileForm(profile);
   const [name, color] = useWatch({control, name: ['name', 'color']});
-  const saving = usePersonalMutation((services, details: ProfileDetails) =>
+  const saving = useFormMutation((services, details: ProfileDetails) =>
     profile ? updateProfile(services, {...profile, ...details}) : createProfile(services, details),
   );
   const deletion = usePersonalMutation(deleteProfile);

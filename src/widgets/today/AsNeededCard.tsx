@@ -75,7 +75,7 @@ export const AsNeededCard = ({
         ))}
       </RowGroup>
       <Sheet title={medication.name} isOpen={isSheetOpen} onClose={closeSheet}>
-        <AsNeededForm medication={medication} date={date} onSaved={closeSheet} />
+        <AsNeededForm medication={medication} initialDate={date} onSaved={closeSheet} />
       </Sheet>
     </>
   );

@@ -1,9 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {useFormMutation} from '../../features/forms/useFormMutation';
 import {logAsNeededDose} from '../../features/intakes/asNeededIntakes';
 import {
   DOSE_LIMITS,
@@ -12,7 +13,6 @@ import {
 } from '../../features/medications/amountInput';
 import {formatUnit} from '../../features/medications/doseFormat';
 import type {Medication} from '../../features/medications/medication';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {getCurrentLocalDateTime, toInstant} from '../../shared/datetime/zonedTime';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
@@ -20,12 +20,18 @@ import {Button} from '../../shared/ui/buttons/Button';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 
-type AsNeededFormProps = {medication: Medication; date: LocalDate; onSaved: () => void};
+type AsNeededFormProps = {medication: Medication; initialDate: LocalDate; onSaved: () => void};
 
-export const AsNeededForm = ({medication, date, onSaved}: AsNeededFormProps): ReactElement => {
+export const AsNeededForm = ({
+  medication,
+  initialDate,
+  onSaved,
+}: AsNeededFormProps): ReactElement => {
   const {t, i18n} = useTranslation('today', {keyPrefix: 'asNeeded'});
   const {t: translateMedication} = useTranslation('medication');
   const {clock} = useDependencies();
+  // Midnight or a notification can change the screen's date while the form is open.
+  const [date] = useState(initialDate);
   const schema = z.object({
     amount: z
       .string()
@@ -43,7 +49,7 @@ export const AsNeededForm = ({medication, date, onSaved}: AsNeededFormProps): Re
       takenAt: getCurrentLocalDateTime(clock).time,
     },
   });
-  const logging = usePersonalMutation(({database}, intake: z.output<typeof schema>) =>
+  const logging = useFormMutation(({database}, intake: z.output<typeof schema>) =>
     database.runTransaction(transaction =>
       logAsNeededDose(transaction, {medicationId: medication.id, ...intake}, clock),
     ),

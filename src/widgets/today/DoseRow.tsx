@@ -82,9 +82,10 @@ export const DoseRow = ({
           )}
         </View>
       </Touchable>
+      {/* A marked dose opens its sheet, so that a double tap cannot remove the mark. */}
       <Touchable
-        aria-label={t(dose.log ? 'dose.undoLabel' : 'dose.markTaken', identity)}
-        onPress={() => onMark([dose], dose.log ? null : 'taken')}
+        aria-label={t(dose.log ? 'dose.changeLabel' : 'dose.markTaken', identity)}
+        onPress={dose.log ? onOpen : () => onMark([dose], 'taken')}
         style={styles.markTarget}>
         <DoseMark state={dose.log?.state} />
       </Touchable>

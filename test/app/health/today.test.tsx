@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {storeMedication} from '../../support/medicationBuilders';
@@ -67,7 +67,8 @@ describe('Today', () => {
     await openToday();
 
     await pressButton('Mark Ramipril, 08:00, as taken for Anna');
-    await pressButton('Undo the mark of Ramipril, 08:00, for Anna');
+    await pressButton('Change the mark of Ramipril, 08:00, for Anna');
+    await pressButton('Undo');
 
     expect(await findButton(/^Ramipril, .*Not marked/)).toBeOnTheScreen();
   });
@@ -109,6 +110,25 @@ describe('Today', () => {
     await pressButton('Mark Ramipril, 08:00, as taken for Anna');
 
     expect(await screen.findByText('Mark a dose of another day?')).toBeOnTheScreen();
+  });
+
+  it("asks before marking today's 23:30 dose at 00:20", async () => {
+    await openToday([{times: ['23:30']}], {currentTime: new Date('2027-01-12T00:20+01:00')});
+
+    await pressButton('Mark Ramipril, 23:30, as taken for Anna');
+
+    expect(await screen.findByText("Mark this evening's dose already?")).toBeOnTheScreen();
+  });
+
+  it('logs one as-needed dose on a double tap', async () => {
+    await openToday([AS_NEEDED]);
+    await pressButton('Log a dose of Ibuprofen for Anna');
+    const button = await findButton('Log dose');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(await screen.findAllByRole('button', {name: /^Undo dose/})).toHaveLength(1);
   });
 
   it('follows midnight while open', async () => {
