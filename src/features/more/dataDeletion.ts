@@ -1,15 +1,11 @@
-import {type Database, truncateWriteAheadLog} from '../../shared/database/database';
+import {type Database, listTableNames, truncateWriteAheadLog} from '../../shared/database/database';
 import {deleteAppPin} from '../appLock/appPin';
 import {syncReminders} from '../reminders/reminderSync';
 import type {Services} from '../services/services';
 
 const deleteAllRows = (database: Database): Promise<void> =>
   database.runTransaction(async transaction => {
-    const tables = await transaction.selectRows<{name: string}>(
-      `SELECT name FROM sqlite_master
-       WHERE type = 'table' AND name NOT LIKE 'sqlite%' AND name <> 'android_metadata'`,
-    );
-    for (const {name} of tables) {
+    for (const name of await listTableNames(transaction)) {
       await transaction.executeStatement(`DELETE FROM ${name}`);
     }
   });
