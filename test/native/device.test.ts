@@ -74,6 +74,16 @@ describe('clock', () => {
 });
 
 describe('geolocation', () => {
+  it('does not ask for a refused Android permission on a refresh', async () => {
+    setPlatform('android');
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+
+    const result = await geolocation.refreshPosition();
+
+    expect(result).toEqual({kind: 'denied'});
+    expect(NativeGeolocation.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
   it("uses Android's approximate permission without asking again", async () => {
     setPlatform('android');
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);

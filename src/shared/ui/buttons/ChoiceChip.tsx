@@ -1,12 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
-import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
-import {RADIUS, SPACING} from '../../theme/metrics';
-import {useTheme} from '../../theme/ThemeContext';
-import {AppText} from '../AppText';
-import {Icon} from '../Icon';
-import {Touchable} from './Touchable';
+import {Chip} from './Chip';
 
 type ChoiceChipProps = {
   title: string;
@@ -24,36 +20,15 @@ export const ChoiceChip = ({
   isChecked,
   style,
   onPress,
-}: ChoiceChipProps): ReactElement => {
-  const {colors} = useTheme();
-  return (
-    <Touchable
-      role={role}
-      aria-label={label}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={[
-        styles.chip,
-        {backgroundColor: isChecked ? colors.accent : colors.surfaceMuted},
-        style,
-      ]}>
-      {isChecked && <Icon icon={Check} color="textOnFill" size={16} strokeWidth={2} />}
-      <AppText variant="button" color={isChecked ? 'textOnFill' : 'textPrimary'}>
-        {title}
-      </AppText>
-    </Touchable>
-  );
-};
-
-const styles = StyleSheet.create({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.card,
-    paddingVertical: SPACING.chip,
-    borderRadius: RADIUS.control,
-  },
-});
+}: ChoiceChipProps): ReactElement => (
+  <Chip
+    role={role}
+    aria-label={label}
+    aria-checked={isChecked}
+    title={title}
+    variant={isChecked ? 'selected' : 'neutral'}
+    icon={isChecked ? Check : undefined}
+    style={style}
+    onPress={onPress}
+  />
+);
