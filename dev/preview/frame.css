@@ -46,6 +46,11 @@ body {
   list-style: none;
 }
 
+#controls article p {
+  margin-bottom: 4px;
+  white-space: pre-line;
+}
+
 #controls label,
 #controls .buttons {
   display: flex;

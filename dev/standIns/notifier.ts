@@ -19,6 +19,9 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
   let eventHandler: ((event: NotificationEvent) => Promise<void>) | undefined;
   let launchEvent: NotificationEvent | null = null;
 
+  const removeDisplayed = (ids: string[]): void =>
+    updateState({displayedNotifications: removeByIds(getState().displayedNotifications, ids)});
+
   const findNextDue = (latestTime: Date): NotificationRequest | undefined =>
     getState()
       .pendingNotifications.filter(({date}) => date <= latestTime)
@@ -63,8 +66,7 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
         pendingNotifications: removeByIds(getState().pendingNotifications, ids),
         displayedNotifications: removeByIds(getState().displayedNotifications, ids),
       }),
-    dismissNotifications: async ids =>
-      updateState({displayedNotifications: removeByIds(getState().displayedNotifications, ids)}),
+    dismissNotifications: async ids => removeDisplayed(ids),
     listPendingNotifications: async () => getState().pendingNotifications,
     listDisplayedNotifications: async () => getState().displayedNotifications,
     getPermissionStatus: async () => {
@@ -107,10 +109,11 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
       if (!notification) {
         throw new Error(`id must name a displayed notification, received ${id}`);
       }
-      updateState({displayedNotifications: removeByIds(displayedNotifications, [id])});
+      removeDisplayed([id]);
       await eventHandler?.({type, notification});
     },
     setLaunchEvent: event => {
+      removeDisplayed([event.notification.id]);
       launchEvent = event;
     },
   };
