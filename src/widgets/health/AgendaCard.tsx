@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 44,
     minHeight: 72,
+    maxHeight: 132,
     borderRadius: RADIUS.control,
   },
   lines: {flex: 1, gap: 6},

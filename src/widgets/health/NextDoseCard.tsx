@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {DueDose} from '../../features/intakes/dueDoses';
 import {formatDuration} from '../../features/today/durationFormat';
-import type {LocalDate} from '../../shared/datetime/localDate';
+import {HOUR_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {toInstant} from '../../shared/datetime/zonedTime';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
@@ -14,6 +14,9 @@ import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {MedicationAvatar} from '../medication/MedicationAvatar';
 
+/** An unmarked dose stays the next one for this long after its time. */
+const DUE_PERIOD_MS = HOUR_MS;
+
 type NextDoseCardProps = {doses: DueDose[]; onOpenDate: (date: LocalDate) => void};
 
 export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactElement | null => {
@@ -22,13 +25,14 @@ export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactEleme
   const {colors} = useTheme();
   const {currentTime, timeZone} = useCurrentTime();
   const unmarkedDoses = doses.filter(dose => !dose.log);
-  const nextDose = unmarkedDoses.find(dose => toInstant(dose, timeZone) > currentTime);
+  const nextDose = unmarkedDoses.find(
+    dose => toInstant(dose, timeZone).getTime() + DUE_PERIOD_MS > currentTime.getTime(),
+  );
   if (!nextDose) {
     return null;
   }
-  const countdown = t('countdown', {
-    duration: formatDuration(currentTime, toInstant(nextDose, timeZone), translateToday),
-  });
+  const duration = formatDuration(currentTime, toInstant(nextDose, timeZone), translateToday);
+  const countdown = duration ? t('countdown', {duration}) : t('dueNow');
   const names = unmarkedDoses
     .filter(({date, time}) => date === nextDose.date && time === nextDose.time)
     .map(dose => dose.medication.name)
@@ -41,7 +45,7 @@ export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactEleme
       style={[styles.card, {backgroundColor: colors.gradientScrim}]}>
       <WrapRow style={styles.heading}>
         <AppText color="textOnGradient">{t('title')}</AppText>
-        <AppText variant="pageTitle" color="textOnGradient">
+        <AppText variant="pageTitle" color="textOnGradient" maxFontSizeMultiplier={1.3}>
           {countdown}
         </AppText>
       </WrapRow>

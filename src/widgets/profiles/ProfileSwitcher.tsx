@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ACTIVE_PROFILE_SETTING} from '../../features/profiles/activeProfileSetting';
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
@@ -30,12 +30,14 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
       <Touchable
         aria-label={t('profileSwitcher.label', {name: activeProfile.name})}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.pill, {backgroundColor: colors.surface}]}>
-        <ProfileAvatar profile={activeProfile} />
-        <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {activeProfile.name}
-        </AppText>
-        <Icon icon={ChevronDown} size={16} strokeWidth={2} />
+        style={styles.target}>
+        <View style={[styles.pill, {backgroundColor: colors.surface}]}>
+          <ProfileAvatar profile={activeProfile} size={32} />
+          <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            {activeProfile.name}
+          </AppText>
+          <Icon icon={ChevronDown} size={16} strokeWidth={2} />
+        </View>
       </Touchable>
       <ProfileSheet
         title={t('profileSwitcher.title')}
@@ -51,12 +53,12 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
 };
 
 const styles = StyleSheet.create({
+  target: {justifyContent: 'center', maxWidth: '45%'},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '45%',
-    paddingLeft: SPACING.tight,
+    padding: SPACING.tight,
     paddingRight: 10,
     borderRadius: RADIUS.control,
   },

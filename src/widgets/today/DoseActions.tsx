@@ -31,6 +31,14 @@ export const DoseActions = ({
       <AppText variant="value" color="textSecondary" isCentered>
         {[personName, t('slot.time', {time}), formatDose(dose, translateMedication)].join(' · ')}
       </AppText>
+      {log && (
+        <AppText
+          variant="rowTitle"
+          color={log.state === 'taken' ? 'success' : 'textSecondary'}
+          isCentered>
+          {t(`states.${log.state}`)}
+        </AppText>
+      )}
       <SwitchRow
         title={t('dose.reminder', {time})}
         subtitle={t('dose.reminderHint')}

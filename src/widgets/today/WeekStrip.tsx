@@ -82,7 +82,7 @@ export const WeekStrip = ({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" variant="rowTitle" style={styles.title}>
+        <AppText role="heading" variant="rowTitle" maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </AppText>
         <IconButton

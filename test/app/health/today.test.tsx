@@ -37,10 +37,13 @@ describe('My Health', () => {
     ).toHaveLength(3);
   });
 
-  it('counts down to the next dose', async () => {
-    await openMyHealth([{times: ['08:00', '12:30']}]);
+  it.each([
+    [['08:00', '12:30'], 'in 2 h 30 min'],
+    [['09:40', '20:00'], 'due now'],
+  ])('shows the next of the doses at %j as "%s" at 10:00', async (times, expectedText) => {
+    await openMyHealth([{times}]);
 
-    expect(await findButton('Next dose in 2 h 30 min: Ramipril')).toBeOnTheScreen();
+    expect(await findButton(`Next dose ${expectedText}: Ramipril`)).toBeOnTheScreen();
   });
 
   it('gives every control a role and a distinct name', async () => {
