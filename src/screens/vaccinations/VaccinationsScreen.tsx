@@ -15,10 +15,10 @@ import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {ActionSheet} from '../../shared/ui/overlays/ActionSheet';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
-import {ActionSheet} from '../../widgets/vaccinations/ActionSheet';
 import {VaccinationHistory} from '../../widgets/vaccinations/VaccinationHistory';
 import {VaccinationReminders} from '../../widgets/vaccinations/VaccinationReminders';
 

@@ -19,8 +19,8 @@ import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {ActionSheet} from '../../shared/ui/overlays/ActionSheet';
 import {getRowLabel} from '../../shared/ui/rows/RowLayout';
-import {ActionSheet} from './ActionSheet';
 
 const BADGE_STYLES = {
   overdue: {icon: CircleAlert, color: 'danger', fill: 'dangerTint'},

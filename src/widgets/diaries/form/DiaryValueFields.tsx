@@ -6,10 +6,10 @@ import {type Diary, GLUCOSE_CONTEXTS} from '../../../features/diaries/diaryEntry
 import type {GlucoseUnit} from '../../../features/diaries/glucoseUnit';
 import {MEASUREMENT_RANGES} from '../../../features/diaries/measurementRanges';
 import type {DiaryFormControl} from '../../../features/diaries/useDiaryEntryForm';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {PickerField} from '../../../shared/ui/fields/PickerField';
 import {Card} from '../../../shared/ui/layout/Card';
 import {GlucoseUnitField} from '../GlucoseUnitField';
-import {FieldRow} from './FieldRow';
 import {MeasurementField} from './MeasurementField';
 import {MenstrualFields} from './MenstrualFields';
 import {MigraineFields} from './MigraineFields';
@@ -32,7 +32,7 @@ export const DiaryValueFields = ({
     case 'bloodPressure':
       return (
         <Card>
-          <FieldRow>
+          <FieldRow minFieldWidth={150}>
             <MeasurementField
               control={control}
               name="systolic"

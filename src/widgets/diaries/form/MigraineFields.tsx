@@ -10,9 +10,9 @@ import type {DiaryFormControl} from '../../../features/diaries/useDiaryEntryForm
 import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
 import {AppText} from '../../../shared/ui/AppText';
 import {Button} from '../../../shared/ui/buttons/Button';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
-import {FieldRow} from './FieldRow';
 import {IntensityField} from './IntensityField';
 import {MeasurementField} from './MeasurementField';
 

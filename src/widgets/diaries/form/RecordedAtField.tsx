@@ -6,7 +6,7 @@ import type {DiaryFormControl} from '../../../features/diaries/useDiaryEntryForm
 import {splitWallClockTime, toWallClockTime} from '../../../features/diaries/wallClockTime';
 import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
 import {DateTimeField} from '../../../shared/ui/fields/DateTimeField';
-import {FieldRow} from './FieldRow';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 
 type RecordedAtFieldProps = {control: DiaryFormControl; dateLabel: string};
 
@@ -16,7 +16,7 @@ export const RecordedAtField = ({control, dateLabel}: RecordedAtFieldProps): Rea
   const {field, fieldState} = useController({control, name: 'recordedAt'});
   const value = splitWallClockTime(field.value);
   return (
-    <FieldRow>
+    <FieldRow minFieldWidth={150}>
       <DateTimeField
         mode="date"
         label={dateLabel}

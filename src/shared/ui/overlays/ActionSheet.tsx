@@ -2,13 +2,13 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {Avatar} from '../../shared/ui/Avatar';
-import {Sheet} from '../../shared/ui/overlays/Sheet';
-import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {Avatar} from '../Avatar';
+import {ActionRow} from '../rows/ActionRow';
+import {Sheet} from './Sheet';
 
 type ActionSheetProps = {
   title: string;
-  actions: {icon: LucideIcon; title: string; onPress: () => void}[];
+  actions: {icon: LucideIcon; title: string; subtitle?: string; onPress: () => void}[];
   isOpen: boolean;
   onClose: () => void;
 };
@@ -20,6 +20,7 @@ export const ActionSheet = ({title, actions, isOpen, onClose}: ActionSheetProps)
         <ActionRow
           key={action.title}
           title={action.title}
+          subtitle={action.subtitle}
           leading={<Avatar icon={action.icon} hue="blue" shape="circle" size={44} />}
           isCompact
           onPress={() => {
