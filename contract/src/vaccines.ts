@@ -2,13 +2,14 @@ import {z} from 'zod';
 
 import {createParameterError} from './fields';
 
-/** In the order of the vaccination booklet. The app has a name for each, so it needs no network. */
+/** In display order. The app has a name for each, so it needs no network. */
 export const DISEASE_CODES = [
   'tetanus',
   'diphtheria',
   'pertussis',
   'polio',
   'hib',
+  'hepatitisA',
   'hepatitisB',
   'measles',
   'mumps',
@@ -25,7 +26,6 @@ export const DISEASE_CODES = [
   'rsv',
   'herpesZoster',
   'tickBorneEncephalitis',
-  'hepatitisA',
   'rabies',
   'typhoid',
   'yellowFever',

@@ -5,7 +5,7 @@ import type {Vaccination} from './vaccination';
 
 export type DiseaseGroup = {code: DiseaseCode | 'other'; vaccinations: Vaccination[]};
 
-/** Returns the codes that this version of the app can name, in booklet order. */
+/** Returns the codes that this version of the app can name, in display order. */
 export const filterKnownDiseases = (codes: string[]): DiseaseCode[] =>
   DISEASE_CODES.filter(code => codes.includes(code));
 

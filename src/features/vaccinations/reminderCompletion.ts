@@ -4,7 +4,10 @@ type PreviousDose = Pick<Vaccination, 'id' | 'profileId' | 'vaccineName' | 'date
 
 const normaliseName = (name: string): string => name.toLowerCase().replace(/[\s®-]/g, '');
 
-/** True when later records repeat the vaccine, or together cover all of `dueDiseaseCodes`. */
+/**
+ * True when later records together cover all of `dueDiseaseCodes`. The name decides only where
+ * diseases are missing, since a typed name such as "unknown" can stand for several vaccines.
+ */
 export const hasNextDose = (
   previousDose: PreviousDose,
   dueDiseaseCodes: string[],
@@ -17,8 +20,11 @@ export const hasNextDose = (
   const previousName = normaliseName(previousDose.vaccineName);
   const isCovered = (code: string): boolean =>
     laterDoses.some(dose => dose.diseaseCodes.includes(code));
+  const isSameVaccine = (dose: Vaccination): boolean =>
+    (dueDiseaseCodes.length === 0 || dose.diseaseCodes.length === 0) &&
+    normaliseName(dose.vaccineName) === previousName;
   return (
-    laterDoses.some(dose => normaliseName(dose.vaccineName) === previousName) ||
+    laterDoses.some(isSameVaccine) ||
     (dueDiseaseCodes.length > 0 && dueDiseaseCodes.every(isCovered))
   );
 };

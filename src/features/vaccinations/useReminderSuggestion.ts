@@ -12,11 +12,10 @@ export const useReminderSuggestion = (
 ): ReminderSuggestion | null => {
   const vaccines = useRemoteQuery(VACCINES_REQUEST).data;
   const recommendations = useRemoteQuery(RECOMMENDATIONS_REQUEST).data;
-  const isForChildren = vaccines?.find(({code}) => code === vaccination.vaccineCode)?.isForChildren;
-  if (!vaccines || !recommendations || isForChildren) {
+  if (!vaccines || !recommendations) {
     return null;
   }
-  const suggestion = suggestReminder(vaccination, profile.birthDate, recommendations);
+  const suggestion = suggestReminder(vaccination, profile.birthDate, {vaccines, recommendations});
   return suggestion && !hasNextDose(vaccination, suggestion.diseaseCodes, records.vaccinations)
     ? suggestion
     : null;

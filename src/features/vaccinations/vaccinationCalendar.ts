@@ -1,4 +1,4 @@
-import type {CalendarRow, Recommendation} from '@apobell/contract/vaccines';
+import type {CalendarRow, Recommendation, Vaccine} from '@apobell/contract/vaccines';
 import moment from 'moment';
 
 import type {LocalDate} from '../../shared/datetime/localDate';
@@ -11,12 +11,20 @@ export type ReminderSuggestion = {
   calendarRow: CalendarRow;
 };
 
+type VaccineCatalogue = {vaccines: Vaccine[]; recommendations: Recommendation[]};
+
+const computeAge = (
+  birthDate: LocalDate,
+  date: LocalDate,
+  unit: CalendarRow['age']['unit'],
+): number => moment.utc(date).diff(moment.utc(birthDate), unit);
+
 export const isRowForAge = (
   {age, earliestBirthDate = ''}: CalendarRow,
   birthDate: LocalDate,
   date: LocalDate,
 ): boolean => {
-  const completedUnits = moment.utc(date).diff(moment.utc(birthDate), age.unit);
+  const completedUnits = computeAge(birthDate, date, age.unit);
   return (
     birthDate >= earliestBirthDate &&
     completedUnits >= age.from &&
@@ -24,17 +32,30 @@ export const isRowForAge = (
   );
 };
 
+const hasLaterBooster = (calendar: CalendarRow[], birthDate: LocalDate, date: LocalDate): boolean =>
+  calendar.some(
+    ({kind, intervalYears, age}) =>
+      kind === 'booster' &&
+      intervalYears === undefined &&
+      computeAge(birthDate, date, age.unit) < age.from,
+  );
+
 /**
  * Returns the earliest date at which the calendar repeats one of the vaccination's diseases.
- * With a `birthDate`, the interval must apply at the age on that date.
+ * With a `birthDate`, the interval must apply at the age on that date, and must not skip a
+ * booster that has a fixed age.
  */
 export const suggestReminder = (
-  {date, diseaseCodes}: Pick<Vaccination, 'date' | 'diseaseCodes'>,
+  {vaccineCode, date, diseaseCodes}: Vaccination,
   birthDate: LocalDate | null,
-  recommendations: Recommendation[],
+  {vaccines, recommendations}: VaccineCatalogue,
 ): ReminderSuggestion | null => {
+  if (vaccines.find(({code}) => code === vaccineCode)?.isForChildren) {
+    return null;
+  }
   const candidates = recommendations
     .filter(({code}) => diseaseCodes.includes(code))
+    .filter(({calendar}) => birthDate === null || !hasLaterBooster(calendar, birthDate, date))
     .flatMap(({code, calendar}) =>
       calendar
         .filter(row => row.intervalYears !== undefined)

@@ -32,7 +32,7 @@ export const ReminderFields = ({form, context}: ReminderFieldsProps): ReactEleme
     (reminder.isCompleted ||
       hasNextDose(vaccination, reminder.diseaseCodes, context.records.vaccinations));
 
-  const setReminder = (dueDate: LocalDate | null, boosterDiseaseCodes: string[] = []): void => {
+  const setReminder = (dueDate: LocalDate | null, boosterDiseaseCodes: string[]): void => {
     form.setValue('boosterDiseaseCodes', boosterDiseaseCodes);
     field.onChange(dueDate);
   };
@@ -47,8 +47,8 @@ export const ReminderFields = ({form, context}: ReminderFieldsProps): ReactEleme
         error={fieldState.error?.message}
         value={field.value}
         minimumDate={addDays(vaccination.date, 1)}
-        onChange={setReminder}
-        onClear={() => setReminder(null)}
+        onChange={field.onChange}
+        onClear={() => setReminder(null, [])}
       />
       {suggestion && suggestion.dueDate !== field.value && (
         <Banner

@@ -47,6 +47,7 @@ export const VaccinationForm = ({
         <Controller
           control={control}
           name="date"
+          rules={{deps: 'reminderDate'}}
           render={({field, fieldState}) => (
             <DateTimeField
               mode="date"

@@ -141,6 +141,11 @@ describe('reminders', () => {
       {vaccineCode: null},
       {vaccineCode: null, vaccineName: 'BCG'},
     ],
+    [
+      'the same typed name for another disease',
+      {vaccineCode: null, vaccineName: 'Unknown', diseaseCodes: ['hepatitisA']},
+      {vaccineCode: null, vaccineName: 'Unknown', diseaseCodes: ['influenza']},
+    ],
   ])('stays open after %s', async (_description, firstDose, otherDose) => {
     const app = await createApp([{...OLD_DOSE, ...firstDose}, otherDose]);
 
