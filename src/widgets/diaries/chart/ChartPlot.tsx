@@ -18,6 +18,7 @@ import {useTheme} from '../../../shared/theme/ThemeContext';
 import {TYPOGRAPHY} from '../../../shared/theme/typography';
 
 const HEIGHT = 220;
+const SINGLE_RANGE_WIDTH = 10;
 const PADDING = {top: 12, right: 8, bottom: 28, left: 40};
 const MIN_MARKER_SPACING = 8;
 
@@ -47,18 +48,28 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
     );
   };
 
+  const renderRange = (points: ChartPoint[], color: string): ReactNode => {
+    const key = `range${color}`;
+    const data = points.map(point => ({x: point.timestamp, y0: point.min, y: point.max}));
+    const style = {data: {fill: color, fillOpacity: 0.2, stroke: color, strokeWidth: 0.75}};
+    // An area of one point has no width, which would hide the extremes.
+    return points.length === 1 ? (
+      <VictoryBar key={key} data={data} barWidth={SINGLE_RANGE_WIDTH} style={style} />
+    ) : (
+      <VictoryArea
+        key={key}
+        groupComponent={<G />}
+        data={data}
+        interpolation="monotoneX"
+        style={style}
+      />
+    );
+  };
+
   const renderLine = (points: ChartPoint[], color: string): ReactNode => {
     const means = points.map(point => ({x: point.timestamp, y: point.mean}));
     return [
-      chart.bucketDayCount !== null && (
-        <VictoryArea
-          key={`range${color}`}
-          groupComponent={<G />}
-          data={points.map(point => ({x: point.timestamp, y0: point.min, y: point.max}))}
-          interpolation="monotoneX"
-          style={{data: {fill: color, stroke: color, strokeWidth: 2, opacity: 0.2}}}
-        />
-      ),
+      chart.bucketDayCount !== null && renderRange(points, color),
       <VictoryLine
         key={`line${color}`}
         groupComponent={<G />}

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {TableText} from '../../../features/diaries/analysisText';
 import type {ColorToken} from '../../../shared/theme/colors';
@@ -10,8 +10,8 @@ import {AppText} from '../../../shared/ui/AppText';
 import {Card} from '../../../shared/ui/layout/Card';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
 
-/** Columns share one line, which leaves no width for larger text. */
-const MAX_CELL_SCALE = 1.2;
+/** Larger text does not fit into columns, so each cell gets a line of its own. */
+const MAX_COLUMN_FONT_SCALE = 1.2;
 
 type StatisticsTableProps = {table: TableText};
 
@@ -19,13 +19,15 @@ export const StatisticsTable = ({
   table: {title, columns, rows},
 }: StatisticsTableProps): ReactElement => {
   const {colors} = useTheme();
+  const isStacked = useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+  const labelCells = (cells: string[]): string[] =>
+    cells.map((cell, index) => `${columns[index]}: ${cell}`);
   const renderCells = (cells: string[], variant: TextVariant, color: ColorToken): ReactNode =>
     cells.map((cell, index) => (
       <AppText
         key={columns[index]}
         variant={variant}
         color={color}
-        maxFontSizeMultiplier={MAX_CELL_SCALE}
         style={index === 0 ? styles.firstCell : styles.cell}>
         {cell}
       </AppText>
@@ -35,16 +37,29 @@ export const StatisticsTable = ({
     <>
       <SectionHeading title={title} />
       <Card>
-        <View aria-hidden style={styles.row}>
-          {renderCells(columns, 'caption', 'textSecondary')}
-        </View>
-        {rows.map(cells => (
+        {!isStacked && (
+          <View aria-hidden style={styles.row}>
+            {renderCells(columns, 'caption', 'textSecondary')}
+          </View>
+        )}
+        {rows.map((cells, rowIndex) => (
           <View
             key={cells[0]}
             accessible
-            aria-label={cells.map((cell, index) => `${columns[index]}: ${cell}`).join(', ')}
-            style={[styles.row, styles.bodyRow, {borderColor: colors.surfaceMuted}]}>
-            {renderCells(cells, 'button', 'textPrimary')}
+            aria-label={labelCells(cells).join(', ')}
+            style={[
+              !isStacked && styles.row,
+              (!isStacked || rowIndex > 0) && styles.dividedRow,
+              {borderColor: colors.surfaceMuted},
+            ]}>
+            {isStacked ? (
+              <>
+                <AppText variant="button">{cells[0]}</AppText>
+                <AppText color="textSecondary">{labelCells(cells).slice(1).join('\n')}</AppText>
+              </>
+            ) : (
+              renderCells(cells, 'button', 'textPrimary')
+            )}
           </View>
         ))}
       </Card>
@@ -54,7 +69,7 @@ export const StatisticsTable = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  bodyRow: {paddingTop: SPACING.gutter, borderTopWidth: 1},
+  dividedRow: {paddingTop: SPACING.gutter, borderTopWidth: 1},
   firstCell: {flex: 1},
   cell: {width: 90, textAlign: 'right'},
 });
