@@ -7,9 +7,9 @@ import type {LocalDate} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
+import {FieldRow} from '../../shared/ui/fields/FieldRow';
 import {Card} from '../../shared/ui/layout/Card';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
-import {FieldRow} from '../diaries/form/FieldRow';
 
 type PeriodCardProps = {
   period: DiaryPeriod;
@@ -50,7 +50,7 @@ export const PeriodCard = ({
           />
         ))}
       </WrapRow>
-      <FieldRow>
+      <FieldRow minFieldWidth={150}>
         <DateTimeField
           mode="date"
           label={t('period.start')}
