@@ -2,6 +2,7 @@ import type {ProductSummary} from '@apobell/contract/products';
 
 import {getNameWithStrength} from '../medications/productPrefill';
 import {DAY_PERIODS, type PlanMedication} from './medicationPlan';
+import {SECTION_TITLES} from './planCodes';
 
 const joinTexts = (texts: (string | undefined)[], separator: string): string =>
   texts.filter(Boolean).join(separator);
@@ -32,11 +33,17 @@ export const findRowName = (row: PlanMedication, product?: ProductSummary): stri
 export const getFallbackName = ({pzn, reason}: PlanMedication): string =>
   joinTexts([reason?.replaceAll('\n', ' '), pzn && `PZN ${pzn}`], ' · ') || '?';
 
-const listAdviceLines = (row?: PlanMedication): string[] =>
-  joinTexts(
-    [row?.dosingText && formatPlanDosage(row), row?.instructions, row?.additionalText],
-    '\n',
-  ).split('\n');
+const listAdviceLines = (row: PlanMedication): string[] => {
+  // A free-text heading can hold the dates of a course, which tell rows of one medicine apart.
+  const hasStandardTitle = [...SECTION_TITLES.values()].some(title => title === row.sectionTitle);
+  const texts = [
+    hasStandardTitle ? undefined : row.sectionTitle,
+    row.dosingText && formatPlanDosage(row),
+    row.instructions,
+    row.additionalText,
+  ];
+  return joinTexts(texts, '\n').split('\n');
+};
 
 /** Replaces the lines that came from `earlierRow`, and keeps those that the user wrote. */
 export const mergeIntakeAdvice = (
@@ -44,7 +51,7 @@ export const mergeIntakeAdvice = (
   earlierRow: PlanMedication | undefined,
   storedAdvice: string | null,
 ): string | null => {
-  const earlierLines = listAdviceLines(earlierRow);
+  const earlierLines = earlierRow ? listAdviceLines(earlierRow) : [];
   const userLines = (storedAdvice ?? '').split('\n').filter(line => !earlierLines.includes(line));
   return joinTexts([...new Set([...listAdviceLines(row), ...userLines])], '\n') || null;
 };

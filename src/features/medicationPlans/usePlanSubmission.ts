@@ -23,16 +23,19 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
 
   // The save button is pinned, so it can be pressed before these consequences were in view.
   const listConsequences = ({plan, profile}: PlanImport, review: PlanReview): string[] => {
+    const hasAddedRows = review.rows.some(({change}) => change === 'added');
     const groups = {
       ended: review.omissions.filter(({isContinued}) => !isContinued),
       stopped: review.rows.filter(({notices}) => notices.includes('scheduleStopped')),
       frequencyChanged: review.rows.filter(({notices}) => notices.includes('frequencyChanged')),
+      stockCleared: review.rows.filter(({notices}) => notices.includes('stockCleared')),
+      continued: review.omissions.filter(({isContinued}) => isContinued && hasAddedRows),
     };
     return [
       ...review.warnings.map(warning =>
         t(`warnings.${warning}`, {patient: plan.patient.fullName, profile: profile.name}),
       ),
-      ...(['ended', 'stopped', 'frequencyChanged'] as const)
+      ...(['ended', 'stopped', 'frequencyChanged', 'stockCleared', 'continued'] as const)
         .filter(kind => groups[kind].length > 0)
         .map(kind =>
           t(`confirmation.${kind}`, {

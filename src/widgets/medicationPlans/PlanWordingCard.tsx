@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {PlanMedication} from '../../features/medicationPlans/medicationPlan';
 import {AppText} from '../../shared/ui/AppText';
+import {Badge} from '../../shared/ui/Badge';
 import {Card} from '../../shared/ui/layout/Card';
 import {PlanWording} from './PlanWording';
 
@@ -15,6 +16,7 @@ export const PlanWordingCard = ({row}: PlanWordingCardProps): ReactElement => {
       <AppText role="heading" variant="rowTitle">
         {t('wording.title')}
       </AppText>
+      {row.sectionTitle !== undefined && <Badge text={row.sectionTitle} />}
       <PlanWording row={row} />
     </Card>
   );

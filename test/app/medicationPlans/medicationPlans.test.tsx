@@ -169,6 +169,14 @@ it('asks before a running schedule stops', async () => {
   );
 });
 
+it('asks before adding rows beside a medication that the plan does not list', async () => {
+  await openReview({}, {medications: [{name: 'Blutdrucktablette'}]});
+
+  await pressButton('Save plan');
+
+  expect(await screen.findByText(/stays on the list: Blutdrucktablette/)).toBeOnTheScreen();
+});
+
 it('keeps the review after a failed save', async () => {
   const {sqlFaults} = await openReview();
   sqlFaults.failWriteAfter(1);

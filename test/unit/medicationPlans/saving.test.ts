@@ -3,6 +3,7 @@ import {parseMedicationPlan} from '../../../src/features/medicationPlans/medicat
 import {PERIOD_TIMES_SETTING} from '../../../src/features/medicationPlans/periodTimes';
 import {readProfileRecords, reviewPlan} from '../../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../../src/features/medicationPlans/planSaving';
+import {getRowEdit} from '../../../src/features/medicationPlans/rowEdit';
 import {endMedication, pauseMedication} from '../../../src/features/medications/medicationActions';
 import {listMedications} from '../../../src/features/medications/medicationRepository';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
@@ -75,6 +76,21 @@ describe('a first plan', () => {
       {name: 'Ramipril 5 mg', frequency: null, intakeAdvice: 'nach Messwert (Stück)'},
       {name: 'Zinkpaste', frequency: null, intakeAdvice: 'dünn auftragen'},
     ]);
+  });
+
+  it('keeps a free-text heading in the intake advice', async () => {
+    await savePlan({sections: [buildSection([buildRow()], {t: 'Nur am 14.1.'})]});
+
+    expect(await readMedications()).toMatchObject([{intakeAdvice: 'Nur am 14.1.'}]);
+  });
+
+  it('keeps a reminder off that was switched off in the review', async () => {
+    const [{medication}] = (await readReview()).rows;
+    const intakeTimes = [{time: '08:00', amount: 1, reminderOn: false}];
+
+    await savePlan({}, {edits: {0: getRowEdit(medication, {...medication, intakeTimes})}});
+
+    expect(await readMedications()).toMatchObject([{intakeTimes}]);
   });
 
   it("leaves another profile's medication with the same PZN alone", async () => {
