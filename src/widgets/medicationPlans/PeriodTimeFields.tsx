@@ -6,10 +6,10 @@ import {DAY_PERIODS} from '../../features/medicationPlans/medicationPlan';
 import {listDuplicatePeriods, type PeriodTimes} from '../../features/medicationPlans/periodTimes';
 import {SPACING} from '../../shared/theme/metrics';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
+import {FieldRow} from '../../shared/ui/fields/FieldRow';
 import {Card} from '../../shared/ui/layout/Card';
 import {Footnote} from '../../shared/ui/layout/Footnote';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
-import {FieldRow} from '../medication/form/FieldRow';
 
 const PERIOD_PAIRS = [DAY_PERIODS.slice(0, 2), DAY_PERIODS.slice(2)];
 

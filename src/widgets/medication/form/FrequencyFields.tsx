@@ -8,12 +8,12 @@ import type {MedicationControl} from '../../../features/medications/useMedicatio
 import {SPACING} from '../../../shared/theme/metrics';
 import {AppText} from '../../../shared/ui/AppText';
 import {ChoiceChip} from '../../../shared/ui/buttons/ChoiceChip';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 import {ChoiceError} from './ChoiceError';
-import {FieldRow} from './FieldRow';
 import {WeekdayField} from './WeekdayField';
 
 const FREQUENCY_KINDS: Frequency['kind'][] = ['daily', 'weekdays', 'interval', 'cycle', 'asNeeded'];

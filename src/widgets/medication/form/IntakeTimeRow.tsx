@@ -9,8 +9,8 @@ import {SPACING} from '../../../shared/theme/metrics';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '../../../shared/theme/typography';
 import {IconButton} from '../../../shared/ui/buttons/IconButton';
 import {DateTimeField} from '../../../shared/ui/fields/DateTimeField';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {DoseField} from './DoseField';
-import {FieldRow} from './FieldRow';
 
 type IntakeTimeRowProps = {control: MedicationControl; index: number; onRemove?: () => void};
 

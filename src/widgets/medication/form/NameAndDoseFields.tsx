@@ -6,10 +6,10 @@ import {View} from 'react-native';
 import {formatUnit} from '../../../features/medications/doseFormat';
 import {DOSE_UNITS} from '../../../features/medications/medication';
 import type {MedicationForm} from '../../../features/medications/useMedicationForm';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {PickerField} from '../../../shared/ui/fields/PickerField';
 import {DoseField} from './DoseField';
-import {FieldRow} from './FieldRow';
 
 type NameAndDoseFieldsProps = {form: MedicationForm};
 

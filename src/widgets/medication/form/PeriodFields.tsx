@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {MedicationControl} from '../../../features/medications/useMedicationForm';
 import {DateTimeField} from '../../../shared/ui/fields/DateTimeField';
+import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {Card} from '../../../shared/ui/layout/Card';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
-import {FieldRow} from './FieldRow';
 
 type PeriodFieldsProps = {control: MedicationControl};
 
