@@ -25,7 +25,10 @@ export const readPdfPages = async content =>
       .asArray()
       .map(reference => readStream(node.context.lookup(reference)))
       .join('\n');
-    return [...operators.matchAll(/(\/\w+) \S+ Tf\n.* Td\n<(\w+)> Tj/g)].map(([, font, glyphs]) =>
-      glyphs.replace(/\w{4}/g, glyph => characterMaps[font][glyph]),
-    );
+    return operators.split(/(?=\/\w+ \S+ Tf)/).flatMap(segment => {
+      const characterMap = characterMaps[segment.split(' ', 1)[0]];
+      return [...segment.matchAll(/<(\w+)> Tj/g)].map(([, glyphs]) =>
+        glyphs.replace(/\w{4}/g, glyph => characterMap[glyph]),
+      );
+    });
   });

@@ -21,7 +21,12 @@ export const shareTemporaryFile = async (
   }
 };
 
+/** Never rejects: the user can do nothing about a failure, and the next call tries again. */
 export const deleteSharedFiles = async (fileStorage: FileStorage): Promise<void> => {
-  const files = await fileStorage.listFiles(fileStorage.temporaryDirectory);
-  await Promise.all(files.map(file => fileStorage.deleteFile(file.path)));
+  try {
+    const files = await fileStorage.listFiles(fileStorage.temporaryDirectory);
+    await Promise.all(files.map(file => fileStorage.deleteFile(file.path)));
+  } catch (error) {
+    console.warn('Deleting the shared files failed', error);
+  }
 };

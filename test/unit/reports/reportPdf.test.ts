@@ -115,7 +115,7 @@ it('leaves out a medication that has ended', async () => {
 
   const text = await renderText(['medications']);
 
-  expect(text).toContain('Ramipril|Every day: 1 tablet at 08:00');
+  expect(text).toContain('Ramipril|Every day:|1 tablet at 08:00');
   expect(text).not.toContain('Amoxicillin');
 });
 

@@ -3,13 +3,13 @@ import {type RGB, rgb} from '@cantoo/pdf-lib';
 import {COLORS, type ColorToken} from '../../../shared/theme/colors';
 
 /** A4 in points. All `y` values of the report count down from the top edge. */
-export const PAGE = {width: 595.28, height: 841.89};
+export const PAGE = {width: 595, height: 842};
 export const CONTENT = {left: 48, right: 547, width: 499, top: 72, bottom: 784};
 export const BLOCK_GAP = 12;
 
 export const getColor = (token: ColorToken): RGB => {
-  const [red, green, blue] = [1, 3, 5].map(
-    offset => parseInt(COLORS.light[token].slice(offset, offset + 2), 16) / 255,
+  const [red, green, blue] = [1, 3, 5].map(offset =>
+    Number((parseInt(COLORS.light[token].slice(offset, offset + 2), 16) / 255).toFixed(3)),
   );
   return rgb(red, green, blue);
 };

@@ -1,14 +1,19 @@
 import {
   beginText,
   endText,
+  lineTo,
   moveText,
+  moveTo,
   type PDFDocument,
   PDFName,
   type PDFPage,
   type PDFPageDrawSVGOptions,
   setFillingColor,
   setFontAndSize,
+  setLineWidth,
+  setStrokingColor,
   showText,
+  stroke,
 } from '@cantoo/pdf-lib';
 
 import type {ColorToken} from '../../../shared/theme/colors';
@@ -30,6 +35,7 @@ export class PageWriter {
   cursorY = CONTENT.top;
   /** Repeated at the top of each page that the current section flows onto. */
   continuationTitle: string | null = null;
+  private readonly textStyles = new Map<PDFPage, TextStyle>();
   private readonly document: PDFDocument;
   private readonly typefaces: Record<FontWeight, Typeface>;
 
@@ -66,10 +72,13 @@ export class PageWriter {
   drawText(text: string, style: TextStyle, {x, y, align}: TextPosition): void {
     const {weight, size, color} = TEXT_STYLES[style];
     const offset = align ? ALIGNMENT_OFFSETS[align] * this.measureText(text, style) : 0;
+    // Font and colour stay set on a page until the next change.
+    if (this.textStyles.get(this.page) !== style) {
+      this.textStyles.set(this.page, style);
+      this.page.pushOperators(setFillingColor(color), setFontAndSize(weight, size));
+    }
     this.page.pushOperators(
       beginText(),
-      setFillingColor(color),
-      setFontAndSize(weight, size),
       moveText(x - offset, PAGE.height - y - size),
       showText(this.typefaces[weight].encodeText(normaliseText(text))),
       endText(),
@@ -81,12 +90,11 @@ export class PageWriter {
   }
 
   drawRule(y: number, startX = CONTENT.left): void {
-    this.page.drawLine({
-      start: {x: startX, y: PAGE.height - y},
-      end: {x: CONTENT.right, y: PAGE.height - y},
-      thickness: 0.6,
-      color: getColor('surfaceStrong'),
-    });
+    this.page.pushOperators(
+      moveTo(startX, PAGE.height - y),
+      lineTo(CONTENT.right, PAGE.height - y),
+      stroke(),
+    );
   }
 
   drawBox({x, y, width, height, radius}: Box, color: ColorToken): void {
@@ -113,6 +121,8 @@ export class PageWriter {
     for (const [weight, typeface] of Object.entries(this.typefaces)) {
       page.node.setFontDictionary(PDFName.of(weight), typeface.reference);
     }
+    // The stroke of `drawRule`. Every other shape sets and restores its own.
+    page.pushOperators(setStrokingColor(getColor('surfaceStrong')), setLineWidth(0.6));
     return page;
   }
 }
