@@ -89,3 +89,9 @@ export const buildPharmacyList = (result: SearchResult, options: ListOptions): P
   }
   return {entries, hiddenCounts};
 };
+
+/** Returns the rows that the response contains, nearest first, also ahead of the favourite. */
+export const listMapEntries = ({entries}: PharmacyList): PharmacyEntry[] =>
+  entries
+    .filter(entry => !entry.isStoredCopy)
+    .sort((first, second) => (first.distanceKm ?? 0) - (second.distanceKm ?? 0));

@@ -3,7 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {getZoomLevel} from '../../features/pharmacies/mapZoom';
-import type {PharmacyEntry, PharmacyList} from '../../features/pharmacies/pharmacyList';
+import {
+  listMapEntries,
+  type PharmacyEntry,
+  type PharmacyList,
+} from '../../features/pharmacies/pharmacyList';
 import {canServe} from '../../features/pharmacies/pharmacyStatus';
 import {useMapLoading} from '../../features/pharmacies/useMapLoading';
 import type {Coordinates} from '../../shared/dependencies/deviceServices';
@@ -40,7 +44,7 @@ export const PharmacyMapView = ({
   const {colors} = useTheme();
   const {hasFailed, ...loadHandlers} = useMapLoading();
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const entries = useMemo(() => list.entries.filter(entry => !entry.isStoredCopy), [list]);
+  const entries = useMemo(() => listMapEntries(list), [list]);
   const selectedEntry =
     entries.find(entry => entry.pharmacy.id === selectedId) ??
     entries.find(entry => canServe(entry.status)) ??
@@ -48,7 +52,6 @@ export const PharmacyMapView = ({
 
   return (
     <>
-      {heading}
       <View style={[styles.map, {backgroundColor: colors.surfaceMuted}]}>
         <PharmacyMap
           {...loadHandlers}
@@ -63,8 +66,9 @@ export const PharmacyMapView = ({
       </View>
       {/* Below the map, so that the provider's logo and attribution stay visible. */}
       <ScrollView style={styles.panel} keyboardShouldPersistTaps="handled">
+        {heading}
         {hasFailed && (
-          <Gutter style={styles.failure}>
+          <Gutter>
             <Banner
               tone="warning"
               message={t('map.failed')}
@@ -85,6 +89,5 @@ export const PharmacyMapView = ({
 
 const styles = StyleSheet.create({
   map: {flex: 1, borderRadius: RADIUS.card, overflow: 'hidden'},
-  panel: {flexGrow: 0, maxHeight: '50%'},
-  failure: {paddingTop: SPACING.chip},
+  panel: {flexGrow: 0, maxHeight: '50%', marginTop: SPACING.tight},
 });

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {buildPharmacyList} from '../../../src/features/pharmacies/pharmacyList';
+import {buildPharmacyList, listMapEntries} from '../../../src/features/pharmacies/pharmacyList';
 import {
   buildDuty,
   buildPharmacyAtDistance,
@@ -110,6 +110,12 @@ describe('the favourite', () => {
     const list = buildList(TOWN_RESPONSE, {favourite: buildPharmacyAtDistance('Dom', 4)});
 
     expect(listNames(list)).toEqual(['Dom', 'Adler', 'Bären']);
+  });
+
+  it('does not precede a nearer pharmacy on the map', () => {
+    const list = buildList(TOWN_RESPONSE, {favourite: buildPharmacyAtDistance('Dom', 4)});
+
+    expect(listNames({entries: listMapEntries(list)})).toEqual(['Adler', 'Bären', 'Dom']);
   });
 
   it('ignores the filter', () => {
