@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
 import {serve} from '@hono/node-server';
@@ -7,6 +8,8 @@ import type {Logger} from 'pino';
 import {createApp} from './app';
 import type {Configuration} from './configuration';
 import {createServingPool} from './database/servingPool';
+
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 export type RunningServer = {
   url: string;
@@ -19,13 +22,19 @@ export const startServer = async (
   logger: Logger,
 ): Promise<RunningServer> => {
   const pool = createServingPool(databaseUrl, logger);
-  const server = serve({fetch: createApp(pool, logger).fetch, hostname: host, port});
+  const server = serve({fetch: createApp(pool, logger).fetch, hostname: host, port}) as Server;
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
     stopServer: async () => {
       server.close();
+      // `close` ends only the connections that are idle now; a busy keep-alive one would stay open.
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
       await once(server, 'close');
+      clearInterval(timer);
       await pool.end();
     },
   };
