@@ -38,6 +38,7 @@ jest.mock('react-native-sensitive-info', () => ({
   setItem: jest.fn(),
   getSupportedSecurityLevels: jest.fn(),
 }));
+jest.mock('../../src/native/specs/NativeSystemServices', () => ({getUptimeMs: () => 5000}));
 
 const setPlatform = (os: string) => jest.replaceProperty(Platform, 'OS', os);
 
@@ -59,6 +60,10 @@ describe('clock', () => {
     jest.advanceTimersByTime(80_000);
 
     expect(tickTimes).toEqual([new Date('2027-01-11T09:01:00Z'), new Date('2027-01-11T09:02:00Z')]);
+  });
+
+  it('reads monotonic time from the uptime, which includes sleep', () => {
+    expect(clock.getMonotonicMs()).toBe(5000);
   });
 
   it('ticks when the app returns to the foreground', () => {

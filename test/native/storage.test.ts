@@ -10,9 +10,11 @@ import {fileStorage} from '../../src/native/files/fileStorage';
 import {photoPicker} from '../../src/native/files/photoPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
   MainBundlePath: '/bundle',
   exists: jest.fn(async () => true),
   mkdir: jest.fn(),
+  moveFile: jest.fn(),
   readFile: jest.fn(async () => 'AP8='),
   readFileAssets: jest.fn(async () => 'AP8='),
   stat: jest.fn(async () => ({size: 500})),
@@ -34,6 +36,8 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('../../src/native/specs/NativeSystemServices', () => ({}));
+jest.mock('uuid', () => ({v4: () => 'uuid'}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-vision-camera', () => ({
   VisionCamera: {cameraPermissionStatus: 'denied', requestCameraPermission: async () => false},
@@ -55,13 +59,14 @@ describe('sqliteDriver', () => {
   };
 
   const openConnection = (name: 'personal' | 'cache') => {
-    let driver;
-    // The library remembers open databases.
+    let connection;
+    const reactNative = {NativeModules, Platform};
+    // The library keeps open databases in module state.
     jest.isolateModules(() => {
-      jest.doMock('react-native', () => ({NativeModules}));
-      driver = require('../../src/native/sqliteDriver').sqliteDriver;
+      jest.doMock('react-native', () => reactNative);
+      connection = require('../../src/native/sqliteDriver').sqliteDriver.openConnection(name);
     });
-    return driver.openConnection(name);
+    return connection;
   };
 
   it.each([
@@ -170,10 +175,21 @@ describe('documentPicker', () => {
       {uri: 'content://1', fileName: 'document'},
     ]);
     expect(result.file).toEqual({
-      path: '/caches/1/document',
+      path: '/caches/temporary/uuid',
       name: '../personal.db',
       byteCount: 500,
     });
+  });
+
+  it('moves the copy into the temporary directory', async () => {
+    pick.mockResolvedValue([{uri: 'content://1', size: 500}]);
+
+    await documentPicker.pickDocument(500);
+
+    expect(fileSystem.moveFile).toHaveBeenCalledWith(
+      '/caches/1/document',
+      '/caches/temporary/uuid',
+    );
   });
 
   it('does not copy a document that is too large', async () => {
@@ -187,7 +203,7 @@ describe('documentPicker', () => {
     pick.mockResolvedValue([{uri: 'content://1', size: null}]);
 
     expect(await documentPicker.pickDocument(499)).toEqual({kind: 'tooLarge'});
-    expect(fileSystem.unlink).toHaveBeenCalledWith('/caches/1/document');
+    expect(fileSystem.unlink).toHaveBeenCalledWith('/caches/temporary/uuid');
   });
 
   it('reports a cancellation', async () => {

@@ -1,7 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 import {render, renderHook, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 
 import {createDateTimePicker} from '../../src/native/views/dateTime/dateTimePicker';
 import {createMapView} from '../../src/native/views/map/createMapView';
@@ -32,8 +32,9 @@ jest.mock('react-native-localize', () => ({getTimeZone: () => 'Pacific/Auckland'
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: {open: jest.fn()},
+  DateTimePickerAndroid: {open: jest.fn(), dismiss: jest.fn()},
 }));
+jest.mock('../../src/native/specs/NativeSystemServices', () => ({}));
 
 const getProps = (type: string) => screen.UNSAFE_getByType(type).props;
 
@@ -192,6 +193,16 @@ describe('dateTimePicker', () => {
     DateTimePickerAndroid.open.mockImplementation(({onDismiss}) => onDismiss());
 
     expect(await createPicker('android').openDialog({mode: 'time', value: '08:00'})).toBeNull();
+  });
+
+  it('dismisses an open dialog when the app returns to the foreground', () => {
+    DateTimePickerAndroid.open.mockImplementation(() => {});
+    createPicker('android').openDialog({mode: 'date', value: '2027-01-11'});
+    const [, emitState] = AppState.addEventListener.mock.lastCall;
+
+    emitState('active');
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
   });
 
   it("reports a date from the iOS picker in the phone's time zone", () => {

@@ -42,7 +42,7 @@ const readTimestamp = (clock: Clock): Timestamp => ({
   monotonicMs: clock.getMonotonicMs(),
 });
 
-// The wall clock can be set and the monotonic clock can pause, so either one suffices.
+// The wall clock can be set, so it can cause a timeout but never prevent one.
 const hasTimedOut = (start: Timestamp, end: Timestamp): boolean =>
   end.wallClockMs < start.wallClockMs ||
   end.wallClockMs - start.wallClockMs >= BACKGROUND_TIMEOUT_MS ||

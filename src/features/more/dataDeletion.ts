@@ -34,7 +34,8 @@ export const deleteAllData = async (services: Services): Promise<'complete' | 'i
   const results = await Promise.allSettled([
     truncateWriteAheadLog(database),
     deleteFiles(fileStorage.photoDirectory),
-    deleteFiles(fileStorage.temporaryDirectory),
+    // In sequence, because on Android the system caches contain the temporary directory.
+    deleteFiles(fileStorage.temporaryDirectory).finally(fileStorage.clearSystemCaches),
     responseCache.deleteAllResponses(),
     deleteAppPin(secureStorage),
     removeAllNotifications(services),

@@ -50,7 +50,7 @@ describe('in the background', () => {
   it.each([
     ['unlocked', 'after 119 seconds', 119_000, 119_000],
     ['locked', 'after 2 minutes', 120_000, 120_000],
-    ['locked', 'after an hour in which the monotonic clock paused', 1000, HOUR_MS],
+    ['locked', 'when the clock was set forward by an hour', 1000, HOUR_MS],
     ['locked', 'when the clock went backwards', 1000, -1000],
     ['locked', 'when the clock was set back to hide an hour', HOUR_MS, 30_000],
   ])('is %s %s', async (expectedStatus, _description, elapsedMs, wallClockChangeMs) => {

@@ -57,6 +57,17 @@ describe('deleteAllData', () => {
     expect(Object.keys(device.getState().files).filter(path => !path.endsWith('.db'))).toEqual([]);
   });
 
+  it('deletes a picked photo that was never saved', async () => {
+    const {device, services} = await createUsedPhone();
+    device.updateState({pickedFile: {name: 'pack.jpg', content: Buffer.from('unsaved photo')}});
+    await services.photoPicker.pickPhoto({source: 'library'});
+    expect(listFilesContaining(device, 'unsaved photo')).toHaveLength(1);
+
+    await deleteAllData(services);
+
+    expect(listFilesContaining(device, 'unsaved photo')).toEqual([]);
+  });
+
   it('removes pending and displayed notifications', async () => {
     const {listDisplayedIds, listPending, services} = await createUsedPhone();
     expect(listDisplayedIds()).toHaveLength(1);
