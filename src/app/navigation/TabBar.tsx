@@ -6,7 +6,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import Pill from 'lucide-react-native/icons/pill';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import type {TabParams} from '../../features/navigation/routes';
 import {SPACING} from '../../shared/theme/metrics';
@@ -14,6 +14,7 @@ import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {TabList} from '../../shared/ui/layout/TabList';
 
 const TAB_ICONS = {
   PharmaciesTab: MapPin,
@@ -28,8 +29,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
   const {colors} = useTheme();
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[
         styles.bar,
         {
@@ -71,7 +71,7 @@ export const TabBar = ({state, navigation, insets}: BottomTabBarProps): ReactEle
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 };
 

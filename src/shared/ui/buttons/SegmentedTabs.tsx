@@ -10,6 +10,7 @@ import Animated, {
 import {RADIUS, SPACING} from '../../theme/metrics';
 import {useTheme} from '../../theme/ThemeContext';
 import {AppText} from '../AppText';
+import {TabList} from '../layout/TabList';
 import {Touchable} from './Touchable';
 
 const SLIDE_TIMING = {duration: 260, easing: Easing.out(Easing.cubic)};
@@ -42,7 +43,7 @@ export const SegmentedTabs = <Value extends string | number>({
 
   return (
     <View style={[styles.track, {backgroundColor: colors.surfaceStrong}]}>
-      <View role="tablist" style={styles.segments}>
+      <TabList style={styles.segments}>
         <Animated.View
           style={[
             styles.indicator,
@@ -67,7 +68,7 @@ export const SegmentedTabs = <Value extends string | number>({
             </AppText>
           </Touchable>
         ))}
-      </View>
+      </TabList>
     </View>
   );
 };

@@ -76,7 +76,11 @@ export const DateTimeField = ({
       />
       {isClearable && <ClearButton fieldLabel={label} onPress={onClear} />}
       {dateTimePicker.presentation === 'inline' && (
-        <Sheet title={label} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title={label}
+          isOpen={isSheetOpen}
+          isDraggable={false}
+          onClose={() => setIsSheetOpen(false)}>
           <dateTimePicker.View
             {...options}
             value={draftValue}

@@ -57,7 +57,7 @@ export const PickerField = <Value extends string>({
         icon={ChevronDown}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet title={label} isOpen={isSheetOpen} onClose={closeSheet}>
+      <Sheet title={label} isOpen={isSheetOpen} isDraggable={false} onClose={closeSheet}>
         {picker}
         <Button title={t('done')} onPress={closeSheet} />
       </Sheet>

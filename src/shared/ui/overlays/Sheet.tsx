@@ -20,12 +20,20 @@ const ANIMATION = {duration: 260};
 type SheetProps = {
   title: string;
   isOpen: boolean;
+  /** False for a picker wheel, whose vertical swipes would drag the sheet. */
+  isDraggable?: boolean;
   onClose: () => void;
   /** Rendered in a portal, without the screen's navigation context. Keep typed text in a child's state. */
   children: ReactNode;
 };
 
-export const Sheet = ({title, isOpen, onClose, children}: SheetProps): ReactElement | null => {
+export const Sheet = ({
+  title,
+  isOpen,
+  isDraggable = true,
+  onClose,
+  children,
+}: SheetProps): ReactElement | null => {
   const {t} = useTranslation('common');
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -38,12 +46,16 @@ export const Sheet = ({title, isOpen, onClose, children}: SheetProps): ReactElem
     if (isOpen) {
       setIsMounted(true);
       sheetRef.current?.expand();
-    } else if (sheetRef.current) {
-      sheetRef.current.close();
+    }
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (isMounted && !isOpen) {
+      sheetRef.current?.close();
       const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
       return () => clearTimeout(timer);
     }
-  }, [isOpen]);
+  }, [isMounted, isOpen]);
 
   // A notification can open another screen while the sheet is open.
   useEffect(
@@ -66,6 +78,7 @@ export const Sheet = ({title, isOpen, onClose, children}: SheetProps): ReactElem
           accessibilityRole="none"
           accessibilityLabel={title}
           enablePanDownToClose
+          enableContentPanningGesture={isDraggable}
           keyboardBlurBehavior="restore"
           animationConfigs={ANIMATION}
           topInset={insets.top + SPACING.gutter}
