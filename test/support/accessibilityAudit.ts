@@ -1,15 +1,21 @@
 import {isHiddenFromAccessibility, screen} from '@testing-library/react-native';
 
-const getText = node => (typeof node === 'string' ? node : node.children.map(getText).join(' '));
+const getSpokenText = node => {
+  if (typeof node === 'string') {
+    return node;
+  }
+  return node.props['aria-hidden'] ? '' : node.children.map(getSpokenText).join(' ');
+};
 
-const isControl = node => node.type === 'TextInput' || node.props.onClick || node.props.onPress;
+const isControl = ({type, props}) =>
+  ['TextInput', 'RCTSwitch'].includes(type) || props.onClick || props.onPress;
 
 const describeControl = node => ({
   role:
     node.props.role ??
     node.props.accessibilityRole ??
     (node.type === 'TextInput' ? 'textbox' : undefined),
-  name: node.props['aria-label'] ?? node.props.accessibilityLabel ?? getText(node).trim(),
+  name: (node.props['aria-label'] ?? node.props.accessibilityLabel ?? getSpokenText(node)).trim(),
 });
 
 /** Lists the reachable controls that have no role, no name, or the role and name of another. */
@@ -23,6 +29,7 @@ export const findAccessibilityViolations = () => {
   return controls.filter(
     ({role, name}, index) =>
       !role ||
+      role === 'none' ||
       !name ||
       controls.findIndex(other => other.role === role && other.name === name) < index,
   );

@@ -4,6 +4,7 @@ import {BackHandler, Keyboard, Platform} from 'react-native';
 import {APP_LOCK_SETTING} from '../../../src/features/appLock/appLockSetting';
 import {createAppPin} from '../../../src/features/appLock/appPin';
 import {MINUTE_MS} from '../../../src/shared/datetime/localDate';
+import {TRANSITION_DURATION_MS} from '../../../src/shared/theme/metrics';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {createReminderPhone, storeSetting} from '../../support/reminderPhone';
 import {launchApp, renderApp, restartApp} from '../../support/renderApp';
@@ -95,6 +96,38 @@ it.each([
   expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
   expect(findAccessibilityViolations()).toEqual([]);
 });
+
+it('hides a toast while locked', async () => {
+  const app = await openMoreRow(/^Profiles/);
+  await pressButton('Edit profile Anna');
+  app.sqlFaults.failWriteAfter(0);
+  await pressButton('Save');
+  const toast = await screen.findByText(/could not be saved/);
+
+  await lockApp(app);
+
+  expect(toast).toBeOnTheScreen();
+  expect(toast).not.toBeVisible();
+});
+
+it.each([
+  {lockState: 'unlocked', prepareApp: async () => {}, expectedMoveCount: 1},
+  {lockState: 'locked', prepareApp: lockApp, expectedMoveCount: 0},
+])(
+  'moves the focus $expectedMoveCount times when a sheet closes while $lockState',
+  async ({prepareApp, expectedMoveCount}) => {
+    const app = await openMoreRow(/^Language/);
+    await screen.findByRole('button', {name: 'Close'});
+    const {onAccessibilityEscape: closeSheet} = screen.UNSAFE_getByProps({role: 'dialog'}).props;
+    await prepareApp(app);
+    const moveFocus = jest.spyOn(app.standIns.screenReader, 'moveFocus');
+
+    act(closeSheet);
+    await act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_DURATION_MS)));
+
+    expect(moveFocus).toHaveBeenCalledTimes(expectedMoveCount);
+  },
+);
 
 it("does not navigate on Android's Back button while locked", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
