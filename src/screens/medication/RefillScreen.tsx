@@ -7,6 +7,7 @@ import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 
 import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
+import {useFormMutation} from '../../features/forms/useFormMutation';
 import {DOSE_LIMITS, parseAmountInput} from '../../features/medications/amountInput';
 import {formatQuantity, formatUnit} from '../../features/medications/doseFormat';
 import {restockMedication} from '../../features/medications/stock';
@@ -15,7 +16,6 @@ import {
   useMedicationOverviews,
 } from '../../features/medications/useMedicationOverviews';
 import type {RootScreenProps} from '../../features/navigation/routes';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
@@ -46,7 +46,7 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
   });
   const {field: amountField} = useController({control, name: 'amount'});
   const {closeForm} = useDiscardGuard(formState.isDirty);
-  const restock = usePersonalMutation(({database, clock}, amount: number) =>
+  const restock = useFormMutation(({database, clock}, amount: number) =>
     database.runTransaction(transaction =>
       restockMedication(transaction, medicationId, amount, clock),
     ),

@@ -4,6 +4,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useDiscardGuard} from '../../../features/forms/useDiscardGuard';
+import {useFormMutation} from '../../../features/forms/useFormMutation';
 import {isWeeklyRowTakenDaily} from '../../../features/medicationPlans/planDosing';
 import {useListedPlanRow} from '../../../features/medicationPlans/useListedPlanRow';
 import {hasReminder, type Medication} from '../../../features/medications/medication';
@@ -73,7 +74,7 @@ export const MedicationEditor = ({
   const {field: ownerField} = useController({control, name: 'profileId'});
   const planRow = useListedPlanRow(medication?.id);
   const {closeForm} = useDiscardGuard(formState.isDirty);
-  const saving = usePersonalMutation(saveMedicationDraft);
+  const saving = useFormMutation(saveMedicationDraft);
   const deletion = usePersonalMutation(deleteMedicationWithPhoto);
   const [change, setChange] = useState<RegimenChange | null>(null);
   const [isChoiceOpen, setIsChoiceOpen] = useState(false);
