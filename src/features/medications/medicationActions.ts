@@ -4,6 +4,7 @@ import {addDays, type LocalDate} from '../../shared/datetime/localDate';
 import {getCurrentLocalDateTime, type LocalDateTime} from '../../shared/datetime/zonedTime';
 import type {Clock} from '../../shared/dependencies/deviceServices';
 import {listMedicationDoses} from '../intakes/dueDoses';
+import {moveFutureLogs} from '../intakes/futureLogs';
 import {closeSchedules, openSchedules} from '../intakes/scheduleRepository';
 import {
   getMedicationStatus,
@@ -128,6 +129,9 @@ export const saveMedication = async (
   const change = await readRegimenChange(transaction, input, now);
   await writeMedicationRow(transaction, input, stored, clock);
   await writeIntakeTimes(transaction, input, now.date);
+  if (stored) {
+    await moveFutureLogs(transaction, stored, input, now.date);
+  }
   if (changeStart === 'now') {
     if (!stored || change) {
       const doses = await listMedicationDoses(transaction, {

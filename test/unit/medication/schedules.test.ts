@@ -174,6 +174,28 @@ describe('an edit', () => {
     expect(listDaysOfMonth(await listDoses('2027-01-01', '2027-01-12'))).toEqual([11, 12]);
   });
 
+  it.each([
+    [
+      ['09:00', '21:00'],
+      ['09:00 1 unmarked', '21:00 1 taken'],
+    ],
+    [
+      ['08:00', '06:00'],
+      ['06:00 1 taken', '08:00 1 unmarked'],
+    ],
+    [['08:00'], ['08:00 1 unmarked', '20:00 1 taken']],
+  ])(
+    'counts a 20:00 dose marked ahead once when 08:00 and 20:00 become %j',
+    async (times, expected) => {
+      const {services, describeDay} = await createMedicationFixture({times: ['08:00', '20:00']});
+      await markDose(services, {date: '2027-01-12', time: '20:00'});
+
+      await storeMedication(services, {times});
+
+      expect(await describeDay('2027-01-12')).toEqual(expected);
+    },
+  );
+
   it('keeps a dose that was marked ahead', async () => {
     const {services, describeDay} = await createMedicationFixture();
     await markDose(services, {date: '2027-01-12'});
