@@ -119,7 +119,7 @@ describe('a photo', () => {
 
     await expect(savePhoto(fixture, 1)).rejects.toThrow('disk is full');
 
-    expect(listImages(fixture)).toEqual([['/caches/pack.jpg', Uint8Array.of(1)]]);
+    expect(listImages(fixture)).toEqual([['/systemCaches/pack.jpg', Uint8Array.of(1)]]);
   });
 
   it('is refused when the picker did not downscale it', async () => {
