@@ -54,11 +54,13 @@ const vaccineSchema = z.object({
 
 const calendarRowSchema = z.object({
   /** Completed units of age, both ends included: 5 to 6 years ends before the seventh birthday. */
-  age: z.object({
-    unit: z.enum(['weeks', 'months', 'years']),
-    from: z.int().min(0),
-    to: z.int().min(0).optional(),
-  }),
+  age: z
+    .object({
+      unit: z.enum(['weeks', 'months', 'years']),
+      from: z.int().min(0),
+      to: z.int().min(0).optional(),
+    })
+    .refine(({from, to = from}) => to >= from, 'age.to must not be less than age.from'),
   kind: z.enum(['primary', 'booster', 'standard', 'catchUp', 'antibody']),
   doseNumber: z.int().min(1).optional(),
   /** Set only where the calendar repeats the vaccination at a fixed interval. */

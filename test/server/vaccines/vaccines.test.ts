@@ -159,6 +159,18 @@ describe('importer', () => {
       buildFile({diseases: [catalogue.diseases[0], catalogue.diseases[0]]}),
       'each code must be unique',
     ],
+    [
+      'an age range that ends before it starts',
+      buildFile({
+        diseases: [
+          {
+            ...catalogue.diseases[0],
+            calendar: [{kind: 'booster', age: {unit: 'years', from: 6, to: 5}}],
+          },
+        ],
+      }),
+      'age.to must not be less than age.from (at diseases.0.calendar.0.age)',
+    ],
     ['a catalogue without vaccines', buildFile({vaccines: []}), 'has no valid vaccines rows'],
     ['an oversized file', ' '.repeat(2_000_001), 'at most 2000000 bytes, received 2000001'],
   ])('refuses %s and changes nothing', async (_description, content, expectedMessage) => {
