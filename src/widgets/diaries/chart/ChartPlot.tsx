@@ -51,7 +51,8 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
   const renderRange = (points: ChartPoint[], color: string): ReactNode => {
     const key = `range${color}`;
     const data = points.map(point => ({x: point.timestamp, y0: point.min, y: point.max}));
-    const style = {data: {fill: color, fillOpacity: 0.2, stroke: color, strokeWidth: 0.75}};
+    // Without `stroke`, Victory outlines the whole shape in its fill; with it, only the top edge.
+    const style = {data: {fill: color, fillOpacity: 0.2, strokeWidth: 0.75}};
     // An area of one point has no width, which would hide the extremes.
     return points.length === 1 ? (
       <VictoryBar key={key} data={data} barWidth={SINGLE_RANGE_WIDTH} style={style} />
