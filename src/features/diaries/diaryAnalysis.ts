@@ -2,8 +2,8 @@ import type {SqlReader} from '../../shared/database/database';
 import {addDays} from '../../shared/datetime/localDate';
 import {type ChartData, createBarChartData, createLineChartData} from './chartSeries';
 import type {Diary, DiaryEntry, DiaryType} from './diaryEntry';
-import {type DiaryPeriod, extendToMonths, isDateInPeriod} from './diaryPeriod';
-import {listEntriesInPeriod, readGlucoseUnit} from './diaryRepository';
+import {type DiaryPeriod, extendToMonths, getMonthStart, isDateInPeriod} from './diaryPeriod';
+import {findOldestEntry, listEntriesInPeriod, readGlucoseUnit} from './diaryRepository';
 import {
   computeBloodPressureStatistics,
   computeBloodSugarStatistics,
@@ -35,6 +35,7 @@ export type DiaryAnalysis = DiaryScope & {
   entries: DiaryEntry[];
   /** Null when the period has too few entries. The chart is in `glucoseUnit`. */
   trend: DiaryTrend | null;
+  /** Without the months before the diary began, which would read as free of migraine. */
   migraineMonths: MigraineMonth[];
   /** The latest cycles completed by the end of the period, even if they began before it. */
   cycles: MenstrualCycle[];
@@ -113,11 +114,16 @@ export const readDiaryAnalysis = async (
     filterEntries(queriedEntries, 'migraine', 'menstrual'),
   ).filter(day => isDateInPeriod(day.date, period));
   const attacks = filterEntries(queriedEntries, 'migraine');
+  const oldestAttack = attacks.length > 0 ? await findOldestEntry(reader, diary) : null;
   return {
     ...scope,
     entries,
     trend: entries.length < MIN_ENTRY_COUNT ? null : computeTrend(entries, symptomDays, scope),
-    migraineMonths: attacks.length > 0 ? listMigraineMonths(attacks, period) : [],
+    migraineMonths: oldestAttack
+      ? listMigraineMonths(attacks, period).filter(
+          ({monthStart}) => monthStart >= getMonthStart(oldestAttack.recordedAt),
+        )
+      : [],
     cycles: listCompletedCycles(filterEntries(queriedEntries, 'menstrual')).slice(
       0,
       MAX_CYCLE_COUNT,

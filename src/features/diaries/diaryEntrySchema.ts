@@ -56,6 +56,9 @@ export const createDiaryEntrySchema = (
       })
       .refine(values => values.systolic > values.diastolic, {
         path: ['systolic'],
+        // By default, an error in any other field would skip this check.
+        when: ({issues}) =>
+          !issues.some(({path}) => path?.[0] === 'systolic' || path?.[0] === 'diastolic'),
         error: t('errors.systolicNotGreater', MEASUREMENT_RANGES.systolic),
       }),
     base

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../shared/datetime/localDate';
 import {toInstant} from '../../shared/datetime/zonedTime';
 import {formatFixedDecimal} from '../../shared/numbers/decimalFormat';
-import type {DiaryEntry, DiaryType} from './diaryEntry';
+import type {DiaryEntry, DiaryEntryContent, DiaryType} from './diaryEntry';
 import {type DiaryTextOptions, formatGlucoseNumber} from './diaryText';
 import {MEASUREMENT_RANGES} from './measurementRanges';
 import {splitWallClockTime, type WallClockTime} from './wallClockTime';
@@ -92,4 +92,20 @@ export const toFormValues = (entry: DiaryEntry, options: DiaryTextOptions): Diar
         symptoms: entry.symptoms,
       };
   }
+};
+
+/** 100 mg/dl shows as 5.6 mmol/L, which converts back to 101. An unedited value must not change. */
+export const keepUneditedGlucose = (
+  content: DiaryEntryContent,
+  storedEntry: DiaryEntry | null,
+  options: DiaryTextOptions,
+): DiaryEntryContent => {
+  if (content.type !== 'bloodSugar' || storedEntry?.type !== 'bloodSugar') {
+    return content;
+  }
+  const {glucoseMgPerDl} = storedEntry;
+  const isEdited =
+    formatGlucoseNumber(content.glucoseMgPerDl, options) !==
+    formatGlucoseNumber(glucoseMgPerDl, options);
+  return isEdited ? content : {...content, glucoseMgPerDl};
 };

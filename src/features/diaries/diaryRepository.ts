@@ -74,6 +74,12 @@ export const listEntryPage = (
     [`${endDate}T23:59`, limit, offset],
   );
 
+export const findOldestEntry = async (
+  reader: SqlReader,
+  diary: Diary,
+): Promise<DiaryEntry | null> =>
+  (await selectEntries(reader, diary, 'ORDER BY recorded_at LIMIT 1', []))[0] ?? null;
+
 export const findDiaryEntry = async (
   reader: SqlReader,
   diary: Diary,

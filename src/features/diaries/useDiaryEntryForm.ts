@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
-import {type Control, useForm} from 'react-hook-form';
+import {useEffect, useState} from 'react';
+import {type Control, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
@@ -12,7 +12,12 @@ import {useDiscardGuard} from '../forms/useDiscardGuard';
 import {usePersonalMutation} from '../storage/usePersonalMutation';
 import type {Diary, DiaryEntry, DiaryEntryContent} from './diaryEntry';
 import {createDiaryEntrySchema} from './diaryEntrySchema';
-import {createEmptyFormValues, type DiaryFormValues, toFormValues} from './diaryFormValues';
+import {
+  createEmptyFormValues,
+  type DiaryFormValues,
+  keepUneditedGlucose,
+  toFormValues,
+} from './diaryFormValues';
 import {deleteDiaryEntry, saveDiaryEntry} from './diaryRepository';
 import type {GlucoseUnit} from './glucoseUnit';
 import {useDiaryTextOptions} from './useDiaryTextOptions';
@@ -42,7 +47,11 @@ export const useDiaryEntryForm = (
   const [id] = useState(() => entry?.id ?? createRecordId());
   const readWallClock = (): WallClockTime => toWallClockTime(getCurrentLocalDateTime(clock));
 
-  const {control, formState, handleSubmit} = useForm<DiaryFormValues, unknown, DiaryEntryContent>({
+  const {control, formState, handleSubmit, trigger} = useForm<
+    DiaryFormValues,
+    unknown,
+    DiaryEntryContent
+  >({
     defaultValues: entry
       ? toFormValues(entry, options)
       : createEmptyFormValues(diary.type, readWallClock()),
@@ -56,9 +65,22 @@ export const useDiaryEntryForm = (
   });
   const {closeForm} = useDiscardGuard(formState.isDirty);
 
+  // The form revalidates only the edited field, but these two decide the errors of others.
+  const diastolic = useWatch({control, name: 'diastolic'});
+  const {isSubmitted} = formState;
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger();
+    }
+  }, [diastolic, glucoseUnit, isSubmitted, trigger]);
+
   const saving = usePersonalMutation(({database}, content: DiaryEntryContent) =>
     database.runTransaction(transaction =>
-      saveDiaryEntry(transaction, {...content, id, profileId: diary.profileId}),
+      saveDiaryEntry(transaction, {
+        ...keepUneditedGlucose(content, entry, options),
+        id,
+        profileId: diary.profileId,
+      }),
     ),
   );
   const deletion = usePersonalMutation(({database}) =>
@@ -76,7 +98,7 @@ export const useDiaryEntryForm = (
     saveEntry: handleSubmit(
       content => saving.mutate(content, {onSuccess: () => closeWithMessage(t('form.saved'))}),
       // The invalid field may be scrolled out of view.
-      () => showToast(t('errors.invalidFields'), 'danger'),
+      () => showToast(t('errors.invalidFields'), 'warning'),
     ),
     deleteEntry: async () => {
       const isConfirmed = await requestConfirmation({

@@ -67,6 +67,16 @@ describe('entry form', () => {
     expect(await services.database.selectRows('SELECT id FROM diary_entries')).toEqual([]);
   });
 
+  it('clears the systolic error when the diastolic value is corrected', async () => {
+    await openForm('Blood pressure');
+    await saveBloodPressure('120', '130');
+    await screen.findByText(/^Must be greater/);
+
+    await typeText('Diastolic (mmHg)', '80');
+
+    await waitFor(() => expect(screen.queryByText(/^Must be greater/)).not.toBeOnTheScreen());
+  });
+
   it('shows and speaks a blood sugar typed in mmol/L in that unit', async () => {
     await openForm('Blood sugar');
 

@@ -1,6 +1,22 @@
-import {findDiaryEntry, listEntryPage, readGlucoseUnit, readLatestDiaryEntries, saveGlucoseUnit} from '../../../src/features/diaries/diaryRepository';
-import {listMeasurementReminders, saveMeasurementReminderTime} from '../../../src/features/diaries/measurementReminderRepository';
-import {buildBloodPressureEntry, buildBloodSugarEntry, buildMenstrualEntry, buildMigraineEntry, buildWeightEntry, seedDiaryEntries} from '../../support/diaryBuilders';
+import {
+  findDiaryEntry,
+  listEntryPage,
+  readGlucoseUnit,
+  readLatestDiaryEntries,
+  saveGlucoseUnit,
+} from '../../../src/features/diaries/diaryRepository';
+import {
+  listMeasurementReminders,
+  saveMeasurementReminderTime,
+} from '../../../src/features/diaries/measurementReminderRepository';
+import {
+  buildBloodPressureEntry,
+  buildBloodSugarEntry,
+  buildMenstrualEntry,
+  buildMigraineEntry,
+  buildWeightEntry,
+  seedDiaryEntries,
+} from '../../support/diaryBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {expectAtomicAction, readAllTables} from '../../support/sqlFaults';
 import {createTestServices} from '../../support/testServices';
@@ -15,9 +31,11 @@ beforeEach(async () => {
   database = app.services.database;
 });
 
-const saveReminder = (diary, time) => database.runTransaction(transaction => saveMeasurementReminderTime(transaction, diary, time));
+const saveReminder = (diary, time) =>
+  database.runTransaction(transaction => saveMeasurementReminderTime(transaction, diary, time));
 
-const saveUnit = (profileId, unit) => database.runTransaction(transaction => saveGlucoseUnit(transaction, profileId, unit));
+const saveUnit = (profileId, unit) =>
+  database.runTransaction(transaction => saveGlucoseUnit(transaction, profileId, unit));
 
 it.each([
   buildBloodPressureEntry({pulse: 64, note: "After 'coffee'; left arm"}),
@@ -31,13 +49,16 @@ it.each([
   expect(await findDiaryEntry(database, entry, entry.id)).toEqual(entry);
 });
 
-it('saves an entry atomically', () => expectAtomicAction(app, () => seedDiaryEntries(app.services, [buildWeightEntry()])));
+it('saves an entry atomically', () =>
+  expectAtomicAction(app, () => seedDiaryEntries(app.services, [buildWeightEntry()])));
 
 it('lists each entry once across pages when entries share a minute', async () => {
   const entries = Array.from({length: 5}, () => buildWeightEntry());
   await seedDiaryEntries(app.services, entries);
 
-  const pages = await Promise.all([0, 2, 4].map(offset => listEntryPage(database, WEIGHT_DIARY, {limit: 2, offset})));
+  const pages = await Promise.all(
+    [0, 2, 4].map(offset => listEntryPage(database, WEIGHT_DIARY, {limit: 2, offset})),
+  );
 
   expect(pages.flat()).toEqual(entries.reverse());
 });
@@ -85,7 +106,13 @@ it('deletes entries, the unit and reminders with their profile', async () => {
   await saveUnit('anna', 'mmolPerL');
   await saveReminder(WEIGHT_DIARY, '06:00');
 
-  await database.runTransaction(transaction => transaction.executeStatement("DELETE FROM profiles WHERE id = 'anna'"));
+  await database.runTransaction(transaction =>
+    transaction.executeStatement("DELETE FROM profiles WHERE id = 'anna'"),
+  );
 
-  expect(await readAllTables(database)).toMatchObject({diary_entries: [], diary_preferences: [], measurement_reminders: []});
+  expect(await readAllTables(database)).toMatchObject({
+    diary_entries: [],
+    diary_preferences: [],
+    measurement_reminders: [],
+  });
 });
