@@ -1,0 +1,181 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {speedUpKeyDerivation} from '../../support/backupPhones';
+import {
+  buildPharmacy,
+  buildPharmacyResponse,
+  buildWeeklyHours,
+} from '../../support/pharmacyBuilders';
+import {buildPlanXml, buildRow, PLAN_ROUTES} from '../../support/planBuilders';
+import {buildProduct, createProductRoutes} from '../../support/productBuilders';
+import {renderApp} from '../../support/renderApp';
+import {buildCsvFile} from '../../support/reportBuilders';
+import {
+  pressButton,
+  pressControl,
+  pressTab,
+  typeText,
+  updateDevice,
+} from '../../support/userActions';
+import {getVaccine, VACCINE_ROUTES} from '../../support/vaccinationBuilders';
+
+const PERSONAL_VALUES = {
+  profileName: 'Wilhelmine',
+  birthDate: '19520317',
+  note: 'Dizziness',
+  typedWeight: '83.7',
+  importedWeight: '84.6',
+  serialNumber: 'SN7Q4K2M9X',
+  planPzn: '1700001',
+  backupPassword: 'Quittenbaum7',
+  latitude: '52.532',
+  longitude: '13.384',
+};
+
+const ROUTES = {
+  ...PLAN_ROUTES,
+  ...VACCINE_ROUTES,
+  ...createProductRoutes([buildProduct({id: '17000027', name: 'Dolorin'})]),
+  '/pharmacies': buildPharmacyResponse({
+    pharmacies: [buildPharmacy({openingHours: buildWeeklyHours('06:00')})],
+  }),
+  '/vaccines/by-barcode/02042959': [getVaccine('repevax')],
+};
+
+const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
+
+const scanPack = gtin => scanCode(`01${gtin}1728033121${PERSONAL_VALUES.serialNumber}`);
+
+const returnTo = async heading => {
+  await pressButton('Back');
+  await screen.findByRole('heading', {name: heading});
+};
+
+const createProfile = async () => {
+  await typeText('Name', PERSONAL_VALUES.profileName);
+  await pressButton('Get started');
+};
+
+const addScannedMedication = async () => {
+  await pressButton('Add medication');
+  await pressButton(/^Scan the pack/);
+  await scanPack('04150170000273');
+  await pressControl('radio', 'Every day');
+  await typeText('Notes', PERSONAL_VALUES.note);
+  await pressButton('Save');
+  await pressButton('Keep private');
+};
+
+const saveScannedPlan = async () => {
+  const {profileName, birthDate, planPzn, note} = PERSONAL_VALUES;
+  await pressButton('Add medication');
+  await pressButton(/^Scan a medication plan/);
+  await scanCode(
+    buildPlanXml({
+      patient: {g: profileName, b: birthDate},
+      rows: [buildRow({p: planPzn, i: note})],
+    }),
+  );
+  await pressButton('Save plan');
+  await pressButton('Save');
+  await screen.findByRole('button', {name: /^Ramipril 5 mg, Every day/});
+};
+
+const addScannedVaccination = async () => {
+  await pressButton('Add vaccination');
+  await pressButton('Type it in');
+  await typeText('Notes (optional)', PERSONAL_VALUES.note);
+  await pressButton('Scan the pack');
+  await scanPack('04150020429599');
+  await screen.findByLabelText('Vaccine, Repevax');
+  await pressButton('Save');
+  await screen.findByText('Vaccination saved');
+};
+
+const typeAndImportWeights = async ({device}) => {
+  await pressButton('Add entry: Weight');
+  await typeText('Weight (kg)', PERSONAL_VALUES.typedWeight);
+  await typeText(/^Note/, PERSONAL_VALUES.note);
+  await pressButton('Save');
+  await pressButton(/^Weight,/);
+  await pressButton('Import');
+  await updateDevice(device, {
+    pickedFile: buildCsvFile(`Date;kg\n5.1.2027;${PERSONAL_VALUES.importedWeight}`),
+  });
+  await pressButton('Choose file');
+  await pressButton('Import 1 entry');
+  await screen.findByText('1 entry imported');
+  await returnTo('Diaries');
+};
+
+const shareReport = async ({device}) => {
+  await pressButton('Share PDF');
+  await waitFor(() => expect(device.getState().sharedFiles).toHaveLength(1));
+};
+
+const createAndRestoreBackup = async ({device}) => {
+  await pressButton(/^Create a backup file/);
+  await typeText('Password', PERSONAL_VALUES.backupPassword);
+  await typeText('Repeat password', PERSONAL_VALUES.backupPassword);
+  await pressButton('Create file');
+  await pressButton('Save file');
+  await pressButton('Done');
+  await updateDevice(device, {pickedFile: device.getState().sharedFiles.at(-1)});
+  await pressButton(/^Restore from a backup file/);
+  await pressButton('Choose file');
+  await typeText('Password', PERSONAL_VALUES.backupPassword);
+  await pressButton('Open backup');
+  await pressButton('Restore');
+  await pressButton('Replace');
+  await screen.findByRole('heading', {name: 'My Health'});
+};
+
+const runInHealthSection = async (tileName, ...actions) => {
+  await pressButton(tileName);
+  for (const runAction of actions) {
+    await runAction();
+  }
+  await returnTo('My Health');
+};
+
+it('sends no name, note, reading, exact position or serial number from any personal feature', async () => {
+  const app = await renderApp({
+    profiles: [],
+    routes: ROUTES,
+    deviceState: {
+      position: {lat: Number(PERSONAL_VALUES.latitude), lon: Number(PERSONAL_VALUES.longitude)},
+      currentTime: new Date('2027-01-11T07:00+01:00'),
+    },
+    seedRecords: speedUpKeyDerivation,
+  });
+
+  await createProfile();
+  await runInHealthSection(/^Medication/, addScannedMedication, saveScannedPlan);
+  await runInHealthSection(/^Today/, () => pressButton(/^Mark Dolorin.* as taken/));
+  await runInHealthSection(/^Vaccinations/, addScannedVaccination);
+  await runInHealthSection(/^Diaries/, () => typeAndImportWeights(app));
+  await runInHealthSection(/^Report/, () => shareReport(app));
+  await pressTab('Pharmacies');
+  await screen.findByText('Stadt-Apotheke');
+  await pressTab('More');
+  await pressButton(/^Backup/);
+  await createAndRestoreBackup(app);
+
+  const sentText = JSON.stringify([app.backend.requests, app.device.getState().openedUrls]);
+  expect(Object.values(PERSONAL_VALUES).filter(value => sentText.includes(value))).toEqual([]);
+  // The complete list also catches a value that is sent in another spelling or encoding.
+  const urls = app.backend.requests.map(({path, parameters}) =>
+    [path, String(new URLSearchParams(parameters))].filter(Boolean).join('?'),
+  );
+  expect(new Set(urls)).toEqual(
+    new Set([
+      '/pharmacies?lat=52.53&lon=13.38&radiusKm=20',
+      '/products/by-barcode/17000027',
+      '/products/by-pzn-prefix/017',
+      '/sources',
+      '/vaccines',
+      '/vaccines/by-barcode/02042959',
+      '/vaccines/recommendations',
+    ]),
+  );
+});
