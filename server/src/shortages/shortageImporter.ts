@@ -1,3 +1,5 @@
+import {isAscii, isUtf8} from 'node:buffer';
+
 import {type CsvRow, parseCsvTable} from '@apobell/contract/csv/csvTable';
 import {parseDateCell} from '@apobell/contract/csv/dateCell';
 
@@ -73,6 +75,10 @@ const readReports = async ({
   reportSkippedRow,
 }: ImportContext): Promise<ShortageReport[]> => {
   const content = await readInputFile(filePath, MAX_FILE_BYTE_COUNT);
+  // Every byte sequence is valid Windows-1252, so the decoder cannot report another encoding.
+  if (isUtf8(content) && !isAscii(content)) {
+    throw new Error(`${filePath} must be Windows-1252, as BfArM exports it, received UTF-8`);
+  }
   const {rows} = parseCsvTable(new TextDecoder('windows-1252').decode(content), {
     columns: COLUMNS,
     requiredColumns: ['PZN', 'Beginn', 'Ende'],

@@ -87,6 +87,14 @@ it('keeps the previous list when the new one has no valid row', async () => {
   expect(await getShortage()).not.toBeNull();
 });
 
+it('refuses a UTF-8 file with a message that names the encoding', async () => {
+  const content = [HEADER, formatReport({})].join('\n');
+
+  await expect(api.importContent(shortageImporter, 'shortages.csv', content)).rejects.toThrow(
+    /must be Windows-1252.*received UTF-8/,
+  );
+});
+
 it.each([
   [{pzn: '00000000'}, 'PZN must be a valid PZN, received 00000000'],
   [{end: '01/02/2999'}, 'Ende must be DD.MM.YYYY, received 01/02/2999'],
