@@ -5,19 +5,24 @@ const DOWNLOAD_TIMEOUT_MS = 15_000;
 
 type DownloadOptions = {
   maxByteCount: number;
-  /** Only for an origin that the operator named: a feed must not reach the operator's network. */
-  allowsPrivateAddress: boolean;
+  /** The origin that the operator named. Only it may resolve to a private network address. */
+  trustedOrigin: string | undefined;
 };
 
 export const downloadFile = async (
-  url: string,
-  {maxByteCount, allowsPrivateAddress}: DownloadOptions,
+  url: URL,
+  {maxByteCount, trustedOrigin}: DownloadOptions,
 ): Promise<Buffer> => {
-  const response = await axios.get<Buffer>(url, {
+  const response = await axios.get<Buffer>(url.href, {
     responseType: 'arraybuffer',
     maxContentLength: maxByteCount,
     signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
-    ...(allowsPrivateAddress ? {} : {httpAgent: globalHttpAgent, httpsAgent: globalHttpsAgent}),
+    ...(url.origin !== trustedOrigin && {httpAgent: globalHttpAgent, httpsAgent: globalHttpsAgent}),
+    beforeRedirect: request => {
+      if (new URL(request.href).origin !== trustedOrigin) {
+        request.agents = {http: globalHttpAgent, https: globalHttpsAgent};
+      }
+    },
   });
   return response.data;
 };

@@ -18,8 +18,9 @@ const parseWebUrl = (text: string | undefined, baseUrl?: URL): URL | undefined =
 };
 
 const readFeedText = async (filePath: string): Promise<string> => {
-  const content = parseWebUrl(filePath)
-    ? await downloadFile(filePath, {maxByteCount: MAX_FEED_BYTE_COUNT, allowsPrivateAddress: true})
+  const url = parseWebUrl(filePath);
+  const content = url
+    ? await downloadFile(url, {maxByteCount: MAX_FEED_BYTE_COUNT, trustedOrigin: url.origin})
     : await readInputFile(filePath, MAX_FEED_BYTE_COUNT);
   return new TextDecoder('utf-8', {fatal: true}).decode(content);
 };
@@ -31,10 +32,10 @@ const importImage = async (
   rowNumber: number,
 ): Promise<string | null> => {
   try {
-    const allowsPrivateAddress = imageUrl.origin === parseWebUrl(context.filePath)?.origin;
+    const trustedOrigin = parseWebUrl(context.filePath)?.origin;
     return await saveImage(
       context.client,
-      await downloadFile(imageUrl.href, {maxByteCount: MAX_IMAGE_BYTE_COUNT, allowsPrivateAddress}),
+      await downloadFile(imageUrl, {maxByteCount: MAX_IMAGE_BYTE_COUNT, trustedOrigin}),
     );
   } catch (error) {
     if (!isAxiosError(error) && !(error instanceof InvalidImageError)) {

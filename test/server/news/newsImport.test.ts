@@ -113,6 +113,20 @@ it('requests no private address that only the feed names', async () => {
   expect(requestedPaths).toEqual([]);
 });
 
+it('follows no redirect from the feed address to another private origin', async () => {
+  const redirector = createServer((_request, response) =>
+    response.writeHead(302, {location: `${publisherUrl}/feed`}).end(),
+  ).listen(0, '127.0.0.1');
+  onTestFinished(() => redirector.close());
+  await once(redirector, 'listening');
+
+  await expect(
+    api.importFile(newsImporter, `http://127.0.0.1:${redirector.address().port}/feed`),
+  ).rejects.toThrow(/private IP address/);
+
+  expect(requestedPaths).toEqual([]);
+});
+
 it('reports the row number and reason of a skipped item', async () => {
   const {skippedRows} = await importXml(buildRss(buildItem(), buildItem({date: 'gestern'})));
 
