@@ -14,15 +14,24 @@ export type DopingAssessment = Pick<
 >;
 
 // Both spellings are in use: Amphetamin and Amfetamin, Beclomethason and Beclometason.
-const extractTerms = (text: string): string[] =>
-  tokeniseText(text).words.map(({term}) => term.replaceAll('ph', 'f').replaceAll('th', 't'));
+const normaliseSpelling = (term: string): string =>
+  term.replaceAll('ph', 'f').replaceAll('th', 't');
 
-const LISTED_SUBSTANCES = DOPING_SUBSTANCES.map(name => ({name, term: extractTerms(name)[0]}));
+const extractTerms = (text: string): string[] => tokeniseText(text).words.map(({term}) => term);
+
+const LISTED_SUBSTANCES = DOPING_SUBSTANCES.map(name => ({
+  name,
+  term: normaliseSpelling(extractTerms(name)[0]),
+}));
 
 // German appends the salt or ester (Morphinsulfat); a prefix makes another substance (Apomorphin).
-const findListedSubstance = (term: string): string | undefined =>
-  DOPING_ABBREVIATIONS.get(term) ??
-  LISTED_SUBSTANCES.find(substance => term.startsWith(substance.term))?.name;
+const findListedSubstance = (term: string): string | undefined => {
+  const spelling = normaliseSpelling(term);
+  return (
+    DOPING_ABBREVIATIONS.get(term) ??
+    LISTED_SUBSTANCES.find(substance => spelling.startsWith(substance.term))?.name
+  );
+};
 
 /** Without substance data, the name can prove a warning but not its absence. */
 export const assessDoping = ({

@@ -1,46 +1,58 @@
 export const DOPING_LIST_EDITION = 'WADA 2025 (+ Eplerenon, Finerenon, Imlunestrant, Seladelpar)';
 
 /**
- * German names of the medicinal substances in each class of the World Anti-Doping Agency's 2025
+ * German names of the substances in each class of the World Anti-Doping Agency's 2025
  * Prohibited List. Most classes are open-ended, so they also hold members that the list does not
  * name. The translation and those members are model-labelled; no pharmacist has reviewed them.
  */
 const SUBSTANCES_BY_CLASS = {
   anabolicAgents: `
-    Androstanolon Androstendiol Androstendion Boldenon Clenbuterol Clostebol Danazol
-    Dehydrochlormethyltestosteron Dehydroepiandrosteron Drostanolon Enobosarm Fluoxymesteron
-    Gestrinon Mesterolon Metandienon Metenolon Methyltestosteron Nandrolon Norethandrolon
-    Osilodrostat Oxandrolon Oxymetholon Prasteron Ractopamin Stanozolol Testosteron Tibolon
-    Trenbolon Zeranol Zilpaterol`,
+    Adrenosteron Andarin Androstanolon Androstendiol Androstendion Androsteron Bolasteron Boldenon
+    Boldion Calusteron Clenbuterol Clostebol Danazol Dehydrochlormethyltestosteron
+    Dehydroepiandrosteron Desoxymethyltestosteron Dihydrotestosteron Dimethandrolon Drostanolon
+    Enobosarm Epiandrosteron Epitestosteron Ethylestrenol Fluoxymesteron Formebolon Furazabol
+    Gestrinon Hydroxytestosteron Ligandrol Mestanolon Mesterolon Metandienon Metenolon Methandriol
+    Methasteron Methylclostebol Methyldienolon Methylepithiostanol Methylnortestosteron
+    Methyltestosteron Metribolon Miboleron Nandrolon Norandrostendiol Norandrostendion Norboleton
+    Norclostebol Norethandrolon Nortestosteron Osilodrostat Ostarin Oxabolon Oxandrolon
+    Oxymesteron Oxymetholon Prasteron Prostanozol Quinbolon Ractopamin Stanozolol Stenbolon
+    Testosteron Tetrahydrogestrinon Tibolon Trenbolon Trestolon Zeranol Zilpaterol`,
   peptideHormonesAndGrowthFactors: `
-    Anamorelin Becaplermin Buserelin Choriogonadotropin Choriongonadotropin Cobalt Corticorelin
-    Corticotropin Daprodustat Darbepoetin Deslorelin Epoetin Erythropoetin Gonadorelin Goserelin
-    Histrelin Ibutamoren Kobalt Leuprorelin Lonapegsomatropin Luspatercept Lutropin Macimorelin
-    Mecasermin Menotropin Molidustat Nafarelin Palifermin Peginesatid Roxadustat Sermorelin
-    Somapacitan Somatorelin Somatrogon Somatropin Sotatercept Tesamorelin Tetracosactid Triptorelin
-    Vadadustat Xenon`,
+    Alexamorelin Anamorelin Becaplermin Buserelin Capromorelin Choriogonadotropin
+    Choriongonadotropin Cobalt Corticorelin Corticotropin Daprodustat Darbepoetin Deslorelin
+    Epoetin Erythropoetin Erythropoietin Examorelin Gonadorelin Goserelin Histrelin Ibutamoren
+    Ipamorelin Kisspeptin Kobalt Lenomorelin Leuprorelin Lonapegsomatropin Luspatercept Lutropin
+    Macimorelin Mecasermin Menotropin Molidustat Nafarelin Palifermin Peginesatid Pralmorelin
+    Roxadustat Sermorelin Somapacitan Somatorelin Somatotropin Somatrem Somatrogon Somatropin
+    Sotatercept Tabimorelin Tesamorelin Tetracosactid Triptorelin Vadadustat Xenon`,
   beta2Agonists: `
     Arformoterol Bambuterol Fenoterol Formoterol Hexoprenalin Higenamin Indacaterol Isoprenalin
     Levosalbutamol Olodaterol Orciprenalin Procaterol Reproterol Salbutamol Salmeterol Terbutalin
     Tretoquinol Tulobuterol Vilanterol`,
   hormoneAndMetabolicModulators: `
-    Aminoglutethimid Anastrozol Bazedoxifen Bimagrumab Clomifen Cyclofenil Elacestrant Exemestan
-    Formestan Fulvestrant Humaninsulin Insulin Letrozol Meldonium Ospemifen Raloxifen Tamoxifen
-    Testolacton Toremifen Trimetazidin`,
+    Aminoglutethimid Anastrozol Androstatriendion Androstenol Androstenon Apitegromab Arimistan
+    Bazedoxifen Bimagrumab Clomifen Cyclofenil Domagrozumab Elacestrant Exemestan Follistatin
+    Formestan Fulvestrant Humaninsulin Insulin Landogrozumab Letrozol Meldonium Ospemifen
+    Raloxifen Stamulumab Tamoxifen Testolacton Toremifen Trimetazidin`,
   diureticsAndMaskingAgents: `
     Acetazolamid Albumin Amilorid Bemetizid Bendroflumethiazid Bumetanid Canrenon Chlorothiazid
     Chlortalidon Clopamid Conivaptan Desmopressin Dextran Etacrynsäure Furosemid
     Gelatinepolysuccinat Humanalbumin Hydrochlorothiazid Hydroxyethylstärke Indapamid
-    Kaliumcanrenoat Mannitol Mefrusid Metolazon Piretanid Probenecid Spironolacton Tolvaptan
-    Torasemid Triamteren Xipamid`,
+    Kaliumcanrenoat Mannitol Mefrusid Metolazon Mozavaptan Piretanid Probenecid Spironolacton
+    Tolvaptan Torasemid Triamteren Xipamid`,
   oxygenTransferEnhancers: 'Efaproxiral Voxelotor',
   stimulants: `
-    Adrafinil Adrenalin Amezinium Amfepramon Amfetamin Armodafinil Benfluorex Cafedrin Cathin Cocain
-    Dexamfetamin Dexmethylphenidat Ephedra Ephedrin Epinephrin Etilefrin Fenetyllin Fenfluramin
-    Heptaminol Isomethepten Kokain Lisdexamfetamin Meclofenoxat Metamfetamin Methylephedrin
-    Methylphenidat Midodrin Modafinil Nikethamid Norfenefrin Norpseudoephedrin Octopamin Oxilofrin
-    Pemolin Pentetrazol Phendimetrazin Phentermin Pholedrin Prenylamin Propylhexedrin Pseudoephedrin
-    Selegilin Sibutramin Solriamfetol Strychnin Theodrenalin Tuaminoheptan`,
+    Adrafinil Adrenalin Amezinium Amfepramon Amfetamin Amiphenazol Armodafinil Benfluorex
+    Benzfetamin Benzylpiperazin Bromantan Cafedrin Cathin Clobenzorex Cocain Cropropamid
+    Crotetamid Dexamfetamin Dexmethylphenidat Dimetamfetamin Ephedra Ephedrin Epinephrin Etamivan
+    Ethylphenidat Etilamfetamin Etilefrin Famprofazon Fenbutrazat Fencamfamin Fencamin Fenetyllin
+    Fenfluramin Fenproporex Fonturacetam Furfenorex Heptaminol Hydrafinil Hydroxyamfetamin
+    Isomethepten Kokain Levmetamfetamin Lisdexamfetamin Meclofenoxat Mefenorex Mephedron
+    Mephentermin Mesocarb Metamfetamin Methedron Methylephedrin Methylhexanamin Methylnaphthidat
+    Methylphenidat Midodrin Modafinil Nikethamid Norfenefrin Norfenfluramin Norpseudoephedrin
+    Octodrin Octopamin Oxilofrin Pemolin Pentetrazol Phendimetrazin Phenethylamin Phenmetrazin
+    Phenpromethamin Phentermin Pholedrin Prenylamin Prolintan Propylhexedrin Pseudoephedrin
+    Selegilin Sibutramin Solriamfetol Strychnin Tenamfetamin Tesofensin Theodrenalin Tuaminoheptan`,
   narcotics: `
     Alfentanil Buprenorphin Dextromoramid Diamorphin Fentanyl Hydromorphon Levomethadon Methadon
     Morphin Nicomorphin Opium Oxycodon Oxymorphon Pentazocin Pethidin Remifentanil Sufentanil
@@ -67,6 +79,8 @@ export const DOPING_SUBSTANCES = Object.values(SUBSTANCES_BY_CLASS).flatMap(name
 export const DOPING_ABBREVIATIONS = new Map([
   ['dhea', 'Prasteron'],
   ['hct', 'Hydrochlorothiazid'],
+  ['hctz', 'Hydrochlorothiazid'],
+  ['thc', 'Tetrahydrocannabinol'],
 ]);
 
 /** Names that contain a listed name but denote another substance or a device. */

@@ -12,6 +12,9 @@ it.each([
   ['Insulin glargin', 'Insulin'],
   ['Dexamphetamin', 'Dexamfetamin'],
   ['ETACRYNSAEURE', 'Etacrynsäure'],
+  ['Erythropoietin', 'Erythropoietin'],
+  ['Dihydrotestosteron', 'Dihydrotestosteron'],
+  ['THC', 'Tetrahydrocannabinol'],
   ['Finerenon', 'Finerenon'],
 ])('warns of %s as %s', (ingredient, listedName) => {
   expect(assessSubstances('Ibuprofen', ingredient)).toMatchObject({
