@@ -1,14 +1,16 @@
 import {parsePzn} from '@apobell/contract/productCodes';
 import type {ProductSummary} from '@apobell/contract/products';
 
+import {getLabelStrength} from './labelStrength';
+
 const MAX_LISTED_SUBSTANCE_COUNT = 3;
 
-export const formatPackDescription = ({strength, form, packSize}: ProductSummary): string =>
-  [strength, form, packSize].filter(Boolean).join(' · ');
+export const formatPackDescription = (product: ProductSummary): string =>
+  [getLabelStrength(product), product.form, product.packSize].filter(Boolean).join(' · ');
 
-/** The offline search: keeps the products that contain every word of `query`. */
+/** The offline search: keeps the products that contain every word and number of `query`. */
 export const filterProducts = (products: ProductSummary[], query: string): ProductSummary[] => {
-  const words = query.toLowerCase().split(/\s+/);
+  const words = query.toLowerCase().match(/\d+|[^\s\d.,-]+/g) ?? [];
   return products.filter(({id, name, strength, activeIngredients}) => {
     const text = [id, name, strength, ...activeIngredients].join(' ').toLowerCase();
     return words.every(word => text.includes(word));

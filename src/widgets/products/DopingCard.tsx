@@ -5,17 +5,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {getDopingStatus} from '../../features/products/dopingStatus';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
 import {Card} from '../../shared/ui/layout/Card';
-
-const getDopingStatus = ({dopingWarning}: Product): 'listed' | 'noMatch' | 'notAssessed' => {
-  if (dopingWarning === null) {
-    return 'notAssessed';
-  }
-  return dopingWarning ? 'listed' : 'noMatch';
-};
 
 type DopingCardProps = {product: Product};
 

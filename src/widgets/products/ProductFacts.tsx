@@ -3,6 +3,7 @@ import type {Product} from '@apobell/contract/products';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getLabelStrength} from '../../features/products/labelStrength';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
 
@@ -10,13 +11,20 @@ type ProductFactsProps = {product: Product};
 
 export const ProductFacts = ({product}: ProductFactsProps): ReactElement => {
   const {t} = useTranslation('medicines');
-  const {id, activeIngredients, manufacturer} = product;
+  const {id, activeIngredients, manufacturer, strength} = product;
   return (
     <RowGroup>
       <RowLayout
         caption={t('detail.substances', {count: activeIngredients.length})}
         title={activeIngredients.join('\n') || t('detail.missing')}
       />
+      {strength !== null && getLabelStrength(product) === null && (
+        <RowLayout
+          caption={t('detail.substanceAmount')}
+          title={strength}
+          subtitle={t('detail.substanceAmountHint')}
+        />
+      )}
       <RowLayout caption={t('detail.manufacturer')} title={manufacturer ?? t('detail.missing')} />
       {parsePzn(id) === id && <RowLayout caption={t('detail.pzn')} title={id} />}
     </RowGroup>
