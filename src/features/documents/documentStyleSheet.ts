@@ -19,7 +19,7 @@ body {
   hyphens: auto;
 }
 h1, h2, h3, h4, h5, h6 { margin: 1.5em 0 0.5em; font-size: 1rem; font-weight: 600; line-height: 1.3; }
-h1 { margin-top: 0.5em; font-size: 1.5rem; font-weight: 700; }
+h1 { margin-top: 0.5em; font-size: calc(0.75rem + 12px); font-weight: 700; }
 h2 { font-size: 1.125rem; }
 b, strong, th { font-weight: 600; }
 p, ul, ol, figure, table { margin: 0 0 1em; }

@@ -47,7 +47,7 @@ export const useProductSearch = (query: string): ProductSearch => {
     isFetchingNextPage: laterPages.isFetching,
     hasNextPageFailed: laterPages.isError && !laterPages.isFetching,
     fetchNextPage: () => {
-      if (isFullPage(firstPage.data)) {
+      if (isFullPage(pages?.at(-1) ?? firstPage.data)) {
         laterPages.fetchNextPage({cancelRefetch: false});
       }
     },

@@ -7,11 +7,15 @@ import {lookUpPack, type PackLookup, type PackMatch} from './packLookup';
 
 export type PackScanState = {kind: 'scanning'} | {kind: 'lookingUp'} | PackLookup;
 
+type InputSource = 'camera' | 'keyboard';
+
 type PackScan = {
   state: PackScanState;
+  /** Where the text of the latest lookup came from. */
+  inputSource: InputSource;
   /** For the camera, which reports a code in every frame. Looks each text up once. */
   handleScan: (text: string) => void;
-  lookUpText: (text: string) => void;
+  lookUpTypedText: (text: string) => void;
   retryLookup: () => void;
 };
 
@@ -22,35 +26,38 @@ export const usePackScan = (
 ): PackScan => {
   const services = useServices();
   const [state, setState] = useState<PackScanState>({kind: 'scanning'});
+  const [inputSource, setInputSource] = useState<InputSource>('camera');
   // Refs, because several frames can arrive before the next render.
-  const isLatched = useRef(false);
+  const isLookupPending = useRef(false);
   const scannedTexts = useRef(new Set<string>());
   const lastText = useRef('');
 
-  const lookUpText = async (text: string): Promise<void> => {
-    if (isLatched.current) {
+  const lookUpText = async (text: string, source: InputSource): Promise<void> => {
+    if (isLookupPending.current) {
       return;
     }
-    isLatched.current = true;
+    isLookupPending.current = true;
     scannedTexts.current.add(text);
     lastText.current = text;
+    setInputSource(source);
     setState({kind: 'lookingUp'});
     const lookup = await lookUpPack(services, text, purpose);
     setState(lookup);
     if (lookup.kind === 'matched' && lookup.matches.length === 1) {
       onSingleMatch(lookup.matches[0], lookup.barcode);
     }
-    isLatched.current = false;
+    isLookupPending.current = false;
   };
 
   return {
     state,
+    inputSource,
     handleScan: text => {
       if (!scannedTexts.current.has(text)) {
-        lookUpText(text);
+        lookUpText(text, 'camera');
       }
     },
-    lookUpText,
-    retryLookup: () => lookUpText(lastText.current),
+    lookUpTypedText: text => lookUpText(text, 'keyboard'),
+    retryLookup: () => lookUpText(lastText.current, inputSource),
   };
 };

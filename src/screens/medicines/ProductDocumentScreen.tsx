@@ -12,8 +12,8 @@ import {createProductRequest} from '../../features/products/productsApi';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {DocumentCacheNotice} from '../../widgets/documents/DocumentCacheNotice';
 import {HtmlDocument} from '../../widgets/documents/HtmlDocument';
-import {CachedDataNotice} from '../../widgets/remote/CachedDataNotice';
 import {RemoteContent} from '../../widgets/remote/RemoteContent';
 
 export const ProductDocumentScreen = ({
@@ -47,7 +47,7 @@ export const ProductDocumentScreen = ({
           />
         )
       }>
-      <CachedDataNotice query={query} />
+      <DocumentCacheNotice query={query} />
       <RemoteContent query={query}>
         {product =>
           html ? (

@@ -63,18 +63,28 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
     }
   };
 
-  const {state, handleScan, lookUpText, retryLookup} = usePackScan(purpose, openMatch);
+  const {state, inputSource, handleScan, lookUpTypedText, retryLookup} = usePackScan(
+    purpose,
+    openMatch,
+  );
   const [dismissedMatches, setDismissedMatches] = useState<PackMatch[]>();
   const isChooserOpen =
     state.kind === 'matched' && state.matches.length > 1 && state.matches !== dismissedMatches;
+  const isTyped = inputSource === 'keyboard';
+  const isBusy = state.kind === 'lookingUp';
+  const statusActions = {onRetry: retryLookup, onSearchByName: openNameSearch};
 
   return (
     <ScrollScreen title={t('title')}>
       <Gutter>
-        <ScanStatus state={state} onRetry={retryLookup} onSearchByName={openNameSearch} />
+        <ScanStatus state={isTyped ? {kind: 'scanning'} : state} {...statusActions} />
       </Gutter>
       <ScannerCamera isPaused={isChooserOpen} onScan={handleScan} />
-      <PackCodeForm isBusy={state.kind === 'lookingUp'} onSubmit={lookUpText} />
+      <PackCodeForm
+        isBusy={isBusy}
+        result={isTyped && !isBusy && <ScanStatus state={state} {...statusActions} />}
+        onSubmit={lookUpTypedText}
+      />
       {state.kind === 'matched' && (
         <PackMatchSheet
           matches={state.matches}

@@ -12,8 +12,8 @@ import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Screen} from '../../shared/ui/layout/Screen';
+import {DocumentCacheNotice} from '../../widgets/documents/DocumentCacheNotice';
 import {HtmlDocument} from '../../widgets/documents/HtmlDocument';
-import {CachedDataNotice} from '../../widgets/remote/CachedDataNotice';
 import {RemoteContent} from '../../widgets/remote/RemoteContent';
 
 export const NewsArticleScreen = ({route}: TabScreenProps<'NewsArticle'>): ReactElement => {
@@ -25,7 +25,7 @@ export const NewsArticleScreen = ({route}: TabScreenProps<'NewsArticle'>): React
 
   return (
     <Screen title={t('article.title')} background="surface">
-      <CachedDataNotice query={query} />
+      <DocumentCacheNotice query={query} />
       <RemoteContent query={query}>
         {article => (
           <>

@@ -2,7 +2,7 @@ import type {NewsSummary} from '@apobell/contract/news';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {formatByline} from '../../features/news/articleFormat';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
@@ -13,6 +13,8 @@ import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {RemoteImage} from '../remote/RemoteImage';
 
 const THUMBNAIL_SIZE = 80;
+/** With less room at the font scale, the headline wraps below the thumbnail. */
+const MIN_HEADLINE_WIDTH = 160;
 
 type NewsRowProps = {
   article: NewsSummary;
@@ -24,6 +26,7 @@ type NewsRowProps = {
 export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement => {
   const {i18n} = useTranslation();
   const {clock} = useDependencies();
+  const {fontScale} = useWindowDimensions();
   const byline = formatByline(article, clock.getTimeZone(), i18n.language);
   const isFeatured = variant === 'featured';
 
@@ -40,9 +43,9 @@ export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement
       ) : (
         <Avatar icon={Newspaper} recordId={article.id} shape="square" size={THUMBNAIL_SIZE} />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isFeatured && {flexBasis: MIN_HEADLINE_WIDTH * fontScale}]}>
         <AppText variant={isFeatured ? 'navigationTitle' : 'rowTitle'}>{article.title}</AppText>
-        <AppText variant="metadata" color="textSecondary">
+        <AppText variant="metadata" color="textSecondary" numberOfLines={2}>
           {byline}
         </AppText>
       </View>
@@ -52,8 +55,8 @@ export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement
 
 const styles = StyleSheet.create({
   row: {gap: SPACING.gutter, paddingHorizontal: SPACING.card, paddingBottom: SPACING.row},
-  compactRow: {flexDirection: 'row', alignItems: 'center'},
+  compactRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   featuredImage: {aspectRatio: 16 / 9},
   thumbnail: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE},
-  texts: {flexShrink: 1, gap: SPACING.tight},
+  texts: {flexGrow: 1, flexShrink: 1, gap: SPACING.tight},
 });

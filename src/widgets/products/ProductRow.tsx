@@ -1,6 +1,6 @@
 import type {ProductSummary} from '@apobell/contract/products';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {formatPackDescription, formatProductIdentity} from '../../features/products/productSummary';
 import {SPACING} from '../../shared/theme/metrics';
@@ -8,20 +8,24 @@ import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 
+/** In points divided by the font scale. Below it, the text needs the whole row. */
+const MIN_WIDTH_FOR_AVATAR = 240;
+
 type ProductRowProps = {product: ProductSummary; onPress: () => void};
 
 export const ProductRow = ({product, onPress}: ProductRowProps): ReactElement => {
+  const {width, fontScale} = useWindowDimensions();
   const details = [formatPackDescription(product), formatProductIdentity(product)].filter(Boolean);
   return (
     <Touchable
       aria-label={[product.name, ...details].join(', ')}
       onPress={onPress}
       style={styles.row}>
-      <Avatar name={product.name} recordId={product.id} />
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+        <Avatar name={product.name} recordId={product.id} />
+      )}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={3}>
-          {product.name}
-        </AppText>
+        <AppText variant="rowTitle">{product.name}</AppText>
         {details.map(detail => (
           <AppText key={detail} variant="metadata" color="textSecondary">
             {detail}

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -10,9 +10,14 @@ import {Button} from '../../shared/ui/buttons/Button';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {Card} from '../../shared/ui/layout/Card';
 
-type PackCodeFormProps = {isBusy: boolean; onSubmit: (code: string) => void};
+type PackCodeFormProps = {
+  isBusy: boolean;
+  /** The result of the lookup. It is shown by the button, where a small screen is scrolled to. */
+  result: ReactNode;
+  onSubmit: (code: string) => void;
+};
 
-export const PackCodeForm = ({isBusy, onSubmit}: PackCodeFormProps): ReactElement => {
+export const PackCodeForm = ({isBusy, result, onSubmit}: PackCodeFormProps): ReactElement => {
   const {t} = useTranslation('scanner');
   const schema = z.object({
     code: z.string().refine(code => parsePackBarcode(code) !== null, t('entry.invalid')),
@@ -37,6 +42,7 @@ export const PackCodeForm = ({isBusy, onSubmit}: PackCodeFormProps): ReactElemen
         returnKeyType="search"
         onSubmitEditing={() => submitForm()}
       />
+      {result}
       <Button variant="tinted" title={t('entry.submit')} isBusy={isBusy} onPress={submitForm} />
     </Card>
   );
