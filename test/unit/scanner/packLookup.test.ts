@@ -58,3 +58,11 @@ it('matches a cached product while offline', async () => {
 
   expect(lookup.matches).toEqual([{kind: 'product', record: PRODUCT}]);
 });
+
+it('matches the product when a scanned vaccine is not in the vaccine list', async () => {
+  const {services} = await createTestServices({routes: createProductRoutes([PRODUCT])});
+
+  const lookup = await lookUpPack(services, DATA_MATRIX, 'vaccination');
+
+  expect(lookup.matches).toEqual([{kind: 'product', record: PRODUCT}]);
+});
