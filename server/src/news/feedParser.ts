@@ -7,6 +7,19 @@ import sanitizeHtml from 'sanitize-html';
 
 const FEED_TIME_ZONE = 'Europe/Berlin';
 
+/** Spellings that feeds use although RFC 822 does not allow them. */
+const DATE_REPLACEMENTS: [RegExp, string][] = [
+  [/^[a-z]+\.?,\s*/i, ''],
+  [/ (Mär|Mrz) /, ' Mar '],
+  [/ Mai /, ' May '],
+  [/ Okt /, ' Oct '],
+  [/ Dez /, ' Dec '],
+  [/ (CEST|MESZ)$/, ' +0200'],
+  [/ (CET|MEZ)$/, ' +0100'],
+  [/ UTC$/, ' +0000'],
+  [/ ([+-]\d\d):(\d\d)$/, ' $1$2'],
+];
+
 /** One item as the publisher wrote it: nothing is validated or sanitised. */
 export type FeedItem = {
   guid?: string;
@@ -23,6 +36,8 @@ type ParsedFeed<Format> = Extract<ReturnType<typeof parseFeed<string>>, {format:
 type RssItem = NonNullable<ParsedFeed<'rss'>['items']>[number];
 type AtomEntry = NonNullable<ParsedFeed<'atom'>['entries']>[number];
 type AtomText = {value?: string; type?: string};
+
+const decodeText = (html: string): string => decodeHTML(html).replace(/\s+/g, ' ').trim();
 
 const findInlineImageUrl = (html: string): string | undefined => {
   let imageUrl: string | undefined;
@@ -51,7 +66,7 @@ const convertRssItem = (item: RssItem): FeedItem => {
   const html = item.content?.encoded ?? item.description ?? '';
   return {
     guid: item.guid?.value,
-    title: item.title && decodeHTML(item.title),
+    title: item.title && decodeText(item.title),
     date: item.pubDate ?? item.dc?.dates?.[0],
     link: item.link,
     imageUrl: findImageUrl(item, item.enclosures ?? [], html),
@@ -63,7 +78,7 @@ const convertToHtml = ({value = '', type}: AtomText = {}): string =>
   type?.includes('html') ? value : escapeText(value);
 
 const convertToPlainText = (text?: AtomText): string | undefined =>
-  text && decodeHTML(sanitizeHtml(convertToHtml(text), {allowedTags: []}));
+  text && decodeText(sanitizeHtml(convertToHtml(text), {allowedTags: []}));
 
 const convertAtomEntry = (entry: AtomEntry): FeedItem => {
   const html = convertToHtml(entry.content) || convertToHtml(entry.summary);
@@ -110,12 +125,10 @@ export const parseNewsFeed = (xml: string): Feed => {
 
 /** Reads ISO 8601, RFC 822 and German dates. A time with no zone is German time. */
 export const parseFeedDate = (text: string): Date | null => {
-  const rfcText = text.replace(/\b(CEST|MESZ)$/, '+0200').replace(/\b(CET|MEZ)$/, '+0100');
-  const date = moment.tz(
-    rfcText.replace(/^[a-z]+,\s*/i, ''),
-    [moment.ISO_8601, moment.RFC_2822],
-    true,
-    FEED_TIME_ZONE,
+  const rfcText = DATE_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
   );
+  const date = moment.tz(rfcText, [moment.ISO_8601, moment.RFC_2822], true, FEED_TIME_ZONE);
   return date.isValid() ? date.toDate() : parseDateTimeCell(text, FEED_TIME_ZONE);
 };

@@ -63,6 +63,12 @@ it('adds nothing when a feed without guids is imported twice', async () => {
   expect(await listArticles()).toHaveLength(1);
 });
 
+it('joins a title that spans several lines', async () => {
+  await importXml(buildRss(buildItem({title: 'Grippe:\n    was hilft'})));
+
+  expect((await getFirstArticle()).title).toBe('Grippe: was hilft');
+});
+
 it('reads an Atom entry', async () => {
   await importXml(`<feed xmlns="http://www.w3.org/2005/Atom"><title>Amt</title><entry><id>1</id>
     <title type="html">Husten &amp;amp; &lt;b&gt;Schnupfen&lt;/b&gt;</title><link href="https://example.org/1"/>
@@ -153,9 +159,15 @@ it.each([
 
 it.each([
   'Mon, 11 Jan 2027 09:00:00 GMT',
+  'Mon, 11 Jan 2027 09:00:00 UTC',
+  'Mon, 11 Jan 2027 10:00:00 +01:00',
   'Mo, 11 Jan 2027 10:00:00 CET',
   '2027-01-11T10:00:00+01:00',
   '11.01.2027 10:00',
 ])('reads the date %s', text => {
   expect(parseFeedDate(text)).toEqual(new Date('2027-01-11T09:00:00Z'));
+});
+
+it('reads a date with a German month name', () => {
+  expect(parseFeedDate('Mi, 30 Dez 2026 10:00:00 +0100')).toEqual(new Date('2026-12-30T09:00:00Z'));
 });
