@@ -22,7 +22,10 @@ module.exports = {
     '\\.(m?js|tsx?)$': '<rootDir>/test/support/lazyImportTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-  moduleNameMapper: {'^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src'},
+  moduleNameMapper: {
+    '^lucide-react-native/icons/': '<rootDir>/test/support/emptyIcon.ts',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
   testTimeout: 180_000,
   maxWorkers: '100%',
 };
