@@ -1,6 +1,6 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
-import {getNameWithStrength} from '../medications/productPrefill';
+import {getMedicationName, getNameWithStrength} from '../medications/productPrefill';
 import {DAY_PERIODS, type PlanMedication} from './medicationPlan';
 import {SECTION_TITLES} from './planCodes';
 
@@ -23,10 +23,13 @@ export const formatPlanDosage = ({doses, dosingText, unit}: PlanMedication): str
 export const findRowName = (row: PlanMedication, product?: ProductSummary): string | undefined => {
   const strengths = row.substances.map(({strength}) => strength);
   if (row.name) {
-    const strength = joinTexts(strengths, ' / ') || (product?.strength ?? null);
-    return getNameWithStrength({name: row.name.replaceAll('\n', ' '), strength});
+    const name = row.name.replaceAll('\n', ' ');
+    const strength = joinTexts(strengths, ' / ') || null;
+    return product && !strength
+      ? getMedicationName({...product, name})
+      : getNameWithStrength({name, strength});
   }
-  return formatSubstances(row) || (product && getNameWithStrength(product));
+  return formatSubstances(row) || (product && getMedicationName(product));
 };
 
 /** Stands in for a name until the user or the catalogue supplies one. */

@@ -1,6 +1,7 @@
-import type {Product} from '@apobell/contract/products';
+import type {Product, ProductSummary} from '@apobell/contract/products';
 
 import {parseDecimalInput} from '../../shared/numbers/decimalInput';
+import {getLabelStrength} from '../products/labelStrength';
 import type {StandardDoseUnit} from './medication';
 
 export type ProductPrefill = {name: string; doseUnit: StandardDoseUnit; packAmount: number | null};
@@ -55,6 +56,9 @@ export const getNameWithStrength = ({
     ? name
     : `${name} ${strength}`;
 
+export const getMedicationName = (product: ProductSummary): string =>
+  getNameWithStrength({name: product.name, strength: getLabelStrength(product)});
+
 const getFormUnit = (formText: string): StandardDoseUnit =>
   UNITS_BY_FORM.find(([pattern]) => pattern.test(formText))?.[1] ?? 'unit';
 
@@ -65,7 +69,7 @@ export const findPieceUnit = (formText: string): StandardDoseUnit | undefined =>
 export const getProductPrefill = (product: Product): ProductPrefill => {
   const doseUnit = getFormUnit(product.form ?? product.name);
   return {
-    name: getNameWithStrength(product),
+    name: getMedicationName(product),
     doseUnit,
     packAmount: parsePackAmount(product.packSize ?? '', doseUnit),
   };

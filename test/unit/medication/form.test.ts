@@ -110,6 +110,7 @@ describe('a product', () => {
   it.each([
     ['Dolvara', 'Dolvara 400 mg'],
     ['Dolvara 400 akut', 'Dolvara 400 akut'],
+    ['Dolvara Lysin 684 mg', 'Dolvara Lysin 684 mg'],
   ])('named %s is entered as %s', (name, expected) => {
     expect(getProductPrefill({...PRODUCT, name}).name).toBe(expected);
   });
