@@ -93,7 +93,9 @@ export const Sheet = ({
               aria-label={title}
               onAccessibilityEscape={onClose}
               style={[styles.content, {paddingBottom: insets.bottom + SPACING.card}]}>
-              <View style={[styles.handle, {backgroundColor: colors.surfaceStrong}]} />
+              {isDraggable && (
+                <View style={[styles.handle, {backgroundColor: colors.surfaceStrong}]} />
+              )}
               <View style={styles.header}>
                 <View ref={titleRef} accessible role="heading" style={styles.title}>
                   <AppText variant="sheetTitle" isCentered>
