@@ -38,3 +38,15 @@ it.each(['de', 'en'])('has each iOS permission text in the language %s', languag
 
   expect(translatedKeys).toEqual(findMatches('ios/Apobell/Info.plist', /(\w+UsageDescription)/g));
 });
+
+it("compiles the iOS class that provides the app's native module", () => {
+  const [moduleName] = findMatches('src/native/specs/NativeSystemServices.ts', /<Spec>\('(\w+)'/g);
+  const {codegenConfig} = JSON.parse(readFileSync('package.json', 'utf8'));
+
+  const compiledNames = findMatches(
+    'ios/Apobell.xcodeproj/project.pbxproj',
+    /(\S+)\.mm in Sources \*\/,/g,
+  );
+
+  expect(compiledNames).toEqual([codegenConfig.ios.modulesProvider[moduleName]]);
+});
