@@ -2,11 +2,11 @@ import {readdirSync, readFileSync} from 'node:fs';
 
 import {bfarmImporter} from '../../server/src/products/bfarm/bfarmImporter';
 import {parseMedicationPlan} from '../../src/features/medicationPlans/medicationPlanParser';
-import {PERIOD_TIMES_SETTING} from '../../src/features/medicationPlans/periodTimes';
 import {assemblePlan} from '../../src/features/medicationPlans/planPages';
+import {reviewPlan} from '../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../src/features/medicationPlans/planSaving';
 import {listMedications} from '../../src/features/medications/medicationRepository';
-import {ANNA} from '../support/profileBuilders';
+import {buildPlanImport} from '../support/planBuilders';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';
 import {startTestBrowser} from '../support/testBrowser';
@@ -39,14 +39,7 @@ describe.each(SAMPLES)('$name', ({text}) => {
     const plan = assemblePlan(
       page.pageCount === 1 ? [page] : pages.filter(({planId}) => planId === page.planId),
     );
-    const planImport = {
-      plan,
-      products: [],
-      profile: ANNA,
-      times: PERIOD_TIMES_SETTING.defaultValue,
-      edits: {},
-      continuations: {},
-    };
+    const planImport = buildPlanImport(plan);
 
     await saveMedicationPlan(services, planImport);
     await saveMedicationPlan(services, planImport);
@@ -59,14 +52,43 @@ describe.each(SAMPLES)('$name', ({text}) => {
   });
 });
 
+// Model-labelled from each plan's text: the 1-based rows that are taken every day without a condition.
+it.each([
+  ['0002', [1, 2]],
+  ['0003', [1, 3, 4, 5, 7]],
+  ['0004', [1, 2, 3]],
+  ['0005b', []],
+  ['0010', [1, 2, 3, 4, 5, 6]],
+  ['v2.8', [1, 2, 3]],
+])('gives sample %s a daily schedule in rows %j only', (sampleId, expectedRowNumbers) => {
+  const plan = parseMedicationPlan(SAMPLES.find(({name}) => name.includes(sampleId)).text);
+
+  const {rows} = reviewPlan(
+    buildPlanImport(plan),
+    {medications: [], savedPlan: null},
+    '2027-01-11',
+  );
+
+  expect(
+    rows.filter(row => row.medication.frequency?.kind === 'daily').map(row => row.rowIndex + 1),
+  ).toEqual(expectedRowNumbers);
+});
+
 describe('in the browser', () => {
   let api;
   let browser;
+  let preview;
 
   beforeAll(async () => {
     api = await startTestApi();
     await api.importFile(bfarmImporter, listFiles('products', '.zip')[0].path);
     browser = await startTestBrowser(api.url);
+  });
+
+  // The first page load compiles the app, which takes longer than the test itself.
+  beforeAll(async () => {
+    preview = await browser.openPreview();
+    await preview.phone.getByLabel('Name', {exact: true}).waitFor();
   });
 
   afterAll(async () => {
@@ -75,7 +97,7 @@ describe('in the browser', () => {
   });
 
   it('turns the picture of a plan into doses in Today, sending only PZN prefixes', async () => {
-    const {page, phone, consoleErrors} = await browser.openPreview();
+    const {page, phone, consoleErrors} = preview;
     const requestUrls = [];
     page.on(
       'request',

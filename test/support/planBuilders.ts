@@ -1,4 +1,6 @@
+import {PERIOD_TIMES_SETTING} from '../../src/features/medicationPlans/periodTimes';
 import {buildProduct} from './productBuilders';
+import {ANNA} from './profileBuilders';
 
 export const RAMIPRIL = buildProduct({
   id: '01700001',
@@ -47,3 +49,13 @@ export const buildPlanXml = ({
       ...sections,
     ].join(''),
   );
+
+export const buildPlanImport = (plan, overrides = {}) => ({
+  plan,
+  products: [RAMIPRIL],
+  profile: ANNA,
+  times: PERIOD_TIMES_SETTING.defaultValue,
+  edits: {},
+  continuations: {},
+  ...overrides,
+});

@@ -118,6 +118,10 @@ const readRow = (element: XmlElement): PlanRow => {
 const readSection = ({attributes: {t: title, c: code}, children}: XmlElement): PlanRow[] => {
   const titles = new Set([SECTION_TITLES.get(code ?? '') ?? code, title].filter(Boolean));
   const sectionTitle = [...titles].join(': ') || undefined;
+  if (sectionTitle && children.length === 0) {
+    // The heading may be a remark of its own, or its rows may follow on the next page.
+    return [{kind: 'note', sectionTitle, text: sectionTitle}];
+  }
   return children.map(child => ({...readRow(child), sectionTitle}));
 };
 

@@ -9,7 +9,8 @@ import type {
   StandardDoseUnit,
 } from '../medications/medication';
 import {findPieceUnit, PIECE_UNITS} from '../medications/productPrefill';
-import {DAY_PERIODS, type DayPeriod, type PlanMedication, type PlanRow} from './medicationPlan';
+import {DAY_PERIODS, type DayPeriod, type PlanMedication} from './medicationPlan';
+import {hasRestrictiveWording, hasWeeklyWording} from './planRemarks';
 import {formatSubstances} from './planWording';
 
 /** Why a row gets no schedule until the user chooses one. */
@@ -24,26 +25,14 @@ export type PlanDosing = {doses: PeriodDose[]} & (
 );
 
 /** `name` is the medication's name in the app, which the user may have typed. */
-type DosingContext = {product?: ProductSummary; name?: string; nextRow?: PlanRow};
+type DosingContext = {product?: ProductSummary; name?: string; noteText?: string};
 
 /** An allow-list: any other heading may limit its rows to a need, a date or a period. */
 const DAILY_SECTION =
   /^(dauermedikation|selbstmedikation|fertigspritze|anwendung unter die haut|intra(muskuläre|venöse) anwendung)$/i;
 const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
 
-const WEEKLY_WORDING =
-  /w(ö|oe)ch|woche|\bwo\b|week|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend/i;
-
-const TIMING_WORDINGS = [
-  /\b(Mo|Di|Mi|Do|Fr|Sa|So|MO|DI|MI|DO|FR|SA|SO|mo|di|mi|do|fr|sa)\b/,
-  /monat|quartal|jahr|jährlich|tägig|\btagen?\b|\d\.?\s*(tag|tg\b|d\b|wo\b)|\btag\s*\d|jede[nm]\s+\S+\s+tag/i,
-  /wochen\b|jede\s+\S+\s+woche|(\d|zwei|drei|vier)-?(tägl|tgl|wöch)|\b(36|48|72|96)\s*(h|st)/i,
-  /\bwechsel\b|abwechselnd|zyklus|schema|dialyse/i,
-  /bedarf|\bb\.\s?b(ed)?\b|notfall|\bnur (bei|wenn|falls|an)\b|(wenn|falls) (nötig|erforderlich)/i,
-  /paus(e|ier)|abgesetzt|absetzen|ausschleich|befristet|\b\d{1,2}\.\d{1,2}\.|\b(bis|ab)( zum| dem)? \d+\./i,
-];
-
-/** Methotrexate is taken weekly, and daily intake can be fatal. */
+/** Methotrexate, and whatever is timed by it, is taken weekly. Daily methotrexate can be fatal. */
 const WEEKLY_SUBSTANCE = /methotrexat|\bmtx\b|metex|lantarel/i;
 
 const PIECE_UNIT_NAME = 'Stück';
@@ -111,10 +100,10 @@ const parseDoses = (row: PlanMedication): PeriodDose[] => {
 
 const findUnscheduledReason = (
   row: PlanMedication,
-  {product, name, nextRow}: DosingContext,
+  {product, name, noteText}: DosingContext,
 ): UnscheduledReason | undefined => {
   const {weekday, sectionTitle} = row;
-  const remarks = [row.instructions, row.additionalText, row.reason, row.unit].join(' ');
+  const remarks = [row.instructions, row.additionalText, row.reason, row.unit, noteText].join(' ');
   const names = [
     name,
     row.name,
@@ -122,14 +111,10 @@ const findUnscheduledReason = (
     product?.name,
     product?.activeIngredients,
   ].join(' ');
-  // Before a row could carry an additional line, its remarks were put in the following note.
-  const followingNote =
-    nextRow?.kind === 'note' && nextRow.sectionTitle === sectionTitle ? nextRow.text : '';
+  const rowText = `${names} ${remarks}`;
   const hasWeekday = /^[1-7]$/.test(weekday ?? '');
   const mayBeWeekly =
-    isWeeklyRow(row) ||
-    WEEKLY_SUBSTANCE.test(names) ||
-    WEEKLY_WORDING.test(`${names} ${remarks} ${followingNote}`);
+    isWeeklyRow(row) || WEEKLY_SUBSTANCE.test(rowText) || hasWeeklyWording(rowText);
 
   if (row.kind === 'recipe' || row.dosingText !== undefined) {
     return 'freeText';
@@ -143,7 +128,7 @@ const findUnscheduledReason = (
   if (parseDoses(row).length === 0 || !(row.unit ?? findRowPieceUnit(row, product))) {
     return 'unclear';
   }
-  return TIMING_WORDINGS.some(pattern => pattern.test(remarks)) ? 'instructions' : undefined;
+  return hasRestrictiveWording(remarks) || /bedarf/i.test(names) ? 'instructions' : undefined;
 };
 
 /** Free text is never interpreted as a schedule. It can only withhold one. */

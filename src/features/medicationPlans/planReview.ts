@@ -7,6 +7,7 @@ import type {Profile} from '../profiles/profileRepository';
 import type {MedicationPlan} from './medicationPlan';
 import {hasOtherBirthDate, hasPatientName} from './patientMatching';
 import type {PeriodTimes} from './periodTimes';
+import {getRelatedNoteText} from './planRemarks';
 import {
   findSavedPlan,
   listSourcedMedications,
@@ -90,7 +91,7 @@ export const reviewPlan = (
         today,
         stored: matches.get(resolvedRow.rowIndex),
         edit: edits[resolvedRow.rowIndex],
-        nextRow: plan.rows[resolvedRow.rowIndex + 1],
+        noteText: getRelatedNoteText(plan.rows, resolvedRow.rowIndex),
       }),
     ),
     omissions: medications

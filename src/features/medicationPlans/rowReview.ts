@@ -7,7 +7,7 @@ import {
 } from '../medications/medication';
 import {serialiseRegimen} from '../medications/regimenChange';
 import type {ScheduleDescription} from '../medications/scheduleFormat';
-import type {PlanMedication, PlanRow} from './medicationPlan';
+import type {PlanMedication} from './medicationPlan';
 import {type PeriodTimes, toIntakeTimes} from './periodTimes';
 import {
   getDoseUnit,
@@ -48,7 +48,7 @@ type RowContext = {
   today: LocalDate;
   stored?: SourcedMedication;
   edit?: RowEdit;
-  nextRow?: PlanRow;
+  noteText: string;
 };
 
 const createBlankMedication = ({profileId, today}: RowContext): Medication => ({
@@ -77,8 +77,8 @@ const createBlankMedication = ({profileId, today}: RowContext): Medication => ({
  * A schedule that the user chose depends on all of the row's text, not only on its amounts.
  * The key ignores the catalogue, so that a scan gives the same key offline.
  */
-const getDosingKey = (row: PlanMedication, nextRow?: PlanRow): string => {
-  const dosing = getPlanDosing(row, {nextRow});
+const getDosingKey = (row: PlanMedication, noteText: string): string => {
+  const dosing = getPlanDosing(row, {noteText});
   return JSON.stringify(dosing.frequency ? [dosing, row.unit] : {...row, pzn: undefined});
 };
 
@@ -99,26 +99,28 @@ const getPlanSchedule = (
   endDate: stored && !isPastEndDate(stored, today) ? stored.endDate : null,
 });
 
-/** The stored name stays unless it is the fallback or the plan's own name has changed. */
+/** The stored name stays unless it is the fallback or may describe another medicine. */
 const findName = ({row, product}: ResolvedRow, stored?: SourcedMedication): string | undefined => {
   const earlierRow = stored?.source?.row;
+  // A pack that the catalogue did not resolve may have another strength than the stored name.
+  const isUnknownPack =
+    row.pzn && !product && ![earlierRow?.pzn, stored?.productId].includes(row.pzn);
   const isOutdated =
     earlierRow &&
-    (stored.name === getFallbackName(earlierRow) || findRowName(earlierRow) !== findRowName(row));
+    (isUnknownPack ||
+      stored.name === getFallbackName(earlierRow) ||
+      findRowName(earlierRow) !== findRowName(row));
   return stored && !isOutdated ? stored.name : findRowName(row, product);
 };
 
 export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowReview => {
   const {row, product} = resolvedRow;
-  const {stored, edit, today} = context;
+  const {stored, edit, today, noteText} = context;
   const source = stored?.source;
   const base = stored ?? createBlankMedication(context);
   const name = edit?.name ?? findName(resolvedRow, stored);
-  const dosing = withholdDailyDosing(
-    getPlanDosing(row, {product, name, nextRow: context.nextRow}),
-    stored,
-  );
-  const dosingKey = getDosingKey(row, context.nextRow);
+  const dosing = withholdDailyDosing(getPlanDosing(row, {product, name, noteText}), stored);
+  const dosingKey = getDosingKey(row, noteText);
   // A row that was saved without its name can turn out to be a weekly medicine.
   const isNewlyWeekly =
     dosing.unscheduledReason === 'weekly' &&

@@ -90,6 +90,23 @@ it.each([
   'bei Bedarf',
   'bis 3.2.',
   'derzeit pausiert',
+  'bei Schmerzen',
+  'bei RR über 180',
+  'wenn übel',
+  'n. Bed.',
+  'max. 3x täglich',
+  'im Anfall',
+  'vor dem Sport',
+  '1x mtl.',
+  '1 x wö.',
+  'jd. 2. T.',
+  'am Tag nach der Spritze',
+  '24h nach MTX',
+  'on Mondays',
+  'nach INR',
+  'einmalig',
+  'nicht mehr einnehmen',
+  'bis Ende Januar',
 ])('gives no schedule with the advice "%s"', i => {
   expect(getPlanDosing(parseRow({i}), {}).frequency).toBeNull();
 });
@@ -99,6 +116,11 @@ it.each([
   'täglich zum Mittagessen',
   'Einstichstelle wechseln',
   'alle 12 Stunden',
+  'bei den Mahlzeiten',
+  'vor dem Frühstück',
+  'Diät einhalten',
+  '1 täglich',
+  'nicht mit Milch einnehmen',
 ])('keeps a daily schedule with the advice "%s"', i => {
   expect(getPlanDosing(parseRow({i}), {}).frequency).toEqual({kind: 'daily'});
 });
@@ -107,10 +129,8 @@ it('gives no weekly schedule to a dose that is due every two weeks', () => {
   expect(getPlanDosing(parseRow({wo: 1, i: 'alle 2 Wochen'}), {}).frequency).toBeNull();
 });
 
-it('gives no schedule when the following note names a weekday', () => {
-  const nextRow = {kind: 'note', text: 'Nur am Sonntag einnehmen'};
-
-  expect(getPlanDosing(parseRow(), {nextRow}).unscheduledReason).toBe('weekly');
+it('gives no schedule when the name says that it is taken as needed', () => {
+  expect(getPlanDosing(parseRow({a: 'Ibuprofen (bei Bedarf)'}), {}).frequency).toBeNull();
 });
 
 it('gives methotrexate no schedule without a weekday', () => {

@@ -28,6 +28,12 @@ describe('parseMedicationPlan', () => {
     ]);
   });
 
+  it('keeps a heading without rows as a note', () => {
+    const {rows} = parsePage({sections: [buildSection([], {t: 'Kein Ibuprofen!'})]});
+
+    expect(rows).toMatchObject([{kind: 'note', text: 'Kein Ibuprofen!'}]);
+  });
+
   it.each(['022', '023', '024', '025', '026', '027', '028'])('accepts version %s', v => {
     expect(parsePage({v}).medications).toHaveLength(1);
   });
@@ -91,6 +97,14 @@ describe('pages', () => {
 
   it('continues a section across a page break', () => {
     expect(assemblePlan([firstPage, secondPage]).rows[1].sectionTitle).toBe(
+      'Wöchentliche Anwendung',
+    );
+  });
+
+  it('applies a heading at the end of a page to the rows of the next', () => {
+    const page = parsePage({a: 1, z: 2, sections: [buildSection([], {c: 425})]});
+
+    expect(assemblePlan([page, secondPage]).rows.at(-1).sectionTitle).toBe(
       'Wöchentliche Anwendung',
     );
   });

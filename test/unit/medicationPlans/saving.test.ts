@@ -8,6 +8,7 @@ import {endMedication, pauseMedication} from '../../../src/features/medications/
 import {listMedications} from '../../../src/features/medications/medicationRepository';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {
+  buildPlanImport,
   buildPlanXml,
   buildRow,
   buildSection,
@@ -28,15 +29,8 @@ beforeEach(async () => {
   app = await createTestServices({profiles: [ANNA, BEN]});
 });
 
-const buildImport = (planOptions = {}, overrides = {}) => ({
-  plan: parseMedicationPlan(buildPlanXml(planOptions)),
-  products: [RAMIPRIL],
-  profile: ANNA,
-  times: PERIOD_TIMES_SETTING.defaultValue,
-  edits: {},
-  continuations: {},
-  ...overrides,
-});
+const buildImport = (planOptions = {}, overrides = {}) =>
+  buildPlanImport(parseMedicationPlan(buildPlanXml(planOptions)), overrides);
 
 const savePlan = (...options) => saveMedicationPlan(app.services, buildImport(...options));
 const saveRow = attributes => savePlan({rows: [buildRow(attributes)]});
@@ -76,6 +70,16 @@ describe('a first plan', () => {
       {name: 'Ramipril 5 mg', frequency: null, intakeAdvice: 'nach Messwert (Stück)'},
       {name: 'Zinkpaste', frequency: null, intakeAdvice: 'dünn auftragen'},
     ]);
+  });
+
+  it.each([
+    ['below', [buildRow(), buildRow(), '<X t="Nur am Sonntag einnehmen"/>']],
+    ['two rows below', [buildRow(), buildRow(), '<X t="Mit Wasser"/><X t="Nur bei Bedarf"/>']],
+    ['above', [buildRow(), buildRow(), '<X t="Nur bei Bedarf:"/>', buildRow()]],
+  ])('gives the last row no schedule with a restricting note %s it', async (_position, rows) => {
+    const frequencies = (await readReview({rows})).rows.map(row => row.medication.frequency);
+
+    expect([frequencies[0], frequencies.at(-1)]).toEqual([{kind: 'daily'}, null]);
   });
 
   it('keeps a free-text heading in the intake advice', async () => {
@@ -241,6 +245,14 @@ describe('a later plan', () => {
     await savePlan();
 
     expect(await readMedications()).toMatchObject([{name: 'Ramipril 5 mg'}]);
+  });
+
+  it("drops the earlier pack's strength from the name when the new PZN is unresolved", async () => {
+    await saveRow({a: 'Ramipril'});
+
+    await saveRow({a: 'Ramipril', p: 9});
+
+    expect(await readMedications()).toMatchObject([{name: 'Ramipril', productId: '00000009'}]);
   });
 
   it('stops a daily schedule when a row saved offline turns out to be methotrexate', async () => {
