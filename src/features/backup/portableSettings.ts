@@ -1,3 +1,4 @@
+import {PERIOD_TIMES_SETTING} from '../medicationPlans/periodTimes';
 import {FAVOURITE_PHARMACY_SETTING} from '../pharmacies/favouritePharmacySetting';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
 import {MEDICINE_NAMES_SETTING} from '../reminders/reminderSettings';
@@ -9,6 +10,7 @@ const PORTABLE_SETTINGS = [
   FAVOURITE_PHARMACY_SETTING,
   LANGUAGE_SETTING,
   MEDICINE_NAMES_SETTING,
+  PERIOD_TIMES_SETTING,
   THEME_SETTING,
 ];
 
