@@ -1,8 +1,8 @@
 import type {SqlReader} from '../../shared/database/database';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import type {DiaryPeriod} from '../diaries/diaryPeriod';
-import {getMedicationStatus, type Medication} from '../medications/medication';
-import {listMedications} from '../medications/medicationRepository';
+import {listSourcedMedications, type SourcedMedication} from '../medicationPlans/planRepository';
+import {getMedicationStatus} from '../medications/medication';
 import {isDiarySection, type ReportSection} from './reportScope';
 
 export const MAX_PDF_ENTRY_COUNT = 10_000;
@@ -17,8 +17,8 @@ export const listCurrentMedications = async (
   reader: SqlReader,
   profileId: string,
   today: LocalDate,
-): Promise<Medication[]> =>
-  (await listMedications(reader, profileId)).filter(
+): Promise<SourcedMedication[]> =>
+  (await listSourcedMedications(reader, {profileId})).filter(
     medication => getMedicationStatus(medication, today) !== 'ended',
   );
 

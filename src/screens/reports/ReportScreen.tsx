@@ -70,7 +70,7 @@ export const ReportScreen = (): ReactElement => {
       footer={
         sections.length > 0 && (
           <Button
-            title={t('sharePdf')}
+            title={t(fileShare.isPending ? 'creatingFile' : 'sharePdf')}
             icon={Share}
             isBusy={fileShare.isPending}
             isDisabled={overview.isPlaceholderData}

@@ -1,3 +1,5 @@
+import {parseMedicationPlan} from '../../../src/features/medicationPlans/medicationPlanParser';
+import {saveMedicationPlan} from '../../../src/features/medicationPlans/planSaving';
 import {wrapLines} from '../../../src/features/reports/pdf/lineWrapping';
 import {createPdfFile} from '../../../src/features/reports/reportFiles';
 import {exceedsPdfLimit, readReportOverview} from '../../../src/features/reports/reportOverview';
@@ -9,6 +11,7 @@ import {
 } from '../../support/diaryBuilders';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {readPdfPages} from '../../support/pdfText';
+import {buildPlanImport, buildPlanXml, buildRow, buildSection} from '../../support/planBuilders';
 import {ANNA, BEN, buildProfile} from '../../support/profileBuilders';
 import {buildReportScope} from '../../support/reportBuilders';
 import {createTestServices} from '../../support/testServices';
@@ -117,6 +120,15 @@ it('leaves out a medication that has ended', async () => {
 
   expect(text).toContain('Ramipril|Every day:|1 tablet at 08:00');
   expect(text).not.toContain('Amoxicillin');
+});
+
+it("prints the plan's dosage for a scanned medication without a schedule", async () => {
+  const xmlText = buildPlanXml({sections: [buildSection([buildRow()], {c: 411})]});
+  await saveMedicationPlan(services, buildPlanImport(parseMedicationPlan(xmlText)));
+
+  expect(await renderText(['medications'])).toContain(
+    'On the medication plan:|Bedarfsmedikation|1 – 0 – 0 – 0 Stück',
+  );
 });
 
 it('keeps path separators out of the file name', async () => {

@@ -2,6 +2,8 @@ import type {TFunction} from 'i18next';
 
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDate} from '../../../shared/datetime/dateFormat';
+import type {SourcedMedication} from '../../medicationPlans/planRepository';
+import {formatPlanDosage} from '../../medicationPlans/planWording';
 import {isRecurring, type Medication} from '../../medications/medication';
 import {
   formatDosage,
@@ -28,6 +30,21 @@ const formatSchedule = (medication: Medication, t: TFunction<'medication'>): str
       )
     : formatScheduleSummary(medication, t);
 
+/** Without a schedule, the plan's wording is all that is known about the dose. */
+const formatPlanWording = (
+  {frequency, source}: SourcedMedication,
+  t: TFunction<'reports'>,
+): string | null => {
+  if (frequency !== null || !source?.isListed) {
+    return null;
+  }
+  const {row} = source;
+  const wording = joinLines(row.sectionTitle ?? null, formatPlanDosage(row));
+  return wording
+    ? joinLines(t(row.weekday ? 'pdf.weeklyPlanWording' : 'pdf.planWording'), wording)
+    : null;
+};
+
 /** Paused medications have a table of their own, so that nobody reads them as being taken. */
 export const readMedicationTables = async (
   reader: SqlReader,
@@ -48,7 +65,8 @@ export const readMedicationTables = async (
       .filter(medication => medication.status === status)
       .map(medication => [
         medication.name,
-        joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication)),
+        formatPlanWording(medication, t) ??
+          joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication)),
         joinLines(medication.intakeAdvice, medication.notes),
       ]),
   }));

@@ -16,6 +16,8 @@ const HEADING_HEIGHT = 26;
 const SECTION_GAP = 12;
 const FOOTNOTE_HEIGHT = 20;
 const PAGE_HEADER_Y = 38;
+/** Saving compresses each page, and yields to the interface after this many PDF objects. */
+const OBJECTS_PER_TICK = 10;
 
 const drawTitleCard = (writer: PageWriter, {title, profileName, subtitle}: ReportContent): void => {
   const {y, padding, nameOffset, nameLineHeight, subtitleHeight} = TITLE_CARD;
@@ -33,7 +35,7 @@ const drawTitleCard = (writer: PageWriter, {title, profileName, subtitle}: Repor
   writer.cursorY = y + height + BLOCK_GAP;
 };
 
-const drawBlock = (writer: PageWriter, block: ReportBlock): void => {
+const drawBlock = async (writer: PageWriter, block: ReportBlock): Promise<void> => {
   switch (block.kind) {
     case 'table':
       return drawTable(writer, block);
@@ -57,14 +59,19 @@ const measureSectionStart = (blocks: ReportBlock[]): number => {
   return HEADING_HEIGHT + Math.max(summaryHeight, TABLE_START_HEIGHT);
 };
 
-const drawSection = (writer: PageWriter, section: ReportContent['sections'][number]): void => {
+const drawSection = async (
+  writer: PageWriter,
+  section: ReportContent['sections'][number],
+): Promise<void> => {
   writer.continuationTitle = null;
   writer.cursorY += SECTION_GAP;
   writer.ensureSpace(measureSectionStart(section.blocks));
   writer.drawText(section.title, 'heading', {x: CONTENT.left, y: writer.cursorY});
   writer.cursorY += HEADING_HEIGHT;
   writer.continuationTitle = section.continuationTitle;
-  section.blocks.forEach(block => drawBlock(writer, block));
+  for (const block of section.blocks) {
+    await drawBlock(writer, block);
+  }
 };
 
 /** Every page names the person, because printed pages get separated. */
@@ -104,10 +111,12 @@ export const renderReportPdf = async (
   });
 
   drawTitleCard(writer, content);
-  content.sections.forEach(section => drawSection(writer, section));
+  for (const section of content.sections) {
+    await drawSection(writer, section);
+  }
   document.getPages().forEach((page, index, pages) => {
     writer.page = page;
     drawPageMargins(writer, content, index + 1, pages.length);
   });
-  return document.save();
+  return document.save({objectsPerTick: OBJECTS_PER_TICK});
 };

@@ -1,3 +1,5 @@
+import {waitForTick} from '@cantoo/pdf-lib';
+
 import type {TableBlock, TableColumn} from '../content/reportBlocks';
 import {BLOCK_GAP, CONTENT, type TextStyle} from './pageStyle';
 import type {PageWriter} from './pageWriter';
@@ -8,6 +10,8 @@ const LINE_HEIGHT = 12;
 const CELL_PADDING = {horizontal: 6, vertical: 3};
 /** A longer row may continue on the next page, since it might not fit on any. */
 const MAX_UNBROKEN_LINE_COUNT = 8;
+/** Rendering and touches wait while rows are drawn, so a long table yields to them. */
+const ROWS_PER_TICK = 200;
 
 /** The most space that a table needs for its title, header and first row. */
 export const TABLE_START_HEIGHT =
@@ -56,7 +60,7 @@ const drawHeader = (writer: PageWriter, columns: ColumnLayout[], tableTitle?: st
 };
 
 /** Repeats the title and the header on each page. A table without rows is left out. */
-export const drawTable = (writer: PageWriter, table: TableBlock): void => {
+export const drawTable = async (writer: PageWriter, table: TableBlock): Promise<void> => {
   if (table.rows.length === 0) {
     return;
   }
@@ -67,7 +71,10 @@ export const drawTable = (writer: PageWriter, table: TableBlock): void => {
     }
   };
 
-  table.rows.forEach((row, rowIndex) => {
+  for (const [rowIndex, row] of table.rows.entries()) {
+    if (rowIndex % ROWS_PER_TICK === 0) {
+      await waitForTick();
+    }
     const cells = columns.map(({style, textWidth}, index) =>
       writer.wrapText(row[index], style, textWidth),
     );
@@ -92,6 +99,6 @@ export const drawTable = (writer: PageWriter, table: TableBlock): void => {
     }
     writer.cursorY += CELL_PADDING.vertical;
     writer.drawRule(writer.cursorY);
-  });
+  }
   writer.cursorY += BLOCK_GAP;
 };

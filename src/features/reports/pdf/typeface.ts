@@ -8,6 +8,11 @@ const MISSING_GLYPH = '□';
 /** Soft hyphens, direction marks, and the joiners and variation selectors of emoji. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F]|\uFE0E|\uFE0F/g;
 
+/** They apply only between characters, and fontkit is slow to decode the tables of each. */
+const DISABLED_FEATURES = Object.fromEntries(
+  ['calt', 'ccmp', 'dnom', 'frac', 'kern', 'mark', 'mkmk', 'numr'].map(tag => [tag, false]),
+);
+
 /** `width` is for a font size of 1. */
 type Glyph = {hexCode: string; width: number};
 
@@ -29,7 +34,7 @@ export const embedTypeface = async (
   fontFile: Uint8Array,
 ): Promise<Typeface> => {
   document.registerFontkit(fontkit);
-  const font = await document.embedFont(fontFile, {subset: true});
+  const font = await document.embedFont(fontFile, {subset: true, features: {...DISABLED_FEATURES}});
   const codePoints = new Set(font.getCharacterSet());
   const glyphs = new Map<string, Glyph>();
 
