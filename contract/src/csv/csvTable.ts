@@ -7,6 +7,8 @@ export type CsvLayout<Column extends string> = {
   /** The header spellings of each column, in addition to its own name. */
   columns: Record<Column, string[]>;
   requiredColumns: NoInfer<Column>[];
+  /** Sets `hasExtraCells` for a shifted row that has no content past the last column. */
+  isRowShifted?: (cells: string[], header: CsvHeader<string>) => boolean;
 };
 
 export type CsvRow<Column extends string> = {
@@ -21,6 +23,8 @@ export type CsvRow<Column extends string> = {
 export type CsvTable<Column extends string> = {
   /** The header text of each column that the file has. */
   headers: Partial<Record<Column, string>>;
+  /** The header text, or else the 1-based number, of each unknown column that has content. */
+  ignoredHeaders: string[];
   rows: CsvRow<Column>[];
 };
 
@@ -126,7 +130,8 @@ export const parseCsvTable = <Column extends string>(
 ): CsvTable<Column> => {
   // Papa Parse accepts only one kind of line ending per file.
   const text = fileText.replace(/\r\n?/g, '\n');
-  const {delimiter, rowIndex, cells: headerCells, columns} = findHeader(text, layout);
+  const header = findHeader(text, layout);
+  const {delimiter, rowIndex, cells: headerCells, columns} = header;
   const {data, errors} = Papa.parse<string[]>(removeQuotePadding(text, headerCells), {delimiter});
   if (errors.length > 0) {
     const rowNumber = (errors[0].row ?? 0) + 1;
@@ -140,14 +145,22 @@ export const parseCsvTable = <Column extends string>(
       data.length,
     );
   }
-  const rows = data
+  const records = data
     .map((cells, index) => ({cells, rowNumber: index + 1}))
     .slice(rowIndex + 1)
-    .filter(({cells}) => hasContent(cells))
-    .map(({cells, rowNumber}) => ({
+    .filter(({cells}) => hasContent(cells));
+  return {
+    headers: mapCells(data[rowIndex], columns),
+    ignoredHeaders: data[rowIndex].flatMap((cell, index) =>
+      !columns[index] && records.some(({cells}) => cells[index]?.trim())
+        ? cell.trim() || String(index + 1)
+        : [],
+    ),
+    rows: records.map(({cells, rowNumber}) => ({
       rowNumber,
       values: mapCells(cells, columns),
-      hasExtraCells: hasContent(cells.slice(columns.length)),
-    }));
-  return {headers: mapCells(data[rowIndex], columns), rows};
+      hasExtraCells:
+        hasContent(cells.slice(columns.length)) || (layout.isRowShifted?.(cells, header) ?? false),
+    })),
+  };
 };

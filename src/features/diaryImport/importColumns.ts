@@ -76,8 +76,8 @@ const COMMON_HEADERS = {
   systolic: appendUnits(['Systolisch', 'Systole', 'systolic', 'sys'], UNIT_NAMES.bloodPressure),
   diastolic: appendUnits(['Diastolisch', 'Diastole', 'diastolic', 'dia'], UNIT_NAMES.bloodPressure),
   pulse: appendUnits(
-    ['Puls', 'Herzfrequenz', 'pulse', 'pul', 'heart rate'],
-    ['/min', '1/min', 'bpm'],
+    ['Puls', 'Pulsschlag', 'Herzfrequenz', 'pulse', 'pul', 'heart rate'],
+    ['/min', '1/min', 'Schläge/min', 'bpm'],
   ),
   context: ['Gemessen', 'Kontext', 'Mahlzeit', 'measured', 'meal'],
   note: [
@@ -86,6 +86,8 @@ const COMMON_HEADERS = {
     'Bemerkung',
     'Bemerkungen',
     'Anmerkung',
+    'Anmerkungen',
+    'Hinweis',
     'Kommentar',
     'notes',
     'comment',
@@ -100,10 +102,21 @@ const CONTEXT_SPELLINGS: Record<GlucoseContext, RegExp> = {
   bedtime: /^(vor dem schlafen(gehen)?|zur nacht|(at )?bedtime)$/i,
 };
 
+/** Between commas, an unquoted `5,9` would be read as the value 5 with the note `9`. */
+const hasSplitDecimal: CsvLayout<ImportColumn>['isRowShifted'] = (cells, {delimiter, columns}) => {
+  const index = columns.indexOf('reading');
+  return (
+    delimiter === ',' &&
+    /^ *\d+,\d\d?$/.test(`${cells[index]},${cells[index + 1]}`) &&
+    (cells.length > columns.length || columns[index + 1] === 'note')
+  );
+};
+
 /** The required columns have alternatives, so `hasRequiredColumns` checks them. */
 export const createImportLayout = (type: MeasurementType): CsvLayout<ImportColumn> => ({
   columns: {...COMMON_HEADERS, reading: READING_HEADERS[type]},
   requiredColumns: [],
+  isRowShifted: type === 'bloodPressure' ? undefined : hasSplitDecimal,
 });
 
 export const hasRequiredColumns = (type: MeasurementType, headers: ImportCells): boolean =>

@@ -10,6 +10,7 @@ import {addDays} from '../../shared/datetime/localDate';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {toWallClockTime, type WallClockTime} from '../diaries/wallClockTime';
 import type {ImportCells} from './importColumns';
+import {readCell} from './readingCells';
 
 const UNIX_TIMESTAMP = /^\d{10}(\d{3})?$/;
 const UTC_OFFSET = /:\d\d(\.\d+)?(Z|[+-]\d\d(:?\d\d)?)$/;
@@ -24,7 +25,7 @@ const splitDateTime = (text: string): {dateText: string; timeText: string} => {
 };
 
 export const getRecordedAtText = ({date, time, timestamp}: ImportCells): string =>
-  ((date && time) || !timestamp ? `${date ?? ''} ${time ?? ''}` : timestamp)
+  ((date && time) || !timestamp ? `${date ?? ''} ${readCell(time)}` : timestamp)
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -48,6 +48,7 @@ export const DiaryImportScreen = ({
     navigation.goBack();
   };
 
+  const ignoredHeaders = preview?.file.table.ignoredHeaders ?? [];
   const mainAction = preview?.accepted.length
     ? {
         title: t('import.submit', {count: preview.accepted.length}),
@@ -80,6 +81,17 @@ export const DiaryImportScreen = ({
         </Gutter>
       )}
       {!preview && errorMessage === null && <Footnote text={t('import.introduction')} />}
+      {ignoredHeaders.length > 0 && (
+        <Gutter>
+          <Banner
+            tone="warning"
+            message={t('import.ignoredColumns', {
+              count: ignoredHeaders.length,
+              names: ignoredHeaders.join(', '),
+            })}
+          />
+        </Gutter>
+      )}
       {preview?.needsDefaultContext && (
         <DefaultContextCard value={preview.defaultContext} onChange={chooseDefaultContext} />
       )}

@@ -59,6 +59,8 @@ it.each([
   ['bloodSugar', 'Datum;BZ in mmol/l;Kontext\n5.1.2027;25;nüchtern', {glucoseMgPerDl: 450}],
   ['bloodSugar', 'Datum;Wert;Einheit;Kontext\n5.1.2027;25;mg/dL;nüchtern', {glucoseMgPerDl: 25}],
   ['weight', 'Datum;Gewicht\n5.1.2027;72,36 kg', {weightKg: 72.4}],
+  ['weight', 'Date,kg,BMI\n5.1.2027,70,24', {weightKg: 70}],
+  ['weight', 'Date;Time;kg\n5.1.2027;-;70', {recordedAt: '2027-01-05T00:00'}],
   ['weight', 'Date,Weight (lbs)\n2027-01-05,160', {weightKg: 72.6}],
 ])('reads %s from %j', async (type, text, expectedEntry) => {
   expect(await listAcceptedEntries(type, text)).toMatchObject([expectedEntry]);
@@ -76,7 +78,9 @@ it.each([
   ['weight', 'Date;kg\n01/02/2026;70', 'date', /could be swapped/],
   ['weight', 'Date;kg\n31.02.2026;70', 'date', /Write the date and time/],
   ['weight', 'Date;kg\n11.01.2027 10:01;70', 'date', /future/],
-  ['weight', 'Date,kg\n5.1.2027,70,5', null, /more cells/],
+  ['weight', 'Date,kg\n5.1.2027,70,5', null, /decimal commas/],
+  ['weight', 'Date,kg,Note\n5.1.2027,70,5', null, /decimal commas/],
+  ['bloodSugar', 'Date,mmol/L,Insulin\n5.1.2027,5,9,', null, /decimal commas/],
 ])('refuses the %s row of %j', async (type, text, field, message) => {
   expect((await previewImport(phone, type, text)).refused).toMatchObject([
     {rowNumber: 2, field, message: expect.stringMatching(message)},
@@ -101,6 +105,18 @@ it.each([
   const error = await previewImport(phone, 'weight', content).catch(reason => reason);
 
   expect(formatFileError(error, createI18n('en').getFixedT(null, 'reports'))).toMatch(message);
+});
+
+it('names the unknown columns that have content', async () => {
+  const {file} = await previewImport(phone, 'weight', 'Date;kg;Mood;Fat;\n5.1.2027;70;good;;x');
+
+  expect(file.table.ignoredHeaders).toEqual(['Mood', '5']);
+});
+
+it('stores the text after a NUL character in a note', async () => {
+  await importText('weight', 'Date;kg;Note\n5.1.2027;70;before \0after');
+
+  expect(await listEntryContents(phone.services, 'weight')).toMatchObject([{note: 'before after'}]);
 });
 
 it('applies the chosen context only to rows without one', async () => {
