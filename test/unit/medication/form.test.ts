@@ -89,6 +89,7 @@ describe('a product', () => {
     strength: '400 mg',
     form: 'Filmtablette',
     packSize: '20 St',
+    activeIngredients: ['Ibuprofen'],
     intakeAdvice: 'With water',
   };
 
