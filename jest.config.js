@@ -18,7 +18,6 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   transform: {
-    '<rootDir>/(test|src/native)/.*\\.tsx?$': 'babel-jest',
     '\\.(m?js|tsx?)$': '<rootDir>/test/support/lazyImportTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
