@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
 import type {Clock} from '../dependencies/deviceServices';
-import {type LocalDate, type LocalTime, MINUTE_MS} from './localDate';
+import {DAY_MS, type LocalDate, type LocalTime, MINUTE_MS} from './localDate';
 
 export type LocalDateTime = {date: LocalDate; time: LocalTime};
 
@@ -26,7 +26,12 @@ export const toLocalDateTime = (instant: Date, timeZone: string): LocalDateTime 
 /** A time that a clock change skips moves forward; a repeated time is its first occurrence. */
 export const toInstant = ({date, time}: LocalDateTime, timeZone: string): Date => {
   const wallTimestamp = Date.parse(`${date}T${time}:00Z`);
-  return new Date(wallTimestamp + getZone(timeZone).parse(wallTimestamp) * MINUTE_MS);
+  const zone = getZone(timeZone);
+  // `parse` scans all clock changes in the zone's history, whereas `utcOffset` is a binary search.
+  const previousDayOffset = zone.utcOffset(wallTimestamp - DAY_MS);
+  const isNearClockChange = previousDayOffset !== zone.utcOffset(wallTimestamp + DAY_MS);
+  const offset = isNearClockChange ? zone.parse(wallTimestamp) : previousDayOffset;
+  return new Date(wallTimestamp + offset * MINUTE_MS);
 };
 
 export const getCurrentLocalDateTime = (clock: Clock): LocalDateTime =>
