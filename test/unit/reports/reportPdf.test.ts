@@ -131,6 +131,13 @@ it("prints the plan's dosage for a scanned medication without a schedule", async
   );
 });
 
+it("prints a plan's free-text dosage once", async () => {
+  const xmlText = buildPlanXml({rows: [buildRow({m: undefined, t: 'nach Messwert'})]});
+  await saveMedicationPlan(services, buildPlanImport(parseMedicationPlan(xmlText)));
+
+  expect((await renderText(['medications'])).match(/nach Messwert/g)).toHaveLength(1);
+});
+
 it('keeps path separators out of the file name', async () => {
   const scope = buildReportScope(services, {profile: buildProfile({name: '../Ayşe Yılmaz'})});
 

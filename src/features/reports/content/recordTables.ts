@@ -63,12 +63,16 @@ export const readMedicationTables = async (
     ],
     rows: medications
       .filter(medication => medication.status === status)
-      .map(medication => [
-        medication.name,
-        formatPlanWording(medication, t) ??
-          joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication)),
-        joinLines(medication.intakeAdvice, medication.notes),
-      ]),
+      .map(medication => {
+        const schedule =
+          formatPlanWording(medication, t) ??
+          joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication));
+        // A plan's free-text heading and dosage are also stored as intake advice.
+        const adviceLines = (medication.intakeAdvice ?? '')
+          .split('\n')
+          .filter(line => !schedule.split('\n').includes(line));
+        return [medication.name, schedule, joinLines(...adviceLines, medication.notes)];
+      }),
   }));
 };
 
