@@ -65,12 +65,15 @@ export const localitySchema = z.object({
   lon: z.number(),
 });
 
-export const pharmacySearchResponseSchema = z.object({
-  localities: z.array(localitySchema),
-  pharmacies: z.array(pharmacySchema),
-  alternativePharmacies: z.array(pharmacySchema),
-  dutyRosterValidUntil: instantSchema.nullable(),
-});
+/** Compiled, since the phone validates some 700 pharmacies in the response for a large city. */
+export const pharmacySearchResponseSchema = z.compile(
+  z.object({
+    localities: z.array(localitySchema),
+    pharmacies: z.array(pharmacySchema),
+    alternativePharmacies: z.array(pharmacySchema),
+    dutyRosterValidUntil: instantSchema.nullable(),
+  }),
+);
 
 export type TimeRange = z.infer<typeof timeRangeSchema>;
 export type OpeningInterval = z.infer<typeof openingIntervalSchema>;

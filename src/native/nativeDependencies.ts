@@ -1,5 +1,4 @@
 import {API_URL, MAPBOX_ACCESS_TOKEN} from '@env';
-import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 
 import type {Dependencies} from '../shared/dependencies/dependencies';
 import {appLifecycle} from './device/appLifecycle';
@@ -24,6 +23,7 @@ import {createDateTimePicker} from './views/dateTime/dateTimePicker';
 import {LinearGradient} from './views/LinearGradient';
 import {createMapView} from './views/map/createMapView';
 import {BarcodeScanner} from './views/scanner/BarcodeScanner';
+import {SheetTextInput} from './views/SheetTextInput';
 import {WebContent} from './views/WebContent';
 
 export const createNativeDependencies = (): Dependencies => ({
@@ -50,6 +50,6 @@ export const createNativeDependencies = (): Dependencies => ({
   dateTimePicker: createDateTimePicker(),
   LinearGradient,
   MapView: createMapView(MAPBOX_ACCESS_TOKEN),
-  SheetTextInput: BottomSheetTextInput,
+  SheetTextInput,
   WebContent,
 });
