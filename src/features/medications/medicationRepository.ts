@@ -36,7 +36,7 @@ export const selectMedications = async (
        stock_thousandths / 1000.0 AS stockCount,
        refill_threshold_thousandths / 1000.0 AS refillThreshold, refill_reminder AS refillReminder,
        threshold_reached_at AS thresholdReachedAt, created_at AS createdAt
-     FROM medications WHERE ${sql} ORDER BY name COLLATE NOCASE, id`,
+     FROM medications WHERE ${sql} ORDER BY name COLLATE NOCASE, rowid`,
     parameters,
   );
   const timeRows = await reader.selectRows<IntakeTimeRow>(
