@@ -1,14 +1,14 @@
 const WRITE_STATEMENT = /^(INSERT|UPDATE|DELETE|COMMIT)/;
 
-/** Wraps the driver so that a test can fail one write of the personal database. */
-export const injectSqlFaults = driver => {
+/** Wraps the driver so that a test can fail one write of the database `databaseName`. */
+export const injectSqlFaults = (driver, databaseName = 'personal') => {
   const {openConnection} = driver;
   let remainingWriteCount = Infinity;
   driver.openConnection = async name => {
     const connection = await openConnection(name);
     return {
       executeSql: async (sql, parameters) => {
-        if (name === 'personal' && WRITE_STATEMENT.test(sql) && remainingWriteCount-- === 0) {
+        if (name === databaseName && WRITE_STATEMENT.test(sql) && remainingWriteCount-- === 0) {
           throw new Error('database or disk is full');
         }
         return connection.executeSql(sql, parameters);
