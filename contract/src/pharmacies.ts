@@ -57,7 +57,7 @@ export const pharmacySchema = z.object({
   nearest: z.boolean().optional(),
 });
 
-export const localitySchema = z.object({
+const localitySchema = z.object({
   name: z.string(),
   postcode: z.string().nullable(),
   district: z.string(),

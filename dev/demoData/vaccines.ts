@@ -4,7 +4,7 @@ import type {Client} from 'pg';
 
 import {saveSource} from '../../server/src/sources/sourceRepository';
 import {readVaccineCatalogue} from '../../server/src/vaccines/vaccineCatalogue';
-import {vaccineImporter} from '../../server/src/vaccines/vaccineImporters';
+import {vaccineImporter} from '../../server/src/vaccines/vaccineImporter';
 
 const CATALOGUE_PATH = path.join(__dirname, '../../server/data/vaccines.json');
 

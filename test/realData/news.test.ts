@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 
 import {newsListSchema} from '@apobell/contract/news';
 
-import {newsImporters} from '../../server/src/news/newsImporters';
+import {newsImporter} from '../../server/src/news/newsImporter';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';
 
@@ -14,7 +14,7 @@ it.each(['bfarm-medizinprodukte-2026-10.xml', 'ndr-gesundheit-heute-2012.xml'])(
     onTestFinished(api.stopApi);
     const filePath = getRealDataPath(`news/${fileName}`);
 
-    await api.importFile(newsImporters[0], filePath);
+    await api.importFile(newsImporter, filePath);
 
     expect(newsListSchema.parse((await api.getJson('/news')).body)).toHaveLength(
       readFileSync(filePath, 'utf8').match(/<item>/g).length,

@@ -47,7 +47,7 @@ export const buildOsmNode = (id, position = BERLIN, tags = {}) => ({
 export const buildOverpassFile = (elements, fields = {}) => JSON.stringify({elements, ...fields});
 
 /** A duty in Berlin from Monday 11 January 2027 to Tuesday. */
-export const buildRosterRow = (overrides = {}) => ({
+const buildRosterRow = (overrides = {}) => ({
   name: 'Stadt-Apotheke',
   street: '',
   postcode: '',
@@ -59,7 +59,7 @@ export const buildRosterRow = (overrides = {}) => ({
   ...overrides,
 });
 
-export const buildRosterCsv = rows => Papa.unparse(rows.map(row => buildRosterRow(row)));
+const buildRosterCsv = rows => Papa.unparse(rows.map(row => buildRosterRow(row)));
 
 /**
  * Registers hooks that give each test an API with the localities above and no pharmacies. The

@@ -3,13 +3,28 @@ import {Command, InvalidArgumentError} from 'commander';
 
 import {parseConfiguration} from '../configuration';
 import {applyMigrations} from '../database/migrations';
+import {dutyImporter} from '../duties/dutyImporter';
 import type {SourceOptions} from '../imports/importer';
 import {runImport} from '../imports/runImport';
-import {newsImporters} from '../news/newsImporters';
-import {pharmacyImporters} from '../pharmacies/pharmacyImporters';
-import {productImporters} from '../products/productImporters';
-import {vaccineImporters} from '../vaccines/vaccineImporters';
+import {localityImporter} from '../localities/localityImporter';
+import {newsImporter} from '../news/newsImporter';
+import {overpassImporter} from '../pharmacies/overpassImporter';
+import {bfarmImporter} from '../products/bfarm/bfarmImporter';
+import {productCsvImporter} from '../products/csv/productCsvImporter';
+import {shortageImporter} from '../shortages/shortageImporter';
+import {vaccineImporter} from '../vaccines/vaccineImporter';
 import {runCommand} from './runCommand';
+
+const IMPORTERS = [
+  localityImporter,
+  overpassImporter,
+  dutyImporter,
+  bfarmImporter,
+  productCsvImporter,
+  shortageImporter,
+  vaccineImporter,
+  newsImporter,
+];
 
 const parseDateOption = (text: string): string => {
   const date = parseDateCell(text);
@@ -23,12 +38,7 @@ const program = new Command('npm run import --').description(
   'Loads reference data into the database at DATABASE_URL.',
 );
 
-for (const importer of [
-  ...pharmacyImporters,
-  ...productImporters,
-  ...vaccineImporters,
-  ...newsImporters,
-]) {
+for (const importer of IMPORTERS) {
   program
     .command(`${importer.kind} <file>`)
     .description(importer.description)

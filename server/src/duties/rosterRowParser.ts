@@ -5,8 +5,9 @@ import type {Duty} from '@apobell/contract/pharmacies';
 
 import {isInGermany} from '../geography/position';
 import {memoiseByText} from '../imports/memoise';
+import {normaliseText} from '../imports/textNormalisation';
 import type {PostcodeLocator} from '../localities/postcodeLocator';
-import {normalisePhone, normalisePostcode, normaliseText} from '../pharmacies/contactDetails';
+import {normalisePhone, normalisePostcode} from '../pharmacies/contactDetails';
 import type {RosterRow} from './formats/rosterFormat';
 import type {RosterPharmacy} from './pharmacyMatching';
 

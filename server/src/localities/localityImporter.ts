@@ -1,7 +1,7 @@
 import {estimateDistanceKm, isInGermany} from '../geography/position';
 import type {Importer} from '../imports/importer';
 import {readInputText} from '../imports/inputFile';
-import {normaliseText} from '../pharmacies/contactDetails';
+import {normaliseText} from '../imports/textNormalisation';
 import {type PostalArea, replaceLocalities} from './localityWriter';
 
 const COLUMN_COUNT = 12;
@@ -29,7 +29,7 @@ const parseArea = (cells: string[]): PostalArea => {
     : area;
 };
 
-const findDefect = (countryCode: string, area: PostalArea): string | null => {
+const findSkipReason = (countryCode: string, area: PostalArea): string | null => {
   if (countryCode !== 'DE') {
     return `country must be DE, received "${countryCode}"`;
   }
@@ -65,9 +65,9 @@ export const localityImporter: Importer = {
         );
       }
       const area = parseArea(cells);
-      const defect = findDefect(cells[0], area);
-      if (defect) {
-        context.reportSkippedRow(index + 1, defect);
+      const skipReason = findSkipReason(cells[0], area);
+      if (skipReason) {
+        context.reportSkippedRow(index + 1, skipReason);
       } else {
         areas.push(area);
       }

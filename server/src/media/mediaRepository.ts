@@ -35,7 +35,7 @@ export const saveImage = async (client: Client, content: Uint8Array): Promise<st
 
 export const findMedia = async (pool: Pool, hash: string): Promise<Media | undefined> => {
   const [media] = await queryRows<Media>(pool, {
-    name: 'find_media',
+    name: 'find-media',
     text: 'SELECT content_type AS "contentType", content FROM media WHERE content_hash = $1',
     values: [hash],
   });

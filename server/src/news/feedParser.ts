@@ -21,7 +21,7 @@ const DATE_REPLACEMENTS: [RegExp, string][] = [
 ];
 
 /** One item as the publisher wrote it: nothing is validated or sanitised. */
-export type FeedItem = {
+type FeedItem = {
   guid?: string;
   title?: string;
   date?: string;

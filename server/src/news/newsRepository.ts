@@ -10,14 +10,14 @@ const SUMMARY_COLUMNS = `id, title, to_json(published_at) AS "publishedAt",
 
 export const listArticles = (pool: Pool): Promise<NewsSummary[]> =>
   queryRows<NewsSummary>(pool, {
-    name: 'list_articles',
+    name: 'list-articles',
     text: `SELECT ${SUMMARY_COLUMNS} FROM news_articles
            ORDER BY published_at DESC, id LIMIT ${NEWS_LIST_LENGTH}`,
   });
 
 export const findArticle = async (pool: Pool, id: string): Promise<NewsItem | undefined> => {
   const [article] = await queryRows<NewsItem>(pool, {
-    name: 'find_article',
+    name: 'find-article',
     text: `SELECT ${SUMMARY_COLUMNS}, body_html AS "bodyHtml", link FROM news_articles WHERE id = $1`,
     values: [id],
   });

@@ -2,13 +2,6 @@ import {z} from 'zod';
 
 type RawText = string | null | undefined;
 
-/** Collapses whitespace and control characters. Returns null for empty text. */
-export const normaliseText = (text: RawText): string | null =>
-  text
-    ?.normalize('NFC')
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim() || null;
-
 /** Restores the leading zero that a spreadsheet drops. */
 export const normalisePostcode = (text: RawText): string | null =>
   /^(?:D-?)?(\d{4,5})$/i.exec(text?.trim() ?? '')?.[1].padStart(5, '0') ?? null;

@@ -1,12 +1,12 @@
 import {z} from 'zod';
 
 import {isInGermany} from '../geography/position';
-import {describeSchemaError} from '../imports/schemaError';
+import {describeSchemaError} from '../imports/skipReasons';
+import {normaliseText} from '../imports/textNormalisation';
 import {
   normaliseEmail,
   normalisePhone,
   normalisePostcode,
-  normaliseText,
   normaliseWebsite,
 } from './contactDetails';
 import type {PharmacyHours, PharmacyInput} from './pharmacyWriter';

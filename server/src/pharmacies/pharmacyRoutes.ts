@@ -2,6 +2,7 @@ import {localityQuerySchema, positionQuerySchema} from '@apobell/contract/pharma
 import {type Context, Hono} from 'hono';
 import type {Pool} from 'pg';
 
+import {sendJsonText} from '../http/jsonResponse';
 import {parseQuery} from '../http/requestValidation';
 import {searchLocalities} from '../localities/localitySearch';
 import {EMPTY_SEARCH_RESULT, searchPharmacies} from './pharmacySearch';
@@ -25,5 +26,5 @@ const searchByLocality = async (pool: Pool, context: Context): Promise<string> =
 export const createPharmacyRoutes = (pool: Pool): Hono =>
   new Hono().get('/', async context => {
     const runSearch = context.req.query('q') === undefined ? searchByPosition : searchByLocality;
-    return context.body(await runSearch(pool, context), 200, {'Content-Type': 'application/json'});
+    return sendJsonText(context, await runSearch(pool, context));
   });

@@ -5,6 +5,7 @@ import {parseDateCell} from '@apobell/contract/csv/dateCell';
 
 import type {ImportContext, Importer} from '../imports/importer';
 import {readInputFile} from '../imports/inputFile';
+import {EXTRA_CELLS_REASON} from '../imports/skipReasons';
 import {parsePznCell} from '../products/pznCell';
 import {replaceShortages, type ShortageRecord} from './shortageWriter';
 
@@ -42,7 +43,7 @@ const parseReport = ({
 }: CsvRow<Column>): ShortageReport | {skipReason: string} => {
   const getCell = (column: Column): string => values[column]?.replace(MISSING_VALUE, '') ?? '';
   if (hasExtraCells) {
-    return {skipReason: 'the row has more cells than the header'};
+    return {skipReason: EXTRA_CELLS_REASON};
   }
   const pzn = parsePznCell(getCell('PZN'));
   if (!pzn) {

@@ -1,5 +1,3 @@
-import {readFile, stat} from 'node:fs/promises';
-
 import {createParameterError, createTextParameter} from '@apobell/contract/fields';
 import {normaliseProductCode} from '@apobell/contract/productCodes';
 import {
@@ -9,7 +7,9 @@ import {
 } from '@apobell/contract/vaccines';
 import {z} from 'zod';
 
-const MAX_FILE_SIZE_BYTES = 2_000_000;
+import {readInputFile} from '../imports/inputFile';
+
+const MAX_FILE_BYTE_COUNT = 2_000_000;
 
 const catalogueSchema = z.object({
   publisher: z.string().min(1),
@@ -55,11 +55,7 @@ const describeIssue = ({issues: [{path, message}]}: z.ZodError): string =>
   path.length > 0 ? `${message} (at ${path.join('.')})` : message;
 
 const readJsonFile = async (filePath: string): Promise<unknown> => {
-  const {size} = await stat(filePath);
-  if (size > MAX_FILE_SIZE_BYTES) {
-    throw new Error(`${filePath} must be at most ${MAX_FILE_SIZE_BYTES} bytes, received ${size}`);
-  }
-  const bytes = await readFile(filePath);
+  const bytes = await readInputFile(filePath, MAX_FILE_BYTE_COUNT);
   try {
     return JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
   } catch (error) {

@@ -2,6 +2,7 @@ import {
   type Database,
   type Migration,
   openDatabase,
+  type SqlReader,
   type Transaction,
   truncateWriteAheadLog,
 } from '../../shared/database/database';
@@ -55,10 +56,7 @@ const splitIntoChunks = (body: string): string[] => {
   return chunks;
 };
 
-const selectKeys = async (
-  reader: Transaction | Database,
-  collection: string,
-): Promise<string[]> => {
+const selectKeys = async (reader: SqlReader, collection: string): Promise<string[]> => {
   const rows = await reader.selectRows<{cache_key: string}>(
     'SELECT cache_key FROM responses WHERE collection = ? ORDER BY rowid DESC',
     [collection],

@@ -46,8 +46,6 @@ export const readHealthSummary = async (
     lowStockCount: activeMedications.filter(isStockLow).length,
     vaccinationCount: vaccinations.length,
     nextVaccination: filterOpenReminders(reminders, vaccinations)[0],
-    latestDiaryEntry: entries.sort((first, second) =>
-      first.recordedAt < second.recordedAt ? 1 : -1,
-    )[0],
+    latestDiaryEntry: entries[0],
   };
 };

@@ -16,7 +16,7 @@ import {selectSchedules} from './scheduleRepository';
 
 export type IntakeState = 'taken' | 'skipped';
 
-export type IntakeLog = {state: IntakeState; loggedAt: string};
+type IntakeLog = {state: IntakeState; loggedAt: string};
 
 export type DueDose = ScheduledDose & {
   /** The result of `getDoseId`. */

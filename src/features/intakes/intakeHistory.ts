@@ -4,7 +4,7 @@ import {toInstant} from '../../shared/datetime/zonedTime';
 import {type AsNeededLog, listAsNeededLogs} from './asNeededIntakes';
 import {type DoseQuery, type DueDose, listDueDoses} from './dueDoses';
 
-export type IntakeCounts = {
+type IntakeCounts = {
   takenCount: number;
   skippedCount: number;
   unrecordedCount: number;
@@ -15,7 +15,7 @@ export type IntakeCounts = {
 /** Both lists are sorted oldest first. The counts cover `doses` only. */
 export type IntakeHistory = IntakeCounts & {doses: DueDose[]; asNeededLogs: AsNeededLog[]};
 
-export const countIntakes = (doses: DueDose[]): IntakeCounts => {
+const countIntakes = (doses: DueDose[]): IntakeCounts => {
   const takenCount = doses.filter(dose => dose.log?.state === 'taken').length;
   const skippedCount = doses.filter(dose => dose.log?.state === 'skipped').length;
   return {

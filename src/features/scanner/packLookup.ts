@@ -11,7 +11,7 @@ import {type PackBarcode, parsePackBarcode} from './packBarcode';
 
 export type PackMatch = {kind: 'product'; record: Product} | {kind: 'vaccine'; record: Vaccine};
 
-export type PackLookupFailure = ApiFailure | 'unreadable';
+type PackLookupFailure = ApiFailure | 'unreadable';
 
 export type PackLookup =
   | {kind: 'matched'; barcode: PackBarcode; matches: PackMatch[]}

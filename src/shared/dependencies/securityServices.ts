@@ -21,7 +21,7 @@ export type SecureStorage = {
 
 export type ScryptCost = {N: number; r: number; p: number};
 
-export type CipherInput = {
+type CipherInput = {
   key: Uint8Array;
   nonce: Uint8Array;
   associatedData: Uint8Array;

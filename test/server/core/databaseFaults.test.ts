@@ -3,6 +3,7 @@ import {pino} from 'pino';
 import {createTemporaryDatabase} from '../../../dev/developmentDatabase';
 import {runWithClient} from '../../../server/src/database/writeTransaction';
 import {startServer} from '../../../server/src/server';
+import {waitForBlockedQuery} from '../../support/databaseLocks';
 import {startDatabaseProxy} from '../../support/databaseProxy';
 
 let database;
@@ -25,17 +26,6 @@ const runWithLockedSources = runWhileLocked =>
     await client.query('BEGIN; LOCK TABLE data_sources');
     return runWhileLocked(client);
   });
-
-const waitForBlockedQuery = client =>
-  vi.waitUntil(
-    async () =>
-      (
-        await client.query(
-          'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-        )
-      ).rowCount,
-    {timeout: 10_000},
-  );
 
 beforeAll(async () => {
   database = await createTemporaryDatabase();

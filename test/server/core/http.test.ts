@@ -1,7 +1,6 @@
 import {pino} from 'pino';
 
 import {seedDemoNews} from '../../../dev/demoData/news/demoNews';
-import {parseConfiguration} from '../../../server/src/configuration';
 import {runWriteTransaction} from '../../../server/src/database/writeTransaction';
 import {startTestApi} from '../../support/testApi';
 
@@ -72,15 +71,4 @@ it('logs only the route pattern, status and duration of a request', async () => 
     status: 200,
     durationMs: expect.any(Number),
   });
-});
-
-it.each([
-  [{}, 'DATABASE_URL is required'],
-  [{DATABASE_URL: 'mysql://localhost/apobell'}, 'DATABASE_URL must start with postgres://'],
-  [
-    {DATABASE_URL: 'postgres://localhost/apobell', PORT: 'http'},
-    'PORT must be between 0 and 65535, received http',
-  ],
-])('refuses the configuration %j', (environment, expectedMessage) => {
-  expect(() => parseConfiguration(environment)).toThrow(expectedMessage);
 });

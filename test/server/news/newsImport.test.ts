@@ -3,11 +3,9 @@ import {createServer} from 'node:http';
 
 import {renderPng} from '../../../dev/demoData/renderPng';
 import {runWithClient} from '../../../server/src/database/writeTransaction';
-import {parseFeedDate} from '../../../server/src/news/feedParser';
-import {newsImporters} from '../../../server/src/news/newsImporters';
+import {newsImporter} from '../../../server/src/news/newsImporter';
 import {startTestApi} from '../../support/testApi';
 
-const [newsImporter] = newsImporters;
 const IMAGE = renderPng('<svg xmlns="http://www.w3.org/2000/svg" width="2" height="2"/>');
 
 const buildItem = ({
@@ -155,19 +153,4 @@ it.each([
   await expect(importXml(xml)).rejects.toThrow();
 
   expect(await listArticles()).toEqual([]);
-});
-
-it.each([
-  'Mon, 11 Jan 2027 09:00:00 GMT',
-  'Mon, 11 Jan 2027 09:00:00 UTC',
-  'Mon, 11 Jan 2027 10:00:00 +01:00',
-  'Mo, 11 Jan 2027 10:00:00 CET',
-  '2027-01-11T10:00:00+01:00',
-  '11.01.2027 10:00',
-])('reads the date %s', text => {
-  expect(parseFeedDate(text)).toEqual(new Date('2027-01-11T09:00:00Z'));
-});
-
-it('reads a date with a German month name', () => {
-  expect(parseFeedDate('Mi, 30 Dez 2026 10:00:00 +0100')).toEqual(new Date('2026-12-30T09:00:00Z'));
 });

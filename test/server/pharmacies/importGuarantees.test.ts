@@ -7,6 +7,7 @@ import {runWithClient} from '../../../server/src/database/writeTransaction';
 import {localityImporter} from '../../../server/src/localities/localityImporter';
 import {overpassImporter} from '../../../server/src/pharmacies/overpassImporter';
 import {saveSource} from '../../../server/src/sources/sourceRepository';
+import {waitForBlockedQuery} from '../../support/databaseLocks';
 import {
   buildGeoNamesFile,
   buildOsmNode,
@@ -40,18 +41,6 @@ const runImportCommand = async content => {
   ]);
   return {exitCode, stdout, stderr};
 };
-
-const waitUntilBlocked = (client, tableName) =>
-  vi.waitUntil(
-    async () => {
-      const {rowCount} = await client.query(
-        'SELECT FROM pg_locks WHERE relation = $1::regclass AND NOT granted',
-        [tableName],
-      );
-      return rowCount > 0;
-    },
-    {timeout: 60_000},
-  );
 
 beforeEach(() => api.importPharmacies([buildOsmNode(1)]));
 
@@ -121,7 +110,7 @@ it('changes nothing when the process is killed after writing its rows', async ()
     // The lock stops the import at its last statement, which records the source.
     await client.query('BEGIN; LOCK data_sources IN SHARE MODE');
     const command = await startImportCommand(NEW_PHARMACY_FILE);
-    await waitUntilBlocked(client, 'data_sources');
+    await waitForBlockedQuery(client);
     command.kill('SIGKILL');
     await once(command, 'exit');
   });

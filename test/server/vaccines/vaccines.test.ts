@@ -3,7 +3,7 @@ import {recommendationListSchema, vaccineListSchema} from '@apobell/contract/vac
 import {seedVaccines} from '../../../dev/demoData/vaccines';
 import catalogue from '../../../server/data/vaccines.json';
 import {runWriteTransaction} from '../../../server/src/database/writeTransaction';
-import {vaccineImporter} from '../../../server/src/vaccines/vaccineImporters';
+import {vaccineImporter} from '../../../server/src/vaccines/vaccineImporter';
 import {startTestApi} from '../../support/testApi';
 import {CATALOGUE_PATH, getVaccine, RECOMMENDATIONS} from '../../support/vaccinationBuilders';
 

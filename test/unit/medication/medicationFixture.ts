@@ -1,6 +1,7 @@
 import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {saveMedicationDraft} from '../../../src/features/medications/medicationEditing';
 import {getMedication} from '../../../src/features/medications/medicationRepository';
-import {storeMedication} from '../../support/medicationBuilders';
+import {buildMedication, storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {createTestServices} from '../../support/testServices';
 
@@ -32,3 +33,6 @@ export const createMedicationFixture = async (overrides = {}) => {
       ),
   };
 };
+
+export const saveDraft = (services, overrides, changeStart = undefined) =>
+  saveMedicationDraft(services, {draft: buildMedication(overrides), changeStart});

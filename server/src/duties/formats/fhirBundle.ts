@@ -1,5 +1,5 @@
 import {streamJsonMembers} from '../../imports/jsonStream';
-import {describeSchemaError} from '../../imports/schemaError';
+import {describeSchemaError} from '../../imports/skipReasons';
 import {
   type FhirResource,
   type FhirService,

@@ -1,6 +1,7 @@
 import {parseCsvTable} from '@apobell/contract/csv/csvTable';
 
 import {readInputText} from '../../imports/inputFile';
+import {EXTRA_CELLS_REASON} from '../../imports/skipReasons';
 import type {RosterFormat} from './rosterFormat';
 
 const COLUMNS = {
@@ -32,7 +33,7 @@ export const rosterCsvFormat: RosterFormat = {
     for (let row = rows.pop(); row; row = rows.pop()) {
       const {rowNumber, values, hasExtraCells} = row;
       if (hasExtraCells) {
-        reportSkippedRow(rowNumber, 'the row has more cells than the header');
+        reportSkippedRow(rowNumber, EXTRA_CELLS_REASON);
       } else {
         addRow(rowNumber, {
           ...values,

@@ -3,7 +3,8 @@ import path from 'node:path';
 import {type CsvRow, parseCsvTable} from '@apobell/contract/csv/csvTable';
 
 import type {ImportContext, Importer} from '../../imports/importer';
-import {readInputFile} from '../../imports/inputFile';
+import {readInputText} from '../../imports/inputFile';
+import {EXTRA_CELLS_REASON} from '../../imports/skipReasons';
 import {type ProductColumn, type ProductRecord, saveProducts} from '../productWriter';
 import {InvalidCellError, parseIdCell} from './productCells';
 import {CELL_CONVERTERS, type ContentColumn, PRODUCT_CSV_LAYOUT} from './productColumns';
@@ -33,7 +34,7 @@ async function* generateRecords(
   const rowNumbersById = new Map<string, number>();
   for (const {rowNumber, values, hasExtraCells} of rows) {
     if (hasExtraCells) {
-      context.reportSkippedRow(rowNumber, 'the row has more cells than the header');
+      context.reportSkippedRow(rowNumber, EXTRA_CELLS_REASON);
       continue;
     }
     try {
@@ -54,8 +55,7 @@ async function* generateRecords(
 }
 
 const readCsvText = async (filePath: string): Promise<string> => {
-  const content = await readInputFile(filePath, MAX_FILE_BYTE_COUNT);
-  const text = new TextDecoder('utf-8', {fatal: true}).decode(content);
+  const text = await readInputText(filePath, MAX_FILE_BYTE_COUNT);
   if (text.trimEnd().split(/\r\n?|\n/, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
     throw new Error(`${filePath} must have at most ${MAX_LINE_COUNT} lines; split it`);
   }

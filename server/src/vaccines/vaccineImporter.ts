@@ -63,5 +63,3 @@ export const vaccineImporter: Importer = {
     };
   },
 };
-
-export const vaccineImporters: Importer[] = [vaccineImporter];

@@ -86,10 +86,8 @@ const importNews = async (context: ImportContext): Promise<ImportResult> => {
   return {importedRowCount, source: {name: sourceName, licence: feed.copyright}};
 };
 
-export const newsImporters: Importer[] = [
-  {
-    kind: 'news',
-    description: 'RSS or Atom feed, from a file or an http(s) address',
-    importFile: importNews,
-  },
-];
+export const newsImporter: Importer = {
+  kind: 'news',
+  description: 'RSS or Atom feed, from a file or an http(s) address',
+  importFile: importNews,
+};
