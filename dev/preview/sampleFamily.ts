@@ -3,6 +3,7 @@ import {saveDiaryEntry} from '../../src/features/diaries/diaryRepository';
 import {logAsNeededDose} from '../../src/features/intakes/asNeededIntakes';
 import {listDueDoses} from '../../src/features/intakes/dueDoses';
 import {setDoseStates} from '../../src/features/intakes/intakeLogging';
+import {createBlankMedication} from '../../src/features/medications/blankMedication';
 import type {MedicationInput} from '../../src/features/medications/medication';
 import {saveMedication} from '../../src/features/medications/medicationActions';
 import {ACTIVE_PROFILE_SETTING} from '../../src/features/profiles/activeProfileSetting';
@@ -110,20 +111,12 @@ const addMedications = async (
       reminderOn: true,
     }));
     const medication: MedicationInput = {
+      ...createBlankMedication(PARENT.id, startDate),
       id,
-      profileId: PARENT.id,
-      productId: null,
       doseAmount: intakeTimes[0]?.amount ?? 1,
       doseUnit: 'tablet',
       frequency: {kind: 'daily'},
       intakeTimes,
-      intakeAdvice: null,
-      notes: null,
-      photoUri: null,
-      startDate,
-      endDate: null,
-      refillThreshold: null,
-      refillReminder: false,
       ...overrides,
     };
     await saveMedication(transaction, medication, clock);

@@ -2,6 +2,7 @@ import type {SqlReader} from '../../shared/database/database';
 import type {FileStorage} from '../../shared/dependencies/fileServices';
 import {deleteUnreferencedPhotos, getPhotoPath} from '../medications/medicationPhotos';
 import type {Services} from '../services/services';
+import {readPickedDocument} from '../sharing/pickedDocument';
 import {PERSONAL_MIGRATIONS} from '../storage/personalMigrations';
 import {decryptPayload} from './backupCipher';
 import {type BackupEnvelope, MAX_BACKUP_BYTE_COUNT, parseEnvelope} from './backupEnvelope';
@@ -14,23 +15,16 @@ export type EncryptedBackup = {name: string; byteCount: number; envelope: Backup
 export type DecryptedBackup = BackupContent & {schemaVersion: number};
 
 /** Checks all that needs no password. Returns null when the user cancels. */
-export const pickBackup = async ({
-  documentPicker,
-  fileStorage,
-}: Services): Promise<EncryptedBackup | null> => {
-  const result = await documentPicker.pickDocument(MAX_BACKUP_BYTE_COUNT);
+export const pickBackup = async (services: Services): Promise<EncryptedBackup | null> => {
+  const result = await readPickedDocument(services, MAX_BACKUP_BYTE_COUNT);
   if (result.kind === 'cancelled') {
     return null;
   }
   if (result.kind === 'tooLarge') {
     throw new BackupError('tooLarge', `file must have at most ${MAX_BACKUP_BYTE_COUNT} bytes`);
   }
-  const {path, name, byteCount} = result.file;
-  try {
-    return {name, byteCount, envelope: parseEnvelope(await fileStorage.readFile(path))};
-  } finally {
-    await fileStorage.deleteFile(path);
-  }
+  const {name, content} = result;
+  return {name, byteCount: content.length, envelope: parseEnvelope(content)};
 };
 
 export const decryptBackup = async (

@@ -12,17 +12,3 @@ export const computeMean = (values: (number | null)[]): number | null => {
   const recordedValues = values.filter(value => value !== null);
   return recordedValues.length > 0 ? summariseValues(recordedValues).mean : null;
 };
-
-export const groupItems = <Item, Key>(
-  items: Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> => {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-};

@@ -1,5 +1,6 @@
+import {groupItems} from '../../shared/collections/groupItems';
 import {DAY_MS} from '../../shared/datetime/localDate';
-import {groupItems, summariseValues, type Summary} from './aggregation';
+import {summariseValues, type Summary} from './aggregation';
 import {countPeriodDays, type DiaryPeriod} from './diaryPeriod';
 import type {SymptomDay} from './symptomDays';
 import {toWallTimestamp, type WallClockTime} from './wallClockTime';

@@ -1,7 +1,11 @@
-import {addDays, countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+} from '../../shared/datetime/localDate';
 
-/** Both dates are included. */
-export type DiaryPeriod = {startDate: LocalDate; endDate: LocalDate};
+export type DiaryPeriod = DateRange;
 
 export const createPeriod = (endDate: LocalDate, dayCount: number): DiaryPeriod => ({
   startDate: addDays(endDate, 1 - dayCount),

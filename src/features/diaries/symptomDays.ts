@@ -1,5 +1,6 @@
+import {groupItems} from '../../shared/collections/groupItems';
 import {type LocalDate, MINUTE_MS} from '../../shared/datetime/localDate';
-import {groupItems, summariseValues} from './aggregation';
+import {summariseValues} from './aggregation';
 import type {DiaryEntry} from './diaryEntry';
 import {type DiaryPeriod, getMonthStart, listPeriodDates} from './diaryPeriod';
 import {splitWallClockTime, toWallTimestamp} from './wallClockTime';

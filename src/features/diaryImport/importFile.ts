@@ -9,6 +9,7 @@ import type {TFunction} from 'i18next';
 
 import type {MeasurementType} from '../diaries/diaryEntry';
 import type {Services} from '../services/services';
+import {readPickedDocument} from '../sharing/pickedDocument';
 import {createImportLayout, hasRequiredColumns, type ImportColumn} from './importColumns';
 
 export const IMPORT_LIMITS = {maxMegabytes: 5, maxRowCount: 50_000};
@@ -54,23 +55,19 @@ const parseImportTable = (content: Uint8Array, type: MeasurementType): ImportFil
 
 /** Returns null when the user cancels. `formatFileError` words a rejection. */
 export const pickImportFile = async (
-  {documentPicker, fileStorage}: Services,
+  services: Services,
   type: MeasurementType,
 ): Promise<ImportFile | null> => {
   const maxByteCount = IMPORT_LIMITS.maxMegabytes * 1_000_000;
-  const result = await documentPicker.pickDocument(maxByteCount);
+  const result = await readPickedDocument(services, maxByteCount);
   if (result.kind === 'cancelled') {
     return null;
   }
   if (result.kind === 'tooLarge') {
     throw new ImportFileError('tooLarge', `byteCount must be at most ${maxByteCount}`);
   }
-  const {name, path} = result.file;
-  try {
-    return {name, table: parseImportTable(await fileStorage.readFile(path), type)};
-  } finally {
-    await fileStorage.deleteFile(path);
-  }
+  const {name, content} = result;
+  return {name, table: parseImportTable(content, type)};
 };
 
 export const formatFileError = (error: Error, t: TFunction<'reports'>): string => {

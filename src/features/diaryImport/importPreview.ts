@@ -1,6 +1,6 @@
+import {groupItems} from '../../shared/collections/groupItems';
 import type {Database, SqlReader} from '../../shared/database/database';
 import {createRecordId} from '../../shared/identifiers/recordId';
-import {groupItems} from '../diaries/aggregation';
 import type {Diary, DiaryEntryContent, GlucoseContext} from '../diaries/diaryEntry';
 import {insertDiaryEntries, listEntriesInPeriod} from '../diaries/diaryRepository';
 import {convertFromMgPerDl, type GlucoseUnit} from '../diaries/glucoseUnit';

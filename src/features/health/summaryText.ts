@@ -2,10 +2,8 @@ import type {i18n} from 'i18next';
 
 import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
+import {joinTexts} from '../../shared/text/joinTexts';
 import type {HealthSummary} from './healthSummary';
-
-const joinParts = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const describeHealthSummary = (
   {
@@ -26,11 +24,17 @@ export const describeHealthSummary = (
       date: formatDate(nextVaccination.dueDate, 'medium', translator.language),
     });
   return {
-    medication: joinParts(
-      t('medication.summary', {count: activeMedicationCount}),
-      lowStockCount > 0 && t('medication.lowStock', {count: lowStockCount}),
+    medication: joinTexts(
+      [
+        t('medication.summary', {count: activeMedicationCount}),
+        lowStockCount > 0 && t('medication.lowStock', {count: lowStockCount}),
+      ],
+      ' · ',
     ),
-    vaccinations: joinParts(t('vaccinations.summary', {count: vaccinationCount}), reminderText),
+    vaccinations: joinTexts(
+      [t('vaccinations.summary', {count: vaccinationCount}), reminderText],
+      ' · ',
+    ),
     diaries:
       latestDiaryEntry &&
       t('diaries.summary', {

@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  type DateRange,
   getIsoWeekday,
   type LocalDate,
   type LocalTime,
@@ -14,9 +15,6 @@ import {
   type RecurringFrequency,
   type Regimen,
 } from '../medications/medication';
-
-/** Both dates are included. */
-export type DateRange = {startDate: LocalDate; endDate: LocalDate};
 
 /** Identifies a scheduled dose. Edits and time zone changes do not alter it. */
 export type DoseKey = {medicationId: string; date: LocalDate; time: LocalTime};

@@ -1,17 +1,12 @@
 import type {SqlReader} from '../../shared/database/database';
+import {type DateRange} from '../../shared/datetime/localDate';
 import type {Dose, Medication} from '../medications/medication';
 import {
   getScopeCondition,
   type MedicationScope,
   selectMedications,
 } from '../medications/medicationRepository';
-import {
-  type DateRange,
-  type DoseKey,
-  expandSchedules,
-  getDoseId,
-  type ScheduledDose,
-} from './doseExpansion';
+import {type DoseKey, expandSchedules, getDoseId, type ScheduledDose} from './doseExpansion';
 import {selectSchedules} from './scheduleRepository';
 
 export type IntakeState = 'taken' | 'skipped';

@@ -1,15 +1,14 @@
 import type {Transaction} from '../../shared/database/database';
-import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
-import {type LocalDateTime, toInstant} from '../../shared/datetime/zonedTime';
+import {getMinuteOfDay, type LocalDate, type LocalTime} from '../../shared/datetime/localDate';
+import type {LocalDateTime} from '../../shared/datetime/zonedTime';
 import type {MedicationInput} from '../medications/medication';
 
 const listTimes = ({intakeTimes}: MedicationInput): LocalTime[] =>
   intakeTimes.map(({time}) => time);
 
-const findNearestTime = (times: LocalTime[], target: LocalDateTime): LocalTime | undefined => {
-  const getTimestamp = (time: LocalTime): number => toInstant({...target, time}, 'UTC').getTime();
+const findNearestTime = (times: LocalTime[], target: LocalTime): LocalTime | undefined => {
   const getDistance = (time: LocalTime): number =>
-    Math.abs(getTimestamp(time) - getTimestamp(target.time));
+    Math.abs(getMinuteOfDay(time) - getMinuteOfDay(target));
   return [...times].sort((first, second) => getDistance(first) - getDistance(second))[0];
 };
 
@@ -32,7 +31,7 @@ export const moveFutureLogs = async (
     const unmarkedTimes = addedTimes.filter(
       time => !logs.some(other => other.date === log.date && other.time === time),
     );
-    const newTime = findNearestTime(unmarkedTimes, log);
+    const newTime = findNearestTime(unmarkedTimes, log.time);
     if (newTime) {
       await transaction.executeStatement(
         'UPDATE intake_logs SET time = ? WHERE medication_id = ? AND date = ? AND time = ?',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import type {LocalTime} from '../../shared/datetime/localDate';
+import {getMinuteOfDay} from '../../shared/datetime/localDate';
 import type {IntakeTime} from '../medications/medication';
 import type {Setting} from '../settings/settingsRepository';
 import {DAY_PERIODS, type DayPeriod} from './medicationPlan';
@@ -22,12 +23,9 @@ export const listDuplicatePeriods = (times: PeriodTimes): DayPeriod[] =>
     DAY_PERIODS.slice(0, index).some(other => times[other] === times[period]),
   );
 
-const toMinutes = (time: LocalTime): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
 const findNearestPeriod = (time: LocalTime, times: PeriodTimes): DayPeriod => {
   const distances = DAY_PERIODS.map(period => {
-    const minuteCount = Math.abs(toMinutes(times[period]) - toMinutes(time));
+    const minuteCount = Math.abs(getMinuteOfDay(times[period]) - getMinuteOfDay(time));
     return Math.min(minuteCount, MINUTES_PER_DAY - minuteCount);
   });
   return DAY_PERIODS[distances.indexOf(Math.min(...distances))];

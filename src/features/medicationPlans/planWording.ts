@@ -1,11 +1,9 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
+import {joinTexts} from '../../shared/text/joinTexts';
 import {getMedicationName, getNameWithStrength} from '../medications/productPrefill';
 import {DAY_PERIODS, type PlanMedication} from './medicationPlan';
 import {SECTION_TITLES} from './planCodes';
-
-const joinTexts = (texts: (string | undefined)[], separator: string): string =>
-  texts.filter(Boolean).join(separator);
 
 export const formatSubstances = ({substances}: PlanMedication): string =>
   substances.map(({name, strength}) => joinTexts([name, strength], ' ')).join(', ');

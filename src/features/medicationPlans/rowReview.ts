@@ -1,4 +1,5 @@
 import type {LocalDate} from '../../shared/datetime/localDate';
+import {createBlankMedication} from '../medications/blankMedication';
 import {
   getMedicationStatus,
   isPastEndDate,
@@ -51,28 +52,6 @@ type RowContext = {
   noteText: string;
 };
 
-const createBlankMedication = ({profileId, today}: RowContext): Medication => ({
-  id: '',
-  profileId,
-  productId: null,
-  name: '',
-  doseAmount: 1,
-  doseUnit: '',
-  frequency: null,
-  intakeTimes: [],
-  intakeAdvice: null,
-  notes: null,
-  photoUri: null,
-  startDate: today,
-  endDate: null,
-  status: 'active',
-  stockCount: null,
-  refillThreshold: null,
-  refillReminder: false,
-  thresholdReachedAt: null,
-  createdAt: '',
-});
-
 /**
  * A schedule that the user chose depends on all of the row's text, not only on its amounts.
  * The key ignores the catalogue, so that a scan gives the same key offline.
@@ -117,7 +96,7 @@ export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowRev
   const {row, product} = resolvedRow;
   const {stored, edit, today, noteText} = context;
   const source = stored?.source;
-  const base = stored ?? createBlankMedication(context);
+  const base = stored ?? createBlankMedication(context.profileId, today);
   const name = edit?.name ?? findName(resolvedRow, stored);
   const dosing = withholdDailyDosing(getPlanDosing(row, {product, name, noteText}), stored);
   const dosingKey = getDosingKey(row, noteText);

@@ -2,6 +2,7 @@ import {type Database, listTableNames, truncateWriteAheadLog} from '../../shared
 import {deleteAppPin} from '../appLock/appPin';
 import {syncReminders} from '../reminders/reminderSync';
 import type {Services} from '../services/services';
+import {deleteDirectoryFiles} from '../storage/deleteDirectoryFiles';
 
 const deleteAllRows = (database: Database): Promise<void> =>
   database.runTransaction(async transaction => {
@@ -25,17 +26,15 @@ const removeAllNotifications = async (services: Services): Promise<void> => {
  */
 export const deleteAllData = async (services: Services): Promise<'complete' | 'incomplete'> => {
   const {database, fileStorage, responseCache, secureStorage} = services;
-  const deleteFiles = async (directory: string): Promise<void> => {
-    const files = await fileStorage.listFiles(directory);
-    await Promise.all(files.map(({path}) => fileStorage.deleteFile(path)));
-  };
 
   await deleteAllRows(database);
   const results = await Promise.allSettled([
     truncateWriteAheadLog(database),
-    deleteFiles(fileStorage.photoDirectory),
+    deleteDirectoryFiles(fileStorage, fileStorage.photoDirectory),
     // In sequence, because on Android the system caches contain the temporary directory.
-    deleteFiles(fileStorage.temporaryDirectory).finally(fileStorage.clearSystemCaches),
+    deleteDirectoryFiles(fileStorage, fileStorage.temporaryDirectory).finally(
+      fileStorage.clearSystemCaches,
+    ),
     responseCache.deleteAllResponses(),
     deleteAppPin(secureStorage),
     removeAllNotifications(services),

@@ -1,4 +1,5 @@
 import type {Pharmacy, TimeRange} from '@apobell/contract/pharmacies';
+import {mergeRanges} from '@apobell/contract/timeRanges';
 
 import {addDays, getIsoWeekday, type LocalDate} from '../../shared/datetime/localDate';
 import {type LocalDateTime, toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
@@ -15,21 +16,6 @@ const EARLY_CLOSING_TIME = '14:00';
 
 /** `end` is undefined when the pharmacy does not close within the lookahead. */
 export type OpeningPeriod = {start: Date; end?: Date};
-
-const mergeRanges = (ranges: TimeRange[]): TimeRange[] => {
-  const mergedRanges: TimeRange[] = [];
-  for (const {from, to} of [...ranges].sort((first, second) =>
-    first.from < second.from ? -1 : 1,
-  )) {
-    const lastRange = mergedRanges.at(-1);
-    if (!lastRange || from > lastRange.to) {
-      mergedRanges.push({from, to});
-    } else if (to > lastRange.to) {
-      lastRange.to = to;
-    }
-  }
-  return mergedRanges;
-};
 
 /** Ends `ranges` at 14:00, or later when the pharmacy's holiday hours run past that time. */
 const applyEarlyClosing = ({holidayHours}: Pharmacy, ranges: TimeRange[]): TimeRange[] => {

@@ -1,5 +1,6 @@
 import type {FileStorage} from '../../shared/dependencies/fileServices';
 import type {Services} from '../services/services';
+import {deleteDirectoryFiles} from '../storage/deleteDirectoryFiles';
 
 export type SharedFile = {name: string; mimeType: string; content: Uint8Array};
 
@@ -24,8 +25,7 @@ export const shareTemporaryFile = async (
 /** Never rejects: the user can do nothing about a failure, and the next call tries again. */
 export const deleteSharedFiles = async (fileStorage: FileStorage): Promise<void> => {
   try {
-    const files = await fileStorage.listFiles(fileStorage.temporaryDirectory);
-    await Promise.all(files.map(file => fileStorage.deleteFile(file.path)));
+    await deleteDirectoryFiles(fileStorage, fileStorage.temporaryDirectory);
   } catch (error) {
     console.warn('Deleting the shared files failed', error);
   }

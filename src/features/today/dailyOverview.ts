@@ -1,3 +1,4 @@
+import {groupItems} from '../../shared/collections/groupItems';
 import type {SqlReader} from '../../shared/database/database';
 import {
   addDays,
@@ -33,14 +34,12 @@ export type DailyOverview = {
 export const listWeekDates = (date: LocalDate): LocalDate[] =>
   Array.from({length: 7}, (_, index) => addDays(date, index + 1 - getIsoWeekday(date)));
 
-const groupIntoSlots = (doses: DueDose[]): DoseSlot[] => {
-  const slots: Record<string, DoseSlot> = {};
-  for (const dose of doses) {
-    const {time, profileId} = dose;
-    (slots[`${time} ${profileId}`] ??= {time, profileId, doses: []}).doses.push(dose);
-  }
-  return Object.values(slots);
-};
+const groupIntoSlots = (doses: DueDose[]): DoseSlot[] =>
+  [...groupItems(doses, ({time, profileId}) => `${time} ${profileId}`).values()].map(group => ({
+    time: group[0].time,
+    profileId: group[0].profileId,
+    doses: group,
+  }));
 
 const filterDatesWithDoses = async (
   reader: SqlReader,

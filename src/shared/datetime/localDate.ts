@@ -4,6 +4,9 @@ export type LocalDate = string;
 /** A wall-clock time as `HH:mm`. */
 export type LocalTime = string;
 
+/** Both dates are included. */
+export type DateRange = {startDate: LocalDate; endDate: LocalDate};
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -16,3 +19,6 @@ export const countDaysBetween = (startDate: LocalDate, endDate: LocalDate): numb
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export const getIsoWeekday = (date: LocalDate): number => new Date(date).getUTCDay() || 7;
+
+export const getMinuteOfDay = (time: LocalTime): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 
 import type {OpeningInterval, TimeRange} from '@apobell/contract/pharmacies';
+import {mergeRanges} from '@apobell/contract/timeRanges';
 import type OpeningHours from 'opening_hours';
 
 import type {PharmacyHours} from '../pharmacyWriter';
@@ -41,16 +42,8 @@ const intersectRanges = (firstRanges: TimeRange[], secondRanges: TimeRange[]): T
     )
     .filter(range => range.from < range.to);
 
-const mergeAdjacentRanges = (ranges: TimeRange[]): TimeRange[] =>
-  ranges.reduce<TimeRange[]>((merged, range) => {
-    const previous = merged.at(-1);
-    return previous?.to === range.from
-      ? merged.with(-1, {from: previous.from, to: range.to})
-      : [...merged, range];
-  }, []);
-
 const listCommonRanges = (hours: OpeningHours, days: SampleDay[]): TimeRange[] =>
-  mergeAdjacentRanges(days.map(day => listCertainRanges(hours, day)).reduce(intersectRanges));
+  mergeRanges(days.map(day => listCertainRanges(hours, day)).reduce(intersectRanges));
 
 /**
  * `02:30-18:30` and `19:00-16:00` are typing errors that would show a pharmacy as open at night.

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 
+import {groupItems} from '../../../shared/collections/groupItems';
 import type {SqlReader} from '../../../shared/database/database';
-import {groupItems} from '../../diaries/aggregation';
 import {formatDose} from '../../medications/doseFormat';
 import {
   formatIntakeState,

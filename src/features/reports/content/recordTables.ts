@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDate} from '../../../shared/datetime/dateFormat';
+import {joinTexts} from '../../../shared/text/joinTexts';
 import type {SourcedMedication} from '../../medicationPlans/planRepository';
 import {formatPlanDosage} from '../../medicationPlans/planWording';
 import {isRecurring, type Medication} from '../../medications/medication';
@@ -17,7 +18,7 @@ import {listCurrentMedications} from '../reportOverview';
 import type {ReportScope} from '../reportScope';
 import type {TableBlock} from './reportBlocks';
 
-const joinLines = (...lines: (string | null)[]): string => lines.filter(Boolean).join('\n');
+const joinLines = (...lines: (string | null)[]): string => joinTexts(lines, '\n');
 
 /** Gives each intake time a line, so that no line break separates an amount from its unit. */
 const formatSchedule = (medication: Medication, t: TFunction<'medication'>): string =>
