@@ -17,7 +17,7 @@ import {generateGenericProducts} from './genericProducts';
 import {drawPackPicture} from './packPicture';
 import {createSampleInsert, createSampleLeaflet} from './sampleDocuments';
 
-/** MDN's public-domain sample clip stands in for a usage video. */
+/** MDN's public-domain sample clip is the placeholder for a usage video. */
 const SAMPLE_VIDEO_URL = 'https://interactive-examples.mdn.mozilla.net/media/cc0-videos/flower.mp4';
 const SHORTAGE_SUBSTANCE = 'Amoxicillin';
 

@@ -24,7 +24,7 @@ export type TableText = {title: string; columns: string[]; rows: string[][]};
 
 const formatCount = (count: number): ValueText => toValueText(String(count));
 
-/** Words each statistic that has a value, the most important first. */
+/** Formats each statistic that has a value, the most important first. */
 export const describeStatistics = (
   {trend, entries}: DiaryAnalysis,
   options: DiaryTextOptions,
@@ -99,7 +99,7 @@ export const describeStatistics = (
   }
 };
 
-/** Words the migraine months or the past cycles, where the diary has any. */
+/** Formats the migraine months or the past cycles, where the diary has any. */
 export const describeTable = (
   {migraineMonths, cycles}: DiaryAnalysis,
   {t, language}: DiaryTextOptions,

@@ -87,7 +87,7 @@ export const formatDuration = (durationMinutes: number, {t}: DiaryTextOptions): 
   return toValueText(parts.filter(Boolean).join(' '));
 };
 
-/** Words an entry as its main value and the further details, without the note. */
+/** Formats an entry as its main value and the further details, without the note. */
 export const describeDiaryEntry = (
   entry: DiaryEntryContent,
   options: DiaryTextOptions,

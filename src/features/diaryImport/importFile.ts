@@ -53,7 +53,7 @@ const parseImportTable = (content: Uint8Array, type: MeasurementType): ImportFil
   return table;
 };
 
-/** Returns null when the user cancels. `formatFileError` words a rejection. */
+/** Returns null when the user cancels. `formatFileError` translates a rejection. */
 export const pickImportFile = async (
   services: Services,
   type: MeasurementType,

@@ -41,7 +41,7 @@ export type OmittedMedication = {
   isContinued: boolean;
 };
 
-export type PlanWarning = 'name' | 'birthDate' | 'olderPlan';
+type PlanWarning = 'name' | 'birthDate' | 'olderPlan';
 
 export type PlanReview = {
   rows: RowReview[];

@@ -30,7 +30,7 @@ export const findRowName = (row: PlanMedication, product?: ProductSummary): stri
   return formatSubstances(row) || (product && getMedicationName(product));
 };
 
-/** Stands in for a name until the user or the catalogue supplies one. */
+/** The placeholder name until the user or the catalogue supplies one. */
 export const getFallbackName = ({pzn, reason}: PlanMedication): string =>
   joinTexts([reason?.replaceAll('\n', ' '), pzn && `PZN ${pzn}`], ' · ') || '?';
 

@@ -23,7 +23,7 @@ import {findRowName, getFallbackName, mergeIntakeAdvice} from './planWording';
 import type {RowEdit} from './rowEdit';
 import {hasSameWording, type ResolvedRow} from './rowMatching';
 
-export type RowNotice =
+type RowNotice =
   | 'unnamed'
   | 'scheduleStopped'
   | 'frequencyChanged'

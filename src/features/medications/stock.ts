@@ -6,7 +6,7 @@ import {toThousandths} from './thousandths';
 export const isStockLow = ({stockCount, refillThreshold}: Medication): boolean =>
   stockCount !== null && stockCount <= (refillThreshold ?? 0);
 
-/** Keeps the first instant while stock stays low, so that only one repurchase reminder fires. */
+/** Keeps the first instant while stock stays low, so that only one refill reminder fires. */
 export const updateThresholdInstant = async (
   transaction: Transaction,
   medicationId: string,
@@ -65,7 +65,7 @@ export const clearDeductions = async (
   }
 };
 
-/** Adds `amount` to the stock and re-arms the repurchase reminder. */
+/** Adds `amount` to the stock and re-arms the refill reminder. */
 export const restockMedication = async (
   transaction: Transaction,
   medicationId: string,

@@ -9,7 +9,7 @@ import {createTestStandIns} from '../../support/testServices';
 
 const startWithState = deviceState => startAppLock(createDevice(deviceState));
 
-const holdNextPrompt = prompt => {
+const deferNextPrompt = prompt => {
   let resolvePrompt;
   prompt.mockReturnValueOnce(new Promise(resolve => (resolvePrompt = resolve)));
   return result => {
@@ -119,7 +119,7 @@ describe('the prompt', () => {
     'does not reopen after 3 minutes on a credential screen that %s',
     async (result, expectedStatus) => {
       const phone = await startWithState({authenticationResult: 'cancelled'});
-      const closePrompt = holdNextPrompt(phone.prompt);
+      const closePrompt = deferNextPrompt(phone.prompt);
       phone.appLock.authenticateWithDevice('unlock');
 
       await phone.setLifecycleState('background');
@@ -134,7 +134,7 @@ describe('the prompt', () => {
 
   it('does not suspend the timeout when it was opened from the settings', async () => {
     const {appLock, getStatus, prompt, suspendApp} = await startAppLock();
-    const closePrompt = holdNextPrompt(prompt);
+    const closePrompt = deferNextPrompt(prompt);
     appLock.authenticateWithDevice('turnOff');
 
     await suspendApp(HOUR_MS);
@@ -145,7 +145,7 @@ describe('the prompt', () => {
 
   it('can be opened again after one that never reported back', async () => {
     const {appLock, device, prompt} = await startWithState({authenticationResult: 'cancelled'});
-    holdNextPrompt(prompt);
+    deferNextPrompt(prompt);
     appLock.authenticateWithDevice('unlock');
     device.updateState({authenticationResult: 'succeeded'});
 
@@ -158,7 +158,7 @@ describe('after a restore', () => {
     ['noLock', 'noDeviceLock'],
     ['unsupportedLock', 'missingPin'],
   ])(
-    'admits the owner with a notice when availability is %s',
+    'can be skipped after a notice when availability is %s',
     async (authenticationAvailability, method) => {
       const {appLock, getStatus} = await startWithState({authenticationAvailability});
       expect(appLock.getState()).toMatchObject({status: 'locked', method});

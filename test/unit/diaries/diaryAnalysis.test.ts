@@ -55,15 +55,20 @@ describe('period', () => {
 });
 
 describe('blood pressure', () => {
-  it('draws two lines and gives no mean pulse for three readings without pulse', async () => {
-    const {trend} = await analyseEntries(
-      [120, 130, 140].map(systolic => buildBloodPressureEntry({systolic})),
-    );
+  const readingsWithoutPulse = [120, 130, 140].map(systolic => buildBloodPressureEntry({systolic}));
+
+  it('draws a systolic and a diastolic line', async () => {
+    const {trend} = await analyseEntries(readingsWithoutPulse);
 
     expect(trend.chart.series.map(points => points.map(point => point.mean))).toEqual([
       [120, 130, 140],
       [80, 80, 80],
     ]);
+  });
+
+  it('gives no mean pulse for readings without pulse', async () => {
+    const {trend} = await analyseEntries(readingsWithoutPulse);
+
     expect(trend.statistics.meanPulse).toBeNull();
   });
 

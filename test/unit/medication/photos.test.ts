@@ -46,20 +46,29 @@ describe('a photo', () => {
     expect(listImages(fixture)).toEqual([]);
   });
 
-  it.each([
+  describe.each([
     ['medication', services => deleteMedicationWithPhoto(services, 'ramipril')],
     ['profile', services => deleteProfile(services, 'anna')],
-  ])('is deleted with its %s, as are the schedules and logs', async (_name, deleteRecord) => {
-    const fixture = await createMedicationFixture();
-    await savePhoto(fixture, 1);
-    await markDose(fixture.services);
-    await fixture.runAction(logAsNeededDose, {medicationId: 'ramipril'});
+  ])('whose %s is deleted', (_name, deleteRecord) => {
+    let fixture;
 
-    await deleteRecord(fixture.services);
+    beforeEach(async () => {
+      fixture = await createMedicationFixture();
+      await savePhoto(fixture, 1);
+      await markDose(fixture.services);
+      await fixture.runAction(logAsNeededDose, {medicationId: 'ramipril'});
 
-    expect(listImages(fixture)).toEqual([]);
-    expect(JSON.stringify(await readAllTables(fixture.services.database))).not.toContain(
-      'ramipril',
-    );
+      await deleteRecord(fixture.services);
+    });
+
+    it('is deleted too', () => {
+      expect(listImages(fixture)).toEqual([]);
+    });
+
+    it('leaves no schedule or log of its medication', async () => {
+      expect(JSON.stringify(await readAllTables(fixture.services.database))).not.toContain(
+        'ramipril',
+      );
+    });
   });
 });

@@ -62,7 +62,7 @@ describe('travel', () => {
     expect(listDisplayedIds()).toEqual(['intake-2027-01-11-08:00']);
   });
 
-  it('delivers a repurchase reminder whose 09:00 has passed in the new zone', async () => {
+  it('delivers a refill reminder whose 09:00 has passed in the new zone', async () => {
     const {device, services, advanceClock, listDisplayedIds} = await createReminderPhone({
       time: '2027-01-11T10:00+01:00',
       medications: [LOW_STOCK],
@@ -110,7 +110,7 @@ describe('a reminder that Android replays after the phone was off until 15:00', 
     expect(await listIdsAfterReboot({times: ['08:00']})).toEqual([]);
   });
 
-  it('stays when it is the one repurchase reminder', async () => {
+  it('stays when it is the one refill reminder', async () => {
     expect(await listIdsAfterReboot(LOW_STOCK)).toEqual(['refill-2027-01-11-09:00']);
   });
 });

@@ -6,7 +6,7 @@ import {addDays} from '../../../src/shared/datetime/localDate';
 import {buildIntakeTime, markDose} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 
-describe('repurchase reminder at a stock of 10 and a threshold of 8', () => {
+describe('refill reminder at a stock of 10 and a threshold of 8', () => {
   const takeDoses = async (doseCount, amount = 1) => {
     const phone = await createReminderPhone({
       time: '2027-01-11T12:00+01:00',
