@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
   topRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: SPACING.card,
     paddingHorizontal: SPACING.card,
     paddingBottom: SPACING.gutter,
   },

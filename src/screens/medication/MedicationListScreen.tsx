@@ -60,7 +60,7 @@ export const MedicationListScreen = ({
     <ScrollScreen
       title={t('list.title')}
       headerActions={<ProfileSwitcher />}
-      addAction={{label: t('list.add'), onPress: openSheet}}>
+      addAction={query.data?.length ? {label: t('list.add'), onPress: openSheet} : undefined}>
       {query.data?.some(
         ({medication, status}) => status === 'active' && hasReminder(medication),
       ) && <ReminderPermissionBanner />}
@@ -71,7 +71,7 @@ export const MedicationListScreen = ({
               icon={Pill}
               title={t('list.emptyTitle')}
               message={t('list.emptyMessage', {name: profile.name})}
-              action={{title: t('list.emptyAction'), onPress: openSheet}}
+              action={{title: t('list.add'), onPress: openSheet}}
             />
           ) : (
             STATUS_ORDER.map(status =>

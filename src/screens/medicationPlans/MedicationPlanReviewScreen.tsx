@@ -13,12 +13,12 @@ import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Footnote} from '../../shared/ui/layout/Footnote';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
-import {OwnerRow} from '../../widgets/medication/form/OwnerRow';
 import {OmissionSection} from '../../widgets/medicationPlans/OmissionSection';
 import {PeriodTimeFields} from '../../widgets/medicationPlans/PeriodTimeFields';
 import {PlanHeader} from '../../widgets/medicationPlans/PlanHeader';
 import {PlanRows} from '../../widgets/medicationPlans/PlanRows';
 import {ReviewSummary} from '../../widgets/medicationPlans/ReviewSummary';
+import {OwnerRow} from '../../widgets/profiles/OwnerRow';
 
 export const MedicationPlanReviewScreen = ({
   navigation,

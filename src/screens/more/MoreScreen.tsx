@@ -8,7 +8,7 @@ import Library from 'lucide-react-native/icons/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -102,7 +102,7 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
       </RowGroup>
       <Button
         title={t('deletion.action')}
-        icon={Trash2}
+        icon={Trash}
         variant="dangerLink"
         isBusy={isDeleting}
         onPress={requestDeletion}

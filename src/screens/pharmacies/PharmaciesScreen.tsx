@@ -124,6 +124,6 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
 };
 
 const styles = StyleSheet.create({
-  viewSwitch: {width: '41%', maxWidth: 200},
+  viewSwitch: {flex: 1, maxWidth: 160},
   content: {flex: 1},
 });

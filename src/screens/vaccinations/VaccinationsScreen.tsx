@@ -10,10 +10,9 @@ import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {useVaccinationRecords} from '../../features/vaccinations/useVaccinationRecords';
 import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
-import {AppText} from '../../shared/ui/AppText';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
-import {Gutter} from '../../shared/ui/layout/Gutter';
+import {Footnote} from '../../shared/ui/layout/Footnote';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {ActionSheet} from '../../shared/ui/overlays/ActionSheet';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
@@ -64,11 +63,7 @@ export const VaccinationsScreen = ({navigation}: TabScreenProps<'Vaccinations'>)
           onPress={() => navigation.navigate('VaccineList', {isForReading: true})}
         />
       </RowGroup>
-      <Gutter>
-        <AppText variant="metadata" color="textSecondary" isCentered>
-          {t('notOfficial')}
-        </AppText>
-      </Gutter>
+      <Footnote text={t('notOfficial')} />
       <ActionSheet
         title={t('add.title')}
         isOpen={isSheetOpen}

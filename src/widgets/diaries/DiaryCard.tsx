@@ -12,6 +12,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Card} from '../../shared/ui/layout/Card';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {DiaryAvatar} from './DiaryAvatar';
 
 type DiaryCardProps = {
@@ -45,7 +46,9 @@ export const DiaryCard = ({
         aria-label={`${name}, ${latest ? `${latest.spokenValue}, ${latest.time}` : t('noEntry')}`}
         onPress={onOpen}
         style={styles.summary}>
-        <DiaryAvatar type={type} />
+        <Decoration>
+          <DiaryAvatar type={type} />
+        </Decoration>
         <View style={styles.texts}>
           <AppText variant={latest ? 'button' : 'rowTitle'}>{name}</AppText>
           {latest && <AppText variant="navigationTitle">{latest.value}</AppText>}
@@ -76,11 +79,11 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     gap: SPACING.gutter,
     paddingLeft: SPACING.row,
     paddingVertical: SPACING.row,
   },
-  texts: {maxWidth: '100%', gap: 2},
+  texts: {flex: 1, gap: 2},
 });

@@ -12,6 +12,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 
 const MAX_LINE_COUNT = 3;
@@ -45,14 +46,16 @@ export const AgendaCard = ({today, doses, onPress}: AgendaCardProps): ReactEleme
       aria-label={`${t('title')}, ${progressText}`}
       onPress={onPress}
       style={[styles.card, {backgroundColor: colors.surface}]}>
-      <View style={[styles.dateCapsule, {backgroundColor: colors.successTint}]}>
-        <AppText variant="navigationTitle" color="success" maxFontSizeMultiplier={1.3}>
-          {Number(today.slice(8))}
-        </AppText>
-        <AppText variant="caption" color="success" maxFontSizeMultiplier={1.3}>
-          {formatDate(today, 'shortMonth', i18n.language)}
-        </AppText>
-      </View>
+      <Decoration>
+        <View style={[styles.dateCapsule, {backgroundColor: colors.successTint}]}>
+          <AppText variant="navigationTitle" color="success" maxFontSizeMultiplier={1.3}>
+            {Number(today.slice(8))}
+          </AppText>
+          <AppText variant="caption" color="success" maxFontSizeMultiplier={1.3}>
+            {formatDate(today, 'shortMonth', i18n.language)}
+          </AppText>
+        </View>
+      </Decoration>
       <View style={styles.lines}>
         <WrapRow style={styles.line}>
           <AppText variant="navigationTitle">{t('title')}</AppText>

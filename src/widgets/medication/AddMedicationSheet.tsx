@@ -4,11 +4,8 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Avatar} from '../../shared/ui/Avatar';
-import {Sheet} from '../../shared/ui/overlays/Sheet';
-import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {ActionSheet} from '../../shared/ui/overlays/ActionSheet';
 
 const ENTRY_METHODS = [
   {method: 'search', icon: Search},
@@ -30,24 +27,18 @@ export const AddMedicationSheet = ({
   onSelect,
   onClose,
 }: AddMedicationSheetProps): ReactElement => {
-  const {t} = useTranslation(['medication', 'common']);
+  const {t} = useTranslation('medication');
   return (
-    <Sheet title={t('common:add')} isOpen={isOpen} onClose={onClose}>
-      <View>
-        {ENTRY_METHODS.map(({method, icon}) => (
-          <ActionRow
-            key={method}
-            isCompact
-            title={t(`add.${method}.title`)}
-            subtitle={t(`add.${method}.subtitle`)}
-            leading={<Avatar icon={icon} hue="blue" shape="circle" size={44} />}
-            onPress={() => {
-              onClose();
-              onSelect(method);
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <ActionSheet
+      title={t('list.add')}
+      actions={ENTRY_METHODS.map(({method, icon}) => ({
+        icon,
+        title: t(`add.${method}.title`),
+        subtitle: t(`add.${method}.subtitle`),
+        onPress: () => onSelect(method),
+      }))}
+      isOpen={isOpen}
+      onClose={onClose}
+    />
   );
 };

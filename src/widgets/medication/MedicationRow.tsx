@@ -15,6 +15,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {MedicationAvatar} from './MedicationAvatar';
 
 type MedicationRowProps = MedicationOverview & {onPress: () => void};
@@ -39,7 +40,9 @@ export const MedicationRow = ({
         .join(', ')}
       onPress={onPress}
       style={styles.row}>
-      <MedicationAvatar medication={medication} />
+      <Decoration>
+        <MedicationAvatar medication={medication} />
+      </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{medication.name}</AppText>
         {isActive && medication.frequency === null ? (

@@ -12,6 +12,7 @@ import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 
 type RowScheduleProps = {review: RowReview; rowNumber: number; onPress: () => void};
 
@@ -44,7 +45,9 @@ export const RowSchedule = ({review, rowNumber, onPress}: RowScheduleProps): Rea
         styles.button,
         {backgroundColor: unscheduledReason ? colors.warningTint : colors.surfaceMuted},
       ]}>
-      <Icon icon={unscheduledReason ? CalendarClock : CalendarCheck} color={color} size={20} />
+      <Decoration>
+        <Icon icon={unscheduledReason ? CalendarClock : CalendarCheck} color={color} size={20} />
+      </Decoration>
       <View style={styles.texts}>
         <AppText variant="button">{title}</AppText>
         {details.length > 0 && <AppText variant="metadata">{details.join('\n')}</AppText>}

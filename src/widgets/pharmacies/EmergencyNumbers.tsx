@@ -32,7 +32,7 @@ export const EmergencyNumbers = (): ReactElement => {
               isCompact
               title={number}
               subtitle={description}
-              leading={<Avatar icon={Phone} hue={hue} shape="circle" size={40} />}
+              indicator={<Avatar icon={Phone} hue={hue} shape="circle" size={40} />}
             />
           </Touchable>
         );

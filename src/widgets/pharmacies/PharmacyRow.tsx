@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import {
@@ -17,6 +17,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {PharmacyStatusLine} from './PharmacyStatusLine';
 
 /** On a narrower screen, or with larger text, the status needs the avatar's width. */
@@ -26,7 +27,6 @@ type PharmacyRowProps = {entry: PharmacyEntry; onOpen: (entry: PharmacyEntry) =>
 
 export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => {
   const context = useFormatContext();
-  const {width, fontScale} = useWindowDimensions();
   const {dialNumber} = useExternalLinks();
   const {t} = context;
   const {pharmacy, status, distanceKm, isFavourite, isNearest, isStoredCopy} = entry;
@@ -47,14 +47,14 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
           .join(', ')}
         onPress={() => onOpen(entry)}
         style={styles.summary}>
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+        <Decoration minScaledWidth={MIN_WIDTH_FOR_AVATAR}>
           <Avatar
             name={getDistinctiveName(pharmacy)}
             icon={isFavourite ? Star : undefined}
             recordId={id}
             size={44}
           />
-        )}
+        </Decoration>
         <View style={styles.texts}>
           {caption !== '' && (
             <AppText variant="chip" color="accent">

@@ -1,29 +1,26 @@
 import type {ProductSummary} from '@apobell/contract/products';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {formatPackDescription, formatProductIdentity} from '../../features/products/productSummary';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
-
-/** In points divided by the font scale. Below it, the text needs the whole row. */
-const MIN_WIDTH_FOR_AVATAR = 240;
+import {Decoration} from '../../shared/ui/layout/Decoration';
 
 type ProductRowProps = {product: ProductSummary; onPress: () => void};
 
 export const ProductRow = ({product, onPress}: ProductRowProps): ReactElement => {
-  const {width, fontScale} = useWindowDimensions();
   const details = [formatPackDescription(product), formatProductIdentity(product)].filter(Boolean);
   return (
     <Touchable
       aria-label={[product.name, ...details].join(', ')}
       onPress={onPress}
       style={styles.row}>
-      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+      <Decoration>
         <Avatar name={product.name} recordId={product.id} />
-      )}
+      </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{product.name}</AppText>
         {details.map(detail => (

@@ -11,6 +11,7 @@ import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {ProfileAvatar} from './ProfileAvatar';
 import {ProfileSheet} from './ProfileSheet';
 
@@ -26,14 +27,20 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <>
+    <View style={styles.container}>
       <Touchable
         aria-label={t('profileSwitcher.label', {name: activeProfile.name})}
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}>
         <View style={[styles.pill, {backgroundColor: colors.surface}]}>
-          <ProfileAvatar profile={activeProfile} size={32} />
-          <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <Decoration>
+            <ProfileAvatar profile={activeProfile} size={32} />
+          </Decoration>
+          <AppText
+            variant="button"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={styles.name}>
             {activeProfile.name}
           </AppText>
           <Icon icon={ChevronDown} size={16} strokeWidth={2} />
@@ -48,16 +55,17 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
         onClose={() => setIsSheetOpen(false)}>
         {sheetFooter}
       </ProfileSheet>
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', maxWidth: '45%'},
+  container: {flex: 1, alignItems: 'flex-end', minWidth: 88},
+  target: {justifyContent: 'center', maxWidth: '100%'},
+  name: {marginLeft: 6, marginRight: SPACING.tight},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
     padding: SPACING.tight,
     paddingRight: 10,
     borderRadius: RADIUS.control,

@@ -38,7 +38,7 @@ export const PhonePermissionRows = ({
     <RowGroup>
       <ActionRow
         role="link"
-        leading={renderStateIcon(isGranted)}
+        indicator={renderStateIcon(isGranted)}
         caption={t('permission')}
         title={t(isGranted ? 'allowed' : 'notAllowed')}
         onPress={() => onOpen('notifications')}

@@ -11,6 +11,7 @@ import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {MedicationAvatar} from '../medication/MedicationAvatar';
 import {DoseMark} from './DoseMark';
 
@@ -65,7 +66,9 @@ export const DoseRow = ({
   return (
     <View style={styles.row}>
       <Touchable aria-label={label} onPress={onOpen} style={styles.summary}>
-        <MedicationAvatar medication={dose.medication} size={40} />
+        <Decoration>
+          <MedicationAvatar medication={dose.medication} size={40} />
+        </Decoration>
         <View style={styles.texts}>
           <View style={styles.stateLine}>
             <AppText variant="chip" color={STATE_COLORS[state]}>

@@ -12,7 +12,7 @@ import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/layout/Card';
-import {Gutter} from '../../shared/ui/layout/Gutter';
+import {Footnote} from '../../shared/ui/layout/Footnote';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {VaccinationCalendarRow} from './VaccinationCalendarRow';
@@ -71,11 +71,7 @@ export const RecommendationCards = ({
           onPress={() => openWebsite(source.url)}
         />
       </RowGroup>
-      <Gutter>
-        <AppText variant="metadata" color="textSecondary" isCentered>
-          {t('info.disclaimer')}
-        </AppText>
-      </Gutter>
+      <Footnote text={t('info.disclaimer')} />
     </>
   );
 };

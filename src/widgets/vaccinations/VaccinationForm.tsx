@@ -1,20 +1,19 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useVaccinationForm} from '../../features/vaccinations/useVaccinationForm';
 import type {VaccinationFormContext} from '../../features/vaccinations/vaccinationForm';
 import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
 import {SPACING} from '../../shared/theme/metrics';
-import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
-import {ProfileAvatar} from '../profiles/ProfileAvatar';
+import {OwnerRow} from '../profiles/OwnerRow';
 import {ReminderFields} from './ReminderFields';
 import {type VaccineActions, VaccineFields} from './VaccineFields';
 
@@ -38,10 +37,7 @@ export const VaccinationForm = ({
     <ScrollScreen
       title={title}
       footer={<Button title={t('common:save')} isBusy={isBusy} onPress={submitForm} />}>
-      <View style={styles.profile}>
-        <ProfileAvatar profile={context.profile} />
-        <AppText variant="button">{t('edit.forProfile', {name: context.profile.name})}</AppText>
-      </View>
+      <OwnerRow profileId={context.profile.id} />
       <VaccineFields form={form} {...vaccineActions} />
       <Card style={styles.card}>
         <Controller
@@ -81,7 +77,7 @@ export const VaccinationForm = ({
       {params.vaccinationId !== undefined && (
         <Button
           variant="dangerLink"
-          icon={Trash2}
+          icon={Trash}
           title={t('deletion.action')}
           isDisabled={isBusy}
           onPress={confirmDeletion}
@@ -92,11 +88,5 @@ export const VaccinationForm = ({
 };
 
 const styles = StyleSheet.create({
-  profile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.chip,
-    paddingHorizontal: SPACING.row,
-  },
   card: {gap: SPACING.tight, paddingBottom: SPACING.chip},
 });

@@ -9,6 +9,7 @@ import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {VaccineAvatar} from './VaccineAvatar';
 
 type VaccineRowProps = {vaccine: Vaccine; onPress: () => void; onOpenInfo?: () => void};
@@ -22,7 +23,9 @@ export const VaccineRow = ({vaccine, onPress, onOpenInfo}: VaccineRowProps): Rea
         aria-label={`${vaccine.name}, ${diseaseNames}`}
         style={styles.vaccine}
         onPress={onPress}>
-        <VaccineAvatar name={vaccine.name} />
+        <Decoration>
+          <VaccineAvatar name={vaccine.name} />
+        </Decoration>
         <View style={styles.texts}>
           <AppText variant="rowTitle">{vaccine.name}</AppText>
           <AppText variant="metadata" color="textSecondary">

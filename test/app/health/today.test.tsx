@@ -61,7 +61,7 @@ describe('Today', () => {
     const rows = await screen.findAllByRole('button', {name: /^Ramipril, /});
 
     expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
-      'Ramipril, 08:00, for Anna, 1 tablet, With water, Not marked, reminder on',
+      'Ramipril, 08:00, for Anna, 1 tablet, With water, Not recorded, reminder on',
       'Ramipril, 20:00, for Anna, 1 tablet, With water, Scheduled, reminder on',
     ]);
   });
@@ -73,7 +73,7 @@ describe('Today', () => {
     await pressButton('Change the mark of Ramipril, 08:00, for Anna');
     await pressButton('Undo');
 
-    expect(await findButton(/^Ramipril, .*Not marked/)).toBeOnTheScreen();
+    expect(await findButton(/^Ramipril, .*Not recorded/)).toBeOnTheScreen();
   });
 
   it('marks a dose as skipped from its sheet', async () => {
@@ -102,7 +102,7 @@ describe('Today', () => {
     await pressButton('Mark all doses at 08:00 as taken for Anna');
 
     expect(await screen.findAllByRole('button', {name: /for Anna, .*Taken/})).toHaveLength(2);
-    expect(await findButton(/for Ben, .*Not marked/)).toBeOnTheScreen();
+    expect(await findButton(/for Ben, .*Not recorded/)).toBeOnTheScreen();
   });
 
   it("asks before marking tomorrow's dose", async () => {

@@ -9,6 +9,7 @@ import {CONTROL_HEIGHT, RADIUS, SPACING} from '../../theme/metrics';
 import {useTheme} from '../../theme/ThemeContext';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 import {Touchable} from './Touchable';
 
 const SPINNER_DELAY_MS = 1000;
@@ -67,7 +68,11 @@ export const Button = ({
         />
       )}
       {isSpinnerVisible && <ActivityIndicator color={colors[text]} />}
-      {icon && !isSpinnerVisible && <Icon icon={icon} color={text} size={20} strokeWidth={1.75} />}
+      {icon && !isSpinnerVisible && (
+        <Decoration>
+          <Icon icon={icon} color={text} size={20} strokeWidth={1.75} />
+        </Decoration>
+      )}
       <AppText variant="button" color={text} isCentered>
         {title}
       </AppText>

@@ -26,7 +26,7 @@ export const Chip = ({title, variant, icon, style, ...touchableProps}: ChipProps
   return (
     <Touchable {...touchableProps} style={[styles.chip, {backgroundColor: colors[fill]}, style]}>
       {icon && <Icon icon={icon} color={color} size={16} strokeWidth={2} />}
-      <AppText variant="button" color={color}>
+      <AppText variant="button" color={color} isCentered>
         {title}
       </AppText>
     </Touchable>

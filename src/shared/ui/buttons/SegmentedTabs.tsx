@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 46,
-    padding: SPACING.tight,
+    paddingVertical: SPACING.tight,
   },
 });

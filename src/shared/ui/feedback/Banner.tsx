@@ -69,6 +69,6 @@ export const Banner = ({
 const styles = StyleSheet.create({
   banner: {flexDirection: 'row', gap: 10, padding: SPACING.gutter, borderRadius: RADIUS.control},
   content: {flex: 1, paddingTop: 2},
-  action: {justifyContent: 'center', marginBottom: -SPACING.chip},
+  action: {justifyContent: 'center', marginBottom: -SPACING.chip, paddingVertical: SPACING.chip},
   dismiss: {margin: -SPACING.gutter},
 });

@@ -13,6 +13,8 @@ import {useAnnouncement} from './useAnnouncement';
 
 const SUCCESS_DURATION_MS = 3000;
 const PROBLEM_DURATION_MS = 8000;
+/** A larger message would cover the fields that it refers to. */
+const MAX_MESSAGE_SCALE = 1.5;
 
 type ToastProps = {message: string; tone: Tone; onDismiss: () => void};
 
@@ -32,7 +34,11 @@ export const Toast = ({message, tone, onDismiss}: ToastProps): ReactElement => {
   return (
     <View style={[styles.toast, {backgroundColor: colors[TONES[tone].color]}]}>
       <Icon icon={TONES[tone].icon} color="textOnFill" />
-      <AppText variant="button" color="textOnFill" style={styles.message}>
+      <AppText
+        variant="button"
+        color="textOnFill"
+        maxFontSizeMultiplier={MAX_MESSAGE_SCALE}
+        style={styles.message}>
         {message}
       </AppText>
       <IconButton

@@ -46,5 +46,5 @@ export const FieldFrame = ({
 
 const styles = StyleSheet.create({
   label: {marginBottom: 6, paddingHorizontal: SPACING.card},
-  message: {minHeight: 16, paddingTop: 2, paddingHorizontal: SPACING.card},
+  message: {minHeight: 18, paddingTop: 2, paddingHorizontal: SPACING.card},
 });

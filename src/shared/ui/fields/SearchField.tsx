@@ -2,10 +2,15 @@ import Search from 'lucide-react-native/icons/search';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {MAX_FONT_SCALE} from '../../theme/typography';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 import {ClearButton} from './ClearButton';
 import {FieldInput} from './FieldInput';
 import {FieldPill} from './FieldPill';
+
+/** The placeholder is the field's only visible label, and it cannot wrap. */
+const MAX_PLACEHOLDER_SCALE = 1.25;
 
 type SearchFieldProps = {
   label: string;
@@ -20,13 +25,16 @@ export const SearchField = ({label, ...inputProps}: SearchFieldProps): ReactElem
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldPill isFocused={isFocused}>
-      <View style={styles.icon}>
-        <Icon icon={Search} />
-      </View>
+      <Decoration>
+        <View style={styles.icon}>
+          <Icon icon={Search} />
+        </View>
+      </Decoration>
       <FieldInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={inputProps.value === '' ? MAX_PLACEHOLDER_SCALE : MAX_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         onFocus={() => setIsFocused(true)}

@@ -10,6 +10,7 @@ import {IconButton} from '../buttons/IconButton';
 
 /** The header does not scroll, so a larger title would take the content's height. */
 const MAX_TITLE_SCALE = 1.3;
+const MAX_PAGE_TITLE_SCALE = 1.15;
 
 export type ScreenHeaderProps = {
   title: string;
@@ -38,7 +39,7 @@ export const ScreenHeader = ({
       <AppText
         role="heading"
         variant={isTabRoot ? 'pageTitle' : 'navigationTitle'}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={isTabRoot ? MAX_PAGE_TITLE_SCALE : MAX_TITLE_SCALE}
         style={styles.title}>
         {title}
       </AppText>
@@ -55,5 +56,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.gutter,
   },
   tabRootHeader: {minHeight: 60, paddingLeft: SPACING.card},
-  title: {flex: 1, paddingVertical: SPACING.tight},
+  // The title takes its width first, so that a flexible action shrinks before a word breaks.
+  title: {marginRight: 'auto', paddingRight: SPACING.chip, paddingVertical: SPACING.tight},
 });

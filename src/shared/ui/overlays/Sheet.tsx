@@ -11,6 +11,7 @@ import {CONTROL_HEIGHT, RADIUS, SPACING} from '../../theme/metrics';
 import {useTheme} from '../../theme/ThemeContext';
 import {AppText} from '../AppText';
 import {IconButton} from '../buttons/IconButton';
+import {Decoration} from '../layout/Decoration';
 import {IsInsideSheetContext} from './OverlayContext';
 import {SheetBackdrop} from './SheetBackdrop';
 import {useOverlay} from './useOverlay';
@@ -97,6 +98,9 @@ export const Sheet = ({
                 <View style={[styles.handle, {backgroundColor: colors.surfaceStrong}]} />
               )}
               <View style={styles.header}>
+                <Decoration>
+                  <View style={styles.spacer} />
+                </Decoration>
                 <View ref={titleRef} accessible role="heading" style={styles.title}>
                   <AppText variant="sheetTitle" isCentered>
                     {title}
@@ -125,6 +129,7 @@ const styles = StyleSheet.create({
     height: 4,
     borderRadius: RADIUS.full,
   },
-  header: {flexDirection: 'row', alignItems: 'center', paddingLeft: CONTROL_HEIGHT},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  spacer: {width: CONTROL_HEIGHT},
   title: {flex: 1},
 });

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 
 export type RowContent = {
   title: string;
@@ -14,6 +15,8 @@ export type RowContent = {
   icon?: LucideIcon;
   /** An avatar or image in the icon's position. */
   leading?: ReactNode;
+  /** Like `leading`, but it carries meaning and therefore stays at large text. */
+  indicator?: ReactNode;
 };
 
 export const getRowLabel = ({caption, title, subtitle}: RowContent): string =>
@@ -27,11 +30,13 @@ export const RowLayout = ({
   subtitle,
   icon,
   leading,
+  indicator,
   trailing,
   isCompact = false,
 }: RowLayoutProps): ReactElement => (
   <View style={[styles.row, isCompact && styles.compactRow]}>
-    {icon ? <Icon icon={icon} /> : leading}
+    {indicator}
+    <Decoration>{icon ? <Icon icon={icon} /> : leading}</Decoration>
     <View style={styles.texts}>
       {Boolean(caption) && <AppText color="textSecondary">{caption}</AppText>}
       <AppText variant={caption ? 'value' : 'rowTitle'}>{title}</AppText>
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gutter,
     minHeight: 76,
     paddingHorizontal: SPACING.row,
-    paddingVertical: SPACING.gutter,
+    paddingVertical: SPACING.card,
   },
   compactRow: {minHeight: 56, paddingHorizontal: SPACING.chip, paddingVertical: SPACING.chip},
   texts: {flex: 1, gap: 2},

@@ -1,19 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {DiaryEntry, DiaryType} from '../../../features/diaries/diaryEntry';
 import type {GlucoseUnit} from '../../../features/diaries/glucoseUnit';
 import {useDiaryEntryForm} from '../../../features/diaries/useDiaryEntryForm';
 import type {Profile} from '../../../features/profiles/profileRepository';
-import {SPACING} from '../../../shared/theme/metrics';
-import {AppText} from '../../../shared/ui/AppText';
 import {Button} from '../../../shared/ui/buttons/Button';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../../shared/ui/layout/ScrollScreen';
-import {ProfileAvatar} from '../../profiles/ProfileAvatar';
+import {OwnerRow} from '../../profiles/OwnerRow';
 import {DiaryValueFields} from './DiaryValueFields';
 import {RecordedAtField} from './RecordedAtField';
 
@@ -37,18 +34,8 @@ export const DiaryEntryForm = ({
   return (
     <ScrollScreen
       title={t(`types.${type}`)}
-      headerActions={
-        <View
-          accessible
-          aria-label={t('form.profile', {name: profile.name})}
-          style={styles.profile}>
-          <ProfileAvatar profile={profile} />
-          <AppText variant="button" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {profile.name}
-          </AppText>
-        </View>
-      }
       footer={<Button title={t('common:save')} isBusy={isSaving} onPress={saveEntry} />}>
+      <OwnerRow profileId={profile.id} />
       <DiaryValueFields
         control={control}
         diary={diary}
@@ -68,13 +55,3 @@ export const DiaryEntryForm = ({
     </ScrollScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  profile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: '45%',
-    paddingRight: SPACING.chip,
-  },
-});

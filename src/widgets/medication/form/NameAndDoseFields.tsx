@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {formatUnit} from '../../../features/medications/doseFormat';
 import {DOSE_UNITS} from '../../../features/medications/medication';
 import type {MedicationForm} from '../../../features/medications/useMedicationForm';
+import {SPACING} from '../../../shared/theme/metrics';
 import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {PickerField} from '../../../shared/ui/fields/PickerField';
@@ -21,7 +22,7 @@ export const NameAndDoseFields = ({
   // An imported unit with its own text stays selectable.
   const units = [...new Set([...DOSE_UNITS, formState.defaultValues?.doseUnit ?? unitField.value])];
   return (
-    <View>
+    <View style={styles.fields}>
       <FormTextField
         control={control}
         name="name"
@@ -41,3 +42,7 @@ export const NameAndDoseFields = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  fields: {gap: SPACING.chip},
+});

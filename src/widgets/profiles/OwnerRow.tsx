@@ -1,18 +1,18 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useProfiles} from '../../../features/profiles/useProfiles';
-import {ActionRow} from '../../../shared/ui/rows/ActionRow';
-import {RowGroup} from '../../../shared/ui/rows/RowGroup';
-import {RowLayout} from '../../../shared/ui/rows/RowLayout';
-import {ProfileAvatar} from '../../profiles/ProfileAvatar';
-import {ProfileSheet} from '../../profiles/ProfileSheet';
+import {useProfiles} from '../../features/profiles/useProfiles';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {RowLayout} from '../../shared/ui/rows/RowLayout';
+import {ProfileAvatar} from './ProfileAvatar';
+import {ProfileSheet} from './ProfileSheet';
 
 type OwnerRowProps = {profileId: string; onChange?: (profileId: string) => void};
 
-/** Names the person. With `onChange`, another profile can be chosen. */
+/** Names the person whose record a form edits. With `onChange`, another profile can be chosen. */
 export const OwnerRow = ({profileId, onChange}: OwnerRowProps): ReactElement | null => {
-  const {t} = useTranslation('medication');
+  const {t} = useTranslation('profiles', {keyPrefix: 'owner'});
   const profiles = useProfiles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const owner = profiles.find(({id}) => id === profileId);
@@ -20,7 +20,7 @@ export const OwnerRow = ({profileId, onChange}: OwnerRowProps): ReactElement | n
     return null;
   }
   const content = {
-    title: t('owner', {name: owner.name}),
+    title: t('title', {name: owner.name}),
     leading: <ProfileAvatar profile={owner} />,
   };
   return (
@@ -29,7 +29,7 @@ export const OwnerRow = ({profileId, onChange}: OwnerRowProps): ReactElement | n
         {onChange && profiles.length > 1 ? (
           <ActionRow
             {...content}
-            label={t('form.changeOwner', {name: owner.name})}
+            label={t('changeLabel', {name: owner.name})}
             onPress={() => setIsSheetOpen(true)}
           />
         ) : (
@@ -37,7 +37,7 @@ export const OwnerRow = ({profileId, onChange}: OwnerRowProps): ReactElement | n
         )}
       </RowGroup>
       <ProfileSheet
-        title={t('form.ownerTitle')}
+        title={t('sheetTitle')}
         profiles={profiles}
         selectedProfileId={owner.id}
         isOpen={isSheetOpen}
