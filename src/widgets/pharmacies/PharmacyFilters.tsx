@@ -1,13 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Siren from 'lucide-react-native/icons/siren';
 import {type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {formatInstant} from '../../features/pharmacies/pharmacyFormat';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
+import {REGULAR_WIDTH, useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {Chip} from '../../shared/ui/buttons/Chip';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
+import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {EmergencyNumbers} from './EmergencyNumbers';
 import {LaterTimeForm} from './LaterTimeForm';
@@ -26,18 +28,18 @@ export const PharmacyFilters = ({
   onChangeLaterTime,
 }: PharmacyFiltersProps): ReactElement => {
   const context = useFormatContext();
+  const isNarrow = useScaledWidth() < REGULAR_WIDTH;
   const [openSheet, setOpenSheet] = useState<'time' | 'emergency' | null>(null);
   const {t} = context;
   const time = laterTime && formatInstant(laterTime, context);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
-    <>
+    <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.bar}
         contentContainerStyle={styles.chips}>
         <ChoiceChip
           role="checkbox"
@@ -54,6 +56,16 @@ export const PharmacyFilters = ({
           style={styles.chip}
           onPress={() => setOpenSheet('time')}
         />
+      </ScrollView>
+      {isNarrow ? (
+        <IconButton
+          icon={Siren}
+          label={t('emergency.title')}
+          color="danger"
+          background="dangerTint"
+          onPress={() => setOpenSheet('emergency')}
+        />
+      ) : (
         <Chip
           icon={Siren}
           title={t('emergency.shortTitle')}
@@ -62,7 +74,7 @@ export const PharmacyFilters = ({
           style={styles.chip}
           onPress={() => setOpenSheet('emergency')}
         />
-      </ScrollView>
+      )}
       <Sheet title={t('time.title')} isOpen={openSheet === 'time'} onClose={closeSheet}>
         <LaterTimeForm
           laterTime={laterTime}
@@ -75,12 +87,12 @@ export const PharmacyFilters = ({
       <Sheet title={t('emergency.title')} isOpen={openSheet === 'emergency'} onClose={closeSheet}>
         <EmergencyNumbers />
       </Sheet>
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0},
-  chip: {paddingHorizontal: SPACING.gutter},
-  chips: {gap: SPACING.chip, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.chip},
+  bar: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.gutter},
+  chip: {paddingHorizontal: 10},
+  chips: {gap: SPACING.chip, padding: SPACING.chip, paddingLeft: SPACING.gutter},
 });

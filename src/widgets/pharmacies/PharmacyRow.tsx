@@ -13,15 +13,13 @@ import {
 import type {PharmacyEntry} from '../../features/pharmacies/pharmacyList';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
+import {REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Decoration} from '../../shared/ui/layout/Decoration';
 import {PharmacyStatusLine} from './PharmacyStatusLine';
-
-/** On a narrower screen, or with larger text, the status needs the avatar's width. */
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 type PharmacyRowProps = {entry: PharmacyEntry; onOpen: (entry: PharmacyEntry) => void};
 
@@ -47,7 +45,7 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
           .join(', ')}
         onPress={() => onOpen(entry)}
         style={styles.summary}>
-        <Decoration minScaledWidth={MIN_WIDTH_FOR_AVATAR}>
+        <Decoration minScaledWidth={REGULAR_WIDTH}>
           <Avatar
             name={getDistinctiveName(pharmacy)}
             icon={isFavourite ? Star : undefined}

@@ -38,5 +38,5 @@ export const ProductPhotos = ({paths}: ProductPhotosProps): ReactElement => {
 
 const styles = StyleSheet.create({
   row: {gap: SPACING.chip},
-  photo: {aspectRatio: 4 / 3},
+  photo: {aspectRatio: 10 / 7},
 });

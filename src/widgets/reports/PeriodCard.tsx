@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {createPeriod, type DiaryPeriod} from '../../features/diaries/diaryPeriod';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
+import {REGULAR_WIDTH, useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {FieldRow} from '../../shared/ui/fields/FieldRow';
@@ -25,6 +26,7 @@ export const PeriodCard = ({
   onChange,
 }: PeriodCardProps): ReactElement => {
   const {t} = useTranslation(['reports', 'diaries']);
+  const isNarrow = useScaledWidth() < REGULAR_WIDTH;
   const {startDate, endDate} = period;
   const presets = [
     {title: t('diaries:values.days', {count: 30}), period: createPeriod(today, 30)},
@@ -45,7 +47,7 @@ export const PeriodCard = ({
             role="radio"
             title={preset.title}
             isChecked={preset === selectedPreset}
-            style={styles.preset}
+            style={[styles.preset, isNarrow && styles.widePreset]}
             onPress={() => onChange(preset.period)}
           />
         ))}
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
   // The fields reserve a line for a message below them.
   card: {paddingBottom: SPACING.tight},
   preset: {flexGrow: 1, paddingHorizontal: SPACING.chip},
+  widePreset: {minWidth: '45%'},
 });

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tight,
-    paddingHorizontal: SPACING.card,
+    paddingHorizontal: SPACING.row,
   },
   summary: {
     flex: 1,

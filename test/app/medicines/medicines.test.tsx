@@ -14,7 +14,7 @@ import {
   updateDevice,
 } from '../../support/userActions';
 
-const SEARCH_LABEL = 'Name, substance or PZN';
+const SEARCH_LABEL = 'Name, substance, PZN';
 const DOLORIN = buildProduct({
   intakeAdvice: 'Mit Wasser einnehmen',
   leafletHtml: '<h2>Dosis</h2><p>Eine Tablette</p><h2>Lagerung</h2><p>Kühl</p>',

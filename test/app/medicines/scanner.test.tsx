@@ -59,7 +59,7 @@ it('offers the name search for an unknown code', async () => {
 
   await pressButton('Search by name');
 
-  expect(await screen.findByLabelText('Name, substance or PZN')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Name, substance, PZN')).toBeOnTheScreen();
 });
 
 it('retries the scanned code after the connection returns', async () => {
@@ -186,7 +186,7 @@ describe('product picker', () => {
   it('fills the medication form with the chosen product', async () => {
     await openPicker();
 
-    await typeText('Name, substance or PZN', 'card');
+    await typeText('Name, substance, PZN', 'card');
     await pressButton(/^Cardiol/);
 
     expect(await screen.findByDisplayValue(/^Cardiol/)).toBeOnTheScreen();

@@ -83,7 +83,7 @@ const saveScannedPlan = async () => {
 
 const addScannedVaccination = async () => {
   await pressButton('Add vaccination');
-  await pressButton('Type it in');
+  await pressButton('Enter it yourself');
   await typeText('Notes (optional)', PERSONAL_VALUES.note);
   await pressButton('Scan the pack');
   await scanPack('04150020429599');

@@ -111,7 +111,7 @@ describe('Vaccination edit', () => {
   it('saves a typed vaccine with its diseases while offline', async () => {
     const {database} = await openVaccinations([], {deviceState: {isConnected: false}});
 
-    await startRecord('Type it in');
+    await startRecord('Enter it yourself');
     await typeText('Vaccine', ' Tetanol ');
     await pressButton(/^Against/);
     await pressControl('checkbox', 'Tetanus');
@@ -136,7 +136,7 @@ describe('Vaccination edit', () => {
 
   it('fills in the vaccine and batch from a scan and keeps the typed notes', async () => {
     const {database} = await openVaccinations();
-    await startRecord('Type it in');
+    await startRecord('Enter it yourself');
     await typeText('Notes (optional)', 'Left arm');
 
     await pressButton('Scan the pack');
@@ -185,7 +185,7 @@ describe('Vaccination edit', () => {
 
   it('keeps the input when saving fails', async () => {
     const {sqlFaults} = await openVaccinations();
-    await startRecord('Type it in');
+    await startRecord('Enter it yourself');
     await typeText('Vaccine', 'Tetanol');
 
     sqlFaults.failWriteAfter(0);
@@ -226,7 +226,7 @@ describe('Vaccine list and information', () => {
     await screen.findByText('No connection');
 
     await typeText('Vaccine or disease', 'Tetanol');
-    await pressButton('Type it in');
+    await pressButton('Enter it yourself');
 
     expect(await screen.findByLabelText('Vaccine')).toHaveDisplayValue('Tetanol');
   });

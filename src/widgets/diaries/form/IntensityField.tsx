@@ -7,6 +7,7 @@ import {MEASUREMENT_RANGES} from '../../../features/diaries/measurementRanges';
 import type {DiaryFormControl} from '../../../features/diaries/useDiaryEntryForm';
 import {CONTROL_HEIGHT, RADIUS} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
+import {REGULAR_WIDTH, useScaledWidth} from '../../../shared/theme/useScaledWidth';
 import {AppText} from '../../../shared/ui/AppText';
 import {Touchable} from '../../../shared/ui/buttons/Touchable';
 import {ChoiceGroup} from './ChoiceGroup';
@@ -20,6 +21,7 @@ type IntensityFieldProps = {control: DiaryFormControl; name: 'intensity' | 'pain
 export const IntensityField = ({control, name}: IntensityFieldProps): ReactElement => {
   const {t} = useTranslation('diaries');
   const {colors} = useTheme();
+  const isNarrow = useScaledWidth() < REGULAR_WIDTH;
   const {field, fieldState} = useController({control, name});
   const label = t(`form.${name}`);
 
@@ -40,6 +42,7 @@ export const IntensityField = ({control, name}: IntensityFieldProps): ReactEleme
             onPress={() => field.onChange(level)}
             style={[
               styles.level,
+              isNarrow && styles.wideLevel,
               {backgroundColor: isChecked ? colors.accent : colors.surfaceMuted},
               isChecked && styles.checkedLevel,
             ]}>
@@ -63,5 +66,6 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     borderRadius: RADIUS.cell,
   },
+  wideLevel: {flexBasis: '22.5%'},
   checkedLevel: {borderRadius: RADIUS.control},
 });

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 
 import {FLOW_LEVELS, MENSTRUAL_SYMPTOMS} from '../../../features/diaries/diaryEntry';
 import type {DiaryFormControl} from '../../../features/diaries/useDiaryEntryForm';
+import {SPACING} from '../../../shared/theme/metrics';
 import {ChoiceChip} from '../../../shared/ui/buttons/ChoiceChip';
 import {ChoiceGroup} from './ChoiceGroup';
 import {IntensityField} from './IntensityField';
@@ -53,5 +54,5 @@ export const MenstrualFields = ({control}: MenstrualFieldsProps): ReactElement =
 };
 
 const styles = StyleSheet.create({
-  flow: {flexGrow: 1},
+  flow: {flexGrow: 1, paddingHorizontal: SPACING.tight},
 });

@@ -12,7 +12,6 @@ import {FieldRow} from '../../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
-import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 import {ChoiceError} from './ChoiceError';
 import {WeekdayField} from './WeekdayField';
 
@@ -29,18 +28,20 @@ export const FrequencyFields = ({control}: FrequencyFieldsProps): ReactElement =
     <>
       <SectionHeading title={t('fields.frequencyKind')} />
       <Card>
-        <WrapRow role="radiogroup">
-          {FREQUENCY_KINDS.map(kind => (
-            <ChoiceChip
-              key={kind}
-              role="radio"
-              title={t(`form.frequencies.${kind}`)}
-              isChecked={field.value === kind}
-              style={styles.chip}
-              onPress={() => field.onChange(kind)}
-            />
-          ))}
-        </WrapRow>
+        <View role="radiogroup">
+          <FieldRow minFieldWidth={160}>
+            {FREQUENCY_KINDS.map(kind => (
+              <ChoiceChip
+                key={kind}
+                role="radio"
+                title={t(`form.frequencies.${kind}`)}
+                isChecked={field.value === kind}
+                style={styles.chip}
+                onPress={() => field.onChange(kind)}
+              />
+            ))}
+          </FieldRow>
+        </View>
         <ChoiceError message={fieldState.error?.message} />
         {field.value === 'weekdays' && <WeekdayField control={control} />}
         {(field.value === 'interval' || field.value === 'cycle') && (
@@ -68,6 +69,6 @@ export const FrequencyFields = ({control}: FrequencyFieldsProps): ReactElement =
 };
 
 const styles = StyleSheet.create({
-  chip: {flexGrow: 1, minWidth: '35%'},
+  chip: {paddingHorizontal: SPACING.chip},
   hint: {paddingHorizontal: SPACING.card},
 });
