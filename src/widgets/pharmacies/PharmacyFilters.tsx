@@ -14,6 +14,9 @@ import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {EmergencyNumbers} from './EmergencyNumbers';
 import {LaterTimeForm} from './LaterTimeForm';
 
+/** A larger first chip would hide that a second one follows. */
+const MAX_CHIP_SCALE = 1.3;
+
 type PharmacyFiltersProps = {
   isFiltered: boolean;
   laterTime: Date | null;
@@ -45,14 +48,16 @@ export const PharmacyFilters = ({
           role="checkbox"
           title={t(time ? 'filter.later' : 'filter.now')}
           isChecked={isFiltered}
+          maxFontScale={MAX_CHIP_SCALE}
           style={styles.chip}
           onPress={() => onChangeFilter(!isFiltered)}
         />
         <Chip
-          icon={Clock}
+          icon={isNarrow ? undefined : Clock}
           title={time ?? t('time.later')}
           aria-label={time ? t('time.change', {time}) : t('time.choose')}
           variant={time ? 'selected' : 'neutral'}
+          maxFontScale={MAX_CHIP_SCALE}
           style={styles.chip}
           onPress={() => setOpenSheet('time')}
         />
@@ -71,6 +76,7 @@ export const PharmacyFilters = ({
           title={t('emergency.shortTitle')}
           aria-label={t('emergency.title')}
           variant="danger"
+          maxFontScale={MAX_CHIP_SCALE}
           style={styles.chip}
           onPress={() => setOpenSheet('emergency')}
         />

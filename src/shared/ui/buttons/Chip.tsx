@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {RADIUS, SPACING} from '../../theme/metrics';
 import {useTheme} from '../../theme/ThemeContext';
+import {MAX_FONT_SCALE} from '../../theme/typography';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Touchable} from './Touchable';
@@ -18,15 +19,23 @@ type ChipProps = Omit<ComponentProps<typeof Touchable>, 'children'> & {
   title: string;
   variant: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  maxFontScale?: number;
 };
 
-export const Chip = ({title, variant, icon, style, ...touchableProps}: ChipProps): ReactElement => {
+export const Chip = ({
+  title,
+  variant,
+  icon,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+  ...touchableProps
+}: ChipProps): ReactElement => {
   const {colors} = useTheme();
   const {color, fill} = VARIANTS[variant];
   return (
     <Touchable {...touchableProps} style={[styles.chip, {backgroundColor: colors[fill]}, style]}>
       {icon && <Icon icon={icon} color={color} size={16} strokeWidth={2} />}
-      <AppText variant="button" color={color} isCentered>
+      <AppText variant="button" color={color} maxFontSizeMultiplier={maxFontScale} isCentered>
         {title}
       </AppText>
     </Touchable>

@@ -9,6 +9,7 @@ type ChoiceChipProps = {
   label?: string;
   role: 'radio' | 'checkbox';
   isChecked: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
   onPress: () => void;
 };
@@ -18,6 +19,7 @@ export const ChoiceChip = ({
   label = title,
   role,
   isChecked,
+  maxFontScale,
   style,
   onPress,
 }: ChoiceChipProps): ReactElement => (
@@ -28,6 +30,7 @@ export const ChoiceChip = ({
     title={title}
     variant={isChecked ? 'selected' : 'neutral'}
     icon={isChecked ? Check : undefined}
+    maxFontScale={maxFontScale}
     style={style}
     onPress={onPress}
   />

@@ -15,7 +15,7 @@ import {Touchable} from './Touchable';
 
 const SLIDE_TIMING = {duration: 260, easing: Easing.out(Easing.cubic)};
 /** Segments share one line, which leaves no width for larger labels. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.2;
 
 type SegmentedTabsProps<Value> = {
   options: {value: Value; title: string; label?: string}[];
