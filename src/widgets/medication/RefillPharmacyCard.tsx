@@ -6,6 +6,7 @@ import {View} from 'react-native';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import {FAVOURITE_PHARMACY_SETTING} from '../../features/pharmacies/favouritePharmacySetting';
+import {formatPhoneNumber} from '../../features/pharmacies/phoneNumberFormat';
 import {useSetting} from '../../features/settings/useSetting';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
@@ -23,7 +24,9 @@ export const RefillPharmacyCard = ({onFindPharmacy}: RefillPharmacyCardProps): R
       {pharmacy ? (
         <View>
           <AppText variant="rowTitle">{pharmacy.name}</AppText>
-          <AppText color="textSecondary">{phone || t('refill.noPhone')}</AppText>
+          <AppText color="textSecondary">
+            {phone ? formatPhoneNumber(phone) : t('refill.noPhone')}
+          </AppText>
         </View>
       ) : (
         <AppText color="textSecondary">{t('refill.noFavourite')}</AppText>

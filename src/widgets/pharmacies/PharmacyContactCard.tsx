@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
+import {formatPhoneNumber} from '../../features/pharmacies/phoneNumberFormat';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
@@ -25,7 +26,7 @@ export const PharmacyContactCard = ({
           role="link"
           icon={Phone}
           caption={t('contact.phone')}
-          title={phone}
+          title={formatPhoneNumber(phone)}
           onPress={() => dialNumber(phone)}
         />
       ) : (
