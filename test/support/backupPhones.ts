@@ -11,14 +11,14 @@ import {createTestServices} from './testServices';
 export const PASSWORD = 'grüne Gießkanne';
 
 /** Replaces scrypt, which takes about a second per key. */
-export const speedUpKeyDerivation = ({encryption}) => {
+export const stubKeyDerivation = ({encryption}) => {
   encryption.deriveKey = async (password, salt) =>
     new Uint8Array(createHmac('sha256', salt).update(password).digest());
 };
 
 export const createPhone = async (options = {}) => {
   const phone = await createTestServices(options);
-  speedUpKeyDerivation(phone.services);
+  stubKeyDerivation(phone.services);
   return phone;
 };
 

@@ -8,14 +8,14 @@ import {
   createTargetPhone,
   PASSWORD,
   restoreFile,
-  speedUpKeyDerivation,
+  stubKeyDerivation,
 } from '../../support/backupPhones';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {renderApp} from '../../support/renderApp';
 import {pressButton, pressTab, typeText} from '../../support/userActions';
 
 const openBackupScreen = async (title, {profiles = [ANNA], deviceState = {}} = {}) => {
-  const app = await renderApp({profiles, deviceState, seedRecords: speedUpKeyDerivation});
+  const app = await renderApp({profiles, deviceState, seedRecords: stubKeyDerivation});
   if (profiles.length > 0) {
     await pressTab('More');
     await pressButton(/^Backup/);

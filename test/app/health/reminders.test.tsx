@@ -72,7 +72,7 @@ describe('a tap on a notification', () => {
     await expectBensDoseOfMonday();
   });
 
-  it('opens the restock screen for a repurchase reminder', async () => {
+  it('opens the restock screen for a refill reminder', async () => {
     const app = await startWithBensMedication({
       stockCount: 8,
       refillThreshold: 8,

@@ -33,7 +33,7 @@ const saveForm = async ({services}) => {
   return listMedications(services.database);
 };
 
-it('saves a dose per intake time with stock and a repurchase reminder for the chosen person', async () => {
+it('saves a dose per intake time with stock and a refill reminder for the chosen person', async () => {
   const app = await openNewForm({profiles: [ANNA, BEN]});
   await pressButton('For Anna, change person');
   await pressControl('radio', 'Ben');

@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {speedUpKeyDerivation} from '../../support/backupPhones';
+import {stubKeyDerivation} from '../../support/backupPhones';
 import {
   buildPharmacy,
   buildPharmacyResponse,
@@ -146,7 +146,7 @@ it('sends no name, note, reading, exact position or serial number from any perso
       position: {lat: Number(PERSONAL_VALUES.latitude), lon: Number(PERSONAL_VALUES.longitude)},
       currentTime: new Date('2027-01-11T07:00+01:00'),
     },
-    seedRecords: speedUpKeyDerivation,
+    seedRecords: stubKeyDerivation,
   });
 
   await createProfile();
