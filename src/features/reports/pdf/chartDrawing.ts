@@ -69,7 +69,13 @@ const drawLine = (
     points.map(point => `${toX(point.timestamp)} ${toY(point[key])}`);
   if (block.chart.bucketDayCount !== null) {
     const outline = [...listVertices('max'), ...listVertices('min').reverse()];
-    writer.drawPath(`M${outline.join('L')}Z`, {color: getColor(color), opacity: 0.18});
+    // The range of a single point has no area, so only its border shows the extremes.
+    writer.drawPath(`M${outline.join('L')}Z`, {
+      color: getColor(color),
+      opacity: 0.18,
+      borderColor: getColor(color),
+      borderWidth: 0.5,
+    });
   }
   writer.page.pushOperators(setLineJoin(LineJoinStyle.Round));
   writer.drawPath(`M${listVertices('mean').join('L')}`, {
