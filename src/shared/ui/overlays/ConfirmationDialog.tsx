@@ -1,4 +1,3 @@
-import {Portal} from '@gorhom/portal';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -8,6 +7,7 @@ import {useTheme} from '../../theme/ThemeContext';
 import {AppText} from '../AppText';
 import {Button} from '../buttons/Button';
 import {WrapRow} from '../layout/WrapRow';
+import {OverlayPortal} from './OverlayPortal';
 import {useOverlay} from './useOverlay';
 
 export type ConfirmationRequest = {
@@ -34,7 +34,7 @@ export const ConfirmationDialog = ({
   const {titleRef} = useOverlay(true, cancelDialog);
 
   return (
-    <Portal>
+    <OverlayPortal>
       <View
         style={[StyleSheet.absoluteFill, styles.backdrop, {backgroundColor: colors.backdrop}]}
       />
@@ -70,7 +70,7 @@ export const ConfirmationDialog = ({
           </WrapRow>
         </View>
       </ScrollView>
-    </Portal>
+    </OverlayPortal>
   );
 };
 

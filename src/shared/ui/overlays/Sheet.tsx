@@ -1,5 +1,4 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {Portal} from '@gorhom/portal';
 import {NavigationContext} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, type ReactNode, useContext, useEffect, useRef, useState} from 'react';
@@ -13,6 +12,7 @@ import {AppText} from '../AppText';
 import {IconButton} from '../buttons/IconButton';
 import {Decoration} from '../layout/Decoration';
 import {IsInsideSheetContext} from './OverlayContext';
+import {OverlayPortal} from './OverlayPortal';
 import {SheetBackdrop} from './SheetBackdrop';
 import {useOverlay} from './useOverlay';
 
@@ -68,7 +68,7 @@ export const Sheet = ({
     return null;
   }
   return (
-    <Portal>
+    <OverlayPortal>
       <View
         aria-hidden={!isTopmost}
         collapsable={false}
@@ -113,7 +113,7 @@ export const Sheet = ({
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
-    </Portal>
+    </OverlayPortal>
   );
 };
 
