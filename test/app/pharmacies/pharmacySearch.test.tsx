@@ -139,7 +139,7 @@ describe('place search', () => {
     expect(screen.getAllByText(/^Nearest|-Apotheke$/).map(text => text.props.children)).toEqual([
       'Nearest pharmacy',
       'Land-Apotheke',
-      'Nearest on duty',
+      'Nearest open or on duty',
       'Mond-Apotheke',
     ]);
   });
