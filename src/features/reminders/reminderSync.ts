@@ -3,7 +3,7 @@ import {createI18n, resolveLanguage} from '../localisation/i18n';
 import {listProfiles} from '../profiles/profileRepository';
 import type {Services} from '../services/services';
 import {LANGUAGE_SETTING} from '../settings/appearanceSettings';
-import {readSetting} from '../settings/settingsRepository';
+import {parseSetting, readStoredSettings, type Setting} from '../settings/settingsRepository';
 import {listLateReminders} from './lateReminders';
 import {buildNotificationLabels, buildNotificationRequest} from './notificationContent';
 import {listObsoleteIds} from './obsoleteNotifications';
@@ -57,10 +57,13 @@ const reconcileNotifier = async (
   const {clock, database, locale, notifier, reminderState} = services;
   const currentTime = clock.getCurrentTime();
   const timeZone = clock.getTimeZone();
+  const storedSettings = await readStoredSettings(database);
+  const getSetting = <Value>(setting: Setting<Value>): Value =>
+    parseSetting(setting, storedSettings[setting.name]);
   const items = await listReminderItems(database, currentTime, timeZone);
   const plan = planReminders({
     items,
-    testReminderAt: await readSetting(database, TEST_REMINDER_SETTING),
+    testReminderAt: getSetting(TEST_REMINDER_SETTING),
     actionFailure: reminderState.actionFailure,
     currentTime,
     timeZone,
@@ -69,9 +72,9 @@ const reconcileNotifier = async (
   const plannedIds = listIds(plan);
 
   const profiles = await listProfiles(database);
-  const language = resolveLanguage(await readSetting(database, LANGUAGE_SETTING), locale);
+  const language = resolveLanguage(getSetting(LANGUAGE_SETTING), locale);
   const translator = createI18n(language);
-  const showsNames = (await readSetting(database, MEDICINE_NAMES_SETTING)) === true;
+  const showsNames = getSetting(MEDICINE_NAMES_SETTING) === true;
   const buildRequest = (reminder: PlannedReminder): NotificationRequest =>
     buildNotificationRequest(reminder, {translator, profiles, showsNames});
 
