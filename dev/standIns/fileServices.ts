@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 
+import {getFileName} from '../../src/native/files/filePaths';
 import type {Dependencies} from '../../src/shared/dependencies/dependencies';
 import type {FileInfo, FileStorage, OutgoingFile} from '../../src/shared/dependencies/fileServices';
 import type {Device, NamedFile} from './device';
@@ -12,8 +13,6 @@ export type FileServiceOptions = {
   /** Defaults to the device's `pickedFile`. */
   chooseFile?: () => Promise<NamedFile | null>;
 };
-
-const getFileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 const createFileStorage = (
   {getState, updateState}: Device,
