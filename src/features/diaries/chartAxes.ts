@@ -1,9 +1,9 @@
 import {formatDate} from '../../shared/datetime/dateFormat';
-import {DAY_MS} from '../../shared/datetime/localDate';
+import {type DateRange, DAY_MS} from '../../shared/datetime/localDate';
 import {formatFixedDecimal} from '../../shared/numbers/decimalFormat';
 import {summariseValues} from './aggregation';
 import type {ChartData} from './chartSeries';
-import {type DiaryPeriod, getMonthStart, listPeriodDates} from './diaryPeriod';
+import {getMonthStart, listPeriodDates} from './diaryPeriod';
 import {MEASUREMENT_RANGES} from './measurementRanges';
 
 export type ChartAxis = {min: number; max: number; ticks: {value: number; label: string}[]};
@@ -44,7 +44,7 @@ const sampleItems = <Item>(items: Item[], maxCount: number): Item[] => {
   return items.filter((_, index) => index % stride === Math.floor((stride - 1) / 2));
 };
 
-const listTimeTicks = (period: DiaryPeriod, language: string): ChartAxis['ticks'] => {
+const listTimeTicks = (period: DateRange, language: string): ChartAxis['ticks'] => {
   const dates = listPeriodDates(period);
   if (dates.length > MAX_DAYS_WITH_MONTH_TICKS) {
     const yearStarts = dates.filter(date => date.endsWith('-01-01'));
@@ -67,7 +67,7 @@ const listTimeTicks = (period: DiaryPeriod, language: string): ChartAxis['ticks'
   }));
 };
 
-export const createTimeAxis = (period: DiaryPeriod, language: string): ChartAxis => ({
+export const createTimeAxis = (period: DateRange, language: string): ChartAxis => ({
   min: Date.parse(period.startDate),
   max: Date.parse(period.endDate) + DAY_MS,
   ticks: listTimeTicks(period, language),

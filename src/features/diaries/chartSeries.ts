@@ -1,7 +1,7 @@
 import {groupItems} from '../../shared/collections/groupItems';
-import {DAY_MS} from '../../shared/datetime/localDate';
+import {type DateRange, DAY_MS} from '../../shared/datetime/localDate';
 import {summariseValues, type Summary} from './aggregation';
-import {countPeriodDays, type DiaryPeriod} from './diaryPeriod';
+import {countPeriodDays} from './diaryPeriod';
 import type {SymptomDay} from './symptomDays';
 import {toWallTimestamp, type WallClockTime} from './wallClockTime';
 
@@ -24,7 +24,7 @@ type Sample = {timestamp: number; values: number[]};
 const createChartData = (
   kind: ChartData['kind'],
   samples: Sample[],
-  period: DiaryPeriod,
+  period: DateRange,
 ): ChartData => {
   const startTimestamp = Date.parse(period.startDate);
   const bucketDayCount =
@@ -51,7 +51,7 @@ const createChartData = (
 /** `entries` are oldest first. */
 export const createLineChartData = <Entry extends {recordedAt: WallClockTime}>(
   entries: Entry[],
-  period: DiaryPeriod,
+  period: DateRange,
   getValues: (entry: Entry) => number[],
 ): ChartData => {
   const samples = entries.map(entry => ({
@@ -62,7 +62,7 @@ export const createLineChartData = <Entry extends {recordedAt: WallClockTime}>(
 };
 
 /** A bar stands at noon of its day and is drawn up to `max`. */
-export const createBarChartData = (days: SymptomDay[], period: DiaryPeriod): ChartData => {
+export const createBarChartData = (days: SymptomDay[], period: DateRange): ChartData => {
   const samples = days.map(day => ({
     timestamp: Date.parse(day.date) + DAY_MS / 2,
     values: [day.meanIntensity],

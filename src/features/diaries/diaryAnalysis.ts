@@ -1,8 +1,8 @@
 import type {SqlReader} from '../../shared/database/database';
-import {addDays} from '../../shared/datetime/localDate';
+import {addDays, type DateRange} from '../../shared/datetime/localDate';
 import {type ChartData, createBarChartData, createLineChartData} from './chartSeries';
 import type {Diary, DiaryEntry, DiaryType} from './diaryEntry';
-import {type DiaryPeriod, extendToMonths, getMonthStart, isDateInPeriod} from './diaryPeriod';
+import {extendToMonths, getMonthStart, isDateInPeriod} from './diaryPeriod';
 import {findOldestEntry, listEntriesInPeriod, readGlucoseUnit} from './diaryRepository';
 import {
   computeBloodPressureStatistics,
@@ -26,7 +26,7 @@ import {splitWallClockTime} from './wallClockTime';
 const MIN_ENTRY_COUNT = 2;
 const MAX_CYCLE_COUNT = 12;
 
-type DiaryScope = {type: DiaryType; period: DiaryPeriod; glucoseUnit: GlucoseUnit};
+type DiaryScope = {type: DiaryType; period: DateRange; glucoseUnit: GlucoseUnit};
 
 type DiaryTrend = {statistics: DiaryStatistics; chart: ChartData};
 
@@ -90,7 +90,7 @@ const computeTrend = (
 };
 
 /** Monthly counts, attacks that began earlier and cycles need entries outside the period. */
-const getQueryPeriod = (type: DiaryType, period: DiaryPeriod): DiaryPeriod => {
+const getQueryPeriod = (type: DiaryType, period: DateRange): DateRange => {
   if (type === 'migraine') {
     const months = extendToMonths(period);
     return {...months, startDate: addDays(months.startDate, -MAX_ATTACK_DAYS - 1)};
@@ -102,7 +102,7 @@ const getQueryPeriod = (type: DiaryType, period: DiaryPeriod): DiaryPeriod => {
 export const readDiaryAnalysis = async (
   reader: SqlReader,
   diary: Diary,
-  period: DiaryPeriod,
+  period: DateRange,
 ): Promise<DiaryAnalysis> => {
   const {type, profileId} = diary;
   const scope = {type, period, glucoseUnit: await readGlucoseUnit(reader, profileId)};

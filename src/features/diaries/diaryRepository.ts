@@ -1,8 +1,8 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRows, saveRow} from '../../shared/database/rowWriter';
+import type {DateRange} from '../../shared/datetime/localDate';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
 import {type Diary, DIARY_TYPES, type DiaryEntry, type DiaryType} from './diaryEntry';
-import type {DiaryPeriod} from './diaryPeriod';
 import type {GlucoseUnit} from './glucoseUnit';
 import {toWallTimestamp} from './wallClockTime';
 
@@ -54,7 +54,7 @@ const selectEntries = async <Type extends DiaryType>(
 export const listEntriesInPeriod = <Type extends DiaryType>(
   reader: SqlReader,
   diary: Diary<Type>,
-  {startDate, endDate}: DiaryPeriod,
+  {startDate, endDate}: DateRange,
 ): Promise<DiaryEntry<Type>[]> =>
   selectEntries(reader, diary, 'AND recorded_at BETWEEN ? AND ? ORDER BY recorded_at, rowid', [
     `${startDate}T00:00`,

@@ -1,8 +1,8 @@
 import {groupItems} from '../../shared/collections/groupItems';
-import {type LocalDate, MINUTE_MS} from '../../shared/datetime/localDate';
+import {type DateRange, type LocalDate, MINUTE_MS} from '../../shared/datetime/localDate';
 import {summariseValues} from './aggregation';
 import type {DiaryEntry} from './diaryEntry';
-import {type DiaryPeriod, getMonthStart, listPeriodDates} from './diaryPeriod';
+import {getMonthStart, listPeriodDates} from './diaryPeriod';
 import {splitWallClockTime, toWallTimestamp} from './wallClockTime';
 
 type SymptomEntry = DiaryEntry<'migraine' | 'menstrual'>;
@@ -50,7 +50,7 @@ export const listMedicationDates = (entries: DiaryEntry<'migraine'>[]): LocalDat
 /** Counts each whole calendar month that `period` overlaps, newest first. */
 export const listMigraineMonths = (
   entries: DiaryEntry<'migraine'>[],
-  period: DiaryPeriod,
+  period: DateRange,
 ): MigraineMonth[] => {
   const symptomDays = groupItems(listSymptomDays(entries), day => getMonthStart(day.date));
   const medicationDates = groupItems(listMedicationDates(entries), getMonthStart);

@@ -1,6 +1,5 @@
 import type {SqlReader} from '../../shared/database/database';
-import type {LocalDate} from '../../shared/datetime/localDate';
-import type {DiaryPeriod} from '../diaries/diaryPeriod';
+import type {DateRange, LocalDate} from '../../shared/datetime/localDate';
 import {listSourcedMedications, type SourcedMedication} from '../medicationPlans/planRepository';
 import {getMedicationStatus} from '../medications/medication';
 import {isDiarySection, type ReportSection} from './reportScope';
@@ -25,7 +24,7 @@ export const listCurrentMedications = async (
 export const readReportOverview = async (
   reader: SqlReader,
   profileId: string,
-  {startDate, endDate}: DiaryPeriod,
+  {startDate, endDate}: DateRange,
   today: LocalDate,
 ): Promise<ReportOverview> => {
   const dates = [startDate, endDate];

@@ -1,8 +1,8 @@
 import type {i18n} from 'i18next';
 
+import type {DateRange} from '../../shared/datetime/localDate';
 import type {ClockReading} from '../../shared/datetime/useCurrentTime';
 import {DIARY_TYPES, type DiaryType} from '../diaries/diaryEntry';
-import type {DiaryPeriod} from '../diaries/diaryPeriod';
 import type {Profile} from '../profiles/profileRepository';
 
 export const REPORT_SECTIONS = ['medications', 'intakes', 'vaccinations', ...DIARY_TYPES] as const;
@@ -13,7 +13,7 @@ export type CsvSection = 'intakes' | DiaryType;
 /** Whose records an export covers, for which dates, and in which language. */
 export type ReportScope = {
   profile: Profile;
-  period: DiaryPeriod;
+  period: DateRange;
   clockReading: ClockReading;
   i18n: i18n;
 };

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {createPeriod, type DiaryPeriod} from '../../features/diaries/diaryPeriod';
-import type {LocalDate} from '../../shared/datetime/localDate';
+import {createPeriod} from '../../features/diaries/diaryPeriod';
+import type {DateRange, LocalDate} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {REGULAR_WIDTH, useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
@@ -13,10 +13,10 @@ import {Card} from '../../shared/ui/layout/Card';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 
 type PeriodCardProps = {
-  period: DiaryPeriod;
+  period: DateRange;
   earliestDate: LocalDate;
   today: LocalDate;
-  onChange: (period: DiaryPeriod) => void;
+  onChange: (period: DateRange) => void;
 };
 
 export const PeriodCard = ({

@@ -13,7 +13,8 @@ import {
 import {createTimeAxis, createValueAxis} from '../../../features/diaries/chartAxes';
 import type {ChartData, ChartPoint} from '../../../features/diaries/chartSeries';
 import {getBarValue, getBarWidth, SERIES_COLORS} from '../../../features/diaries/chartStyle';
-import {countPeriodDays, type DiaryPeriod} from '../../../features/diaries/diaryPeriod';
+import {countPeriodDays} from '../../../features/diaries/diaryPeriod';
+import type {DateRange} from '../../../shared/datetime/localDate';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {TYPOGRAPHY} from '../../../shared/theme/typography';
 
@@ -22,7 +23,7 @@ const SINGLE_RANGE_WIDTH = 10;
 const PADDING = {top: 12, right: 8, bottom: 28, left: 40};
 const MIN_MARKER_SPACING = 8;
 
-type ChartPlotProps = {chart: ChartData; period: DiaryPeriod; width: number};
+type ChartPlotProps = {chart: ChartData; period: DateRange; width: number};
 
 // This is the only module that imports victory-native, which is slow to evaluate.
 export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactElement => {

@@ -4,14 +4,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {countPeriodDays, type DiaryPeriod} from '../../../features/diaries/diaryPeriod';
+import {countPeriodDays} from '../../../features/diaries/diaryPeriod';
 import {formatDate} from '../../../shared/datetime/dateFormat';
+import type {DateRange} from '../../../shared/datetime/localDate';
 import {SPACING} from '../../../shared/theme/metrics';
 import {AppText} from '../../../shared/ui/AppText';
 import {IconButton} from '../../../shared/ui/buttons/IconButton';
 
 type PeriodStepperProps = {
-  period: DiaryPeriod;
+  period: DateRange;
   isLatest: boolean;
   onShift: (dayCount: number) => void;
 };
