@@ -25,7 +25,10 @@ const replaceDatabaseName = (databaseUrl: string, name: string): string =>
   Object.assign(new URL(databaseUrl), {pathname: `/${name}`}).href;
 
 /** Creates the database when it is missing, and migrates it. */
-export const prepareDatabase = async (databaseUrl: string): Promise<void> => {
+export const prepareDatabase = async (
+  databaseUrl: string,
+  migrationCount?: number,
+): Promise<void> => {
   try {
     const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), async client => {
@@ -39,16 +42,18 @@ export const prepareDatabase = async (databaseUrl: string): Promise<void> => {
       `Cannot use PostgreSQL (${describeError(error)}). Start it, or set DATABASE_URL to its address.`,
     );
   }
-  await applyMigrations(databaseUrl);
+  await applyMigrations(databaseUrl, migrationCount);
 };
 
 export type TemporaryDatabase = {databaseUrl: string; dropDatabase: () => Promise<unknown>};
 
 /** Creates an empty, migrated database beside the development database, for a test or benchmark. */
-export const createTemporaryDatabase = async (): Promise<TemporaryDatabase> => {
+export const createTemporaryDatabase = async (
+  migrationCount?: number,
+): Promise<TemporaryDatabase> => {
   const name = `apobell_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), name);
-  await prepareDatabase(databaseUrl);
+  await prepareDatabase(databaseUrl, migrationCount);
   return {
     databaseUrl,
     dropDatabase: () =>

@@ -1,4 +1,4 @@
-import {Buffer} from 'buffer';
+import {strFromU8} from 'fflate';
 
 import {getFileName} from '../../src/native/files/filePaths';
 import type {Dependencies} from '../../src/shared/dependencies/dependencies';
@@ -44,7 +44,7 @@ const createFileStorage = (
       }
     },
     getImageUri: path =>
-      `data:image/jpeg;base64,${Buffer.from(getState().files[path] ?? []).toString('base64')}`,
+      `data:image/jpeg;base64,${btoa(strFromU8(getState().files[path] ?? new Uint8Array(), true))}`,
   };
   return fileStorage;
 };

@@ -1,6 +1,11 @@
 import type {Database, SqlJsStatic} from 'sql.js';
 
-import type {SqliteDriver, SqlResult, SqlValue} from '../../src/shared/dependencies/sqliteDriver';
+import type {
+  DatabaseFileName,
+  SqliteDriver,
+  SqlResult,
+  SqlValue,
+} from '../../src/shared/dependencies/sqliteDriver';
 import type {Device} from './device';
 
 const MAX_PARAMETER_COUNT = 999;
@@ -40,10 +45,12 @@ const executeStatement = (database: Database, sql: string, parameters: SqlValue[
   }
 };
 
+const getPath = (name: DatabaseFileName): string => `/databases/${name}.db`;
+
 /** Runs the app's SQL on sql.js, and stores the database as a device file at each commit. */
 export const createSqliteDriver = (device: Device, sqlJs: SqlJsStatic): SqliteDriver => ({
   openConnection: async name => {
-    const path = `/databases/${name}.db`;
+    const path = getPath(name);
     const database = new sqlJs.Database(device.getState().files[path]?.slice());
 
     const saveFile = (): void => {
@@ -65,6 +72,19 @@ export const createSqliteDriver = (device: Device, sqlJs: SqlJsStatic): SqliteDr
         }
         return result;
       },
+      closeConnection: async () => database.close(),
     };
+  },
+  hasFile: async name => getPath(name) in device.getState().files,
+  deleteFile: async name => {
+    const {[getPath(name)]: deletedFile, ...files} = device.getState().files;
+    device.updateState({files});
+  },
+  renameFile: async (name, newName) => {
+    const {[getPath(name)]: content, ...files} = device.getState().files;
+    if (!content || getPath(newName) in files) {
+      throw new Error(`name must exist and newName must not, received ${name} and ${newName}`);
+    }
+    device.updateState({files: {...files, [getPath(newName)]: content}});
   },
 });

@@ -5,6 +5,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {getServices} from '../features/core/services/services';
+import {ServicesContext} from '../features/core/services/ServicesContext';
 import {createI18n, resolveLanguage} from '../features/localisation/i18n';
 import type {Dependencies} from '../shared/dependencies/dependencies';
 import {DependenciesContext} from '../shared/dependencies/DependenciesContext';
@@ -27,7 +29,9 @@ export const App = ({dependencies}: AppProps): ReactElement => {
               <QueryClientProvider client={queryClient}>
                 {/* Catches errors of the lock itself. Recovery then starts locked again. */}
                 <RenderErrorBoundary>
-                  <Startup />
+                  <ServicesContext value={getServices(dependencies)}>
+                    <Startup />
+                  </ServicesContext>
                 </RenderErrorBoundary>
               </QueryClientProvider>
             </I18nextProvider>

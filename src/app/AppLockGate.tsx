@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import type {AppLock} from '../features/appLock/appLock';
 import {AppLockContext} from '../features/appLock/useAppLock';
 import {IsAppLockedContext} from '../features/appLock/useIsAppLocked';
-import {ServicesContext, useServices} from '../features/services/ServicesContext';
-import {LockScreen} from '../screens/appLock/LockScreen';
+import {ServicesContext, useServices} from '../features/core/services/ServicesContext';
 import {DependenciesContext} from '../shared/dependencies/DependenciesContext';
 import type {ScreenReader} from '../shared/dependencies/deviceServices';
 import {useTheme} from '../shared/theme/ThemeContext';
+import {LockOverlay} from '../widgets/appLock/LockOverlay';
 import {BrandHero} from '../widgets/brand/BrandHero';
 import {useMonitoredAppLock} from './useMonitoredAppLock';
 
@@ -46,7 +46,7 @@ export const AppLockGate = ({children}: PropsWithChildren): ReactElement => {
       </View>
       {isHidden && (
         <View style={[StyleSheet.absoluteFill, {backgroundColor: colors.surface}]}>
-          {status === 'locked' ? <LockScreen /> : <BrandHero style={styles.content} />}
+          {status === 'locked' ? <LockOverlay /> : <BrandHero style={styles.content} />}
         </View>
       )}
     </AppLockContext>

@@ -2,9 +2,9 @@ import {type PropsWithChildren, type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
 
+import {LANGUAGE_SETTING, THEME_SETTING} from '../features/core/settings/appearanceSettings';
+import {useSetting} from '../features/core/settings/useSetting';
 import {resolveLanguage} from '../features/localisation/i18n';
-import {LANGUAGE_SETTING, THEME_SETTING} from '../features/settings/appearanceSettings';
-import {useSetting} from '../features/settings/useSetting';
 import {useDependencies} from '../shared/dependencies/DependenciesContext';
 import {COLORS} from '../shared/theme/colors';
 import {ColorSchemeContext} from '../shared/theme/ThemeContext';
@@ -20,7 +20,7 @@ export const AppearanceProvider = ({children}: PropsWithChildren): ReactElement 
 
   useEffect(() => {
     if (i18n.language !== language) {
-      i18n.changeLanguage(language);
+      void i18n.changeLanguage(language);
     }
   }, [i18n, language]);
 

@@ -1,6 +1,6 @@
 import {Component, type PropsWithChildren, type ReactNode} from 'react';
 
-import {RecoveryScreen} from '../screens/startup/RecoveryScreen';
+import {RenderErrorView} from '../widgets/startup/RenderErrorView';
 
 type RenderErrorBoundaryState = {hasError: boolean};
 
@@ -14,7 +14,7 @@ export class RenderErrorBoundary extends Component<PropsWithChildren, RenderErro
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRecover={() => this.setState({hasError: false})} />
+      <RenderErrorView onRecover={() => this.setState({hasError: false})} />
     ) : (
       this.props.children
     );

@@ -1,46 +1,51 @@
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 
+import {StoredSettingsContext} from '../features/core/settings/useSetting';
 import {ProfilesContext} from '../features/profiles/useProfiles';
-import {ServicesContext} from '../features/services/ServicesContext';
-import {StoredSettingsContext} from '../features/settings/useSetting';
-import {StartFailureScreen} from '../screens/startup/StartFailureScreen';
 import {ToastProvider} from '../shared/ui/feedback/ToastProvider';
 import {ConfirmationProvider} from '../shared/ui/overlays/ConfirmationProvider';
 import {OverlayProvider} from '../shared/ui/overlays/OverlayProvider';
 import {AppearanceProvider} from './AppearanceProvider';
 import {AppLockGate} from './AppLockGate';
 import {AppNavigation} from './navigation/AppNavigation';
+import {StartFailureStack} from './navigation/StartFailureStack';
 import {RenderErrorBoundary} from './RenderErrorBoundary';
 import {useStartupData} from './useStartupData';
 
+const FeedbackProviders = ({children}: PropsWithChildren): ReactElement => (
+  <ToastProvider>
+    <OverlayProvider>
+      <ConfirmationProvider>{children}</ConfirmationProvider>
+    </OverlayProvider>
+  </ToastProvider>
+);
+
 export const Startup = (): ReactElement => {
-  const {data, hasFailed, retryStartup} = useStartupData();
+  const {data, isFetched, refetch} = useStartupData();
   if (!data) {
     return (
       <AppearanceProvider>
-        {hasFailed && <StartFailureScreen onRetry={retryStartup} />}
+        {isFetched && (
+          <FeedbackProviders>
+            <StartFailureStack onRetry={() => refetch()} />
+          </FeedbackProviders>
+        )}
       </AppearanceProvider>
     );
   }
   return (
-    <ServicesContext value={data.services}>
-      <StoredSettingsContext value={data.settings}>
-        <ProfilesContext value={data.profiles}>
-          <AppearanceProvider>
-            <AppLockGate>
-              <RenderErrorBoundary>
-                <ToastProvider>
-                  <OverlayProvider>
-                    <ConfirmationProvider>
-                      <AppNavigation />
-                    </ConfirmationProvider>
-                  </OverlayProvider>
-                </ToastProvider>
-              </RenderErrorBoundary>
-            </AppLockGate>
-          </AppearanceProvider>
-        </ProfilesContext>
-      </StoredSettingsContext>
-    </ServicesContext>
+    <StoredSettingsContext value={data.settings}>
+      <ProfilesContext value={data.profiles}>
+        <AppearanceProvider>
+          <AppLockGate>
+            <RenderErrorBoundary>
+              <FeedbackProviders>
+                <AppNavigation />
+              </FeedbackProviders>
+            </RenderErrorBoundary>
+          </AppLockGate>
+        </AppearanceProvider>
+      </ProfilesContext>
+    </StoredSettingsContext>
   );
 };

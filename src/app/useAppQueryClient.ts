@@ -1,7 +1,7 @@
 import {QueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
-import {REMOTE_QUERY_KEY} from '../features/api/useRemoteQuery';
+import {REMOTE_QUERY_KEY} from '../features/core/api/useRemoteQuery';
 import type {Dependencies} from '../shared/dependencies/dependencies';
 
 // Queries always run: most read SQLite, and a failed request is what reveals a lost connection.

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {type AppLock, createAppLock} from '../features/appLock/appLock';
 import {APP_LOCK_SETTING} from '../features/appLock/appLockSetting';
-import {useSetting} from '../features/settings/useSetting';
+import {useSetting} from '../features/core/settings/useSetting';
 import {useDependencies} from '../shared/dependencies/DependenciesContext';
 
 /** Creates the app lock. It is locked from the first render when the setting is on. */
@@ -19,7 +19,7 @@ export const useMonitoredAppLock = (): AppLock => {
     })),
   );
   useEffect(() => {
-    appLock.applySetting(isEnabled);
+    void appLock.applySetting(isEnabled);
   }, [appLock, isEnabled]);
   useEffect(() => appLock.startMonitoring(), [appLock]);
   return appLock;

@@ -1,49 +1,31 @@
-import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import {useServices} from '../features/core/services/ServicesContext';
+import {
+  readStoredSettings,
+  type StoredSettings,
+} from '../features/core/settings/settingsRepository';
+import {refreshPersonalQueries, usePersonalQuery} from '../features/core/storage/usePersonalQuery';
 import {listProfiles, type Profile} from '../features/profiles/profileRepository';
-import {getServices, type Services} from '../features/services/services';
-import {readStoredSettings, type StoredSettings} from '../features/settings/settingsRepository';
 import {deleteSharedFiles} from '../features/sharing/sharedFiles';
-import {PERSONAL_QUERY_KEY, refreshPersonalQueries} from '../features/storage/usePersonalQuery';
-import {useDependencies} from '../shared/dependencies/DependenciesContext';
 
-type StartupData = {
-  data?: {services: Services; profiles: Profile[]; settings: StoredSettings};
-  hasFailed: boolean;
-  retryStartup: () => void;
-};
+type StartupData = {profiles: Profile[]; settings: StoredSettings};
 
 /** Opens the personal database and keeps the profiles and settings, which every screen reads. */
-export const useStartupData = (): StartupData => {
-  const dependencies = useDependencies();
+export const useStartupData = (): UseQueryResult<StartupData> => {
+  const {database, fileStorage} = useServices();
   const queryClient = useQueryClient();
   // The previous process may have ended while a report was being shared.
   useEffect(() => {
-    deleteSharedFiles(dependencies.fileStorage);
-  }, [dependencies]);
-  const servicesQuery = useQuery({
-    queryKey: ['services'],
-    queryFn: () => getServices(dependencies),
-  });
-  const services = servicesQuery.data;
-  const recordsQuery = useQuery({
-    queryKey: [PERSONAL_QUERY_KEY, 'profilesAndSettings'],
-    queryFn: services
-      ? async () => ({
-          profiles: await listProfiles(services.database),
-          settings: await readStoredSettings(services.database),
-        })
-      : skipToken,
-  });
+    void deleteSharedFiles(fileStorage);
+  }, [fileStorage]);
   useEffect(
-    () => services?.database.subscribeToCommits(() => refreshPersonalQueries(queryClient)),
-    [services, queryClient],
+    () => database.subscribeToCommits(() => refreshPersonalQueries(queryClient)),
+    [database, queryClient],
   );
-
-  return {
-    data: services && recordsQuery.data && {services, ...recordsQuery.data},
-    hasFailed: servicesQuery.isError || recordsQuery.isError,
-    retryStartup: () => (services ? recordsQuery : servicesQuery).refetch(),
-  };
+  return usePersonalQuery(['profilesAndSettings'], async reader => ({
+    profiles: await listProfiles(reader),
+    settings: await readStoredSettings(reader),
+  }));
 };

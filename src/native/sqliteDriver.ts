@@ -1,11 +1,24 @@
-import SQLite, {type DatabaseParams, type ResultSet} from 'react-native-sqlite-storage';
+import {DocumentDirectoryPath, exists, LibraryDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+import SQLite, {type ResultSet} from 'react-native-sqlite-storage';
 
-import type {DatabaseName, SqliteDriver, SqlValue} from '../shared/dependencies/sqliteDriver';
+import type {DatabaseFileName, SqliteDriver, SqlValue} from '../shared/dependencies/sqliteDriver';
+import {getParentDirectory} from './files/filePaths';
+import {fileStorage} from './files/fileStorage';
+
+const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
 
 // iOS backs up `Library` but not `default`. Android's backup rules name the file `personal.db`.
-const DATABASE_FILES: Record<DatabaseName, DatabaseParams> = {
-  personal: {name: 'personal.db', location: 'Library'},
-  cache: {name: 'cache.db', location: 'default'},
+const getLocation = (name: DatabaseFileName): 'Library' | 'default' =>
+  name.startsWith('personal') ? 'Library' : 'default';
+
+/** The library cannot rename a file and does not report its path. */
+const getPath = (name: DatabaseFileName): string => {
+  if (Platform.OS === 'android') {
+    return `${getParentDirectory(DocumentDirectoryPath)}/databases/${name}.db`;
+  }
+  const subdirectory = getLocation(name) === 'default' ? '/LocalDatabase' : '';
+  return `${LibraryDirectoryPath}${subdirectory}/${name}.db`;
 };
 
 type Failure = {message: string} | string;
@@ -18,6 +31,7 @@ type NativeDatabase = {
     onSuccess: (result: ResultSet) => void,
     onFailure: (failure: Failure) => void,
   ) => void;
+  close: (onSuccess: () => void, onFailure: (failure: Failure) => void) => void;
 };
 
 const toError = (failure: Failure): Error =>
@@ -25,11 +39,10 @@ const toError = (failure: Failure): Error =>
 
 // The library's promise mode resolves before the file is open. When opening then fails, it
 // reports nothing and each statement waits forever.
-const openNativeDatabase = (name: DatabaseName): Promise<NativeDatabase> =>
+const openNativeDatabase = (name: DatabaseFileName): Promise<NativeDatabase> =>
   new Promise((resolve, reject) => {
     SQLite.openDatabase(
-      // `openDatabase` modifies its argument.
-      {...DATABASE_FILES[name]},
+      {name: `${name}.db`, location: getLocation(name)},
       database => resolve(database as unknown as NativeDatabase),
       failure => reject(toError(failure)),
     );
@@ -48,6 +61,17 @@ export const sqliteDriver: SqliteDriver = {
             failure => reject(toError(failure)),
           ),
         ),
+      closeConnection: () =>
+        new Promise((resolve, reject) =>
+          database.close(resolve, failure => reject(toError(failure))),
+        ),
     };
   },
+  hasFile: name => exists(getPath(name)),
+  deleteFile: async name => {
+    for (const suffix of FILE_SUFFIXES) {
+      await fileStorage.deleteFile(getPath(name) + suffix);
+    }
+  },
+  renameFile: (name, newName) => fileStorage.moveFile(getPath(name), getPath(newName)),
 };

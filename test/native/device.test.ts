@@ -11,7 +11,7 @@ import {
   Platform,
 } from 'react-native';
 import ReactNativeBiometrics from 'react-native-biometrics';
-import {getSupportedSecurityLevels, setItem} from 'react-native-sensitive-info';
+import {getItem, getSupportedSecurityLevels, setItem} from 'react-native-sensitive-info';
 
 import {createDevice} from '../../dev/standIns/device';
 import {createSecurityServices} from '../../dev/standIns/securityServices';
@@ -35,6 +35,8 @@ jest.mock('react-native-localize', () => ({
   getLocales: () => [{languageCode: 'tr'}, {languageCode: 'de'}],
 }));
 jest.mock('react-native-sensitive-info', () => ({
+  ...jest.requireActual('../../node_modules/react-native-sensitive-info/src/errors'),
+  getItem: jest.fn(),
   setItem: jest.fn(),
   getSupportedSecurityLevels: jest.fn(),
 }));
@@ -192,6 +194,21 @@ describe('deviceAuthentication', () => {
 });
 
 describe('secureStorage', () => {
+  it.each(['E_KEY_INVALIDATED', 'E_INTEGRITY_VIOLATION'])(
+    'reports a secret as missing after %s',
+    async code => {
+      getItem.mockRejectedValueOnce(new Error(`[${code}] pin`));
+
+      expect(await secureStorage.readSecret('pin')).toBeNull();
+    },
+  );
+
+  it('rejects after any other failure', async () => {
+    getItem.mockRejectedValueOnce(new Error('Keystore busy'));
+
+    await expect(secureStorage.readSecret('pin')).rejects.toThrow('Keystore busy');
+  });
+
   it('stores a secret that can be read without biometrics', async () => {
     await secureStorage.writeSecret('pin', 'hash');
 

@@ -8,9 +8,12 @@ import {documentPicker} from '../../src/native/files/documentPicker';
 import {fileSharing} from '../../src/native/files/fileSharing';
 import {fileStorage} from '../../src/native/files/fileStorage';
 import {photoPicker} from '../../src/native/files/photoPicker';
+import {sqliteDriver} from '../../src/native/sqliteDriver';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  DocumentDirectoryPath: '/app/files',
+  LibraryDirectoryPath: '/Library',
   MainBundlePath: '/bundle',
   exists: jest.fn(async () => true),
   mkdir: jest.fn(),
@@ -78,6 +81,20 @@ describe('sqliteDriver', () => {
     await openConnection(name);
 
     expect(nativeModule.open.mock.calls[0][0]).toMatchObject({name: `${name}.db`, dblocation});
+  });
+
+  it.each([
+    ['android', '/app/databases'],
+    ['ios', '/Library'],
+  ])('renames a database file on %s in %s', async (os, directory) => {
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+
+    await sqliteDriver.renameFile('personal-replacement', 'personal').finally(platform.restore);
+
+    expect(fileSystem.moveFile).toHaveBeenCalledWith(
+      `${directory}/personal-replacement.db`,
+      `${directory}/personal.db`,
+    );
   });
 
   it('rejects when the file cannot be opened', async () => {

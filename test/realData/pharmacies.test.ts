@@ -7,7 +7,7 @@ import {runWithClient} from '../../server/src/database/writeTransaction';
 import {dutyImporter} from '../../server/src/duties/dutyImporter';
 import {estimateDistanceKm} from '../../server/src/geography/position';
 import {localityImporter} from '../../server/src/localities/localityImporter';
-import {overpassImporter} from '../../server/src/pharmacies/overpassImporter';
+import {overpassImporter} from '../../server/src/overpass/overpassImporter';
 import {canServe, getPharmacyStatus} from '../../src/features/pharmacies/pharmacyStatus';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';

@@ -1,4 +1,4 @@
-import {setDoseStates} from '../../src/features/intakes/intakeLogging';
+import {setDoseStates} from '../../src/features/medications/intakes/intakeLogging';
 import {saveMedication} from '../../src/features/medications/medicationActions';
 import {ANNA} from './profileBuilders';
 

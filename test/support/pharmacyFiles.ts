@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import {runWithClient} from '../../server/src/database/writeTransaction';
 import {dutyImporter} from '../../server/src/duties/dutyImporter';
 import {localityImporter} from '../../server/src/localities/localityImporter';
-import {overpassImporter} from '../../server/src/pharmacies/overpassImporter';
+import {overpassImporter} from '../../server/src/overpass/overpassImporter';
 import {startTestApi} from './testApi';
 
 export const BERLIN = {lat: 52.53, lon: 13.38};

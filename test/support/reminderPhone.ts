@@ -1,7 +1,7 @@
+import {writeSetting} from '../../src/features/core/settings/settingsRepository';
 import {registerNotificationHandler} from '../../src/features/reminders/notificationHandler';
-import {MEDICINE_NAMES_SETTING} from '../../src/features/reminders/reminderSettings';
 import {syncReminders} from '../../src/features/reminders/reminderSync';
-import {writeSetting} from '../../src/features/settings/settingsRepository';
+import {MEDICINE_NAMES_SETTING} from '../../src/features/reminderSetup/reminderSettings';
 import {storeMedication} from './medicationBuilders';
 import {ANNA, BEN} from './profileBuilders';
 import {createTestServices} from './testServices';

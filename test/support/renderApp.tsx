@@ -1,8 +1,8 @@
 import {render, screen} from '@testing-library/react-native';
 
 import {App} from '../../src/app/App';
+import {getServices} from '../../src/features/core/services/services';
 import {registerNotificationHandler} from '../../src/features/reminders/notificationHandler';
-import {getServices} from '../../src/features/services/services';
 import {createTestServices, createTestStandIns} from './testServices';
 import {TEST_VIEWS} from './testViews';
 
@@ -25,5 +25,5 @@ export const restartApp = async ({device, backend}, prepareStandIns = _standIns 
   const standIns = await createTestStandIns(device, backend, TEST_VIEWS);
   prepareStandIns(standIns);
   launchApp(standIns);
-  return {device, backend, standIns, services: await getServices(standIns)};
+  return {device, backend, standIns, services: getServices(standIns)};
 };

@@ -7,8 +7,13 @@ export const injectSqlFaults = (driver, databaseName = 'personal') => {
   driver.openConnection = async name => {
     const connection = await openConnection(name);
     return {
+      ...connection,
       executeSql: async (sql, parameters) => {
-        if (name === databaseName && WRITE_STATEMENT.test(sql) && remainingWriteCount-- === 0) {
+        if (
+          name.startsWith(databaseName) &&
+          WRITE_STATEMENT.test(sql) &&
+          remainingWriteCount-- === 0
+        ) {
           throw new Error('database or disk is full');
         }
         return connection.executeSql(sql, parameters);

@@ -4,8 +4,8 @@ import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
 import {createDevice} from '../../dev/standIns/device';
 import {createStandIns} from '../../dev/standIns/standIns';
+import {getServices} from '../../src/features/core/services/services';
 import {saveProfile} from '../../src/features/profiles/profileRepository';
-import {getServices} from '../../src/features/services/services';
 import {API_URL, createFakeBackend} from './fakeBackend';
 import {ANNA} from './profileBuilders';
 import {injectSqlFaults} from './sqlFaults';
@@ -34,7 +34,7 @@ export const createTestServices = async ({
   const backend = createFakeBackend(routes);
   const standIns = await createTestStandIns(device, backend, views);
   const sqlFaults = injectSqlFaults(standIns.sqliteDriver);
-  const services = await getServices(standIns);
+  const services = getServices(standIns);
   for (const profile of profiles) {
     await services.database.runTransaction(transaction => saveProfile(transaction, profile));
   }

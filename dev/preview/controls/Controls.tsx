@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {getServices} from '../../../src/features/services/services';
+import {getServices} from '../../../src/features/core/services/services';
 import {eraseDevice} from '../persistentDevice';
 import type {Preview} from '../preview';
 import {loadSampleFamily} from '../sampleFamily';
@@ -76,7 +76,7 @@ export const Controls = ({preview}: {preview: Preview}): ReactElement => {
         <div className="buttons">
           <button onClick={() => startApp()}>Restart app</button>
           <button onClick={eraseDevice}>Reinstall app</button>
-          <button onClick={() => getServices(preview.getStandIns()).then(loadSampleFamily)}>
+          <button onClick={() => loadSampleFamily(getServices(preview.getStandIns()))}>
             Load sample family
           </button>
         </div>

@@ -8,7 +8,7 @@ import type {SourceOptions} from '../imports/importer';
 import {runImport} from '../imports/runImport';
 import {localityImporter} from '../localities/localityImporter';
 import {newsImporter} from '../news/newsImporter';
-import {overpassImporter} from '../pharmacies/overpassImporter';
+import {overpassImporter} from '../overpass/overpassImporter';
 import {bfarmImporter} from '../products/bfarm/bfarmImporter';
 import {productCsvImporter} from '../products/csv/productCsvImporter';
 import {shortageImporter} from '../shortages/shortageImporter';

@@ -1,6 +1,6 @@
 import type {Product} from '@apobell/contract/products';
+import {transliterateUmlauts} from '@apobell/contract/textFolding';
 
-import {tokeniseText} from '../products/search/searchTerms';
 import {
   DOPING_ABBREVIATIONS,
   DOPING_LIST_EDITION,
@@ -17,7 +17,8 @@ export type DopingAssessment = Pick<
 const normaliseSpelling = (term: string): string =>
   term.replaceAll('ph', 'f').replaceAll('th', 't');
 
-const extractTerms = (text: string): string[] => tokeniseText(text).words.map(({term}) => term);
+const extractTerms = (text: string): string[] =>
+  transliterateUmlauts(text.toLowerCase()).match(/[a-z]+/g) ?? [];
 
 const LISTED_SUBSTANCES = DOPING_SUBSTANCES.map(name => ({
   name,

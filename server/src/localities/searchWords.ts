@@ -1,3 +1,5 @@
+import {foldText} from '@apobell/contract/textFolding';
+
 // Prepositions and articles, with their abbreviations: `a. M.`, `am Main` and `/Main` are alike.
 const STOP_WORDS = new Set('a am an auf b bei d dem den der i im in'.split(' '));
 
@@ -14,12 +16,7 @@ const TYPO_CHARACTERS = [...'abcdefghijklmnopqrstuvwxyzäöüß '];
 
 /** Splits a name into lower-case ASCII words. `München`, `Muenchen` and `Munchen` are equal. */
 export const getSearchWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{Mark}/gu, '')
-    .replaceAll('ß', 'ss')
-    .replace(/(a|o|(?<![aeq])u)e+/g, '$1')
+  foldText(text)
     .split(/[^a-z0-9]+/)
     .filter(word => word !== '' && !STOP_WORDS.has(word))
     .map(word => SYNONYMS.get(word) ?? word);

@@ -1,6 +1,6 @@
 import type {Pool} from 'pg';
 
-import {findNearestOnDutyIds, getRosterEnd} from '../duties/dutyRepository';
+import {findNearestOnDutyIds, getRosterEnd} from './dutyRepository';
 import {
   findByIds,
   findNearest,

@@ -5,9 +5,9 @@ import type {HealthStackParams} from '../../features/navigation/routes';
 import {DiariesScreen} from '../../screens/diaries/DiariesScreen';
 import {DiaryChartScreen} from '../../screens/diaries/DiaryChartScreen';
 import {MyHealthScreen} from '../../screens/health/MyHealthScreen';
-import {TodayScreen} from '../../screens/health/TodayScreen';
-import {MedicationDetailScreen} from '../../screens/medication/MedicationDetailScreen';
-import {MedicationListScreen} from '../../screens/medication/MedicationListScreen';
+import {MedicationDetailScreen} from '../../screens/medications/MedicationDetailScreen';
+import {MedicationListScreen} from '../../screens/medications/MedicationListScreen';
+import {TodayScreen} from '../../screens/medications/TodayScreen';
 import {VaccinationsScreen} from '../../screens/vaccinations/VaccinationsScreen';
 import {STACK_OPTIONS} from './stackOptions';
 

@@ -2,7 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
 import type {MedicinesStackParams} from '../../features/navigation/routes';
-import {MedicinesScreen} from '../../screens/medicines/MedicinesScreen';
+import {MedicinesScreen} from '../../screens/products/MedicinesScreen';
 import {STACK_OPTIONS} from './stackOptions';
 
 const Stack = createNativeStackNavigator<MedicinesStackParams>();

@@ -2,16 +2,16 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
 import type {MoreStackParams} from '../../features/navigation/routes';
-import {AboutScreen} from '../../screens/more/AboutScreen';
-import {AppLockSettingsScreen} from '../../screens/more/AppLockSettingsScreen';
-import {BackupInformationScreen} from '../../screens/more/BackupInformationScreen';
-import {DataSourcesScreen} from '../../screens/more/DataSourcesScreen';
-import {LicencesScreen} from '../../screens/more/LicencesScreen';
-import {LicenceTextScreen} from '../../screens/more/LicenceTextScreen';
-import {MoreScreen} from '../../screens/more/MoreScreen';
-import {PrivacyScreen} from '../../screens/more/PrivacyScreen';
-import {TermsScreen} from '../../screens/more/TermsScreen';
+import {AppLockSettingsScreen} from '../../screens/appLock/AppLockSettingsScreen';
+import {BackupInformationScreen} from '../../screens/backup/BackupInformationScreen';
+import {AboutScreen} from '../../screens/legal/AboutScreen';
+import {DataSourcesScreen} from '../../screens/legal/DataSourcesScreen';
+import {LicencesScreen} from '../../screens/legal/LicencesScreen';
+import {LicenceTextScreen} from '../../screens/legal/LicenceTextScreen';
+import {PrivacyScreen} from '../../screens/legal/PrivacyScreen';
+import {TermsScreen} from '../../screens/legal/TermsScreen';
 import {ProfilesScreen} from '../../screens/profiles/ProfilesScreen';
+import {MoreScreen} from '../../screens/settings/MoreScreen';
 import {STACK_OPTIONS} from './stackOptions';
 
 const Stack = createNativeStackNavigator<MoreStackParams>();

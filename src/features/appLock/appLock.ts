@@ -74,9 +74,13 @@ export const createAppLock = (
   };
 
   const refreshMethod = async (): Promise<UnlockMethod> => {
-    const hasPin = await appPin.hasPin();
-    const method = await getUnlockMethod(deviceAuthentication, hasPin);
-    updateState({method, hasPin});
+    // A failed read must not count as a missing PIN, which would pause the lock.
+    const pinMethod = await appPin.hasPin().then(
+      hasPin => (hasPin ? 'pin' : 'missingPin'),
+      () => 'unreadablePin' as const,
+    );
+    const method = await getUnlockMethod(deviceAuthentication, pinMethod);
+    updateState({method, hasPin: pinMethod === 'pin'});
     return method;
   };
 
@@ -132,7 +136,7 @@ export const createAppLock = (
     if (lifecycleState === 'background') {
       handleBackground();
     } else if (lifecycleState === 'active') {
-      handleForeground();
+      void handleForeground();
     }
   };
 

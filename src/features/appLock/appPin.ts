@@ -23,6 +23,7 @@ const pinRecordSchema = z.object({
 type PinRecord = z.infer<typeof pinRecordSchema>;
 
 export type AppPin = {
+  /** Rejects when secure storage fails. */
   hasPin: () => Promise<boolean>;
   savePin: (pin: string) => Promise<void>;
   /** During a delay, it returns false for every `pin` and counts no failure. */
@@ -38,12 +39,10 @@ export const createAppPin = ({clock, encryption, secureStorage}: Dependencies): 
   // Setting the clock does not affect monotonic time, and a restart begins the delay again.
   let delayStartMs = clock.getMonotonicMs();
 
-  // A secret that a restore made unreadable counts as missing, so that it cannot lock the owner out.
-  const readRecord = (): Promise<PinRecord | null> =>
-    secureStorage
-      .readSecret(SECRET_KEY)
-      .then(json => (json === null ? null : pinRecordSchema.parse(JSON.parse(json))))
-      .catch(() => null);
+  const readRecord = async (): Promise<PinRecord | null> => {
+    const json = await secureStorage.readSecret(SECRET_KEY);
+    return json === null ? null : pinRecordSchema.parse(JSON.parse(json));
+  };
 
   const writeRecord = (record: PinRecord): Promise<void> =>
     secureStorage.writeSecret(SECRET_KEY, JSON.stringify(record));

@@ -1,11 +1,11 @@
 import type {DeviceAuthentication} from '../../shared/dependencies/securityServices';
 
 /** With `noDeviceLock` and `missingPin`, the phone has no means to identify its owner. */
-export type UnlockMethod = 'device' | 'pin' | 'noDeviceLock' | 'missingPin';
+export type UnlockMethod = 'device' | 'pin' | 'unreadablePin' | 'noDeviceLock' | 'missingPin';
 
 export const getUnlockMethod = async (
   deviceAuthentication: DeviceAuthentication,
-  hasPin: boolean,
+  pinMethod: Extract<UnlockMethod, 'pin' | 'unreadablePin' | 'missingPin'>,
 ): Promise<UnlockMethod> => {
   // A failed query must not count as a phone without a lock.
   const availability = await deviceAuthentication
@@ -15,7 +15,7 @@ export const getUnlockMethod = async (
     case 'available':
       return 'device';
     case 'unsupportedLock':
-      return hasPin ? 'pin' : 'missingPin';
+      return pinMethod;
     case 'noLock':
       return 'noDeviceLock';
   }
@@ -38,5 +38,5 @@ export const getToggleRequirement = (
   if (isTurningOn) {
     return method === 'noDeviceLock' ? 'deviceLock' : 'newPin';
   }
-  return method === 'pin' ? 'currentPin' : 'none';
+  return isLockPaused(method) ? 'none' : 'currentPin';
 };

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
-import {writeSetting} from '../settings/settingsRepository';
-import {useSaveSetting, useSetting} from '../settings/useSetting';
-import {usePersonalMutation} from '../storage/usePersonalMutation';
+import {writeSetting} from '../core/settings/settingsRepository';
+import {useSaveSetting, useSetting} from '../core/settings/useSetting';
+import {usePersonalMutation} from '../core/storage/usePersonalMutation';
 import {APP_LOCK_SETTING} from './appLockSetting';
 import {getToggleRequirement} from './unlockMethod';
 import {useAppLock} from './useAppLock';

@@ -3,6 +3,7 @@ import {
   type BackupEnvelope,
   type BackupHeader,
   encodeHeader,
+  FORMAT_VERSION,
   NONCE_BYTE_COUNT,
   SALT_BYTE_COUNT,
 } from './backupEnvelope';
@@ -31,7 +32,7 @@ export const encryptPayload = async (
   const salt = await encryption.createRandomBytes(SALT_BYTE_COUNT);
   const nonce = await encryption.createRandomBytes(NONCE_BYTE_COUNT);
   const dataKey = await encryption.createRandomBytes(DATA_KEY_BYTE_COUNT);
-  const header = {schemaVersion, cost: SCRYPT_COST, salt, nonce};
+  const header = {formatVersion: FORMAT_VERSION, schemaVersion, cost: SCRYPT_COST, salt, nonce};
   const parameters = {nonce, associatedData: encodeHeader(header)};
   const passwordKey = await derivePasswordKey(encryption, password, header);
   return {

@@ -1,8 +1,8 @@
-import {readSchemaVersion} from '../../shared/database/database';
+import {readSchemaVersion} from '../../shared/database/schema';
 import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
 import type {FileStorage} from '../../shared/dependencies/fileServices';
+import type {Services} from '../core/services/services';
 import {deleteUnreferencedPhotos} from '../medications/medicationPhotos';
-import type {Services} from '../services/services';
 import type {SharedFile} from '../sharing/sharedFiles';
 import {encryptPayload} from './backupCipher';
 import {assertBackupSize, encodeEnvelope} from './backupEnvelope';

@@ -1,7 +1,9 @@
-import type {Services} from '../services/services';
+import type {Services} from '../core/services/services';
 import {type SharedFile, shareTemporaryFile} from '../sharing/sharedFiles';
 
 export type DeliveryMethod = 'save' | 'share';
+
+export type DeliveryResult = 'saved' | 'shared' | 'cancelled';
 
 const saveTemporaryFile = async (
   {fileSharing, fileStorage}: Services,
@@ -17,7 +19,7 @@ export const deliverBackup = async (
   services: Services,
   file: SharedFile,
   method: DeliveryMethod,
-): Promise<'saved' | 'shared' | 'cancelled'> => {
+): Promise<DeliveryResult> => {
   if (method === 'save') {
     return (await saveTemporaryFile(services, file)) ? 'saved' : 'cancelled';
   }

@@ -1,15 +1,18 @@
 import {strFromU8, strToU8} from 'fflate';
 
 import type {ScryptCost} from '../../shared/dependencies/securityServices';
-import {PERSONAL_MIGRATIONS} from '../storage/personalMigrations';
+import {MEGABYTE} from '../../shared/numbers/byteCount';
+import {PERSONAL_MIGRATIONS} from '../core/storage/personalMigrations';
 import {BackupError} from './backupError';
 
 /** Android's file library holds the whole file and two Base64 copies of it in the Java heap. */
 export const MAX_BACKUP_MEGABYTES = 40;
-export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * MEGABYTE;
 
 const SIGNATURE = 'APOBELL\0';
-const FORMAT_VERSION = 1;
+
+/** Version 2 compresses the pages of the payload. The header is that of version 1. */
+export const FORMAT_VERSION = 2;
 
 /** Released files have this layout, so another one needs a new `FORMAT_VERSION`. */
 const OFFSETS = {
@@ -30,6 +33,7 @@ export const SALT_BYTE_COUNT = OFFSETS.nonce - OFFSETS.salt;
 export const NONCE_BYTE_COUNT = OFFSETS.wrappedKey - OFFSETS.nonce;
 
 export type BackupHeader = {
+  formatVersion: number;
   schemaVersion: number;
   cost: ScryptCost;
   salt: Uint8Array;
@@ -77,11 +81,17 @@ const assertBoundedCost = ({N, r, p}: ScryptCost): void => {
   }
 };
 
-export const encodeHeader = ({schemaVersion, cost, salt, nonce}: BackupHeader): Uint8Array => {
+export const encodeHeader = ({
+  formatVersion,
+  schemaVersion,
+  cost,
+  salt,
+  nonce,
+}: BackupHeader): Uint8Array => {
   const bytes = new Uint8Array(OFFSETS.wrappedKey);
   const view = new DataView(bytes.buffer);
   bytes.set(strToU8(SIGNATURE));
-  view.setUint16(OFFSETS.formatVersion, FORMAT_VERSION);
+  view.setUint16(OFFSETS.formatVersion, formatVersion);
   view.setUint16(OFFSETS.schemaVersion, schemaVersion);
   view.setUint8(OFFSETS.scryptLogN, Math.round(Math.log2(cost.N)));
   view.setUint8(OFFSETS.scryptR, cost.r);
@@ -116,11 +126,13 @@ export const parseEnvelope = (file: Uint8Array): BackupEnvelope => {
     );
   }
   const view = new DataView(file.buffer, file.byteOffset, file.length);
-  assertKnownVersion('formatVersion', view.getUint16(OFFSETS.formatVersion), FORMAT_VERSION);
+  const formatVersion = view.getUint16(OFFSETS.formatVersion);
+  assertKnownVersion('formatVersion', formatVersion, FORMAT_VERSION);
   assertFieldValue('checksum', view.getUint16(OFFSETS.checksum), computeChecksum(file));
   assertFieldValue('file.length', file.length, view.getUint32(OFFSETS.fileByteCount));
 
   const header = {
+    formatVersion,
     schemaVersion: view.getUint16(OFFSETS.schemaVersion),
     cost: {N: 2 ** file[OFFSETS.scryptLogN], r: file[OFFSETS.scryptR], p: file[OFFSETS.scryptP]},
     salt: file.slice(OFFSETS.salt, OFFSETS.nonce),

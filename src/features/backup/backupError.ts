@@ -1,5 +1,5 @@
 export type BackupErrorCode =
-  'foreignFile' | 'damagedFile' | 'newerVersion' | 'tooLarge' | 'wrongPassword';
+  'foreignFile' | 'damagedFile' | 'newerVersion' | 'tooLarge' | 'tooManyRecords' | 'wrongPassword';
 
 /** A refusal that has its own message for the user. */
 export class BackupError extends Error {

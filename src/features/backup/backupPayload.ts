@@ -3,9 +3,11 @@ import {z} from 'zod';
 import {BackupError} from './backupError';
 import {PROFILE_SUMMARY_SCHEMA, type ProfileSummary} from './backupSummary';
 import {encodeJson, parseJson} from './jsonBytes';
+import type {TablePage} from './tablePage';
+import {assertRecordSize} from './tablePage';
 
-/** Each page is a JSON array of rows, and each row an array in the order of `columns`. */
-export type BackupTable = {name: string; columns: string[]; pages: Uint8Array[]};
+/** The values of each row are in the order of `columns`. */
+export type BackupTable = {name: string; columns: string[]; pages: TablePage[]};
 
 export type BackupPhoto = {name: string; content: Uint8Array};
 
@@ -29,27 +31,30 @@ const MANIFEST_SCHEMA = z.object({
       name: z.string(),
       columns: z.array(z.string()).min(1),
       pageByteCounts: z.array(z.uint32()),
+      // Absent in format version 1, whose pages are not compressed.
+      inflatedByteCounts: z.array(z.uint32()).optional(),
     }),
   ),
   photos: z.array(z.object({name: z.string().regex(PHOTO_NAME_PATTERN), byteCount: z.uint32()})),
 });
 
-/** Nothing is compressed: photos do not shrink, and deflate is slow in interpreted JavaScript. */
 export const encodePayload = ({tables, photos, ...summary}: BackupContent): Uint8Array => {
+  assertRecordSize(tables.flatMap(table => table.pages));
   // The reader's schema also checks what is written, so that no backup is refused later.
   const manifest = encodeJson(
     MANIFEST_SCHEMA.parse({
       ...summary,
       tables: tables.map(({pages, ...table}) => ({
         ...table,
-        pageByteCounts: pages.map(page => page.length),
+        pageByteCounts: pages.map(page => page.content.length),
+        inflatedByteCounts: pages.map(page => page.inflatedByteCount),
       })),
       photos: photos.map(({name, content}) => ({name, byteCount: content.length})),
     }),
   );
   const sections = [
     manifest,
-    ...tables.flatMap(table => table.pages),
+    ...tables.flatMap(table => table.pages.map(page => page.content)),
     ...photos.map(photo => photo.content),
   ];
   const payload = new Uint8Array(
@@ -81,12 +86,17 @@ export const parsePayload = (payload: Uint8Array): BackupContent => {
   const {buffer, byteOffset} = readSection(LENGTH_BYTE_COUNT);
   const manifest = readSection(new DataView(buffer, byteOffset).getUint32(0));
   const {tables, photos, ...summary} = parseJson(manifest, MANIFEST_SCHEMA);
-  return {
+  const content = {
     ...summary,
-    tables: tables.map(({pageByteCounts, ...table}) => ({
+    tables: tables.map(({pageByteCounts, inflatedByteCounts, ...table}) => ({
       ...table,
-      pages: pageByteCounts.map(readSection),
+      pages: pageByteCounts.map((byteCount, index) => ({
+        content: readSection(byteCount),
+        inflatedByteCount: inflatedByteCounts?.[index],
+      })),
     })),
     photos: photos.map(({name, byteCount}) => ({name, content: readSection(byteCount)})),
   };
+  assertRecordSize(content.tables.flatMap(table => table.pages));
+  return content;
 };

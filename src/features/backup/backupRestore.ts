@@ -1,14 +1,18 @@
 import type {SqlReader} from '../../shared/database/database';
+import {insertRows} from '../../shared/database/rowWriter';
+import {ForeignKeyError} from '../../shared/database/schema';
 import type {FileStorage} from '../../shared/dependencies/fileServices';
+import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
+import type {Services} from '../core/services/services';
+import {PERSONAL_MIGRATIONS} from '../core/storage/personalMigrations';
 import {deleteUnreferencedPhotos, getPhotoPath} from '../medications/medicationPhotos';
-import type {Services} from '../services/services';
 import {readPickedDocument} from '../sharing/pickedDocument';
-import {PERSONAL_MIGRATIONS} from '../storage/personalMigrations';
 import {decryptPayload} from './backupCipher';
 import {type BackupEnvelope, MAX_BACKUP_BYTE_COUNT, parseEnvelope} from './backupEnvelope';
 import {BackupError} from './backupError';
 import {type BackupContent, type BackupPhoto, parsePayload} from './backupPayload';
-import {replaceTables} from './tableImport';
+import {IS_PORTABLE_SETTING} from './portableSettings';
+import {importTables} from './tableImport';
 
 export type EncryptedBackup = {name: string; byteCount: number; envelope: BackupEnvelope};
 
@@ -65,20 +69,32 @@ const hasStoredReminders = async (reader: SqlReader): Promise<boolean> => {
   return rows.length > 0;
 };
 
+/** Returns null when the database is too damaged to read them. */
+const readDeviceSettings = (reader: SqlReader): Promise<Record<string, SqlValue>[] | null> =>
+  reader
+    .selectRows<Record<string, SqlValue>>(`SELECT * FROM settings WHERE NOT ${IS_PORTABLE_SETTING}`)
+    .catch(() => null);
+
 /**
- * Replaces all records and photos, or nothing. Photos are only added before the commit and only
+ * Replaces all records and photos, or nothing. Photos are only added before the swap and only
  * deleted after it, so the records have their photos whenever the process ends.
  */
 export const restoreBackup = async (
   services: Services,
   backup: DecryptedBackup,
-): Promise<{hasReminders: boolean}> => {
+): Promise<{hasReminders: boolean; hasDeviceSettings: boolean}> => {
+  const deviceSettings = await readDeviceSettings(services.database);
+  let hasReminders = false;
   try {
-    return await services.database.runTransaction(async transaction => {
-      await replaceTables(transaction, backup, PERSONAL_MIGRATIONS);
+    await services.database.replaceFile(async transaction => {
+      await importTables(transaction, backup, PERSONAL_MIGRATIONS);
+      await insertRows(transaction, 'settings', deviceSettings ?? []);
       await writeMissingPhotos(services.fileStorage, backup.photos);
-      return {hasReminders: await hasStoredReminders(transaction)};
+      hasReminders = await hasStoredReminders(transaction);
     });
+    return {hasReminders, hasDeviceSettings: deviceSettings !== null};
+  } catch (error) {
+    throw error instanceof ForeignKeyError ? new BackupError('damagedFile', error.message) : error;
   } finally {
     await deleteUnreferencedPhotos(services);
   }

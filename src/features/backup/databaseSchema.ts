@@ -1,4 +1,5 @@
-import {listTableNames, type SqlReader} from '../../shared/database/database';
+import type {SqlReader} from '../../shared/database/database';
+import {listTableNames} from '../../shared/database/schema';
 
 export type TableSchema = {name: string; columns: string[]};
 

@@ -1,8 +1,8 @@
+import {LANGUAGE_SETTING, THEME_SETTING} from '../core/settings/appearanceSettings';
 import {PERIOD_TIMES_SETTING} from '../medicationPlans/periodTimes';
 import {FAVOURITE_PHARMACY_SETTING} from '../pharmacies/favouritePharmacySetting';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
-import {MEDICINE_NAMES_SETTING} from '../reminders/reminderSettings';
-import {LANGUAGE_SETTING, THEME_SETTING} from '../settings/appearanceSettings';
+import {MEDICINE_NAMES_SETTING} from '../reminderSetup/reminderSettings';
 
 /** Every other setting, such as the app lock, belongs to the device and is never transferred. */
 const PORTABLE_SETTINGS = [

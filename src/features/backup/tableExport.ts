@@ -2,8 +2,9 @@ import type {SqlReader} from '../../shared/database/database';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
 import type {BackupTable} from './backupPayload';
 import {listTableSchemas, type TableSchema} from './databaseSchema';
-import {encodeJson} from './jsonBytes';
 import {IS_PORTABLE_SETTING} from './portableSettings';
+import type {TablePage} from './tablePage';
+import {encodePage} from './tablePage';
 
 /** Only one page of rows exists as JavaScript objects at a time. */
 const PAGE_ROW_COUNT = 1000;
@@ -11,17 +12,17 @@ const PAGE_ROW_COUNT = 1000;
 const exportPages = async (
   reader: SqlReader,
   {name, columns}: TableSchema,
-): Promise<Uint8Array[]> => {
+): Promise<TablePage[]> => {
   const sql = `SELECT rowid AS rowId, ${columns.join(', ')} FROM ${name}
     WHERE rowid > ? ${name === 'settings' ? `AND ${IS_PORTABLE_SETTING}` : ''}
     ORDER BY rowid LIMIT ${PAGE_ROW_COUNT}`;
   const selectPage = (lastRowId: SqlValue): Promise<Record<string, SqlValue>[]> =>
     reader.selectRows(sql, [lastRowId]);
 
-  const pages: Uint8Array[] = [];
+  const pages: TablePage[] = [];
   let rows = await selectPage(Number.MIN_SAFE_INTEGER);
   while (rows.length > 0) {
-    pages.push(encodeJson(rows.map(row => columns.map(column => row[column]))));
+    pages.push(encodePage(rows.map(row => columns.map(column => row[column]))));
     rows = await selectPage(rows[rows.length - 1].rowId);
   }
   return pages;

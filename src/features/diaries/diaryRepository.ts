@@ -1,7 +1,10 @@
+import {z} from 'zod';
+
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRows, saveRow} from '../../shared/database/rowWriter';
 import type {DateRange} from '../../shared/datetime/localDate';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
+import {MENSTRUAL_SYMPTOMS} from './diaryEntry';
 import {type Diary, DIARY_TYPES, type DiaryEntry, type DiaryType} from './diaryEntry';
 import type {GlucoseUnit} from './glucoseUnit';
 import {toWallTimestamp} from './wallClockTime';
@@ -33,6 +36,8 @@ const toValueColumns = (entry: DiaryEntry): Record<string, SqlValue> => {
   }
 };
 
+const symptomsSchema = z.array(z.enum(MENSTRUAL_SYMPTOMS));
+
 const selectEntries = async <Type extends DiaryType>(
   reader: SqlReader,
   {profileId, type}: Diary<Type>,
@@ -46,7 +51,7 @@ const selectEntries = async <Type extends DiaryType>(
     [profileId, type, ...parameters],
   );
   return rows.map(row =>
-    row.symptoms ? {...row, symptoms: JSON.parse(row.symptoms)} : row,
+    row.symptoms ? {...row, symptoms: symptomsSchema.parse(JSON.parse(row.symptoms))} : row,
   ) as DiaryEntry<Type>[];
 };
 

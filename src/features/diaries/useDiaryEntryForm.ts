@@ -8,8 +8,9 @@ import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
-import {useDiscardGuard} from '../forms/useDiscardGuard';
-import {usePersonalMutation} from '../storage/usePersonalMutation';
+import {useDiscardGuard} from '../core/forms/useDiscardGuard';
+import {useFormMutation} from '../core/forms/useFormMutation';
+import {usePersonalMutation} from '../core/storage/usePersonalMutation';
 import type {Diary, DiaryEntry, DiaryEntryContent} from './diaryEntry';
 import {createDiaryEntrySchema} from './diaryEntrySchema';
 import {
@@ -70,11 +71,11 @@ export const useDiaryEntryForm = (
   const {isSubmitted} = formState;
   useEffect(() => {
     if (isSubmitted) {
-      trigger();
+      void trigger();
     }
   }, [diastolic, glucoseUnit, isSubmitted, trigger]);
 
-  const saving = usePersonalMutation(({database}, content: DiaryEntryContent) =>
+  const saving = useFormMutation(({database}, content: DiaryEntryContent) =>
     database.runTransaction(transaction =>
       saveDiaryEntry(transaction, {
         ...keepUneditedGlucose(content, entry, options),
@@ -94,7 +95,7 @@ export const useDiaryEntryForm = (
 
   return {
     control,
-    isSaving: saving.isPending || saving.isSuccess,
+    isSaving: saving.isBusy,
     saveEntry: handleSubmit(
       content => saving.mutate(content, {onSuccess: () => closeWithMessage(t('form.saved'))}),
       // The invalid field may be scrolled out of view.

@@ -5,8 +5,8 @@ import {
 } from '@tanstack/react-query';
 
 import type {LocalDate} from '../../shared/datetime/localDate';
-import {useServices} from '../services/ServicesContext';
-import {PERSONAL_QUERY_KEY} from '../storage/usePersonalQuery';
+import {useServices} from '../core/services/ServicesContext';
+import {PERSONAL_QUERY_KEY} from '../core/storage/usePersonalQuery';
 import type {Diary, DiaryEntry} from './diaryEntry';
 import {listEntryPage} from './diaryRepository';
 

@@ -7,8 +7,9 @@ import {
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import type {TFunction} from 'i18next';
 
+import {MEGABYTE} from '../../shared/numbers/byteCount';
+import type {Services} from '../core/services/services';
 import type {MeasurementType} from '../diaries/diaryEntry';
-import type {Services} from '../services/services';
 import {readPickedDocument} from '../sharing/pickedDocument';
 import {createImportLayout, hasRequiredColumns, type ImportColumn} from './importColumns';
 
@@ -58,7 +59,7 @@ export const pickImportFile = async (
   services: Services,
   type: MeasurementType,
 ): Promise<ImportFile | null> => {
-  const maxByteCount = IMPORT_LIMITS.maxMegabytes * 1_000_000;
+  const maxByteCount = IMPORT_LIMITS.maxMegabytes * MEGABYTE;
   const result = await readPickedDocument(services, maxByteCount);
   if (result.kind === 'cancelled') {
     return null;

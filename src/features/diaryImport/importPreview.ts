@@ -34,7 +34,8 @@ const getReadingKey = (entry: DiaryEntryContent, fileUnit: GlucoseUnit): string 
       return `${entry.recordedAt} ${convertFromMgPerDl(entry.glucoseMgPerDl, fileUnit).toFixed(1)}`;
     case 'weight':
       return `${entry.recordedAt} ${entry.weightKg}`;
-    default:
+    case 'menstrual':
+    case 'migraine':
       throw new Error(`entry.type must be a measurement type, received ${entry.type}`);
   }
 };

@@ -76,7 +76,9 @@ const getFieldText = (cells: ImportCells, field: Field): string => {
     case 'context':
     case 'note':
       return readCell(cells[field]);
-    default:
+    case 'diastolic':
+    case 'pulse':
+    case 'systolic':
       return readPressureCells(cells)[field];
   }
 };

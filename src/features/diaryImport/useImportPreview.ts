@@ -3,8 +3,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {readClock} from '../../shared/datetime/useCurrentTime';
+import {useServices} from '../core/services/ServicesContext';
 import type {Diary, GlucoseContext, MeasurementType} from '../diaries/diaryEntry';
-import {useServices} from '../services/ServicesContext';
 import {formatFileError, type ImportFile, pickImportFile} from './importFile';
 import {createImportPreview, type ImportPreview} from './importPreview';
 

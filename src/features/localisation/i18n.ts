@@ -16,7 +16,7 @@ export const resolveLanguage = (preference: Language | 'system', locale: Locale)
 
 export const createI18n = (language: Language): i18n => {
   const instance = createInstance();
-  instance.init({
+  void instance.init({
     resources: RESOURCES,
     lng: language,
     defaultNS: 'common',

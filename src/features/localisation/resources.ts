@@ -4,12 +4,12 @@ import deCommon from './de/common.json';
 import deDiaries from './de/diaries.json';
 import deHealth from './de/health.json';
 import deLegal from './de/legal.json';
-import deMedication from './de/medication.json';
 import deMedicationPlans from './de/medicationPlans.json';
-import deMedicines from './de/medicines.json';
+import deMedications from './de/medications.json';
 import deMore from './de/more.json';
 import deNews from './de/news.json';
 import dePharmacies from './de/pharmacies.json';
+import deProducts from './de/products.json';
 import deProfiles from './de/profiles.json';
 import deReminders from './de/reminders.json';
 import deReports from './de/reports.json';
@@ -22,12 +22,12 @@ import enCommon from './en/common.json';
 import enDiaries from './en/diaries.json';
 import enHealth from './en/health.json';
 import enLegal from './en/legal.json';
-import enMedication from './en/medication.json';
 import enMedicationPlans from './en/medicationPlans.json';
-import enMedicines from './en/medicines.json';
+import enMedications from './en/medications.json';
 import enMore from './en/more.json';
 import enNews from './en/news.json';
 import enPharmacies from './en/pharmacies.json';
+import enProducts from './en/products.json';
 import enProfiles from './en/profiles.json';
 import enReminders from './en/reminders.json';
 import enReports from './en/reports.json';
@@ -43,9 +43,9 @@ export const RESOURCES = {
     diaries: deDiaries,
     health: deHealth,
     legal: deLegal,
-    medication: deMedication,
+    medications: deMedications,
     medicationPlans: deMedicationPlans,
-    medicines: deMedicines,
+    products: deProducts,
     more: deMore,
     news: deNews,
     pharmacies: dePharmacies,
@@ -63,9 +63,9 @@ export const RESOURCES = {
     diaries: enDiaries,
     health: enHealth,
     legal: enLegal,
-    medication: enMedication,
+    medications: enMedications,
     medicationPlans: enMedicationPlans,
-    medicines: enMedicines,
+    products: enProducts,
     more: enMore,
     news: enNews,
     pharmacies: enPharmacies,

@@ -1,34 +1,56 @@
+import {z} from 'zod';
+
 export const DAY_PERIODS = ['morning', 'noon', 'evening', 'night'] as const;
 
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
-/** An `M` element, or an `R` element whose text is its `name`. Values are the plan's wording. */
-export type PlanMedication = {
-  kind: 'medication' | 'recipe';
-  sectionTitle?: string;
-  /** Always 8 digits. */
-  pzn?: string;
-  name?: string;
-  substances: {name?: string; strength?: string}[];
-  form?: string;
-  doses: Partial<Record<DayPeriod, string>>;
-  /** Marks `doses` as weekly: `1` for Monday to `7` for Sunday. */
-  weekday?: string;
-  dosingText?: string;
-  unit?: string;
-  instructions?: string;
-  reason?: string;
-  additionalText?: string;
-};
+const optionalText = z.string().optional();
 
-export type PlanNote = {kind: 'note'; sectionTitle?: string; text: string};
+/** An `M` element, or an `R` element whose text is its `name`. Values are the plan's wording. */
+export const planMedicationSchema = z.object({
+  kind: z.enum(['medication', 'recipe']),
+  sectionTitle: optionalText,
+  /** Always 8 digits. */
+  pzn: optionalText,
+  name: optionalText,
+  substances: z.array(z.object({name: optionalText, strength: optionalText})),
+  form: optionalText,
+  doses: z.partialRecord(z.enum(DAY_PERIODS), z.string()),
+  /** Marks `doses` as weekly: `1` for Monday to `7` for Sunday. */
+  weekday: optionalText,
+  dosingText: optionalText,
+  unit: optionalText,
+  instructions: optionalText,
+  reason: optionalText,
+  additionalText: optionalText,
+});
+
+export type PlanMedication = z.infer<typeof planMedicationSchema>;
+
+export const planNoteSchema = z.object({
+  kind: z.literal('note'),
+  sectionTitle: optionalText,
+  text: z.string(),
+});
+
+export type PlanNote = z.infer<typeof planNoteSchema>;
 
 export type PlanRow = PlanMedication | PlanNote;
 
-export type PatientNote = {
-  kind: 'allergies' | 'pregnant' | 'breastfeeding' | 'weight' | 'height' | 'creatinine' | 'text';
-  value: string;
-};
+export const patientNoteSchema = z.object({
+  kind: z.enum([
+    'allergies',
+    'pregnant',
+    'breastfeeding',
+    'weight',
+    'height',
+    'creatinine',
+    'text',
+  ]),
+  value: z.string(),
+});
+
+export type PatientNote = z.infer<typeof patientNoteSchema>;
 
 export type PlanPatient = {
   givenName: string;

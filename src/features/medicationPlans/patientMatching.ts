@@ -1,14 +1,11 @@
+import {foldText} from '@apobell/contract/textFolding';
+
 import type {Profile} from '../profiles/profileRepository';
 import type {PlanPatient} from './medicationPlan';
 
 /** Latin-1 lacks many letters, so a plan spells Yılmaz as Yilmaz and may spell Jürgen as Juergen. */
 const listNameWords = (name: string): string[] =>
-  name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/([aou])e/g, '$1')
-    .replaceAll('ß', 'ss')
+  foldText(name)
     .replaceAll('ı', 'i')
     .replaceAll('ł', 'l')
     .split(/[\s.,-]+/)

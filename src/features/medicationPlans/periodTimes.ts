@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 import type {LocalTime} from '../../shared/datetime/localDate';
 import {getMinuteOfDay} from '../../shared/datetime/localDate';
+import type {Setting} from '../core/settings/settingsRepository';
 import type {IntakeTime} from '../medications/medication';
-import type {Setting} from '../settings/settingsRepository';
 import {DAY_PERIODS, type DayPeriod} from './medicationPlan';
 import type {PeriodDose} from './planDosing';
 

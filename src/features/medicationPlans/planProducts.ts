@@ -1,7 +1,7 @@
 import {type ProductSummary, productSummaryListSchema} from '@apobell/contract/products';
 
+import type {Services} from '../core/services/services';
 import {readCachedProduct} from '../products/productCache';
-import type {Services} from '../services/services';
 import type {MedicationPlan} from './medicationPlan';
 
 export type PlanProducts = {products: ProductSummary[]; hasFailed: boolean};

@@ -1,3 +1,5 @@
+import {transliterateUmlauts} from '@apobell/contract/textFolding';
+
 import type {PlanRow} from './medicationPlan';
 
 const WEEKLY_PATTERN =
@@ -28,10 +30,7 @@ const RESTRICTION_PATTERNS = [...INTERVAL_PATTERNS, ...AS_NEEDED_PATTERNS, ...TI
 
 const INTRODUCTORY_NOTE_PATTERN = /folgend|:$/i;
 
-/** `\b` takes an umlaut for the end of a word, so `Frühstück` would match the weekday `Fr`. */
-const transliterateUmlauts = (text: string): string =>
-  text.normalize('NFD').replaceAll('\u0308', 'e').replaceAll('ß', 'ss');
-
+// `\b` takes an umlaut for the end of a word, so `Frühstück` would match the weekday `Fr`.
 export const hasWeeklyWording = (text: string): boolean =>
   WEEKLY_PATTERN.test(transliterateUmlauts(text));
 

@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import type {Medication} from '../medications/medication';
 import {
@@ -5,15 +7,23 @@ import {
   type MedicationScope,
   selectMedications,
 } from '../medications/medicationRepository';
-import type {MedicationPlan, PatientNote, PlanMedication, PlanNote} from './medicationPlan';
+import type {MedicationPlan, PatientNote, PlanNote} from './medicationPlan';
+import {patientNoteSchema, planMedicationSchema, planNoteSchema} from './medicationPlan';
 
-export type PlanSource = {
-  row: PlanMedication;
+const planSourceSchema = z.object({
+  row: planMedicationSchema,
   /** The medication's schedule is replaced when a later plan's row has another key. */
-  dosingKey: string;
+  dosingKey: z.string(),
   /** False once a later plan omits the row. */
-  isListed: boolean;
-};
+  isListed: z.boolean(),
+});
+
+export type PlanSource = z.infer<typeof planSourceSchema>;
+
+const savedNotesSchema = z.object({
+  patientNotes: z.array(patientNoteSchema),
+  notes: z.array(planNoteSchema),
+});
 
 /** A medication that was entered by hand has no `source`. */
 export type SourcedMedication = Medication & {source?: PlanSource};
@@ -31,7 +41,9 @@ export const listSourcedMedications = async (
      WHERE medication_id IN (SELECT id FROM medications WHERE ${condition.sql})`,
     condition.parameters,
   );
-  const sources = new Map<string, PlanSource>(rows.map(({id, json}) => [id, JSON.parse(json)]));
+  const sources = new Map<string, PlanSource>(
+    rows.map(({id, json}) => [id, planSourceSchema.parse(JSON.parse(json))]),
+  );
   return medications.map(medication => ({...medication, source: sources.get(medication.id)}));
 };
 
@@ -54,7 +66,9 @@ export const findSavedPlan = async (
     'SELECT issued_at AS issuedAt, notes_json AS notesJson FROM medication_plans WHERE profile_id = ?',
     [profileId],
   );
-  return row ? {issuedAt: row.issuedAt, ...JSON.parse(row.notesJson)} : null;
+  return row
+    ? {issuedAt: row.issuedAt, ...savedNotesSchema.parse(JSON.parse(row.notesJson))}
+    : null;
 };
 
 export const writeSavedPlan = async (

@@ -1,9 +1,9 @@
 import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
 import {createRecordId} from '../../shared/identifiers/recordId';
+import type {Services} from '../core/services/services';
+import {writeSetting} from '../core/settings/settingsRepository';
 import {endMedication, resumeMedication, saveMedication} from '../medications/medicationActions';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
-import type {Services} from '../services/services';
-import {writeSetting} from '../settings/settingsRepository';
 import {PERIOD_TIMES_SETTING} from './periodTimes';
 import {writePlanSource, writeSavedPlan} from './planRepository';
 import {type PlanImport, readProfileRecords, reviewPlan} from './planReview';

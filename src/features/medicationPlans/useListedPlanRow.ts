@@ -1,4 +1,4 @@
-import {usePersonalQuery} from '../storage/usePersonalQuery';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import type {PlanMedication} from './medicationPlan';
 import {listSourcedMedications} from './planRepository';
 

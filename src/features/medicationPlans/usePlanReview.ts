@@ -2,10 +2,10 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {useServices} from '../core/services/ServicesContext';
+import {useSetting} from '../core/settings/useSetting';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import {useActiveProfile, useProfiles} from '../profiles/useProfiles';
-import {useServices} from '../services/ServicesContext';
-import {useSetting} from '../settings/useSetting';
-import {usePersonalQuery} from '../storage/usePersonalQuery';
 import {parseMedicationPlan} from './medicationPlanParser';
 import type {MedicationPlanReviewParams} from './medicationPlanRouteParams';
 import {findPatientProfile} from './patientMatching';

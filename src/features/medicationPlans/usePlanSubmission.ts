@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
+import {useFormMutation} from '../core/forms/useFormMutation';
 import {isRecurring} from '../medications/medication';
-import {useReminderSetup} from '../reminders/useReminderSetup';
-import {usePersonalMutation} from '../storage/usePersonalMutation';
+import {useReminderSetup} from '../reminderSetup/useReminderSetup';
 import {listDuplicatePeriods} from './periodTimes';
 import type {PlanImport, PlanReview} from './planReview';
 import {saveMedicationPlan} from './planSaving';
@@ -19,7 +19,7 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
   const showToast = useShowToast();
   const requestConfirmation = useConfirmation();
   const setUpReminders = useReminderSetup();
-  const saving = usePersonalMutation(saveMedicationPlan);
+  const saving = useFormMutation(saveMedicationPlan);
 
   // The save button is pinned, so it can be pressed before these consequences were in view.
   const listConsequences = ({plan, profile}: PlanImport, review: PlanReview): string[] => {
@@ -75,5 +75,5 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
     }
   };
 
-  return {isSaving: saving.isPending || saving.isSuccess, submitPlan};
+  return {isSaving: saving.isBusy, submitPlan};
 };

@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
 
 export const DOSE_UNITS = [
@@ -26,14 +28,21 @@ export type Dose = {amount: number; unit: DoseUnit};
 /** The longest interval, and the longest part of a cycle. */
 export const MAX_FREQUENCY_DAYS = 365;
 
-/** Intervals and cycles count from the medication's `startDate`. Weekdays are ISO, 1 to 7. */
-export type RecurringFrequency =
-  | {kind: 'daily'}
-  | {kind: 'weekdays'; weekdays: number[]}
-  | {kind: 'interval'; intervalDays: number}
-  | {kind: 'cycle'; intakeDays: number; breakDays: number};
+const dayCountSchema = z.int().min(1).max(MAX_FREQUENCY_DAYS);
 
-export type Frequency = RecurringFrequency | {kind: 'asNeeded'};
+/** Intervals and cycles count from the medication's `startDate`. Weekdays are ISO, 1 to 7. */
+export const recurringFrequencySchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('daily')}),
+  z.object({kind: z.literal('weekdays'), weekdays: z.array(z.int().min(1).max(7))}),
+  z.object({kind: z.literal('interval'), intervalDays: dayCountSchema}),
+  z.object({kind: z.literal('cycle'), intakeDays: dayCountSchema, breakDays: dayCountSchema}),
+]);
+
+export const frequencySchema = recurringFrequencySchema.or(z.object({kind: z.literal('asNeeded')}));
+
+export type RecurringFrequency = z.infer<typeof recurringFrequencySchema>;
+
+export type Frequency = z.infer<typeof frequencySchema>;
 
 export type IntakeTime = {time: LocalTime; amount: number; reminderOn: boolean};
 

@@ -3,9 +3,9 @@ import {insertRow, saveRow} from '../../shared/database/rowWriter';
 import {addDays, type LocalDate} from '../../shared/datetime/localDate';
 import {getCurrentLocalDateTime, type LocalDateTime} from '../../shared/datetime/zonedTime';
 import type {Clock} from '../../shared/dependencies/deviceServices';
-import {listMedicationDoses} from '../intakes/dueDoses';
-import {moveFutureLogs} from '../intakes/futureLogs';
-import {closeSchedules, openSchedules} from '../intakes/scheduleRepository';
+import {listMedicationDoses} from './intakes/dueDoses';
+import {moveFutureLogs} from './intakes/futureLogs';
+import {closeSchedules, openSchedules} from './intakes/scheduleRepository';
 import {
   getMedicationStatus,
   isPastEndDate,
@@ -22,7 +22,7 @@ import {
   planStop,
   type RegimenChange,
 } from './regimenChange';
-import {clearDeductions, updateThresholdInstant} from './stock';
+import {clearDeductions, updateThresholdInstant} from './stock/stock';
 import {toThousandths} from './thousandths';
 
 const writeMedicationRow = async (

@@ -5,13 +5,14 @@ import type {
   PhotoResult,
 } from '../../shared/dependencies/fileServices';
 import {createRecordId} from '../../shared/identifiers/recordId';
-import type {Services} from '../services/services';
+import {MEGABYTE} from '../../shared/numbers/byteCount';
+import type {Services} from '../core/services/services';
 
 // Photos stay near 150 KB, since Android stops backing up an app whose data exceeds 25 MB.
 const PHOTO_OPTIONS = {maxDimension: 1024, quality: 0.6} as const;
 
 /** The picker returns the original file when it fails to downscale. */
-const MAX_PHOTO_BYTE_COUNT = 3_000_000;
+const MAX_PHOTO_BYTE_COUNT = 3 * MEGABYTE;
 
 export const getPhotoPath = (fileStorage: FileStorage, photoUri: string): string =>
   `${fileStorage.photoDirectory}/${photoUri}`;

@@ -1,5 +1,6 @@
 import type {SqlReader} from '../../shared/database/database';
 import type {IntakeTime, Medication} from './medication';
+import {frequencySchema} from './medication';
 
 /** Narrows a read to one profile or one medication. An empty scope covers all profiles. */
 export type MedicationScope = {profileId?: string; medicationId?: string};
@@ -51,7 +52,7 @@ export const selectMedications = async (
   for (const {frequencyJson, ...row} of rows) {
     medicationsById.set(row.id, {
       ...row,
-      frequency: frequencyJson === null ? null : JSON.parse(frequencyJson),
+      frequency: frequencyJson === null ? null : frequencySchema.parse(JSON.parse(frequencyJson)),
       intakeTimes: [],
       refillReminder: row.refillReminder === 1,
     });

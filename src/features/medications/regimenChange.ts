@@ -1,7 +1,7 @@
 import type {LocalTime} from '../../shared/datetime/localDate';
 import type {LocalDateTime} from '../../shared/datetime/zonedTime';
-import {listRegimenTimes} from '../intakes/doseExpansion';
-import type {DueDose} from '../intakes/dueDoses';
+import {listRegimenTimes} from './intakes/doseExpansion';
+import type {DueDose} from './intakes/dueDoses';
 import {type Dose, isPastEndDate, type Regimen} from './medication';
 import {toThousandths} from './thousandths';
 

@@ -6,12 +6,12 @@ import type {Frequency, Medication, Regimen} from './medication';
 
 export type ScheduleDescription = Regimen & Pick<Medication, 'doseAmount'>;
 
-const formatList = (items: string[], t: TFunction<'medication'>): string =>
+const formatList = (items: string[], t: TFunction<'medications'>): string =>
   items.length > 1
     ? t('schedule.list', {items: items.slice(0, -1).join(', '), lastItem: items[items.length - 1]})
     : items.join('');
 
-const formatWeekdays = (weekdays: number[], t: TFunction<'medication'>): string => {
+const formatWeekdays = (weekdays: number[], t: TFunction<'medications'>): string => {
   const names = [...weekdays].sort().map(day => formatWeekday(day, 'weekday', t('languageCode')));
   return names.length === 7
     ? t('schedule.daily')
@@ -21,7 +21,7 @@ const formatWeekdays = (weekdays: number[], t: TFunction<'medication'>): string 
 /** Writes `Every day` or `Once a week on Monday`. */
 export const formatFrequency = (
   frequency: Frequency | null,
-  t: TFunction<'medication'>,
+  t: TFunction<'medications'>,
 ): string => {
   switch (frequency?.kind) {
     case undefined:
@@ -45,7 +45,7 @@ export const formatFrequency = (
 /** Writes `1 tablet at 08:00 and 20:00`, `1 tablet at 08:00 and ½ tablet at 20:00` or `1 tablet`. */
 export const formatDosage = (
   {intakeTimes, doseAmount, doseUnit: unit}: ScheduleDescription,
-  t: TFunction<'medication'>,
+  t: TFunction<'medications'>,
 ): string => {
   if (intakeTimes.length === 0) {
     return formatDose({amount: doseAmount, unit}, t);
@@ -61,7 +61,10 @@ export const formatDosage = (
   return formatList(doses, t);
 };
 
-export const formatPeriod = ({startDate, endDate}: Regimen, t: TFunction<'medication'>): string => {
+export const formatPeriod = (
+  {startDate, endDate}: Regimen,
+  t: TFunction<'medications'>,
+): string => {
   const start = formatDate(startDate, 'long', t('languageCode'));
   return endDate === null
     ? t('schedule.openPeriod', {start})
@@ -71,7 +74,7 @@ export const formatPeriod = ({startDate, endDate}: Regimen, t: TFunction<'medica
 /** Writes `Once a week on Monday: 1 tablet at 08:00`. */
 export const formatScheduleSummary = (
   schedule: ScheduleDescription,
-  t: TFunction<'medication'>,
+  t: TFunction<'medications'>,
 ): string =>
   schedule.frequency === null
     ? t('schedule.missing')

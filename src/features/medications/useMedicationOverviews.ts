@@ -3,11 +3,11 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {SqlReader} from '../../shared/database/database';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
-import {listDueDoses} from '../intakes/dueDoses';
-import {usePersonalQuery} from '../storage/usePersonalQuery';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
+import {listDueDoses} from './intakes/dueDoses';
 import {getMedicationStatus, type Medication, type MedicationStatus} from './medication';
 import {getScopeCondition, type MedicationScope, selectMedications} from './medicationRepository';
-import {getRunOutDate} from './stockForecast';
+import {getRunOutDate} from './stock/stockForecast';
 
 export type MedicationOverview = {
   medication: Medication;

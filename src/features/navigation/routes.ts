@@ -85,7 +85,8 @@ export type RootStackParams = {
   MedicationPlanReview: MedicationPlanReviewParams;
   MedicationPlanRow: MedicationPlanRowParams;
   BackupCreate: undefined;
-  BackupRestore: undefined;
+  BackupRestore: {isDatabaseUnreadable: boolean} | undefined;
+  StartFailure: undefined;
 };
 
 type TabScreenParams = PharmaciesStackParams &

@@ -5,7 +5,9 @@ import {
   type NewsSummary,
 } from '@apobell/contract/news';
 
-import type {CachedRequest} from '../api/cachedRequest';
+import type {CachedRequest} from '../core/api/cachedRequest';
+import type {RemoteQuery} from '../core/api/useRemoteQuery';
+import {useRemoteQuery} from '../core/api/useRemoteQuery';
 
 export const NEWS_LIST_REQUEST: CachedRequest<NewsSummary[]> = {
   path: '/news',
@@ -18,3 +20,8 @@ export const createArticleRequest = (articleId: string): CachedRequest<NewsItem>
   schema: newsItemSchema,
   cachePolicy: {collection: 'newsArticles', maxEntryCount: 50},
 });
+
+export const useNewsList = (): RemoteQuery<NewsSummary[]> => useRemoteQuery(NEWS_LIST_REQUEST);
+
+export const useNewsArticle = (articleId: string): RemoteQuery<NewsItem> =>
+  useRemoteQuery(createArticleRequest(articleId));

@@ -1,6 +1,6 @@
 import {type Pharmacy, pharmacySchema} from '@apobell/contract/pharmacies';
 
-import type {Setting} from '../settings/settingsRepository';
+import type {Setting} from '../core/settings/settingsRepository';
 
 /** Drops what holds for one response only: rosters change, and `nearest` belongs to a search. */
 export const toStoredPharmacy = ({nearest, ...pharmacy}: Pharmacy): Pharmacy => ({

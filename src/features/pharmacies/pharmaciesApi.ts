@@ -4,8 +4,8 @@ import {
 } from '@apobell/contract/pharmacies';
 
 import type {SqlReader} from '../../shared/database/database';
-import {type CachedRequest, getCacheKey} from '../api/cachedRequest';
-import {readSetting} from '../settings/settingsRepository';
+import {type CachedRequest, getCacheKey} from '../core/api/cachedRequest';
+import {readSetting} from '../core/settings/settingsRepository';
 import {roundCoordinates} from './distance';
 import {LAST_LOCATION_SETTING, LAST_PLACE_SETTING, type SearchArea} from './searchAreaSettings';
 

@@ -73,7 +73,8 @@ const formatNextChange = (status: PharmacyStatus, context: FormatContext): strin
     case 'closed':
     case 'unknown':
       return formatChange('dutyFrom', status.dutyStartsAt) ?? formatChange('opens', status.opensAt);
-    default:
+    case 'closingSoon':
+    case 'openingSoon':
       return undefined;
   }
 };

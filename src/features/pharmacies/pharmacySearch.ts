@@ -2,7 +2,7 @@ import type {Locality, PharmacySearchResponse} from '@apobell/contract/pharmacie
 
 import type {Database} from '../../shared/database/database';
 import type {Coordinates, PositionResult} from '../../shared/dependencies/deviceServices';
-import {readSetting, type Setting, writeSetting} from '../settings/settingsRepository';
+import {readSetting, type Setting, writeSetting} from '../core/settings/settingsRepository';
 import {getDistanceKm, roundCoordinates} from './distance';
 import {FAVOURITE_PHARMACY_SETTING, toStoredPharmacy} from './favouritePharmacySetting';
 import type {SearchTarget} from './pharmaciesApi';

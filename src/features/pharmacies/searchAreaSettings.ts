@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {Setting} from '../settings/settingsRepository';
+import type {Setting} from '../core/settings/settingsRepository';
 
 const searchAreaSchema = z.object({
   lat: z.number(),

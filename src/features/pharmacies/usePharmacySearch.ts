@@ -2,10 +2,10 @@ import type {PharmacySearchResponse} from '@apobell/contract/pharmacies';
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 
-import {type Fetched, getCacheKey, readCachedResponse} from '../api/cachedRequest';
-import {type RemoteQuery, useRemoteQuery} from '../api/useRemoteQuery';
-import {useServices} from '../services/ServicesContext';
-import {useSetting} from '../settings/useSetting';
+import {type Fetched, getCacheKey, readCachedResponse} from '../core/api/cachedRequest';
+import {type RemoteQuery, useRemoteQuery} from '../core/api/useRemoteQuery';
+import {useServices} from '../core/services/ServicesContext';
+import {useSetting} from '../core/settings/useSetting';
 import {limitRosterEnd} from './dutyPeriods';
 import {createPharmacyRequest, type SearchTarget} from './pharmaciesApi';
 import {

@@ -22,7 +22,7 @@ export const usePosition = (): PositionControls => {
   }, []);
 
   useEffect(() => {
-    updatePosition(geolocation.getCurrentPosition);
+    void updatePosition(geolocation.getCurrentPosition);
     return appLifecycle.subscribeToState(
       state => state === 'active' && updatePosition(geolocation.refreshPosition),
     );
@@ -32,7 +32,7 @@ export const usePosition = (): PositionControls => {
     position,
     requestPosition: () => {
       setPosition(current => (current.kind === 'located' ? current : {kind: 'locating'}));
-      updatePosition(geolocation.getCurrentPosition);
+      void updatePosition(geolocation.getCurrentPosition);
     },
   };
 };

@@ -4,8 +4,13 @@ import {
   productSummaryListSchema,
 } from '@apobell/contract/products';
 
-import {cacheResponse, fetchAndCache, getCacheKey, readCachedResponse} from '../api/cachedRequest';
-import type {Services} from '../services/services';
+import {
+  cacheResponse,
+  fetchAndCache,
+  getCacheKey,
+  readCachedResponse,
+} from '../core/api/cachedRequest';
+import type {Services} from '../core/services/services';
 import {createProductRequest, PRODUCT_CACHE_POLICY} from './productsApi';
 
 export const cacheProduct = async (services: Services, product: Product): Promise<void> => {

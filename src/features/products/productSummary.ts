@@ -1,5 +1,6 @@
 import {parsePzn} from '@apobell/contract/productCodes';
 import type {ProductSummary} from '@apobell/contract/products';
+import {foldText} from '@apobell/contract/textFolding';
 
 import {getLabelStrength} from './labelStrength';
 
@@ -10,9 +11,9 @@ export const formatPackDescription = (product: ProductSummary): string =>
 
 /** The offline search: keeps the products that contain every word and number of `query`. */
 export const filterProducts = (products: ProductSummary[], query: string): ProductSummary[] => {
-  const words = query.toLowerCase().match(/\d+|[^\s\d.,-]+/g) ?? [];
+  const words = foldText(query).match(/\d+|[^\s\d.,-]+/g) ?? [];
   return products.filter(({id, name, strength, activeIngredients}) => {
-    const text = [id, name, strength, ...activeIngredients].join(' ').toLowerCase();
+    const text = foldText([id, name, strength, ...activeIngredients].join(' '));
     return words.every(word => text.includes(word));
   });
 };

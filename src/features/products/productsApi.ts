@@ -6,17 +6,20 @@ import {
   productSearchResultListSchema,
 } from '@apobell/contract/products';
 
-import type {ApiRequest} from '../api/apiClient';
-import {type CachedRequest, type CachePolicy, getCacheKey} from '../api/cachedRequest';
-import {listMedications} from '../medications/medicationRepository';
+import type {ApiRequest} from '../core/api/apiClient';
+import {type CachedRequest, type CachePolicy, getCacheKey} from '../core/api/cachedRequest';
+import type {RemoteQuery} from '../core/api/useRemoteQuery';
+import {useRemoteQuery} from '../core/api/useRemoteQuery';
 
 export const PRODUCT_CACHE_POLICY: CachePolicy = {
   collection: 'products',
   maxEntryCount: 50,
-  listRetainedKeys: async personalDatabase =>
-    (await listMedications(personalDatabase)).flatMap(({productId}) =>
-      productId ? [getCacheKey(createProductRequest(productId))] : [],
-    ),
+  listRetainedKeys: async personalDatabase => {
+    const rows = await personalDatabase.selectRows<{productId: string}>(
+      'SELECT DISTINCT product_id AS productId FROM medications WHERE product_id IS NOT NULL',
+    );
+    return rows.map(({productId}) => getCacheKey(createProductRequest(productId)));
+  },
 };
 
 export const createProductRequest = (productId: string): CachedRequest<Product> => ({
@@ -39,3 +42,6 @@ export const createProductBarcodeRequest = (code: string): ApiRequest<Product[]>
   path: `/products/by-barcode/${encodeURIComponent(code)}`,
   schema: productListSchema,
 });
+
+export const useProduct = (productId: string): RemoteQuery<Product> =>
+  useRemoteQuery(createProductRequest(productId));

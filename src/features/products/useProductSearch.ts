@@ -2,8 +2,8 @@ import {PRODUCT_PAGE_SIZE, type ProductSearchResult} from '@apobell/contract/pro
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
-import {type RemoteQuery, useRemoteQuery} from '../api/useRemoteQuery';
-import {useServices} from '../services/ServicesContext';
+import {type RemoteQuery, useRemoteQuery} from '../core/api/useRemoteQuery';
+import {useServices} from '../core/services/ServicesContext';
 import {createProductSearchRequest} from './productsApi';
 
 type ProductSearch = RemoteQuery<ProductSearchResult[]> & {
@@ -48,7 +48,7 @@ export const useProductSearch = (query: string): ProductSearch => {
     hasNextPageFailed: laterPages.isError && !laterPages.isFetching,
     fetchNextPage: () => {
       if (isFullPage(pages?.at(-1) ?? firstPage.data)) {
-        laterPages.fetchNextPage({cancelRefetch: false});
+        void laterPages.fetchNextPage({cancelRefetch: false});
       }
     },
   };

@@ -2,7 +2,7 @@ import type {ProductSummary} from '@apobell/contract/products';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 
-import {useServices} from '../services/ServicesContext';
+import {useServices} from '../core/services/ServicesContext';
 import {listCachedProducts} from './productCache';
 
 /** Reads the cache each time the screen gains focus. Undefined until the first read ends. */

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {Setting} from '../settings/settingsRepository';
+import type {Setting} from '../core/settings/settingsRepository';
 
 export const ACTIVE_PROFILE_SETTING: Setting<string | null> = {
   name: 'activeProfileId',

@@ -1,7 +1,6 @@
 import {createRecordId} from '../../shared/identifiers/recordId';
-import {deleteUnreferencedPhotos} from '../medications/medicationPhotos';
-import type {Services} from '../services/services';
-import {writeSetting} from '../settings/settingsRepository';
+import type {Services} from '../core/services/services';
+import {writeSetting} from '../core/settings/settingsRepository';
 import {ACTIVE_PROFILE_SETTING} from './activeProfileSetting';
 import {type Profile, saveProfile} from './profileRepository';
 
@@ -24,11 +23,3 @@ export const createProfile = (
 
 export const updateProfile = ({database}: Services, profile: Profile): Promise<void> =>
   database.runTransaction(transaction => saveProfile(transaction, profile));
-
-/** Foreign keys delete the profile's records, and the commit makes the reminders synchronise. */
-export const deleteProfile = async (services: Services, profileId: string): Promise<void> => {
-  await services.database.runTransaction(transaction =>
-    transaction.executeStatement('DELETE FROM profiles WHERE id = ?', [profileId]),
-  );
-  await deleteUnreferencedPhotos(services);
-};

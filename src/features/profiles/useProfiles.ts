@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 
-import {useSetting} from '../settings/useSetting';
+import {useSetting} from '../core/settings/useSetting';
 import {ACTIVE_PROFILE_SETTING} from './activeProfileSetting';
 import type {Profile} from './profileRepository';
 

@@ -25,10 +25,11 @@ export const buildNotificationLabels = (translator: i18n): NotificationLabels =>
 const describeItem = (item: ReminderItem, translator: i18n): string => {
   switch (item.kind) {
     case 'intake':
-      return `${item.name} (${formatDose(item.dose, translator.getFixedT(null, 'medication'))})`;
+      return `${item.name} (${formatDose(item.dose, translator.getFixedT(null, 'medications'))})`;
     case 'measurement':
       return translator.t(`types.${item.recordId}`, {ns: 'diaries'});
-    default:
+    case 'refill':
+    case 'vaccination':
       return item.name;
   }
 };

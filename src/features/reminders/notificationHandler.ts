@@ -2,12 +2,13 @@ import type {SqlReader} from '../../shared/database/database';
 import type {Dependencies} from '../../shared/dependencies/dependencies';
 import type {Unsubscribe} from '../../shared/dependencies/deviceServices';
 import type {NotificationContent, NotificationEvent} from '../../shared/dependencies/notifier';
-import {type DueDose, listMedicationDoses} from '../intakes/dueDoses';
-import {setDoseStates} from '../intakes/intakeLogging';
-import {getServices, type Services} from '../services/services';
+import {getServices, type Services} from '../core/services/services';
+import {type DueDose, listMedicationDoses} from '../medications/intakes/dueDoses';
+import {setDoseStates} from '../medications/intakes/intakeLogging';
 import {getAgeMs, getNotificationKind, listTargets} from './notificationContent';
 import {getMaxDeliveryDelayMs} from './obsoleteNotifications';
 import {getImmediateDate} from './reminder';
+import {getReminderState} from './reminderState';
 import {syncReminders} from './reminderSync';
 import {snoozeDoses} from './snoozeRepository';
 
@@ -29,7 +30,8 @@ const handleAction = async (
   services: Services,
   {type, notification}: NotificationEvent,
 ): Promise<void> => {
-  const {clock, database, reminderState} = services;
+  const {clock, database} = services;
+  const reminderState = getReminderState(services);
   try {
     await database.runTransaction(async transaction => {
       const doses = await listUnmarkedDoses(transaction, notification);
@@ -52,7 +54,8 @@ export const handleNotificationEvent = async (
   services: Services,
   event: NotificationEvent,
 ): Promise<void> => {
-  const {clock, reminderState} = services;
+  const {clock} = services;
+  const reminderState = getReminderState(services);
   const {type, notification} = event;
   if (type === 'press') {
     reminderState.unhandledTap = notification;
@@ -70,6 +73,6 @@ export const handleNotificationEvent = async (
 
 /** Entry points call this before rendering, so that it also runs while no screen is mounted. */
 export const registerNotificationHandler = (dependencies: Dependencies): Unsubscribe =>
-  dependencies.notifier.setEventHandler(async event =>
-    handleNotificationEvent(await getServices(dependencies), event),
+  dependencies.notifier.setEventHandler(event =>
+    handleNotificationEvent(getServices(dependencies), event),
   );

@@ -2,10 +2,10 @@ import type {SqlReader} from '../../shared/database/database';
 import {addDays, DAY_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {listMeasurementReminders} from '../diaries/measurementReminderRepository';
-import {getDoseId, isScheduleDue} from '../intakes/doseExpansion';
-import {type DueDose, listDueDoses} from '../intakes/dueDoses';
-import {selectSchedules} from '../intakes/scheduleRepository';
-import {isPastEndDate} from '../medications/medication';
+import {getDoseId, isScheduleDue} from '../medications/intakes/doseExpansion';
+import {type DueDose, listDueDoses} from '../medications/intakes/dueDoses';
+import {selectSchedules} from '../medications/intakes/scheduleRepository';
+import {isPastEndDate, MAX_FREQUENCY_DAYS} from '../medications/medication';
 import {selectMedications} from '../medications/medicationRepository';
 import {listOpenVaccinationReminders} from '../vaccinations/vaccinationRepository';
 import type {ReminderItem} from './reminder';
@@ -24,11 +24,14 @@ const findNextReminderDate = async (
     parameters: [startDate],
   });
   const dueDates = schedules.flatMap(schedule => {
-    let date = schedule.firstDate > startDate ? schedule.firstDate : startDate;
-    while (date <= schedule.lastDate && !isScheduleDue(schedule, date)) {
-      date = addDays(date, 1);
+    const firstDate = schedule.firstDate > startDate ? schedule.firstDate : startDate;
+    for (let dayOffset = 0; dayOffset <= MAX_FREQUENCY_DAYS; dayOffset++) {
+      const date = addDays(firstDate, dayOffset);
+      if (isScheduleDue(schedule, date)) {
+        return [date];
+      }
     }
-    return date <= schedule.lastDate ? [date] : [];
+    return [];
   });
   return dueDates.sort()[0];
 };
@@ -40,7 +43,7 @@ const needsReminder = ({reminderOn, log, medication}: DueDose): boolean =>
 /** Returns the doses of the first date after `endDate` that has an unmarked dose with a reminder. */
 const listLaterDoses = async (reader: SqlReader, endDate: LocalDate): Promise<DueDose[]> => {
   const date = await findNextReminderDate(reader, addDays(endDate, 1));
-  if (!date) {
+  if (!date || date <= endDate) {
     return [];
   }
   const doses = await listDueDoses(reader, {startDate: date, endDate: date});

@@ -1,7 +1,16 @@
 import {createMutex, type RunExclusive} from '../../shared/concurrency/mutex';
-import type {NotificationContent} from '../../shared/dependencies/notifier';
+import type {NotificationContent, Notifier} from '../../shared/dependencies/notifier';
 import {createEmitter, type Emitter} from '../../shared/events/emitter';
 import type {ActionFailure} from './reminder';
+
+export type ReminderStatus = {
+  plannedCount: number;
+  /** The time of the last scheduled intake or measurement reminder. */
+  coveredUntil: Date | null;
+};
+
+export type SyncResult =
+  {kind: 'pending'} | {kind: 'failed'} | ({kind: 'succeeded'} & ReminderStatus);
 
 /** What the screens and the notification handler of one process share. */
 export type ReminderState = {
@@ -13,12 +22,25 @@ export type ReminderState = {
   /** A tap can arrive before navigation is mounted, so it waits here. */
   unhandledTap: NotificationContent | null;
   tapEvents: Emitter<void>;
+  lastResult: SyncResult;
+  resultEvents: Emitter<void>;
 };
 
-export const createReminderState = (): ReminderState => ({
+const createReminderState = (): ReminderState => ({
   runExclusive: createMutex(),
   synchronisedEnvironment: null,
   actionFailure: null,
   unhandledTap: null,
   tapEvents: createEmitter(),
+  lastResult: {kind: 'pending'},
+  resultEvents: createEmitter(),
 });
+
+const statesByNotifier = new WeakMap<Notifier, ReminderState>();
+
+/** A process has one notifier, and so one state. */
+export const getReminderState = ({notifier}: {notifier: Notifier}): ReminderState => {
+  const state = statesByNotifier.get(notifier) ?? createReminderState();
+  statesByNotifier.set(notifier, state);
+  return state;
+};

@@ -1,22 +1,18 @@
 import type {NotificationRequest} from '../../shared/dependencies/notifier';
+import type {Services} from '../core/services/services';
+import {LANGUAGE_SETTING} from '../core/settings/appearanceSettings';
+import {parseSetting, readStoredSettings, type Setting} from '../core/settings/settingsRepository';
 import {createI18n, resolveLanguage} from '../localisation/i18n';
 import {listProfiles} from '../profiles/profileRepository';
-import type {Services} from '../services/services';
-import {LANGUAGE_SETTING} from '../settings/appearanceSettings';
-import {parseSetting, readStoredSettings, type Setting} from '../settings/settingsRepository';
+import {MEDICINE_NAMES_SETTING, TEST_REMINDER_SETTING} from '../reminderSetup/reminderSettings';
 import {listLateReminders} from './lateReminders';
 import {buildNotificationLabels, buildNotificationRequest} from './notificationContent';
 import {listObsoleteIds} from './obsoleteNotifications';
 import {getImmediateDate, type PlannedReminder} from './reminder';
 import {listReminderItems} from './reminderItems';
 import {getCoverageEnd, planReminders} from './reminderPlanner';
-import {MEDICINE_NAMES_SETTING, TEST_REMINDER_SETTING} from './reminderSettings';
-
-export type ReminderStatus = {
-  plannedCount: number;
-  /** The time of the last scheduled intake or measurement reminder. */
-  coveredUntil: Date | null;
-};
+import type {ReminderStatus} from './reminderState';
+import {getReminderState} from './reminderState';
 
 const serialiseRequest = ({id, title, body, actions, data}: NotificationRequest): string =>
   JSON.stringify([id, title, body, actions, data.dueAt, data.targets]);
@@ -54,7 +50,8 @@ const reconcileNotifier = async (
   services: Services,
   dismissedIds: string[],
 ): Promise<ReminderStatus> => {
-  const {clock, database, locale, notifier, reminderState} = services;
+  const {clock, database, locale, notifier} = services;
+  const reminderState = getReminderState(services);
   const currentTime = clock.getCurrentTime();
   const timeZone = clock.getTimeZone();
   const storedSettings = await readStoredSettings(database);
@@ -134,5 +131,18 @@ const reconcileNotifier = async (
 export const syncReminders = (
   services: Services,
   dismissedIds: string[] = [],
-): Promise<ReminderStatus> =>
-  services.reminderState.runExclusive(() => reconcileNotifier(services, dismissedIds));
+): Promise<ReminderStatus> => {
+  const reminderState = getReminderState(services);
+  return reminderState.runExclusive(async () => {
+    try {
+      const status = await reconcileNotifier(services, dismissedIds);
+      reminderState.lastResult = {kind: 'succeeded', ...status};
+      return status;
+    } catch (error) {
+      reminderState.lastResult = {kind: 'failed'};
+      throw error;
+    } finally {
+      reminderState.resultEvents.emitEvent();
+    }
+  });
+};

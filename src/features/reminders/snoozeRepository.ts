@@ -1,6 +1,6 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {MINUTE_MS} from '../../shared/datetime/localDate';
-import type {DoseKey} from '../intakes/doseExpansion';
+import type {DoseKey} from '../medications/intakes/doseExpansion';
 
 export const SNOOZE_MINUTES = 15;
 

@@ -6,14 +6,15 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
+import {useServices} from '../core/services/ServicesContext';
+import {useSaveSetting} from '../core/settings/useSetting';
 import type {HealthStackParams, RootStackParams} from '../navigation/routes';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
 import {useProfiles} from '../profiles/useProfiles';
-import {useServices} from '../services/ServicesContext';
-import {useSaveSetting} from '../settings/useSetting';
 import {listTargets} from './notificationContent';
 import {handleNotificationEvent} from './notificationHandler';
 import type {ReminderTarget} from './reminder';
+import {getReminderState} from './reminderState';
 
 const LIST_SCREENS = {
   refill: 'MedicationList',
@@ -59,7 +60,8 @@ export const useNotificationNavigation = (): void => {
   });
 
   useEffect(() => {
-    const {notifier, reminderState} = services;
+    const {notifier} = services;
+    const reminderState = getReminderState(services);
     const handleTap = (): void => {
       const notification = reminderState.unhandledTap;
       reminderState.unhandledTap = null;
@@ -68,7 +70,10 @@ export const useNotificationNavigation = (): void => {
       }
     };
     handleTap();
-    notifier.getLaunchEvent().then(event => event && handleNotificationEvent(services, event));
+    notifier
+      .getLaunchEvent()
+      .then(event => event && handleNotificationEvent(services, event))
+      .catch(error => console.warn('Handling the launch notification failed', error));
     return reminderState.tapEvents.addListener(handleTap);
   }, [services]);
 };

@@ -1,11 +1,19 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import {useCallback, useSyncExternalStore} from 'react';
 
-import {useServices} from '../services/ServicesContext';
-import {usePersonalQuery} from '../storage/usePersonalQuery';
-import {type ReminderStatus, syncReminders} from './reminderSync';
+import {useServices} from '../core/services/ServicesContext';
+import {getReminderState, type SyncResult} from './reminderState';
+import {syncReminders} from './reminderSync';
 
-/** Synchronises the reminders and reports the outcome. As a personal query, it runs after each commit. */
-export const useReminderStatus = (): UseQueryResult<ReminderStatus> => {
+/** Returns the outcome of the last synchronisation. */
+export const useReminderStatus = (): SyncResult => {
+  const state = getReminderState(useServices());
+  return useSyncExternalStore(state.resultEvents.addListener, () => state.lastResult);
+};
+
+/** Returns a function that starts a synchronisation. `useReminderStatus` reports a failure. */
+export const useStartReminderSync = (): (() => void) => {
   const services = useServices();
-  return usePersonalQuery(['reminderStatus'], () => syncReminders(services));
+  return useCallback(() => {
+    syncReminders(services).catch(() => {});
+  }, [services]);
 };

@@ -92,7 +92,7 @@ const readDiaryRows = async (
 
 const readIntakeRows = async (reader: SqlReader, scope: ReportScope): Promise<string[][]> => {
   const t = scope.i18n.getFixedT(null, 'reports');
-  const tMedication = scope.i18n.getFixedT(null, 'medication');
+  const tMedication = scope.i18n.getFixedT(null, 'medications');
   const columns = ['date', 'time', 'medication', 'dose', 'unit', 'state'] as const;
   const records = await listIntakeRecords(reader, scope);
   return [

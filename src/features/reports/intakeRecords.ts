@@ -3,7 +3,7 @@ import type {TFunction} from 'i18next';
 import type {SqlReader} from '../../shared/database/database';
 import type {LocalDateTime} from '../../shared/datetime/zonedTime';
 import {toWallClockTime, toWallTimestamp} from '../diaries/wallClockTime';
-import {readIntakeHistory} from '../intakes/intakeHistory';
+import {readIntakeHistory} from '../medications/intakes/intakeHistory';
 import type {Dose} from '../medications/medication';
 import {listMedications} from '../medications/medicationRepository';
 import type {ReportScope} from './reportScope';
@@ -40,5 +40,5 @@ export const listIntakeRecords = async (
 
 export const formatIntakeState = (
   state: IntakeRecord['state'],
-  t: TFunction<'medication'>,
+  t: TFunction<'medications'>,
 ): string => (state === 'asNeeded' ? t('schedule.asNeeded') : t(`history.states.${state}`));

@@ -1,6 +1,6 @@
 import {strToU8} from 'fflate';
 
-import type {Services} from '../services/services';
+import type {Services} from '../core/services/services';
 import type {SharedFile} from '../sharing/sharedFiles';
 import {readReportContent} from './content/reportContent';
 import {createCsvExport} from './csvExport';

@@ -9,7 +9,7 @@ export const MAX_PDF_ENTRY_COUNT = 10_000;
 /** A section without records may be absent. `intakes` counts medications, not doses. */
 export type RecordCounts = Partial<Record<ReportSection, number>>;
 
-type ReportOverview = {recordCounts: RecordCounts; earliestDate: LocalDate};
+export type ReportOverview = {recordCounts: RecordCounts; earliestDate: LocalDate};
 
 /** Includes paused medications: a doctor needs to know about a pause. */
 export const listCurrentMedications = async (

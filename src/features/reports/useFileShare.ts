@@ -2,8 +2,8 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
-import type {Services} from '../services/services';
-import {useServices} from '../services/ServicesContext';
+import type {Services} from '../core/services/services';
+import {useServices} from '../core/services/ServicesContext';
 import {type SharedFile, shareTemporaryFile} from '../sharing/sharedFiles';
 import {useSharedFileCleanup} from '../sharing/useSharedFileCleanup';
 

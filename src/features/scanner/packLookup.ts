@@ -1,11 +1,11 @@
 import type {Product} from '@apobell/contract/products';
 import type {Vaccine} from '@apobell/contract/vaccines';
 
-import {type ApiFailure, type ApiRequest, getApiFailure} from '../api/apiClient';
+import {type ApiFailure, type ApiRequest, getApiFailure} from '../core/api/apiClient';
+import type {Services} from '../core/services/services';
 import {readCachedProduct} from '../products/productCache';
 import type {ScannerParams} from '../products/productRouteParams';
 import {createProductBarcodeRequest} from '../products/productsApi';
-import type {Services} from '../services/services';
 import {createVaccineBarcodeRequest} from '../vaccinations/vaccinesApi';
 import {type PackBarcode, parsePackBarcode} from './packBarcode';
 

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 
+import {useServices} from '../core/services/ServicesContext';
 import type {ScannerParams} from '../products/productRouteParams';
-import {useServices} from '../services/ServicesContext';
 import type {PackBarcode} from './packBarcode';
 import {lookUpPack, type PackLookup, type PackMatch} from './packLookup';
 
@@ -54,7 +54,7 @@ export const usePackScan = (
     inputSource,
     handleScan: text => {
       if (!scannedTexts.current.has(text)) {
-        lookUpText(text, 'camera');
+        void lookUpText(text, 'camera');
       }
     },
     lookUpTypedText: text => lookUpText(text, 'keyboard'),

@@ -1,4 +1,4 @@
-import type {Services} from '../services/services';
+import type {Services} from '../core/services/services';
 
 type PickedDocument =
   {kind: 'picked'; name: string; content: Uint8Array} | {kind: 'cancelled'} | {kind: 'tooLarge'};

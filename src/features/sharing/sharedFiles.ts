@@ -1,6 +1,6 @@
 import type {FileStorage} from '../../shared/dependencies/fileServices';
-import type {Services} from '../services/services';
-import {deleteDirectoryFiles} from '../storage/deleteDirectoryFiles';
+import type {Services} from '../core/services/services';
+import {deleteDirectoryFiles} from '../core/storage/deleteDirectoryFiles';
 
 export type SharedFile = {name: string; mimeType: string; content: Uint8Array};
 

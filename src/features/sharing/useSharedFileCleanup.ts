@@ -8,7 +8,7 @@ export const useSharedFileCleanup = (): void => {
   const {fileStorage} = useDependencies();
   useEffect(
     () => () => {
-      deleteSharedFiles(fileStorage);
+      void deleteSharedFiles(fileStorage);
     },
     [fileStorage],
   );

@@ -1,4 +1,4 @@
-import {useRemoteQuery} from '../api/useRemoteQuery';
+import {useRemoteQuery} from '../core/api/useRemoteQuery';
 import {hasNextDose} from './reminderCompletion';
 import type {Vaccination} from './vaccination';
 import {type ReminderSuggestion, suggestReminder} from './vaccinationCalendar';

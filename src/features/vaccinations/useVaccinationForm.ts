@@ -1,15 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
+import {type NavigationProp, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
-import {useDiscardGuard} from '../forms/useDiscardGuard';
-import type {RootScreenProps} from '../navigation/routes';
-import {useReminderSetup} from '../reminders/useReminderSetup';
-import {usePersonalMutation} from '../storage/usePersonalMutation';
+import {useDiscardGuard} from '../core/forms/useDiscardGuard';
+import {useFormMutation} from '../core/forms/useFormMutation';
+import {useReminderSetup} from '../reminderSetup/useReminderSetup';
 import {
   createVaccinationSchema,
   getInitialValues,
@@ -35,7 +34,8 @@ export const useVaccinationForm = (
   context: VaccinationFormContext,
 ): VaccinationFormState => {
   const {t} = useTranslation('vaccinations');
-  const navigation = useNavigation<RootScreenProps<'VaccinationEdit'>['navigation']>();
+  const navigation =
+    useNavigation<NavigationProp<{VaccinationEdit: VaccinationEditParams}, 'VaccinationEdit'>>();
   const showToast = useShowToast();
   const requestConfirmation = useConfirmation();
   const setUpReminders = useReminderSetup();
@@ -44,10 +44,10 @@ export const useVaccinationForm = (
     resolver: zodResolver(createVaccinationSchema(context, t)),
   });
   const {closeForm, releaseGuard} = useDiscardGuard(form.formState.isDirty);
-  const saving = usePersonalMutation(({database}, entry: VaccinationEntry) =>
+  const saving = useFormMutation(({database}, entry: VaccinationEntry) =>
     database.runTransaction(transaction => saveVaccination(transaction, entry)),
   );
-  const deletion = usePersonalMutation(({database}) =>
+  const deletion = useFormMutation(({database}) =>
     database.runTransaction(transaction => deleteVaccination(transaction, context.vaccinationId)),
   );
 
@@ -89,7 +89,7 @@ export const useVaccinationForm = (
 
   return {
     form,
-    isBusy: [saving, deletion].some(mutation => mutation.isPending || mutation.isSuccess),
+    isBusy: saving.isBusy || deletion.isBusy,
     // The invalid field can be scrolled out of view.
     submitForm: form.handleSubmit(saveValues, () => showToast(t('errors.checkFields'), 'warning')),
     confirmDeletion,

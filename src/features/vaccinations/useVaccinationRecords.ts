@@ -1,6 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import {usePersonalQuery} from '../storage/usePersonalQuery';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import {readVaccinationRecords, type VaccinationRecords} from './vaccinationRepository';
 
 export const useVaccinationRecords = (profileId: string): UseQueryResult<VaccinationRecords> =>

@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRow, saveRow} from '../../shared/database/rowWriter';
 import {filterOpenReminders} from './reminderCompletion';
@@ -14,6 +16,8 @@ export type VaccinationRecords = {vaccinations: Vaccination[]; reminders: Vaccin
 
 export type VaccinationEntry = {vaccination: Vaccination; reminder: VaccinationReminder | null};
 
+const diseaseCodesSchema = z.array(z.string());
+
 const selectVaccinations = async (
   reader: SqlReader,
   whereClause = '',
@@ -28,7 +32,7 @@ const selectVaccinations = async (
   );
   return rows.map(({diseaseCodesJson, ...row}) => ({
     ...row,
-    diseaseCodes: JSON.parse(diseaseCodesJson),
+    diseaseCodes: diseaseCodesSchema.parse(JSON.parse(diseaseCodesJson)),
   }));
 };
 
@@ -45,7 +49,7 @@ const selectReminders = async (
   );
   return rows.map(({diseaseCodesJson, ...row}) => ({
     ...row,
-    diseaseCodes: JSON.parse(diseaseCodesJson),
+    diseaseCodes: diseaseCodesSchema.parse(JSON.parse(diseaseCodesJson)),
     isCompleted: row.isCompleted === 1,
   }));
 };

@@ -1,15 +1,11 @@
+import {foldText} from '@apobell/contract/textFolding';
 import type {Vaccine} from '@apobell/contract/vaccines';
 import type {TFunction} from 'i18next';
 
 import {filterKnownDiseases} from './diseases';
 
 /** Maps `Röteln`, `roeteln` and `roteln` to one form, and `M-M-R` to `mmr`. */
-const normaliseText = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[^a-z\d\s]/g, '')
-    .replace(/([aou])e/g, '$1');
+const normaliseText = (text: string): string => foldText(text).replace(/[^a-z\d\s]/g, '');
 
 /** Keeps the vaccines whose name or diseases contain every word of `query`. */
 export const searchVaccines = (

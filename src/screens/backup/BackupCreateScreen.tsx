@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 
 import type {SharedFile} from '../../features/sharing/sharedFiles';
-import {CreateDeliveryStep} from './CreateDeliveryStep';
-import {CreatePasswordStep} from './CreatePasswordStep';
+import {CreateDeliveryStep} from '../../widgets/backup/CreateDeliveryStep';
+import {CreatePasswordStep} from '../../widgets/backup/CreatePasswordStep';
 
 export const BackupCreateScreen = (): ReactElement => {
   const [file, setFile] = useState<SharedFile | null>(null);

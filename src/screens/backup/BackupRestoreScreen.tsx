@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 
 import type {DecryptedBackup, EncryptedBackup} from '../../features/backup/backupRestore';
 import type {RootScreenProps} from '../../features/navigation/routes';
-import {RestoreFileStep} from './RestoreFileStep';
-import {RestorePasswordStep} from './RestorePasswordStep';
-import {RestoreReviewStep} from './RestoreReviewStep';
+import {RestoreFileStep} from '../../widgets/backup/RestoreFileStep';
+import {RestorePasswordStep} from '../../widgets/backup/RestorePasswordStep';
+import {RestoreReviewStep} from '../../widgets/backup/RestoreReviewStep';
 
 type RestoreStep =
   | {kind: 'file'}
@@ -13,6 +13,7 @@ type RestoreStep =
 
 export const BackupRestoreScreen = ({
   navigation,
+  route,
 }: RootScreenProps<'BackupRestore'>): ReactElement => {
   const [step, setStep] = useState<RestoreStep>({kind: 'file'});
   // A reset also closes the screens in other tabs, which may show a replaced record.
@@ -31,6 +32,12 @@ export const BackupRestoreScreen = ({
         />
       );
     case 'review':
-      return <RestoreReviewStep backup={step.backup} onReplace={resetNavigation} />;
+      return (
+        <RestoreReviewStep
+          backup={step.backup}
+          isDatabaseUnreadable={route.params?.isDatabaseUnreadable ?? false}
+          onReplace={resetNavigation}
+        />
+      );
   }
 };

@@ -2,10 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DIARY_TYPES} from '../../features/diaries/diaryEntry';
-import {readLatestDiaryEntries} from '../../features/diaries/diaryRepository';
+import {useLatestDiaryEntries} from '../../features/diaries/diaryHooks';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
-import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
@@ -16,9 +15,7 @@ export const DiariesScreen = ({navigation}: TabScreenProps<'Diaries'>): ReactEle
   const {t} = useTranslation('diaries');
   const profile = useActiveProfile();
   const {today} = useCurrentTime();
-  const query = usePersonalQuery(['latestDiaryEntries', profile.id], reader =>
-    readLatestDiaryEntries(reader, profile.id),
-  );
+  const query = useLatestDiaryEntries(profile.id);
 
   return (
     <ScrollScreen title={t('title')} headerActions={<ProfileSwitcher />}>

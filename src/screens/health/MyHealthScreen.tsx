@@ -7,12 +7,11 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {readHealthSummary} from '../../features/health/healthSummary';
 import {describeHealthSummary} from '../../features/health/summaryText';
+import {useHealthSummary} from '../../features/health/useHealthSummary';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {useReminderStatus} from '../../features/reminders/useReminderStatus';
-import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -35,9 +34,7 @@ export const MyHealthScreen = ({navigation}: TabScreenProps<'MyHealth'>): ReactE
   const {id: profileId} = useActiveProfile();
   const {today} = useCurrentTime();
   const reminderStatus = useReminderStatus();
-  const query = usePersonalQuery(['healthSummary', profileId, today], reader =>
-    readHealthSummary(reader, profileId, today),
-  );
+  const query = useHealthSummary(profileId, today);
   const summary = query.data;
   const texts = summary && describeHealthSummary(summary, today, i18n);
 
@@ -78,7 +75,8 @@ export const MyHealthScreen = ({navigation}: TabScreenProps<'MyHealth'>): ReactE
           />
           <HeaderCurve />
         </HeaderGradient>
-        {(reminderStatus.isError || Boolean(reminderStatus.data?.plannedCount)) && (
+        {(reminderStatus.kind === 'failed' ||
+          (reminderStatus.kind === 'succeeded' && reminderStatus.plannedCount > 0)) && (
           <>
             <ReminderPermissionBanner />
             <TimeZoneNotice />

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import type {PlanReview} from '../../features/medicationPlans/planReview';
 import {usePlanReview} from '../../features/medicationPlans/usePlanReview';
 import {usePlanSubmission} from '../../features/medicationPlans/usePlanSubmission';

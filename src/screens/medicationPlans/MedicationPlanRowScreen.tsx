@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {isWeeklyRowTakenDaily} from '../../features/medicationPlans/planDosing';
 import {getRowEdit} from '../../features/medicationPlans/rowEdit';
-import type {MedicationDraft} from '../../features/medications/medicationFormSchema';
-import {useMedicationForm} from '../../features/medications/useMedicationForm';
+import type {MedicationDraft} from '../../features/medications/form/medicationFormSchema';
+import {useMedicationForm} from '../../features/medications/form/useMedicationForm';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/buttons/Button';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
-import {FrequencyFields} from '../../widgets/medication/form/FrequencyFields';
-import {IntakeTimeFields} from '../../widgets/medication/form/IntakeTimeFields';
-import {NameAndDoseFields} from '../../widgets/medication/form/NameAndDoseFields';
-import {PeriodFields} from '../../widgets/medication/form/PeriodFields';
-import {ScheduleSummary} from '../../widgets/medication/form/ScheduleSummary';
 import {PlanWordingCard} from '../../widgets/medicationPlans/PlanWordingCard';
+import {FrequencyFields} from '../../widgets/medications/form/FrequencyFields';
+import {IntakeTimeFields} from '../../widgets/medications/form/IntakeTimeFields';
+import {NameAndDoseFields} from '../../widgets/medications/form/NameAndDoseFields';
+import {PeriodFields} from '../../widgets/medications/form/PeriodFields';
+import {ScheduleSummary} from '../../widgets/medications/form/ScheduleSummary';
 
 /** Names a row and chooses its schedule. The result returns to the review, and nothing is stored. */
 export const MedicationPlanRowScreen = ({

@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {createArticleHtml, formatByline} from '../../features/news/articleFormat';
-import {createArticleRequest} from '../../features/news/newsApi';
+import {useNewsArticle} from '../../features/news/newsApi';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
@@ -20,7 +19,7 @@ export const NewsArticleScreen = ({route}: TabScreenProps<'NewsArticle'>): React
   const {t, i18n} = useTranslation('news');
   const {clock} = useDependencies();
   const {openWebsite} = useExternalLinks();
-  const query = useRemoteQuery(createArticleRequest(route.params.articleId));
+  const query = useNewsArticle(route.params.articleId);
   const link = query.data?.link;
 
   return (

@@ -5,9 +5,8 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
 import type {TabScreenProps} from '../../features/navigation/routes';
-import {NEWS_LIST_REQUEST} from '../../features/news/newsApi';
+import {useNewsList} from '../../features/news/newsApi';
 import {SPACING} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
@@ -18,7 +17,7 @@ import {RemoteContent} from '../../widgets/remote/RemoteContent';
 
 export const NewsScreen = ({navigation}: TabScreenProps<'News'>): ReactElement => {
   const {t} = useTranslation(['news', 'common']);
-  const query = useRemoteQuery(NEWS_LIST_REQUEST);
+  const query = useNewsList();
   // The indicator follows only a refresh by the user; a background one must not move the list.
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (isRefreshing && !query.isFetching) {

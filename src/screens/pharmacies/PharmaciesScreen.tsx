@@ -2,6 +2,7 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useSetting} from '../../features/core/settings/useSetting';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {roundCoordinates} from '../../features/pharmacies/distance';
 import {FAVOURITE_PHARMACY_SETTING} from '../../features/pharmacies/favouritePharmacySetting';
@@ -13,7 +14,6 @@ import {
 import {usePharmacySearch} from '../../features/pharmacies/usePharmacySearch';
 import {usePlaceInput} from '../../features/pharmacies/usePlaceInput';
 import {usePosition} from '../../features/pharmacies/usePosition';
-import {useSetting} from '../../features/settings/useSetting';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {Screen} from '../../shared/ui/layout/Screen';

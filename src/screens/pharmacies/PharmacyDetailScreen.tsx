@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
 
+import {useSaveSetting, useSetting} from '../../features/core/settings/useSetting';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {
   FAVOURITE_PHARMACY_SETTING,
@@ -9,7 +10,6 @@ import {
 import {formatDateAndTime} from '../../features/pharmacies/pharmacyFormat';
 import {getPharmacyStatus} from '../../features/pharmacies/pharmacyStatus';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
-import {useSaveSetting, useSetting} from '../../features/settings/useSetting';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';

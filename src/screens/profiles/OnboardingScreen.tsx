@@ -4,10 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useFormMutation} from '../../features/forms/useFormMutation';
 import type {RootScreenProps} from '../../features/navigation/routes';
-import {createProfile} from '../../features/profiles/profileActions';
 import {useProfileForm} from '../../features/profiles/useProfileForm';
+import {useSaveProfile} from '../../features/profiles/useSaveProfile';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
@@ -23,7 +22,7 @@ export const OnboardingScreen = ({navigation}: RootScreenProps<'Onboarding'>): R
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {control, handleSubmit} = useProfileForm();
-  const creation = useFormMutation(createProfile);
+  const creation = useSaveProfile();
   const submitForm = handleSubmit(details => creation.mutate(details));
   const surface = {backgroundColor: colors.surface};
 
@@ -55,11 +54,7 @@ export const OnboardingScreen = ({navigation}: RootScreenProps<'Onboarding'>): R
           onSubmitEditing={() => submitForm()}
         />
         <View>
-          <Button
-            title={t('onboarding.start')}
-            isBusy={creation.isPending || creation.isSuccess}
-            onPress={submitForm}
-          />
+          <Button title={t('onboarding.start')} isBusy={creation.isBusy} onPress={submitForm} />
           <Button
             title={t('onboarding.restore')}
             variant="link"

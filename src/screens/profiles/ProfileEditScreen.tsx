@@ -4,19 +4,13 @@ import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useDiscardGuard} from '../../features/forms/useDiscardGuard';
-import {useFormMutation} from '../../features/forms/useFormMutation';
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
+import {useDeleteProfile} from '../../features/dataDeletion/useDeleteProfile';
 import type {RootScreenProps} from '../../features/navigation/routes';
-import {
-  createProfile,
-  deleteProfile,
-  type ProfileDetails,
-  updateProfile,
-} from '../../features/profiles/profileActions';
 import type {Profile} from '../../features/profiles/profileRepository';
 import {useProfileForm} from '../../features/profiles/useProfileForm';
 import {useProfiles} from '../../features/profiles/useProfiles';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
+import {useSaveProfile} from '../../features/profiles/useSaveProfile';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {Button} from '../../shared/ui/buttons/Button';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
@@ -35,10 +29,8 @@ export const ProfileEditScreen = ({route}: RootScreenProps<'ProfileEdit'>): Reac
   const profile = useProfiles().find(({id}) => id === route.params.profileId);
   const {control, formState, handleSubmit} = useProfileForm(profile);
   const [name, color] = useWatch({control, name: ['name', 'color']});
-  const saving = useFormMutation((services, details: ProfileDetails) =>
-    profile ? updateProfile(services, {...profile, ...details}) : createProfile(services, details),
-  );
-  const deletion = usePersonalMutation(deleteProfile);
+  const saving = useSaveProfile(profile);
+  const deletion = useDeleteProfile();
   const {closeForm} = useDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(details => saving.mutate(details, {onSuccess: closeForm}));
 
@@ -59,13 +51,7 @@ export const ProfileEditScreen = ({route}: RootScreenProps<'ProfileEdit'>): Reac
   return (
     <ScrollScreen
       title={t(route.params.profileId ? 'editTitle' : 'newTitle')}
-      footer={
-        <Button
-          title={t('common:save')}
-          isBusy={saving.isPending || saving.isSuccess}
-          onPress={submitForm}
-        />
-      }>
+      footer={<Button title={t('common:save')} isBusy={saving.isBusy} onPress={submitForm} />}>
       <Card>
         <View style={styles.avatar}>
           <ProfileAvatar profile={{name, color}} size={80} />

@@ -3,17 +3,17 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSaveSetting, useSetting} from '../../features/core/settings/useSetting';
 import {getImmediateDate, IMMEDIATE_DELAY_SECONDS} from '../../features/reminders/reminder';
+import {useReminderStatus} from '../../features/reminders/useReminderStatus';
 import {
   MEDICINE_NAMES_SETTING,
   TEST_REMINDER_SETTING,
-} from '../../features/reminders/reminderSettings';
+} from '../../features/reminderSetup/reminderSettings';
 import {
   useNotificationPermission,
   useRequestNotificationPermission,
-} from '../../features/reminders/useNotificationPermission';
-import {useReminderStatus} from '../../features/reminders/useReminderStatus';
-import {useSaveSetting, useSetting} from '../../features/settings/useSetting';
+} from '../../features/reminderSetup/useNotificationPermission';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
@@ -43,7 +43,9 @@ export const NotificationSettingsScreen = (): ReactElement => {
   const saveTestReminder = useSaveSetting(TEST_REMINDER_SETTING);
   const isGranted = permission?.notifications === 'granted';
   const coverageEnd =
-    status.data?.coveredUntil && toLocalDateTime(status.data.coveredUntil, clock.getTimeZone());
+    status.kind === 'succeeded' &&
+    status.coveredUntil &&
+    toLocalDateTime(status.coveredUntil, clock.getTimeZone());
 
   const openSetting = (page: NotificationSettingsPage): Promise<void> =>
     page === 'notifications' && permission?.notifications === 'undetermined'
@@ -59,8 +61,8 @@ export const NotificationSettingsScreen = (): ReactElement => {
   return (
     <ScrollScreen title={t('title')}>
       <ReminderPermissionBanner />
-      {status.isPending && <SkeletonList rowCount={1} />}
-      {status.isSuccess && isGranted && (
+      {status.kind === 'pending' && <SkeletonList rowCount={1} />}
+      {status.kind === 'succeeded' && isGranted && (
         <RowGroup>
           {coverageEnd ? (
             <RowLayout

@@ -6,18 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {createPeriod} from '../../features/diaries/diaryPeriod';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {createCsvFile, createPdfFile} from '../../features/reports/reportFiles';
-import {
-  exceedsPdfLimit,
-  MAX_PDF_ENTRY_COUNT,
-  readReportOverview,
-} from '../../features/reports/reportOverview';
+import {exceedsPdfLimit, MAX_PDF_ENTRY_COUNT} from '../../features/reports/reportOverview';
 import {
   isCsvSection,
   REPORT_SECTIONS,
   type ReportSection,
 } from '../../features/reports/reportScope';
 import {useFileShare} from '../../features/reports/useFileShare';
-import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
+import {useReportOverview} from '../../features/reports/useReportOverview';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {Button} from '../../shared/ui/buttons/Button';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
@@ -42,11 +38,7 @@ export const ReportScreen = (): ReactElement => {
   const fileShare = useFileShare();
   const [period, setPeriod] = useState(createPeriod(today, DEFAULT_DAY_COUNT));
   const [excludedSections, setExcludedSections] = useState<ReportSection[]>([]);
-  const overview = usePersonalQuery(
-    ['reportOverview', profile.id, period, today],
-    reader => readReportOverview(reader, profile.id, period, today),
-    {keepsPreviousData: true},
-  );
+  const overview = useReportOverview(profile.id, period, today);
   const recordCounts = overview.data?.recordCounts ?? {};
   const sections = REPORT_SECTIONS.filter(section => recordCounts[section]);
   const csvSections = sections.filter(isCsvSection);

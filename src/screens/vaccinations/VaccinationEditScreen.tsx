@@ -8,7 +8,7 @@ import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Screen} from '../../shared/ui/layout/Screen';
-import {VaccinationForm} from '../../widgets/vaccinations/VaccinationForm';
+import {VaccinationForm} from './VaccinationForm';
 
 export const VaccinationEditScreen = ({
   navigation,

@@ -3,12 +3,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {selectTranslation} from '../../features/vaccinations/catalogueText';
 import {filterKnownDiseases} from '../../features/vaccinations/diseases';
-import {RECOMMENDATIONS_REQUEST, VACCINES_REQUEST} from '../../features/vaccinations/vaccinesApi';
+import {useRecommendations, useVaccines} from '../../features/vaccinations/vaccinesApi';
 import {AppText} from '../../shared/ui/AppText';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
@@ -25,10 +24,8 @@ export const VaccineInfoScreen = ({route}: RootScreenProps<'VaccineInfo'>): Reac
   const diseaseCodes = filterKnownDiseases(route.params.diseaseCodes);
   const [selectedCode, setSelectedCode] = useState(diseaseCodes[0]);
   const profile = useActiveProfile();
-  const query = useRemoteQuery(RECOMMENDATIONS_REQUEST);
-  const description = useRemoteQuery(VACCINES_REQUEST).data?.find(
-    ({code}) => code === vaccineCode,
-  )?.description;
+  const query = useRecommendations();
+  const description = useVaccines().data?.find(({code}) => code === vaccineCode)?.description;
 
   return (
     <ScrollScreen title={t('info.title')}>

@@ -6,10 +6,9 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
-import {RECOMMENDATIONS_REQUEST, VACCINES_REQUEST} from '../../features/vaccinations/vaccinesApi';
+import {useRecommendations, useVaccines} from '../../features/vaccinations/vaccinesApi';
 import {searchVaccines} from '../../features/vaccinations/vaccineSearch';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
@@ -30,9 +29,9 @@ export const VaccineListScreen = ({
   const {t} = useTranslation('vaccinations');
   const isForReading = route.params?.isForReading ?? false;
   const [searchText, setSearchText] = useState('');
-  const query = useRemoteQuery(VACCINES_REQUEST);
+  const query = useVaccines();
   // Cached along with the list, so that every listed vaccine's information is readable offline.
-  useRemoteQuery(RECOMMENDATIONS_REQUEST);
+  useRecommendations();
 
   const openForm = (params: VaccinationEditParams): void =>
     navigation.popTo('VaccinationEdit', params, {merge: true});

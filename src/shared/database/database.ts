@@ -1,130 +1,101 @@
 import {createMutex} from '../concurrency/mutex';
 import type {Unsubscribe} from '../dependencies/deviceServices';
-import type {
-  DatabaseName,
-  SqliteConnection,
-  SqliteDriver,
-  SqlValue,
-} from '../dependencies/sqliteDriver';
+import type {DatabaseName, SqliteConnection, SqliteDriver} from '../dependencies/sqliteDriver';
 import {createEmitter} from '../events/emitter';
+import {applyMigrations, changeSchema, type Migration, setForeignKeys} from './schema';
+import {createReader, runAtomically, type SqlReader, type Transaction} from './transaction';
 
-export type SqlReader = {
-  selectRows: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
-};
+export type {SqlReader, Transaction};
 
-export type Transaction = SqlReader & {
-  /** Returns the number of changed rows. */
-  executeStatement: (sql: string, parameters?: SqlValue[]) => Promise<number>;
-};
+/** `all` when the file was replaced or deleted. */
+export type Commit = {writtenTables: string[] | 'all'};
 
 export type Database = SqlReader & {
   /** Inside `writeRows`, query through its `transaction` only: the database waits for the commit. */
   runTransaction: <Result>(
     writeRows: (transaction: Transaction) => Promise<Result>,
   ) => Promise<Result>;
-  subscribeToCommits: (listener: () => void) => Unsubscribe;
+  /** Swaps in a new file, in which `writeTables` builds the current schema. The old one is not read. */
+  replaceFile: (writeTables: (transaction: Transaction) => Promise<void>) => Promise<void>;
+  /** The next query creates an empty database. */
+  deleteFile: () => Promise<void>;
+  subscribeToCommits: (listener: (commit: Commit) => void) => Unsubscribe;
 };
 
-/** The statements of one schema version. The driver prepares one statement per call. */
-export type Migration = string[];
-
-// The library's own `transaction()` commits at the first `await`, so transactions are explicit.
-const createDatabase = (connection: SqliteConnection): Database => {
-  const runExclusive = createMutex();
-  const commits = createEmitter();
-  const transaction: Transaction = {
-    selectRows: async <Row>(sql: string, parameters: SqlValue[] = []) =>
-      (await connection.executeSql(sql, parameters)).rows as Row[],
-    executeStatement: async (sql, parameters = []) =>
-      (await connection.executeSql(sql, parameters)).changedRowCount,
-  };
-
-  const runAtomically: Database['runTransaction'] = async writeRows => {
-    await transaction.executeStatement('BEGIN');
-    try {
-      const result = await writeRows(transaction);
-      await transaction.executeStatement('COMMIT');
-      return result;
-    } catch (error) {
-      // ROLLBACK fails when SQLite has already rolled back, as it does on a full disk.
-      await transaction.executeStatement('ROLLBACK').catch(() => {});
-      throw error;
-    }
-  };
-
-  return {
-    selectRows: (sql, parameters) => runExclusive(() => transaction.selectRows(sql, parameters)),
-    runTransaction: async writeRows => {
-      const result = await runExclusive(() => runAtomically(writeRows));
-      commits.emitEvent();
-      return result;
-    },
-    subscribeToCommits: commits.addListener,
-  };
-};
-
-const enableForeignKeys = async (connection: SqliteConnection): Promise<void> => {
-  await connection.executeSql('PRAGMA foreign_keys = ON', []);
-  const {rows} = await connection.executeSql('PRAGMA foreign_keys', []);
-  if (rows[0]?.foreign_keys !== 1) {
-    throw new Error(`PRAGMA foreign_keys must be 1, received ${rows[0]?.foreign_keys}`);
+/** Discards a draft and moves a replacement into place. It can be repeated after any step. */
+const settleFiles = async (driver: SqliteDriver, name: DatabaseName): Promise<void> => {
+  await driver.deleteFile(`${name}-draft`);
+  if (await driver.hasFile(`${name}-replacement`)) {
+    // iOS refuses to move a file onto another.
+    await driver.deleteFile(name);
+    await driver.renameFile(`${name}-replacement`, name);
   }
 };
 
-export const readSchemaVersion = async (reader: SqlReader): Promise<number> =>
-  (await reader.selectRows<{user_version: number}>('PRAGMA user_version'))[0].user_version;
-
-/** Lists the app's tables in creation order, without those that SQLite and Android add. */
-export const listTableNames = async (reader: SqlReader): Promise<string[]> => {
-  const tables = await reader.selectRows<{name: string}>(
-    `SELECT name FROM sqlite_master
-     WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'android_metadata'
-     ORDER BY rowid`,
-  );
-  return tables.map(table => table.name);
-};
-
-/** Runs the statements of `migration`, and leaves `user_version` to the caller. */
-export const executeMigration = async (
-  transaction: Transaction,
-  migration: Migration,
-): Promise<void> => {
-  for (const statement of migration) {
-    await transaction.executeStatement(statement);
-  }
-};
-
-const applyMigrations = async (database: Database, migrations: Migration[]): Promise<void> => {
-  const storedVersion = await readSchemaVersion(database);
-  if (storedVersion > migrations.length) {
-    throw new Error(
-      `Schema version must be at most ${migrations.length}, received ${storedVersion}`,
-    );
-  }
-  for (let index = storedVersion; index < migrations.length; index++) {
-    await database.runTransaction(async transaction => {
-      await executeMigration(transaction, migrations[index]);
-      await transaction.executeStatement(`PRAGMA user_version = ${index + 1}`);
-    });
-  }
-};
-
-/** Android's write-ahead log keeps old copies of deleted rows. Call it outside a transaction. */
-export const truncateWriteAheadLog = async (database: Database): Promise<void> => {
-  await database.selectRows('PRAGMA wal_checkpoint(TRUNCATE)');
-};
-
-/** Opens and migrates a database. On failure it rejects and leaves the stored data as it is. */
-export const openDatabase = async (
+const openMigratedConnection = async (
   driver: SqliteDriver,
   name: DatabaseName,
   migrations: Migration[],
-): Promise<Database> => {
+): Promise<SqliteConnection> => {
+  await settleFiles(driver, name);
   const connection = await driver.openConnection(name);
-  await enableForeignKeys(connection);
-  // Otherwise deleted rows stay readable in the file's free pages.
-  await connection.executeSql('PRAGMA secure_delete = ON', []);
-  const database = createDatabase(connection);
-  await applyMigrations(database, migrations);
-  return database;
+  try {
+    // Otherwise deleted rows stay readable in the file's free pages.
+    await connection.executeSql('PRAGMA secure_delete = ON', []);
+    await applyMigrations(connection, migrations);
+    await setForeignKeys(connection, 1);
+    return connection;
+  } catch (error) {
+    await connection.closeConnection();
+    throw error;
+  }
+};
+
+/**
+ * The first query opens and migrates the file. When that fails, the query rejects, the file stays
+ * as it is, and the next query tries again.
+ */
+export const createDatabase = (
+  driver: SqliteDriver,
+  name: DatabaseName,
+  migrations: Migration[],
+): Database => {
+  const runExclusive = createMutex();
+  const commits = createEmitter<Commit>();
+  let connection: SqliteConnection | undefined;
+
+  const getConnection = async (): Promise<SqliteConnection> =>
+    (connection ??= await openMigratedConnection(driver, name, migrations));
+
+  const changeFiles = async (runSteps: () => Promise<void>): Promise<void> => {
+    await runExclusive(async () => {
+      const openConnection = connection;
+      connection = undefined;
+      await openConnection?.closeConnection();
+      await settleFiles(driver, name);
+      await runSteps();
+    });
+    commits.emitEvent({writtenTables: 'all'});
+  };
+
+  return {
+    selectRows: (sql, parameters) =>
+      runExclusive(async () => createReader(await getConnection()).selectRows(sql, parameters)),
+    runTransaction: async writeRows => {
+      const {result, writtenTables} = await runExclusive(async () =>
+        runAtomically(await getConnection(), writeRows),
+      );
+      commits.emitEvent({writtenTables});
+      return result;
+    },
+    replaceFile: writeTables =>
+      changeFiles(async () => {
+        const draft = await driver.openConnection(`${name}-draft`);
+        await changeSchema(draft, migrations.length, writeTables).finally(draft.closeConnection);
+        // This rename is the commit. The next connection moves the file into place.
+        await driver.renameFile(`${name}-draft`, `${name}-replacement`);
+      }),
+    deleteFile: () => changeFiles(() => driver.deleteFile(name)),
+    subscribeToCommits: commits.addListener,
+  };
 };

@@ -11,11 +11,22 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+export const MAX_DATE = '9999-12-31';
+const MAX_TIMESTAMP = Date.parse(MAX_DATE);
+
+/** Stops at `MAX_DATE`, since a five-digit year would sort first. Iterate with `listDates`. */
 export const addDays = (date: LocalDate, dayCount: number): LocalDate =>
-  new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  new Date(Math.min(Date.parse(date) + dayCount * DAY_MS, MAX_TIMESTAMP))
+    .toISOString()
+    .slice(0, 10);
 
 export const countDaysBetween = (startDate: LocalDate, endDate: LocalDate): number =>
   (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+
+export const listDates = ({startDate, endDate}: DateRange): LocalDate[] =>
+  Array.from({length: countDaysBetween(startDate, endDate) + 1}, (_, index) =>
+    addDays(startDate, index),
+  );
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export const getIsoWeekday = (date: LocalDate): number => new Date(date).getUTCDay() || 7;

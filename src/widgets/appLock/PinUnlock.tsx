@@ -24,7 +24,7 @@ export const PinUnlock = (): ReactElement => {
 
   const handleForgottenPin = (): void => {
     if (method === 'device') {
-      appLock.authenticateWithDevice('unlock');
+      void appLock.authenticateWithDevice('unlock');
     } else {
       setIsHelpVisible(true);
     }
@@ -46,7 +46,14 @@ export const PinUnlock = (): ReactElement => {
         </>
       ) : (
         <>
-          <PinVerification />
+          {method === 'unreadablePin' ? (
+            <>
+              <Banner tone="warning" message={t('pin.unreadable')} />
+              <Button title={t('common:retry')} onPress={appLock.refreshMethod} />
+            </>
+          ) : (
+            <PinVerification />
+          )}
           <Button title={t('pin.forgotten')} variant="link" onPress={handleForgottenPin} />
         </>
       )}

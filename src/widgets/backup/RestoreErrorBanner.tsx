@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {MAX_BACKUP_MEGABYTES} from '../../features/backup/backupEnvelope';
 import {getBackupErrorCode} from '../../features/backup/backupError';
+import {MAX_RECORD_MEGABYTES} from '../../features/backup/tablePage';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
@@ -20,7 +21,10 @@ export const RestoreErrorBanner = ({error}: RestoreErrorBannerProps): ReactEleme
       <Banner
         tone="danger"
         title={t(`errors.${code}.title`)}
-        message={t(`errors.${code}.message`, {maxMegabytes: MAX_BACKUP_MEGABYTES})}
+        message={t(`errors.${code}.message`, {
+          maxMegabytes: MAX_BACKUP_MEGABYTES,
+          maxRecordMegabytes: MAX_RECORD_MEGABYTES,
+        })}
       />
     </Gutter>
   );

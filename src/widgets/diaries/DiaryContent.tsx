@@ -3,12 +3,10 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {readDiaryAnalysis} from '../../features/diaries/diaryAnalysis';
 import type {Diary} from '../../features/diaries/diaryEntry';
+import {useDiaryOverview} from '../../features/diaries/diaryHooks';
 import {createPeriod} from '../../features/diaries/diaryPeriod';
-import {readMeasurementReminderTime} from '../../features/diaries/measurementReminderRepository';
 import {useDiaryHistory} from '../../features/diaries/useDiaryHistory';
-import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {addDays} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
@@ -45,14 +43,7 @@ export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): 
   const period = createPeriod(addDays(today, dayOffset), dayCount);
   const isLatestPeriod = dayOffset === 0;
   const history = useDiaryHistory(diary, isLatestPeriod ? undefined : period.endDate);
-  const overview = usePersonalQuery(
-    ['diaryOverview', diary, period],
-    async reader => ({
-      analysis: await readDiaryAnalysis(reader, diary, period),
-      reminderTime: await readMeasurementReminderTime(reader, diary),
-    }),
-    {keepsPreviousData: true},
-  );
+  const overview = useDiaryOverview(diary, period);
 
   if (overview.isError || history.isError) {
     return <ErrorState onRetry={() => Promise.all([overview.refetch(), history.refetch()])} />;

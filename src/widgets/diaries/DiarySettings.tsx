@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Diary, DiaryType} from '../../features/diaries/diaryEntry';
+import {useSaveMeasurementReminder} from '../../features/diaries/diaryHooks';
 import type {GlucoseUnit} from '../../features/diaries/glucoseUnit';
-import {saveMeasurementReminderTime} from '../../features/diaries/measurementReminderRepository';
-import {useReminderSetup} from '../../features/reminders/useReminderSetup';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
+import {useReminderSetup} from '../../features/reminderSetup/useReminderSetup';
 import type {LocalTime} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
@@ -33,14 +32,9 @@ export const DiarySettings = ({
 }: DiarySettingsProps): ReactElement => {
   const {t} = useTranslation('diaries');
   const setUpReminders = useReminderSetup();
-  const {mutate: saveTime} = usePersonalMutation(async ({database}, time: LocalTime | null) => {
-    await database.runTransaction(transaction =>
-      saveMeasurementReminderTime(transaction, diary, time),
-    );
-    if (reminderTime === null) {
-      await setUpReminders();
-    }
-  });
+  const {mutate: saveReminder} = useSaveMeasurementReminder(diary);
+  const saveTime = (time: LocalTime | null): void =>
+    saveReminder(time, {onSuccess: () => reminderTime === null && setUpReminders()});
 
   return (
     <>

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {saveGlucoseUnit} from '../../features/diaries/diaryRepository';
+import {useSaveGlucoseUnit} from '../../features/diaries/diaryHooks';
 import {GLUCOSE_UNITS, type GlucoseUnit} from '../../features/diaries/glucoseUnit';
 import {MEASUREMENT_RANGES} from '../../features/diaries/measurementRanges';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
 import {PickerField} from '../../shared/ui/fields/PickerField';
 
 const UNIT_OPTIONS = GLUCOSE_UNITS.map(unit => ({
@@ -17,9 +16,7 @@ type GlucoseUnitFieldProps = {profileId: string; glucoseUnit: GlucoseUnit};
 /** Saves the profile's unit as soon as it is chosen. */
 export const GlucoseUnitField = ({profileId, glucoseUnit}: GlucoseUnitFieldProps): ReactElement => {
   const {t} = useTranslation('diaries');
-  const {mutate: saveUnit} = usePersonalMutation(({database}, unit: GlucoseUnit) =>
-    database.runTransaction(transaction => saveGlucoseUnit(transaction, profileId, unit)),
-  );
+  const {mutate: saveUnit} = useSaveGlucoseUnit(profileId);
   return (
     <PickerField
       label={t('form.glucoseUnit')}

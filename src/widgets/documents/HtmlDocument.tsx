@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {Platform, useWindowDimensions} from 'react-native';
 
+import {useServices} from '../../features/core/services/ServicesContext';
 import {createThemedDocument} from '../../features/documents/themedDocument';
 import {useExternalLinks} from '../../features/links/useExternalLinks';
-import {useServices} from '../../features/services/ServicesContext';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {MAX_FONT_SCALE} from '../../shared/theme/typography';
 

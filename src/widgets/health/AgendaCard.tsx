@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DueDose} from '../../features/intakes/dueDoses';
+import type {DueDose} from '../../features/medications/intakes/dueDoses';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';

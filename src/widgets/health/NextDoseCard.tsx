@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DueDose} from '../../features/intakes/dueDoses';
-import {formatDuration} from '../../features/today/durationFormat';
+import type {DueDose} from '../../features/medications/intakes/dueDoses';
+import {formatDuration} from '../../features/medications/today/durationFormat';
 import {HOUR_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {toInstant} from '../../shared/datetime/zonedTime';
@@ -12,7 +12,7 @@ import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
-import {MedicationAvatar} from '../medication/MedicationAvatar';
+import {MedicationAvatar} from '../medications/MedicationAvatar';
 
 /** An unmarked dose stays the next one for this long after its time. */
 const DUE_PERIOD_MS = HOUR_MS;

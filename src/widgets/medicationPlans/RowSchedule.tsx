@@ -19,7 +19,7 @@ type RowScheduleProps = {review: RowReview; rowNumber: number; onPress: () => vo
 /** The schedule that saving gives a row. It opens the row's form. */
 export const RowSchedule = ({review, rowNumber, onPress}: RowScheduleProps): ReactElement => {
   const {t} = useTranslation('medicationPlans');
-  const {t: tMedication} = useTranslation('medication');
+  const {t: tMedication} = useTranslation('medications');
   const {colors} = useTheme();
   const {medication, stored, change, unscheduledReason} = review;
   const summary = formatScheduleSummary(medication, tMedication);

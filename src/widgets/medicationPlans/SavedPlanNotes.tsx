@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {findSavedPlan} from '../../features/medicationPlans/planRepository';
-import {usePersonalQuery} from '../../features/storage/usePersonalQuery';
+import {useSavedPlan} from '../../features/medicationPlans/useSavedPlan';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
@@ -14,9 +13,7 @@ type SavedPlanNotesProps = {profileId: string};
 /** The notes of the profile's latest plan that belong to no medication. */
 export const SavedPlanNotes = ({profileId}: SavedPlanNotesProps): ReactElement | null => {
   const {t, i18n} = useTranslation('medicationPlans');
-  const {data: plan} = usePersonalQuery(['savedMedicationPlan', profileId], reader =>
-    findSavedPlan(reader, profileId),
-  );
+  const {data: plan} = useSavedPlan(profileId);
   if (!plan || plan.notes.length + plan.patientNotes.length === 0) {
     return null;
   }

@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
 import type {SearchResult} from '../../features/pharmacies/pharmacySearch';
-import {SOURCES_REQUEST} from '../../features/sources/sourcesApi';
+import {useDataSources} from '../../features/sources/sourcesApi';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {useAnnouncement} from '../../shared/ui/feedback/useAnnouncement';
@@ -15,7 +14,7 @@ type AreaHeadingProps = {result: SearchResult};
 /** Names the area that the result covers, and marks demo data. */
 export const AreaHeading = ({result: {mode, origin}}: AreaHeadingProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
-  const isDemo = useRemoteQuery(SOURCES_REQUEST).data?.some(source => source.isDemo);
+  const isDemo = useDataSources().data?.some(source => source.isDemo);
   const title = origin.placeName
     ? t('area.place', {place: origin.placeName})
     : t(mode === 'lastArea' ? 'area.lastPosition' : 'area.position');

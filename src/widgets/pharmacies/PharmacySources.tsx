@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {useRemoteQuery} from '../../features/api/useRemoteQuery';
-import {SOURCES_REQUEST} from '../../features/sources/sourcesApi';
+import {useDataSources} from '../../features/sources/sourcesApi';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -12,7 +11,7 @@ const SOURCE_KINDS = ['pharmacies', 'duties', 'localities'] as const;
 
 export const PharmacySources = (): ReactElement => {
   const {t, i18n} = useTranslation('pharmacies');
-  const {data: sources = []} = useRemoteQuery(SOURCES_REQUEST);
+  const {data: sources = []} = useDataSources();
   const lines = sources.some(source => source.isDemo)
     ? [t('sources.demo')]
     : SOURCE_KINDS.flatMap(kind =>

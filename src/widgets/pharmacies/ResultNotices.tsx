@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {RemoteQuery} from '../../features/api/useRemoteQuery';
+import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import {getDutyNotice} from '../../features/pharmacies/dutyNotice';
 import type {PharmacyList} from '../../features/pharmacies/pharmacyList';
 import type {SearchResult} from '../../features/pharmacies/pharmacySearch';

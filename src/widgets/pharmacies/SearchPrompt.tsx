@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {RemoteQuery} from '../../features/api/useRemoteQuery';
+import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import type {PlaceInput} from '../../features/pharmacies/usePlaceInput';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';

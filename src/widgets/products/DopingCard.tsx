@@ -15,7 +15,7 @@ type DopingCardProps = {product: Product};
 
 /** A product without a warning stays neutral in colour and icon, since it may still be prohibited. */
 export const DopingCard = ({product}: DopingCardProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const status = getDopingStatus(product);
   return (
     <Card style={styles.card}>

@@ -10,7 +10,7 @@ import {RowLayout} from '../../shared/ui/rows/RowLayout';
 type ProductFactsProps = {product: Product};
 
 export const ProductFacts = ({product}: ProductFactsProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const {id, activeIngredients, manufacturer, strength} = product;
   return (
     <RowGroup>

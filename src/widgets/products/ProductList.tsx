@@ -25,7 +25,7 @@ export const ProductList = ({
   onEndReached,
   onSelect,
 }: ProductListProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   return (
     <FlashList
       data={products}

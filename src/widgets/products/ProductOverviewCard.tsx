@@ -19,7 +19,7 @@ const MAX_NAME_SCALE = 1.5;
 type ProductOverviewCardProps = {product: Product};
 
 export const ProductOverviewCard = ({product}: ProductOverviewCardProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const packDescription = formatPackDescription(product);
   return (
     <Card>

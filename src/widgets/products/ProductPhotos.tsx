@@ -11,7 +11,7 @@ const NEXT_PHOTO_INSET = 36;
 type ProductPhotosProps = {paths: string[]};
 
 export const ProductPhotos = ({paths}: ProductPhotosProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const rowWidth = useWindowDimensions().width - 2 * SPACING.row;
   const width = paths.length > 1 ? rowWidth - NEXT_PHOTO_INSET : rowWidth;
 

@@ -31,7 +31,7 @@ export const ProductSearch = ({
   onSelect,
   onOpenScanner,
 }: ProductSearchProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const [text, setText] = useState('');
   const trimmedText = text.trim();
   const query = useDebouncedValue(trimmedText, trimmedText ? SEARCH_DEBOUNCE_MS : 0);

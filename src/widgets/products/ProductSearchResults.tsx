@@ -26,7 +26,7 @@ export const ProductSearchResults = ({
   recentProducts,
   onSelect,
 }: ProductSearchResultsProps): ReactElement => {
-  const {t} = useTranslation(['medicines', 'common']);
+  const {t} = useTranslation(['products', 'common']);
   const search = useProductSearch(query);
   const {data: results = [], failure, hasNextPageFailed, fetchNextPage} = search;
   useAnnouncement(

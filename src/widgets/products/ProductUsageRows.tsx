@@ -28,7 +28,7 @@ export const ProductUsageRows = ({
   onOpenDocument,
   onOpenVideo,
 }: ProductUsageRowsProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const {intakeAdvice, videoUrls} = product;
   return (
     <RowGroup>

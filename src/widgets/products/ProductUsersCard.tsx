@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {ProductUser} from '../../features/products/useProductUsers';
+import type {ProductUser} from '../../features/medications/useProductUsers';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/layout/Card';
@@ -12,7 +12,7 @@ import {ProfileAvatar} from '../profiles/ProfileAvatar';
 type ProductUsersCardProps = {users: ProductUser[]};
 
 export const ProductUsersCard = ({users}: ProductUsersCardProps): ReactElement => {
-  const {t} = useTranslation('medicines');
+  const {t} = useTranslation('products');
   const labels = users.map(({profile: {name}, isPaused}) =>
     isPaused ? t('detail.paused', {name}) : name,
   );

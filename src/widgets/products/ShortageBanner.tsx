@@ -10,7 +10,7 @@ import {Gutter} from '../../shared/ui/layout/Gutter';
 type ShortageBannerProps = {shortage: NonNullable<Product['shortage']>};
 
 export const ShortageBanner = ({shortage}: ShortageBannerProps): ReactElement => {
-  const {t, i18n} = useTranslation('medicines');
+  const {t, i18n} = useTranslation('products');
   const {expectedEndDate, reason} = shortage;
   const startDate = formatDate(shortage.startDate, 'medium', i18n.language);
   const period = expectedEndDate

@@ -3,9 +3,9 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {useSaveSetting} from '../../features/core/settings/useSetting';
 import {ACTIVE_PROFILE_SETTING} from '../../features/profiles/activeProfileSetting';
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
-import {useSaveSetting} from '../../features/settings/useSetting';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';

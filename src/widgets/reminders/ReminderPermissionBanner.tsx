@@ -3,9 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useNotificationPermission} from '../../features/reminders/useNotificationPermission';
-import {useReminderSetup} from '../../features/reminders/useReminderSetup';
-import {useReminderStatus} from '../../features/reminders/useReminderStatus';
+import {useReminderStatus, useStartReminderSync} from '../../features/reminders/useReminderStatus';
+import {useNotificationPermission} from '../../features/reminderSetup/useNotificationPermission';
+import {useReminderSetup} from '../../features/reminderSetup/useReminderSetup';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
@@ -16,6 +16,7 @@ export const ReminderPermissionBanner = (): ReactElement | null => {
   const {notifier} = useDependencies();
   const permission = useNotificationPermission();
   const status = useReminderStatus();
+  const startSync = useStartReminderSync();
   const setUpReminders = useReminderSetup();
 
   if (permission && permission.notifications !== 'granted') {
@@ -35,7 +36,7 @@ export const ReminderPermissionBanner = (): ReactElement | null => {
       </Gutter>
     );
   }
-  if (status.isError) {
+  if (status.kind === 'failed') {
     return (
       <Gutter>
         <Banner
@@ -43,7 +44,7 @@ export const ReminderPermissionBanner = (): ReactElement | null => {
           icon={BellOff}
           title={t('failed.title')}
           message={t('failed.message')}
-          action={{title: t('failed.retry'), onPress: () => status.refetch()}}
+          action={{title: t('failed.retry'), onPress: startSync}}
         />
       </Gutter>
     );

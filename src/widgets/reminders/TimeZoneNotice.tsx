@@ -2,8 +2,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {KNOWN_TIME_ZONE_SETTING} from '../../features/reminders/reminderSettings';
-import {useSaveSetting, useSetting} from '../../features/settings/useSetting';
+import {useSaveSetting, useSetting} from '../../features/core/settings/useSetting';
+import {KNOWN_TIME_ZONE_SETTING} from '../../features/reminderSetup/reminderSettings';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {Banner} from '../../shared/ui/feedback/Banner';

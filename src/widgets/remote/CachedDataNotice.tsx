@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {RemoteQuery} from '../../features/api/useRemoteQuery';
+import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';

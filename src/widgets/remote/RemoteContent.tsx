@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {RemoteQuery} from '../../features/api/useRemoteQuery';
+import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {SkeletonList} from '../../shared/ui/feedback/SkeletonList';
 

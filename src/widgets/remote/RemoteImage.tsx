@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import {type ReactElement, useState} from 'react';
 import {Image, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
-import {useServices} from '../../features/services/ServicesContext';
+import {useServices} from '../../features/core/services/ServicesContext';
 import {RADIUS} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {Icon} from '../../shared/ui/Icon';

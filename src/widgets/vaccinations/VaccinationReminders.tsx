@@ -1,13 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useNotificationPermission} from '../../features/reminders/useNotificationPermission';
-import {usePersonalMutation} from '../../features/storage/usePersonalMutation';
+import {useNotificationPermission} from '../../features/reminderSetup/useNotificationPermission';
 import {filterOpenReminders} from '../../features/vaccinations/reminderCompletion';
-import {
-  completeVaccinationReminder,
-  type VaccinationRecords,
-} from '../../features/vaccinations/vaccinationRepository';
+import {useCompleteVaccinationReminder} from '../../features/vaccinations/useCompleteVaccinationReminder';
+import {type VaccinationRecords} from '../../features/vaccinations/vaccinationRepository';
 import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
@@ -29,9 +26,7 @@ export const VaccinationReminders = ({
   const {today} = useCurrentTime();
   const showToast = useShowToast();
   const permission = useNotificationPermission();
-  const completion = usePersonalMutation(({database}, reminderId: string) =>
-    database.runTransaction(transaction => completeVaccinationReminder(transaction, reminderId)),
-  );
+  const completion = useCompleteVaccinationReminder();
   const reminders = filterOpenReminders(records.reminders, records.vaccinations);
   if (reminders.length === 0) {
     return null;

@@ -12,7 +12,7 @@ import {
 } from '../../support/planBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
-import {openMedicationList} from '../medication/medicationScreens';
+import {openMedicationList} from '../medications/medicationScreens';
 
 const WEEKLY_SECTIONS = [buildSection([buildRow({p: METHOTREXATE.id})], {c: 425})];
 

@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {readSetting} from '../../../src/features/core/settings/settingsRepository';
 import {
   LAST_LOCATION_SETTING,
   LAST_PLACE_SETTING,
 } from '../../../src/features/pharmacies/searchAreaSettings';
-import {readSetting} from '../../../src/features/settings/settingsRepository';
 import {buildLocality} from '../../support/pharmacyBuilders';
 import {findPharmacyRow, renderPharmacies, searchPlace} from '../../support/pharmacyScreens';
 import {restartApp} from '../../support/renderApp';

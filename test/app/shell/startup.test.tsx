@@ -1,10 +1,16 @@
 import {screen} from '@testing-library/react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {
+  createFileContent,
+  createSourcePhone,
+  PASSWORD,
+  stubKeyDerivation,
+} from '../../support/backupPhones';
 import {launchApp, renderApp} from '../../support/renderApp';
 import {createTestServices, createTestStandIns} from '../../support/testServices';
 import {TEST_VIEWS} from '../../support/testViews';
-import {pressButton} from '../../support/userActions';
+import {pressButton, typeText, updateDevice} from '../../support/userActions';
 
 const launchWithUnopenableDatabase = async () => {
   const {device, backend} = await createTestServices();
@@ -40,4 +46,47 @@ it('gives every control of the start failure screen a role and a distinct name',
   await launchWithUnopenableDatabase();
 
   expect(findAccessibilityViolations()).toEqual([]);
+});
+
+const launchWithDamagedDatabase = async () => {
+  const {device, backend} = await createTestServices({
+    profiles: [],
+    deviceState: {files: {'/databases/personal.db': new Uint8Array(4096)}},
+  });
+  const standIns = await createTestStandIns(device, backend, TEST_VIEWS);
+  stubKeyDerivation(standIns);
+  launchApp(standIns);
+  return device;
+};
+
+it('dials the emergency number from the start failure screen', async () => {
+  const device = await launchWithDamagedDatabase();
+
+  await pressButton(/^Call 112/);
+
+  expect(device.getState().openedUrls).toEqual(['tel:112']);
+});
+
+it('restores a backup from the start failure screen', async () => {
+  const content = await createFileContent(await createSourcePhone());
+  const device = await launchWithDamagedDatabase();
+  await updateDevice(device, {pickedFile: {name: 'picked.apobell', content}});
+
+  await pressButton('Restore from a backup file');
+  await pressButton('Choose file');
+  await typeText('Password', PASSWORD);
+  await pressButton('Open backup');
+  await pressButton('Restore');
+  await pressButton('Replace');
+
+  expect(await screen.findByRole('tab', {name: 'Pharmacies'})).toBeSelected();
+});
+
+it('opens onboarding after all data is deleted from the start failure screen', async () => {
+  await launchWithDamagedDatabase();
+
+  await pressButton('Delete all data');
+  await pressButton('Delete everything');
+
+  expect(await screen.findByRole('button', {name: 'Get started'})).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {text} from 'node:stream/consumers';
 
 import {runWithClient} from '../../../server/src/database/writeTransaction';
 import {localityImporter} from '../../../server/src/localities/localityImporter';
-import {overpassImporter} from '../../../server/src/pharmacies/overpassImporter';
+import {overpassImporter} from '../../../server/src/overpass/overpassImporter';
 import {saveSource} from '../../../server/src/sources/sourceRepository';
 import {waitForBlockedQuery} from '../../support/databaseLocks';
 import {

@@ -169,11 +169,25 @@ describe('after a restore', () => {
     },
   );
 
-  it('treats an unreadable PIN as missing', async () => {
+  it('stays locked when secure storage fails once', async () => {
     const {appLock, standIns} = await startAppLockWithPin();
-    vi.spyOn(standIns.secureStorage, 'readSecret').mockRejectedValue(new Error('Invalid key'));
+    vi.spyOn(standIns.secureStorage, 'readSecret').mockRejectedValueOnce(
+      new Error('Keystore busy'),
+    );
 
-    expect(await appLock.refreshMethod()).toBe('missingPin');
+    await appLock.skipPausedLock();
+
+    expect(appLock.getState()).toMatchObject({status: 'locked', method: 'unreadablePin'});
+  });
+
+  it('asks for the PIN when secure storage answers the retry', async () => {
+    const {appLock, standIns} = await startAppLockWithPin();
+    vi.spyOn(standIns.secureStorage, 'readSecret').mockRejectedValueOnce(
+      new Error('Keystore busy'),
+    );
+    await appLock.refreshMethod();
+
+    expect(await appLock.refreshMethod()).toBe('pin');
   });
 });
 

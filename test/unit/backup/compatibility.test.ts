@@ -1,9 +1,9 @@
 import {readFileSync} from 'node:fs';
 
 import {exportTables} from '../../../src/features/backup/tableExport';
-import {replaceTables} from '../../../src/features/backup/tableImport';
-import {PERSONAL_MIGRATIONS} from '../../../src/features/storage/personalMigrations';
-import {openDatabase} from '../../../src/shared/database/database';
+import {importTables} from '../../../src/features/backup/tableImport';
+import {PERSONAL_MIGRATIONS} from '../../../src/features/core/storage/personalMigrations';
+import {createDatabase} from '../../../src/shared/database/database';
 import {insertRows} from '../../../src/shared/database/rowWriter';
 import {
   createSourcePhone,
@@ -28,20 +28,18 @@ const LATER_MIGRATIONS = [
 ];
 
 const openUpdatedDatabase = ({services}) =>
-  openDatabase(services.sqliteDriver, 'personal', LATER_MIGRATIONS);
+  createDatabase(services.sqliteDriver, 'personal', LATER_MIGRATIONS);
 
 const restoreInLaterRelease = async snapshot => {
-  const database = await openUpdatedDatabase(await createTargetPhone());
-  await database.runTransaction(transaction =>
-    replaceTables(transaction, snapshot, LATER_MIGRATIONS),
-  );
+  const database = openUpdatedDatabase(await createTargetPhone());
+  await database.replaceFile(transaction => importTables(transaction, snapshot, LATER_MIGRATIONS));
   return readAllTables(database);
 };
 
 /** Returns what `tables` become on a phone that is updated from `schemaVersion`. */
 const migrateTables = async ({schemaVersion, tables}) => {
   const {sqliteDriver} = await createTestStandIns();
-  const database = await openDatabase(
+  const database = createDatabase(
     sqliteDriver,
     'personal',
     PERSONAL_MIGRATIONS.slice(0, schemaVersion),
@@ -51,7 +49,7 @@ const migrateTables = async ({schemaVersion, tables}) => {
       await insertRows(transaction, name, rows);
     }
   });
-  return readAllTables(await openDatabase(sqliteDriver, 'personal', PERSONAL_MIGRATIONS));
+  return readAllTables(createDatabase(sqliteDriver, 'personal', PERSONAL_MIGRATIONS));
 };
 
 it('migrates a backup of an older schema as an update migrates the database', async () => {
@@ -63,11 +61,11 @@ it('migrates a backup of an older schema as an update migrates the database', as
     tables,
   });
 
-  expect(restoredTables).toEqual(await readAllTables(await openUpdatedDatabase(source)));
+  expect(restoredTables).toEqual(await readAllTables(openUpdatedDatabase(source)));
 });
 
 it('includes a table that a later migration adds, fills and references', async () => {
-  const database = await openUpdatedDatabase(await createSourcePhone());
+  const database = openUpdatedDatabase(await createSourcePhone());
   const tables = await exportTables(database);
 
   const restoredTables = await restoreInLaterRelease({

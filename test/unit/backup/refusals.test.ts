@@ -6,8 +6,8 @@ import {
 } from '../../../src/features/backup/backupEnvelope';
 import {encodePayload} from '../../../src/features/backup/backupPayload';
 import {decryptBackup, pickBackup} from '../../../src/features/backup/backupRestore';
-import {encodeJson} from '../../../src/features/backup/jsonBytes';
-import {PERSONAL_MIGRATIONS} from '../../../src/features/storage/personalMigrations';
+import {encodePage} from '../../../src/features/backup/tablePage';
+import {PERSONAL_MIGRATIONS} from '../../../src/features/core/storage/personalMigrations';
 import {
   createFileContent,
   createPhone,
@@ -18,6 +18,7 @@ import {
   restoreFile,
   storeMedicationWithPhoto,
 } from '../../support/backupPhones';
+import {storeMedication} from '../../support/medicationBuilders';
 
 let content;
 let backup;
@@ -72,7 +73,7 @@ describe('file and header', () => {
   it('refuses a file of another kind', () =>
     expectRefusal(new TextEncoder().encode('%PDF-1.7 '.repeat(40)), 'foreignFile'));
 
-  it('refuses a newer format version', () => expectRefusal(content.with(9, 2), 'newerVersion'));
+  it('refuses a newer format version', () => expectRefusal(content.with(9, 3), 'newerVersion'));
 
   it('refuses a newer schema version', () =>
     expectRefusal(changeHeader({schemaVersion: PERSONAL_MIGRATIONS.length + 1}), 'newerVersion'));
@@ -110,9 +111,28 @@ describe('correctly encrypted payload', () => {
       ['missing', 'mgPerDl'],
     ],
   ])('refuses %s', async (_, table, row) => {
-    const tables = [...backup.tables, {...table, pages: [encodeJson([row])]}];
+    const tables = [...backup.tables, {...table, pages: [encodePage([row])]}];
 
     await expectRefusal(await encryptFile(encodePayload({...backup, tables})), 'damagedFile');
+  });
+
+  it('refuses pages whose stated size exceeds the limit before inflating them', async () => {
+    const pages = [{content: Uint8Array.of(0), inflatedByteCount: 250_000_000}];
+    const text = Buffer.from(encodePayload({...backup, tables: [{...SETTINGS, pages}]})).toString(
+      'latin1',
+    );
+    const payload = Buffer.from(text.replace('250000000', '250000001'), 'latin1');
+
+    await expectRefusal(await encryptFile(payload), 'tooManyRecords');
+  });
+
+  it('refuses a page that inflates to more than its stated size', async () => {
+    const pages = [{...encodePage([['theme', 'x'.repeat(5000)]]), inflatedByteCount: 100}];
+
+    await expectRefusal(
+      await encryptFile(encodePayload({...backup, tables: [{...SETTINGS, pages}]})),
+      'damagedFile',
+    );
   });
 
   it('refuses a photo name that leaves the photo directory', async () => {
@@ -127,6 +147,25 @@ describe('correctly encrypted payload', () => {
 });
 
 describe('createBackup', () => {
+  it('writes 100 medications with ten years of daily logs in under 5 MB', async () => {
+    const phone = await createPhone();
+    for (let index = 0; index < 100; index++) {
+      await storeMedication(phone.services, {id: crypto.randomUUID()});
+    }
+    await phone.services.database.runTransaction(transaction =>
+      transaction.executeStatement(
+        `INSERT INTO intake_logs (medication_id, date, time, state, dose_thousandths, dose_unit,
+           deducted_thousandths, logged_at)
+         WITH RECURSIVE days (date) AS (
+           SELECT '2017-01-01' UNION ALL SELECT date(date, '+1 day') FROM days LIMIT 3653)
+         SELECT id, date, '08:00', 'taken', 1000, 'tablet', 1000, date || 'T07:00:00.000Z'
+         FROM days CROSS JOIN medications`,
+      ),
+    );
+
+    expect((await createFileContent(phone)).length).toBeLessThan(5_000_000);
+  });
+
   it.each([
     ['the photos alone exceed', MAX_BACKUP_BYTE_COUNT + 1],
     ['photos and records together exceed', MAX_BACKUP_BYTE_COUNT - 100],

@@ -1,7 +1,7 @@
-import {listDueDoses} from '../../../src/features/intakes/dueDoses';
 import {parseMedicationPlan} from '../../../src/features/medicationPlans/medicationPlanParser';
 import {readProfileRecords, reviewPlan} from '../../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../../src/features/medicationPlans/planSaving';
+import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {listMedications} from '../../../src/features/medications/medicationRepository';
 import {storeMedication} from '../../support/medicationBuilders';
 import {buildPlanImport, buildPlanXml, buildRow, RAMIPRIL} from '../../support/planBuilders';

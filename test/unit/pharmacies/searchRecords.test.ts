@@ -1,12 +1,12 @@
 import {pharmacySearchResponseSchema} from '@apobell/contract/pharmacies';
 import {expect, it, vi} from 'vitest';
 
-import {cacheResponse, getCacheKey} from '../../../src/features/api/cachedRequest';
+import {cacheResponse, getCacheKey} from '../../../src/features/core/api/cachedRequest';
+import {readSetting, writeSetting} from '../../../src/features/core/settings/settingsRepository';
 import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
 import {createPharmacyRequest} from '../../../src/features/pharmacies/pharmaciesApi';
 import {findClosestArea, recordSearchResult} from '../../../src/features/pharmacies/pharmacySearch';
 import {LAST_LOCATION_SETTING} from '../../../src/features/pharmacies/searchAreaSettings';
-import {readSetting, writeSetting} from '../../../src/features/settings/settingsRepository';
 import {buildDuty, buildPharmacy, buildPharmacyResponse} from '../../support/pharmacyBuilders';
 import {createTestServices} from '../../support/testServices';
 

@@ -54,3 +54,9 @@ it.each([
 ])('filters cached products by %s to %i results', (query, expectedCount) => {
   expect(filterProducts([buildProduct()], query)).toHaveLength(expectedCount);
 });
+
+it.each(['folsaeure', 'FOLSÄURE', 'folsaure'])('finds Folsäure offline by %s', query => {
+  const product = buildProduct({name: 'Folsäure'});
+
+  expect(filterProducts([product], query)).toEqual([product]);
+});

@@ -1,5 +1,6 @@
 import {loadSampleFamily} from '../../../dev/preview/sampleFamily';
-import {createProfile, deleteProfile} from '../../../src/features/profiles/profileActions';
+import {deleteProfile} from '../../../src/features/dataDeletion/profileDeletion';
+import {createProfile} from '../../../src/features/profiles/profileActions';
 import {listProfiles} from '../../../src/features/profiles/profileRepository';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';

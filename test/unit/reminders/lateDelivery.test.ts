@@ -1,4 +1,4 @@
-import {deleteProfile} from '../../../src/features/profiles/profileActions';
+import {deleteProfile} from '../../../src/features/dataDeletion/profileDeletion';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {markDose} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';

@@ -1,4 +1,4 @@
-import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {pauseMedication} from '../../../src/features/medications/medicationActions';
 import {getMedication} from '../../../src/features/medications/medicationRepository';
 import {handleNotificationEvent} from '../../../src/features/reminders/notificationHandler';

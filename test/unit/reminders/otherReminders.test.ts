@@ -1,5 +1,5 @@
 import {saveMeasurementReminderTime} from '../../../src/features/diaries/measurementReminderRepository';
-import {restockMedication} from '../../../src/features/medications/stock';
+import {restockMedication} from '../../../src/features/medications/stock/stock';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {saveVaccination} from '../../../src/features/vaccinations/vaccinationRepository';
 import {addDays} from '../../../src/shared/datetime/localDate';

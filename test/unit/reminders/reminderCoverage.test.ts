@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 
-import {listDueDoses} from '../../../src/features/intakes/dueDoses';
+import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {
   pauseMedication,
   resumeMedication,

@@ -1,7 +1,7 @@
-import {deleteProfile} from '../../../src/features/profiles/profileActions';
-import {TEST_REMINDER_SETTING} from '../../../src/features/reminders/reminderSettings';
+import {getServices} from '../../../src/features/core/services/services';
+import {deleteProfile} from '../../../src/features/dataDeletion/profileDeletion';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
-import {getServices} from '../../../src/features/services/services';
+import {TEST_REMINDER_SETTING} from '../../../src/features/reminderSetup/reminderSettings';
 import {buildIntakeTime, markDose, storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone, storeSetting} from '../../support/reminderPhone';
 import {createTestStandIns} from '../../support/testServices';

@@ -1,7 +1,7 @@
 import {GLUCOSE_CONTEXTS} from '../../../src/features/diaries/diaryEntry';
 import {saveGlucoseUnit} from '../../../src/features/diaries/diaryRepository';
 import {saveImport} from '../../../src/features/diaryImport/importPreview';
-import {logAsNeededDose} from '../../../src/features/intakes/asNeededIntakes';
+import {logAsNeededDose} from '../../../src/features/medications/intakes/asNeededIntakes';
 import {createCsvExport} from '../../../src/features/reports/csvExport';
 import {
   buildBloodPressureEntry,

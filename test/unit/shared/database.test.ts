@@ -1,7 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
 import {UNSUPPORTED_SQL} from '../../../dev/standIns/sqliteDriver';
-import {openDatabase} from '../../../src/shared/database/database';
+import {createDatabase} from '../../../src/shared/database/database';
 import {insertRow, saveRow} from '../../../src/shared/database/rowWriter';
 import {createTestStandIns} from '../../support/testServices';
 
@@ -18,7 +18,11 @@ beforeEach(async () => {
   ({sqliteDriver} = await createTestStandIns());
 });
 
-const openWith = (...migrations) => openDatabase(sqliteDriver, 'personal', migrations);
+const openWith = async (...migrations) => {
+  const database = createDatabase(sqliteDriver, 'personal', migrations);
+  await database.selectRows('SELECT 1');
+  return database;
+};
 const listParents = database => database.selectRows('SELECT id FROM parents');
 const insertThenFail = database =>
   database.runTransaction(async transaction => {
@@ -42,6 +46,26 @@ describe('migrations', () => {
     );
 
     expect(await listParents(await openWith(PARENTS))).toEqual([{id: 'first'}]);
+  });
+
+  it('keeps child rows when a migration rebuilds their parent table', async () => {
+    const released = [PARENTS, CHILDREN, ["INSERT INTO children VALUES ('first')"]];
+    await openWith(...released);
+
+    const database = await openWith(...released, [
+      'CREATE TABLE new_parents (id TEXT PRIMARY KEY)',
+      'INSERT INTO new_parents SELECT id FROM parents',
+      'DROP TABLE parents',
+      'ALTER TABLE new_parents RENAME TO parents',
+    ]);
+
+    expect(await database.selectRows('SELECT * FROM children')).toEqual([{parent_id: 'first'}]);
+  });
+
+  it('refuses a migration that leaves a child row without its parent', async () => {
+    await expect(
+      openWith(PARENTS, CHILDREN, ["INSERT INTO children VALUES ('unknown')"]),
+    ).rejects.toThrow('A row of children references a missing row of parents');
   });
 
   it('refuses a database from a newer version', async () => {

@@ -1,5 +1,6 @@
+import {transliterateUmlauts} from '@apobell/contract/textFolding';
+
 const MAX_TERM_LENGTH = 60;
-const UMLAUT_SPELLINGS: Record<string, string> = {ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss'};
 
 // A piece count is not a strength: `pantoprazol 20` must not match a 40 mg pack of 20 tablets.
 const PIECE_COUNT = /(\d+ ?x ?)?\d+ ?(stück|stk|st)(?!\p{L})/gu;
@@ -31,9 +32,7 @@ export type SearchWord = {
 const convertToLowerCase = (text: string): string => text.normalize('NFKC').toLowerCase();
 
 const normaliseWord = (spelling: string): string =>
-  spelling
-    .replace(/[äöüß]/g, umlaut => UMLAUT_SPELLINGS[umlaut])
-    .normalize('NFD')
+  transliterateUmlauts(spelling)
     .replace(/[^a-z]/g, '')
     .slice(0, MAX_TERM_LENGTH);
 

@@ -19,7 +19,7 @@ const countRecords = (records: IntakeRecord[], state: IntakeRecord['state']): nu
   records.filter(record => record.state === state).length;
 
 /** Returns the count of each of `SCHEDULED_STATES`, then the share taken. */
-const formatAdherence = (records: IntakeRecord[], t: TFunction<'medication'>): string[] => {
+const formatAdherence = (records: IntakeRecord[], t: TFunction<'medications'>): string[] => {
   const dueCount = records.length - countRecords(records, 'asNeeded');
   if (dueCount === 0) {
     return Array(SCHEDULED_STATES.length + 1).fill(NOT_APPLICABLE);
@@ -37,7 +37,7 @@ export const readIntakeBlocks = async (
 ): Promise<ReportBlock[]> => {
   const {i18n} = scope;
   const t = i18n.getFixedT(null, 'reports');
-  const tMedication = i18n.getFixedT(null, 'medication');
+  const tMedication = i18n.getFixedT(null, 'medications');
   const records = await listIntakeRecords(reader, scope);
   const stateNames = SCHEDULED_STATES.map(state => formatIntakeState(state, tMedication));
   const countTitles = [

@@ -21,7 +21,7 @@ import type {TableBlock} from './reportBlocks';
 const joinLines = (...lines: (string | null)[]): string => joinTexts(lines, '\n');
 
 /** Gives each intake time a line, so that no line break separates an amount from its unit. */
-const formatSchedule = (medication: Medication, t: TFunction<'medication'>): string =>
+const formatSchedule = (medication: Medication, t: TFunction<'medications'>): string =>
   isRecurring(medication.frequency)
     ? joinLines(
         `${formatFrequency(medication.frequency, t)}:`,
@@ -52,7 +52,7 @@ export const readMedicationTables = async (
   {profile, clockReading, i18n}: ReportScope,
 ): Promise<TableBlock[]> => {
   const t = i18n.getFixedT(null, 'reports');
-  const tMedication = i18n.getFixedT(null, 'medication');
+  const tMedication = i18n.getFixedT(null, 'medications');
   const medications = await listCurrentMedications(reader, profile.id, clockReading.today);
   return ['active', 'paused'].map(status => ({
     kind: 'table',

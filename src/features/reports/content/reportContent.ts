@@ -19,7 +19,11 @@ const readSectionBlocks = async (
       return [await readVaccinationTable(reader, scope)];
     case 'intakes':
       return readIntakeBlocks(reader, scope);
-    default:
+    case 'bloodPressure':
+    case 'bloodSugar':
+    case 'menstrual':
+    case 'migraine':
+    case 'weight':
       return readDiaryBlocks(reader, scope, section);
   }
 };

@@ -1,4 +1,4 @@
-import {Buffer} from 'buffer';
+import {strFromU8} from 'fflate';
 import type {CameraOutput} from 'react-native-vision-camera';
 import {
   type TargetBarcodeFormat,
@@ -24,7 +24,7 @@ export const useScannerOutput = ({onScan, onError}: ScannerCallbacks): CameraOut
     onBarcodeScanned: barcodes => {
       for (const {rawValue, rawBytes} of barcodes) {
         // ML Kit gives no `rawValue` for bytes that are not UTF-8.
-        const text = rawValue ?? (rawBytes && Buffer.from(rawBytes).toString('latin1'));
+        const text = rawValue ?? (rawBytes && strFromU8(new Uint8Array(rawBytes), true));
         if (text) {
           onScan(text);
         }

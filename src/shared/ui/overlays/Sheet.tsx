@@ -42,6 +42,11 @@ export const Sheet = ({
   const sheetRef = useRef<BottomSheet>(null);
   const {isTopmost, titleRef} = useOverlay(isOpen, onClose);
   const [isMounted, setIsMounted] = useState(isOpen);
+  // Reopening during the closing animation must not show a form that was already submitted.
+  const [opening, setOpening] = useState({isOpen, count: 0});
+  if (opening.isOpen !== isOpen) {
+    setOpening({isOpen, count: opening.count + Number(isOpen)});
+  }
 
   useEffect(() => {
     if (isOpen) {
@@ -108,7 +113,9 @@ export const Sheet = ({
                 </View>
                 <IconButton icon={X} label={t('close')} onPress={onClose} />
               </View>
-              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+              <IsInsideSheetContext key={opening.count} value>
+                {children}
+              </IsInsideSheetContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

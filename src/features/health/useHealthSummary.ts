@@ -1,0 +1,14 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+
+import type {LocalDate} from '../../shared/datetime/localDate';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
+import type {HealthSummary} from './healthSummary';
+import {readHealthSummary} from './healthSummary';
+
+export const useHealthSummary = (
+  profileId: string,
+  today: LocalDate,
+): UseQueryResult<HealthSummary> =>
+  usePersonalQuery(['healthSummary', profileId, today], reader =>
+    readHealthSummary(reader, profileId, today),
+  );

@@ -1,0 +1,91 @@
+import type {SqlReader, Transaction} from '../../../shared/database/database';
+import {insertRow} from '../../../shared/database/rowWriter';
+import {DAY_MS} from '../../../shared/datetime/localDate';
+import {type LocalDateTime, toLocalDateTime} from '../../../shared/datetime/zonedTime';
+import type {Clock} from '../../../shared/dependencies/deviceServices';
+import {createRecordId} from '../../../shared/identifiers/recordId';
+import type {Dose} from '../medication';
+import {getMedication, getScopeCondition} from '../medicationRepository';
+import {adjustStock, deductDose, updateThresholdInstant} from '../stock/stock';
+import {toThousandths} from '../thousandths';
+import type {DoseQuery} from './dueDoses';
+
+/** `date` and `time` are `takenAt` in the time zone in which the dose was logged. */
+export type AsNeededLog = Dose &
+  LocalDateTime & {id: string; medicationId: string; takenAt: string};
+
+export type AsNeededSummary = {lastLog: AsNeededLog | null; countIn24Hours: number};
+
+/** `amount` defaults to the medication's dose, and `takenAt` to the current time. */
+type AsNeededIntake = {medicationId: string; amount?: number; takenAt?: Date};
+
+const SELECT_LOGS = `SELECT id, medication_id AS medicationId, date, time,
+  dose_thousandths / 1000.0 AS amount, dose_unit AS unit, taken_at AS takenAt FROM as_needed_logs`;
+
+/** Returns the id of the new log. */
+export const logAsNeededDose = async (
+  transaction: Transaction,
+  {medicationId, amount, takenAt}: AsNeededIntake,
+  clock: Clock,
+): Promise<string> => {
+  const medication = await getMedication(transaction, medicationId);
+  const dose = {amount: amount ?? medication.doseAmount, unit: medication.doseUnit};
+  const instant = takenAt ?? clock.getCurrentTime();
+  const deductedThousandths = await deductDose(transaction, medicationId, dose);
+  const id = createRecordId();
+  await insertRow(transaction, 'as_needed_logs', {
+    id,
+    medication_id: medicationId,
+    ...toLocalDateTime(instant, clock.getTimeZone()),
+    dose_thousandths: toThousandths(dose.amount),
+    dose_unit: dose.unit,
+    deducted_thousandths: deductedThousandths,
+    taken_at: instant.toISOString(),
+  });
+  await updateThresholdInstant(transaction, medicationId, clock);
+  return id;
+};
+
+/** Does nothing when the log is already removed. */
+export const undoAsNeededDose = async (
+  transaction: Transaction,
+  logId: string,
+  clock: Clock,
+): Promise<void> => {
+  const [log] = await transaction.selectRows<{medicationId: string; deductedThousandths: number}>(
+    `SELECT medication_id AS medicationId, deducted_thousandths AS deductedThousandths
+     FROM as_needed_logs WHERE id = ?`,
+    [logId],
+  );
+  if (log) {
+    await transaction.executeStatement('DELETE FROM as_needed_logs WHERE id = ?', [logId]);
+    await adjustStock(transaction, log.medicationId, log.deductedThousandths);
+    await updateThresholdInstant(transaction, log.medicationId, clock);
+  }
+};
+
+/** Returns the logs of the range, oldest first. */
+export const listAsNeededLogs = (reader: SqlReader, query: DoseQuery): Promise<AsNeededLog[]> => {
+  const scope = getScopeCondition(query);
+  return reader.selectRows<AsNeededLog>(
+    `${SELECT_LOGS} WHERE medication_id IN (SELECT id FROM medications WHERE ${scope.sql})
+     AND date BETWEEN ? AND ? ORDER BY taken_at, rowid`,
+    [...scope.parameters, query.startDate, query.endDate],
+  );
+};
+
+export const readAsNeededSummary = async (
+  reader: SqlReader,
+  medicationId: string,
+  currentTime: Date,
+): Promise<AsNeededSummary> => {
+  const [lastLog = null] = await reader.selectRows<AsNeededLog>(
+    `${SELECT_LOGS} WHERE medication_id = ? ORDER BY taken_at DESC, rowid DESC LIMIT 1`,
+    [medicationId],
+  );
+  const [{countIn24Hours}] = await reader.selectRows<{countIn24Hours: number}>(
+    'SELECT COUNT(*) AS countIn24Hours FROM as_needed_logs WHERE medication_id = ? AND taken_at > ?',
+    [medicationId, new Date(currentTime.getTime() - DAY_MS).toISOString()],
+  );
+  return {lastLog, countIn24Hours};
+};

@@ -1,0 +1,41 @@
+import type {SqlReader} from '../../../shared/database/database';
+import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
+import {toInstant} from '../../../shared/datetime/zonedTime';
+import {type AsNeededLog, listAsNeededLogs} from './asNeededIntakes';
+import {type DoseQuery, type DueDose, listDueDoses} from './dueDoses';
+
+type IntakeCounts = {
+  takenCount: number;
+  skippedCount: number;
+  unrecordedCount: number;
+  /** From 0 to 1. Null when no dose was due. */
+  takenShare: number | null;
+};
+
+/** Both lists are sorted oldest first. The counts cover `doses` only. */
+export type IntakeHistory = IntakeCounts & {doses: DueDose[]; asNeededLogs: AsNeededLog[]};
+
+const countIntakes = (doses: DueDose[]): IntakeCounts => {
+  const takenCount = doses.filter(dose => dose.log?.state === 'taken').length;
+  const skippedCount = doses.filter(dose => dose.log?.state === 'skipped').length;
+  return {
+    takenCount,
+    skippedCount,
+    unrecordedCount: doses.length - takenCount - skippedCount,
+    takenShare: doses.length > 0 ? takenCount / doses.length : null,
+  };
+};
+
+/** An unmarked dose is included only if it fell due after the medication was entered. */
+export const readIntakeHistory = async (
+  reader: SqlReader,
+  query: DoseQuery,
+  {currentTime, timeZone}: Omit<ClockReading, 'today'>,
+): Promise<IntakeHistory> => {
+  const isOverdue = (dose: DueDose): boolean => {
+    const dueTime = toInstant(dose, timeZone);
+    return new Date(dose.medication.createdAt) <= dueTime && dueTime <= currentTime;
+  };
+  const doses = (await listDueDoses(reader, query)).filter(dose => dose.log || isOverdue(dose));
+  return {...countIntakes(doses), doses, asNeededLogs: await listAsNeededLogs(reader, query)};
+};

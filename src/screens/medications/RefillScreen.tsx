@@ -1,0 +1,121 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Pill from 'lucide-react-native/icons/pill';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {z} from 'zod';
+
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
+import {DOSE_LIMITS, parseAmountInput} from '../../features/medications/amountInput';
+import {formatQuantity, formatUnit} from '../../features/medications/doseFormat';
+import {useRestockMedication} from '../../features/medications/medicationHooks';
+import {
+  type MedicationOverview,
+  useMedicationOverviews,
+} from '../../features/medications/useMedicationOverviews';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {SPACING} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/buttons/Button';
+import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
+import {EmptyState} from '../../shared/ui/feedback/EmptyState';
+import {QueryContent} from '../../shared/ui/feedback/QueryContent';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Card} from '../../shared/ui/layout/Card';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
+import {RefillPharmacyCard} from '../../widgets/medications/RefillPharmacyCard';
+import {StockFigures} from '../../widgets/medications/StockFigures';
+
+const COMMON_PACK_SIZES = ['20', '30', '50', '100'];
+
+export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): ReactElement => {
+  const {t} = useTranslation('medications');
+  const {medicationId} = route.params;
+  const query = useMedicationOverviews({medicationId});
+  const amountSchema = z
+    .string()
+    .transform(text => parseAmountInput(text, DOSE_LIMITS))
+    .pipe(z.number(t('errors.amount')));
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(z.object({amount: amountSchema})),
+    defaultValues: {amount: ''},
+  });
+  const {field: amountField} = useController({control, name: 'amount'});
+  const {closeForm} = useDiscardGuard(formState.isDirty);
+  const restock = useRestockMedication(medicationId);
+  const submitForm = handleSubmit(({amount}) => restock.mutate(amount, {onSuccess: closeForm}));
+  const {isBusy} = restock;
+
+  const renderContent = (overview: MedicationOverview): ReactElement => {
+    const {stockCount, doseUnit: unit} = overview.medication;
+    const addedAmount = parseAmountInput(amountField.value, DOSE_LIMITS) ?? 0;
+    const quantity = formatQuantity({amount: (stockCount ?? 0) + addedAmount, unit}, t);
+    return (
+      <>
+        <Card>
+          <MedicationHeading medication={overview.medication} />
+          <StockFigures overview={overview} />
+        </Card>
+        <SectionHeading title={t('refill.newPack')} />
+        <Card>
+          <FormTextField
+            control={control}
+            name="amount"
+            label={t('refill.amount')}
+            unit={formatUnit(unit, 2, t)}
+            hint={addedAmount > 0 && !isBusy ? t('refill.newStock', {quantity}) : undefined}
+            keyboardType="decimal-pad"
+          />
+          <WrapRow role="radiogroup">
+            {COMMON_PACK_SIZES.map(size => (
+              <ChoiceChip
+                key={size}
+                role="radio"
+                title={size}
+                label={formatQuantity({amount: Number(size), unit}, t)}
+                isChecked={amountField.value === size}
+                style={styles.chip}
+                onPress={() => amountField.onChange(size)}
+              />
+            ))}
+          </WrapRow>
+        </Card>
+        <SectionHeading title={t('refill.pharmacy')} />
+        <RefillPharmacyCard
+          onFindPharmacy={() => navigation.popTo('Tabs', {screen: 'PharmaciesTab'})}
+        />
+      </>
+    );
+  };
+
+  return (
+    <ScrollScreen
+      title={t('refill.title')}
+      footer={
+        query.data?.length === 1 && (
+          <Button title={t('refill.submit')} isBusy={isBusy} onPress={submitForm} />
+        )
+      }>
+      <QueryContent query={query}>
+        {([overview]) =>
+          overview ? (
+            renderContent(overview)
+          ) : (
+            <EmptyState
+              icon={Pill}
+              title={t('refill.missingTitle')}
+              message={t('refill.missingMessage')}
+            />
+          )
+        }
+      </QueryContent>
+    </ScrollScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.tight},
+});

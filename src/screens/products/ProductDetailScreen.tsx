@@ -1,0 +1,87 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useProductUsers} from '../../features/medications/useProductUsers';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {useProduct} from '../../features/products/productsApi';
+import {useProfiles} from '../../features/profiles/useProfiles';
+import {AppText} from '../../shared/ui/AppText';
+import {Button} from '../../shared/ui/buttons/Button';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {DopingCard} from '../../widgets/products/DopingCard';
+import {ProductFacts} from '../../widgets/products/ProductFacts';
+import {ProductOverviewCard} from '../../widgets/products/ProductOverviewCard';
+import {ProductUsageRows} from '../../widgets/products/ProductUsageRows';
+import {ProductUsersCard} from '../../widgets/products/ProductUsersCard';
+import {ShortageBanner} from '../../widgets/products/ShortageBanner';
+import {ProfileSheet} from '../../widgets/profiles/ProfileSheet';
+import {CachedDataNotice} from '../../widgets/remote/CachedDataNotice';
+import {RemoteContent} from '../../widgets/remote/RemoteContent';
+
+/** The footer does not scroll, so larger text would take the content's height. */
+const MAX_DISCLAIMER_SCALE = 1.3;
+
+export const ProductDetailScreen = ({
+  navigation,
+  route,
+}: RootScreenProps<'ProductDetail'>): ReactElement => {
+  const {t} = useTranslation('products');
+  const {productId} = route.params;
+  const query = useProduct(productId);
+  const profiles = useProfiles();
+  const users = useProductUsers(productId);
+  const [isProfileSheetOpen, setIsProfileSheetOpen] = useState(false);
+
+  return (
+    <ScrollScreen
+      title={t('detail.title')}
+      footer={
+        <>
+          {query.data && (
+            <Button
+              title={t('detail.addToMedication')}
+              onPress={() => setIsProfileSheetOpen(true)}
+            />
+          )}
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_DISCLAIMER_SCALE}>
+            {t('detail.disclaimer')}
+          </AppText>
+        </>
+      }>
+      <CachedDataNotice query={query} />
+      <RemoteContent query={query}>
+        {product => (
+          <>
+            <ProductOverviewCard product={product} />
+            {product.shortage && <ShortageBanner shortage={product.shortage} />}
+            {users.length > 0 && <ProductUsersCard users={users} />}
+            <SectionHeading title={t('detail.usage')} />
+            <ProductUsageRows
+              product={product}
+              onOpenDocument={document =>
+                navigation.navigate('ProductDocument', {productId, document})
+              }
+              onOpenVideo={videoUrl => navigation.navigate('ProductVideo', {videoUrl})}
+            />
+            <SectionHeading title={t('detail.facts')} />
+            <ProductFacts product={product} />
+            <SectionHeading title={t('doping.title')} />
+            <DopingCard product={product} />
+            <ProfileSheet
+              title={t('detail.chooseProfile')}
+              profiles={profiles}
+              isOpen={isProfileSheetOpen}
+              onSelect={profileId => navigation.navigate('MedicationEdit', {profileId, product})}
+              onClose={() => setIsProfileSheetOpen(false)}
+            />
+          </>
+        )}
+      </RemoteContent>
+    </ScrollScreen>
+  );
+};

@@ -1,0 +1,98 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../features/core/services/ServicesContext';
+import type {RootScreenProps} from '../../features/navigation/routes';
+import {cacheProduct} from '../../features/products/productCache';
+import type {PackBarcode} from '../../features/scanner/packBarcode';
+import type {PackMatch} from '../../features/scanner/packLookup';
+import {usePackScan} from '../../features/scanner/usePackScan';
+import {formatDate} from '../../shared/datetime/dateFormat';
+import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
+import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
+import {Gutter} from '../../shared/ui/layout/Gutter';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {PackCodeForm} from '../../widgets/scanner/PackCodeForm';
+import {PackMatchSheet} from '../../widgets/scanner/PackMatchSheet';
+import {ScannerCamera} from '../../widgets/scanner/ScannerCamera';
+import {ScanStatus} from '../../widgets/scanner/ScanStatus';
+
+export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): ReactElement => {
+  const {t, i18n} = useTranslation('scanner');
+  const services = useServices();
+  const showToast = useShowToast();
+  const {purpose} = route.params;
+
+  const openMatch = (match: PackMatch, {batch, expiryDate}: PackBarcode): void => {
+    // The user may have left while the lookup was in progress.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    services.screenReader.announceText(t('found', {name: match.record.name}));
+    if (match.kind === 'vaccine') {
+      return navigation.popTo(
+        'VaccinationEdit',
+        {vaccine: match.record, productName: undefined, batch},
+        {merge: true},
+      );
+    }
+    const product = match.record;
+    if (purpose === 'vaccination') {
+      return navigation.popTo(
+        'VaccinationEdit',
+        {vaccine: undefined, productName: product.name, batch},
+        {merge: true},
+      );
+    }
+    void cacheProduct(services, product);
+    if (expiryDate && expiryDate < getCurrentLocalDateTime(services.clock).date) {
+      showToast(t('expired', {date: formatDate(expiryDate, 'medium', i18n.language)}), 'warning');
+    }
+    if (purpose === 'medication') {
+      navigation.popTo('MedicationEdit', {product}, {merge: true});
+    } else {
+      navigation.replace('ProductDetail', {productId: product.id});
+    }
+  };
+
+  const openNameSearch = (): void => {
+    if (purpose === 'product') {
+      navigation.popTo('Tabs', {screen: 'MedicinesTab'});
+    } else {
+      navigation.replace(purpose === 'medication' ? 'ProductPicker' : 'VaccineList');
+    }
+  };
+
+  const {state, inputSource, handleScan, lookUpTypedText, retryLookup} = usePackScan(
+    purpose,
+    openMatch,
+  );
+  const [dismissedMatches, setDismissedMatches] = useState<PackMatch[]>();
+  const isChooserOpen =
+    state.kind === 'matched' && state.matches.length > 1 && state.matches !== dismissedMatches;
+  const isTyped = inputSource === 'keyboard';
+  const isBusy = state.kind === 'lookingUp';
+  const statusActions = {onRetry: retryLookup, onSearchByName: openNameSearch};
+
+  return (
+    <ScrollScreen title={t('title')}>
+      <Gutter>
+        <ScanStatus state={isTyped ? {kind: 'scanning'} : state} {...statusActions} />
+      </Gutter>
+      <ScannerCamera isPaused={isChooserOpen} onScan={handleScan} />
+      <PackCodeForm
+        isBusy={isBusy}
+        result={isTyped && !isBusy && <ScanStatus state={state} {...statusActions} />}
+        onSubmit={lookUpTypedText}
+      />
+      {state.kind === 'matched' && (
+        <PackMatchSheet
+          matches={state.matches}
+          isOpen={isChooserOpen}
+          onSelect={match => openMatch(match, state.barcode)}
+          onClose={() => setDismissedMatches(state.matches)}
+        />
+      )}
+    </ScrollScreen>
+  );
+};

@@ -1,0 +1,199 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
+import {listMedications} from '../../../src/features/medications/medicationRepository';
+import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {markDose} from '../../support/medicationBuilders';
+import {buildProduct} from '../../support/productBuilders';
+import {ANNA, BEN} from '../../support/profileBuilders';
+import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
+import {openMedicationDetail, openMedicationList} from './medicationScreens';
+
+const openNewForm = async (options = {}) => {
+  const app = await openMedicationList(options);
+  await pressButton('Add medication');
+  await pressButton(/^Enter it yourself/);
+  await typeText('Name', 'Ramipril');
+  return app;
+};
+
+const openStoredForm = async (overrides = {}, options = {}) => {
+  const app = await openMedicationDetail(overrides, options);
+  await pressButton('Edit');
+  await screen.findByLabelText('Name');
+  return app;
+};
+
+const waitUntilFormCloses = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
+
+const saveForm = async ({services}) => {
+  await pressButton('Save');
+  await waitUntilFormCloses();
+  return listMedications(services.database);
+};
+
+it('saves a dose per intake time with stock and a refill reminder for the chosen person', async () => {
+  const app = await openNewForm({profiles: [ANNA, BEN]});
+  await pressButton('For Anna, change person');
+  await pressControl('radio', 'Ben');
+  await pressControl('radio', 'Every day');
+  await pressButton('Add a time');
+  await typeText('Dose 2', '1/2');
+  await typeText('Current stock (tablets)', '10');
+  await pressControl('switch', 'Repurchase reminder');
+  await typeText('Remind at a stock of (tablets)', '8');
+
+  expect(findAccessibilityViolations()).toEqual([]);
+  expect(await saveForm(app)).toMatchObject([
+    {
+      profileId: 'ben',
+      intakeTimes: [
+        {time: '08:00', amount: 1, reminderOn: true},
+        {time: '20:00', amount: 0.5, reminderOn: true},
+      ],
+      stockCount: 10,
+      refillThreshold: 8,
+    },
+  ]);
+});
+
+it('preselects no frequency and refuses to save without one', async () => {
+  const {services} = await openNewForm();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose how often it is taken.')).toBeOnTheScreen();
+  expect(screen.getByText('Please check: How often')).toBeOnTheScreen();
+  expect(await listMedications(services.database)).toEqual([]);
+});
+
+it('restates a weekly schedule before saving', async () => {
+  await openNewForm();
+
+  await pressControl('radio', 'Chosen weekdays');
+  await pressControl('checkbox', 'Friday');
+
+  expect(
+    screen.getByText(
+      'Once a week on Friday: 1 tablet at 08:00. From 11 January 2027. Next due on Friday 15 January.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('marks a repeated intake time until one of the two is removed', async () => {
+  await openStoredForm({times: ['08:00', '20:00']});
+  await pickDateTime('Time 2', '08:00');
+  await pressButton('Save');
+  await screen.findByText('This time is already listed.');
+
+  await pressButton('Remove time 1');
+
+  await waitFor(() => expect(screen.queryAllByText('This time is already listed.').length).toBe(0));
+});
+
+it('asks for the notification permission with the first reminder', async () => {
+  const {device} = await openNewForm({
+    settings: [],
+    deviceState: {notificationPermission: 'undetermined'},
+  });
+  await pressControl('radio', 'Every day');
+
+  await pressButton('Save');
+  await pressButton('Keep private');
+
+  expect(await screen.findByText('Every day: 1 tablet at 08:00')).toBeOnTheScreen();
+  expect(device.getState().notificationPermission).toBe('granted');
+});
+
+it('keeps the input and the photo after a failed save, and saves on retry', async () => {
+  const app = await openNewForm({
+    deviceState: {pickedFile: {name: 'pack.jpg', content: Uint8Array.of(1)}},
+  });
+  await pressControl('radio', 'As needed');
+  await pressButton('Choose a photo');
+  await screen.findByLabelText('Photo of the medication');
+  app.sqlFaults.failWriteAfter();
+  await pressButton('Save');
+  await screen.findByText(/^That could not be saved/);
+
+  expect(await saveForm(app)).toMatchObject([
+    {name: 'Ramipril', photoUri: expect.stringMatching(/\.jpg$/)},
+  ]);
+});
+
+it('links to the settings when the camera is refused', async () => {
+  await openNewForm({deviceState: {isCameraAllowed: false}});
+
+  await pressButton('Take a photo');
+
+  expect(await screen.findByLabelText('Open settings')).toBeOnTheScreen();
+});
+
+it('fills the open form from a scanned pack and keeps the typed notes', async () => {
+  const product = buildProduct({
+    name: 'Dolvara',
+    strength: '20 mg/ml',
+    form: 'Saft',
+    packSize: '100 ml',
+    intakeAdvice: 'Shake well',
+  });
+  const app = await openNewForm({routes: {'/products/by-barcode/12345678': [product]}});
+  await typeText('Notes', 'In the fridge');
+  await pressControl('radio', 'As needed');
+
+  await pressButton('Scan the pack');
+  fireEvent(await screen.findByTestId('scanner'), 'scan', '-12345678');
+  await screen.findByDisplayValue('Dolvara 20 mg/ml');
+
+  expect(await saveForm(app)).toMatchObject([
+    {
+      productId: product.id,
+      doseUnit: 'ml',
+      stockCount: 100,
+      intakeAdvice: 'Shake well',
+      notes: 'In the fridge',
+    },
+  ]);
+});
+
+it("shows today's doses under each start before it adds a second one", async () => {
+  const {services} = await openStoredForm();
+  await markDose(services);
+  await pickDateTime('Time 1', '18:00');
+  await pressButton('Save');
+  await screen.findByLabelText('From tomorrow, 08:00 · 1 tablet: Taken');
+
+  await pressButton('From today, 08:00 · 1 tablet: Taken, 18:00 · 1 tablet: Due');
+  await waitUntilFormCloses();
+
+  expect(
+    await listDueDoses(services.database, {startDate: '2027-01-11', endDate: '2027-01-11'}),
+  ).toMatchObject([{time: '08:00'}, {time: '18:00'}]);
+});
+
+it('turns the reminder off and keeps a deduction made while the form is open', async () => {
+  const app = await openStoredForm({stockCount: 10});
+  await pressControl('switch', 'Intake reminder');
+
+  await markDose(app.services);
+
+  expect(await saveForm(app)).toMatchObject([{stockCount: 9, intakeTimes: [{reminderOn: false}]}]);
+});
+
+it('asks before discarding typed text', async () => {
+  await openNewForm();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('returns to the list after a confirmed deletion', async () => {
+  await openStoredForm();
+
+  await pressButton('Delete medication');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No medication yet')).toBeOnTheScreen();
+});
