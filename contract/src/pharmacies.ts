@@ -5,6 +5,9 @@ import {createNumberParameter, createTextParameter, instantSchema} from './field
 /** A response holds the duties that start within this many days of the request. */
 export const DUTY_HORIZON_DAYS = 31;
 
+/** The app lets the user choose any time of today and of this many following days. */
+export const MAX_DAYS_AHEAD = 6;
+
 const radiusParameter = createNumberParameter('radiusKm', 1, 50).default(20);
 
 export const positionQuerySchema = z.object({
@@ -63,15 +66,26 @@ const localitySchema = z.object({
   district: z.string(),
   lat: z.number(),
   lon: z.number(),
+  /** The municipality that a borough, village or pharmacy belongs to. */
+  town: z.string().nullish(),
+  /** Set when the hit is a pharmacy, whose name is then `name`. */
+  pharmacyId: z.string().optional(),
+  street: z.string().nullish(),
+  /** `completed`: `q` is the start of the name. `shortened`: some words of `q` were not used. */
+  correction: z.enum(['completed', 'shortened']).optional(),
 });
 
 /** Compiled, since the phone validates some 700 pharmacies in the response for a large city. */
 export const pharmacySearchResponseSchema = z.compile(
   z.object({
     localities: z.array(localitySchema),
+    /** Doubtful hits, which the user must confirm. Version 1.0.0 of the app ignores them. */
+    suggestions: z.array(localitySchema).optional(),
     pharmacies: z.array(pharmacySchema),
     alternativePharmacies: z.array(pharmacySchema),
     dutyRosterValidUntil: instantSchema.nullable(),
+    /** When the roster of the searched state was last imported. */
+    dutyRosterUpdatedAt: instantSchema.nullish(),
   }),
 );
 
