@@ -4,7 +4,7 @@ import {Command, InvalidArgumentError} from 'commander';
 import {parseConfiguration} from '../configuration';
 import {applyMigrations} from '../database/migrations';
 import {dutyImporter} from '../duties/dutyImporter';
-import type {SourceOptions} from '../imports/importer';
+import type {ImportOptions} from '../imports/importer';
 import {runImport} from '../imports/runImport';
 import {localityImporter} from '../localities/localityImporter';
 import {newsImporter} from '../news/newsImporter';
@@ -45,7 +45,8 @@ for (const importer of IMPORTERS) {
     .option('--source <name>', 'publisher that the app credits')
     .option('--licence <name>', 'licence of the data')
     .option('--date <date>', 'date of the data', parseDateOption)
-    .action(async (filePath: string, options: SourceOptions) => {
+    .option('--allow-deletions', 'apply a file that deletes far more records than it adds')
+    .action(async (filePath: string, options: ImportOptions) => {
       const {databaseUrl} = parseConfiguration(process.env);
       await applyMigrations(databaseUrl);
       await runImport({databaseUrl, importer, filePath, options, writeLine: console.log});

@@ -1,13 +1,18 @@
 import type {Client} from 'pg';
 
-/** The operator's command-line values. They override what the importer derives from the file. */
-export type SourceOptions = {source?: string; licence?: string; date?: string};
+/** The command-line options. `source`, `licence` and `date` override what the file states. */
+export type ImportOptions = {
+  source?: string;
+  licence?: string;
+  date?: string;
+  allowDeletions?: boolean;
+};
 
 export type ImportContext = {
   /** A connection inside the import's transaction. */
   client: Client;
   filePath: string;
-  options: SourceOptions;
+  options: ImportOptions;
   reportProgress: (message: string) => void;
   reportSkippedRow: (rowNumber: number, reason: string) => void;
 };
@@ -21,6 +26,12 @@ export type ImportResult = {
 export type Importer = {
   kind: string;
   description: string;
+  /**
+   * Selects the stored records that an import can delete, or is null if it deletes none. The column
+   * `label` identifies a record to the operator; `scope` names the group, such as a state, in which
+   * the deletion guard counts losses.
+   */
+  deletableRecordsSql?: string | null;
   /** Throws for a truncated or wrong-format file, which rolls the import back. */
   importFile: (context: ImportContext) => Promise<ImportResult>;
 };

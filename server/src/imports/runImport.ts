@@ -1,12 +1,13 @@
 import {runWriteTransaction} from '../database/writeTransaction';
 import {getDatabaseContent, saveSource} from '../sources/sourceRepository';
-import type {Importer, SourceOptions} from './importer';
+import {guardDeletions} from './deletionGuard';
+import type {Importer, ImportOptions, ImportResult} from './importer';
 
 type ImportRequest = {
   databaseUrl: string;
   importer: Importer;
   filePath: string;
-  options?: SourceOptions;
+  options?: ImportOptions;
   writeLine?: (line: string) => void;
 };
 
@@ -34,16 +35,18 @@ export const runImport = async ({
     if ((await getDatabaseContent(client)) === 'demo') {
       throw new Error('DATABASE_URL names a database with demo data; import into another database');
     }
-    const result = await importer.importFile({
-      client,
-      filePath,
-      options,
-      reportProgress: writeLine,
-      reportSkippedRow,
-    });
-    if (result.importedRowCount === 0) {
-      throw new Error(`${filePath} has no valid ${importer.kind} rows; nothing was changed`);
-    }
+    const importRows = async (): Promise<ImportResult> => {
+      const context = {client, filePath, options, reportProgress: writeLine, reportSkippedRow};
+      const result = await importer.importFile(context);
+      if (result.importedRowCount === 0) {
+        throw new Error(`${filePath} has no valid ${importer.kind} rows; nothing was changed`);
+      }
+      return result;
+    };
+    const result =
+      importer.deletableRecordsSql && !options.allowDeletions
+        ? await guardDeletions(client, importer.deletableRecordsSql, importRows)
+        : await importRows();
     await saveSource(client, {
       kind: importer.kind,
       name: options.source ?? result.source.name,

@@ -20,6 +20,8 @@ const JSON_PATHS = ['$.elements.*', '$.remark', '$.osm3s.timestamp_osm_base'];
 export const overpassImporter: Importer = {
   kind: 'pharmacies',
   description: 'Replace the pharmacies with an OpenStreetMap extract in Overpass JSON',
+  deletableRecordsSql: `SELECT 'pharmacies in ' || state_code AS scope,
+      concat_ws(' ', id, name) AS label FROM pharmacies WHERE is_listed`,
   importFile: async context => {
     const {client, filePath, reportSkippedRow} = context;
     const currentTime = new Date();

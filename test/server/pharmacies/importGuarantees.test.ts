@@ -12,6 +12,7 @@ import {
   buildGeoNamesFile,
   buildOsmNode,
   buildOverpassFile,
+  MUNICH,
   setUpPharmacyApi,
 } from '../../support/pharmacyFiles';
 
@@ -21,19 +22,19 @@ const NEW_PHARMACY_FILE = buildOverpassFile([buildOsmNode(2), buildOsmNode(3)]);
 
 const listIds = async () => (await api.listPharmacies({q: '10115'})).map(pharmacy => pharmacy.id);
 
-const startImportCommand = async content => {
+const startImportCommand = async (content, options = []) => {
   const filePath = await api.writeInputFile('input.json', content);
   return spawn(
     process.execPath,
-    ['--import', 'tsx', 'server/src/commands/import.ts', 'pharmacies', filePath],
+    ['--import', 'tsx', 'server/src/commands/import.ts', 'pharmacies', filePath, ...options],
     {
       env: {...process.env, DATABASE_URL: api.databaseUrl},
     },
   );
 };
 
-const runImportCommand = async content => {
-  const command = await startImportCommand(content);
+const runImportCommand = async (content, options) => {
+  const command = await startImportCommand(content, options);
   const [[exitCode], stdout, stderr] = await Promise.all([
     once(command, 'exit'),
     text(command.stdout),
@@ -76,6 +77,34 @@ it.each([
   await expect(api.importContent(importer, 'input', content)).rejects.toThrow(message);
 
   expect(await listIds()).toEqual(['osm-node-1']);
+});
+
+describe('a pharmacy file that lacks a state', () => {
+  const berlinNodes = Array.from({length: 50}, (_, index) => buildOsmNode(index + 1));
+  const munichNodes = [101, 102, 103].map(id => buildOsmNode(id, MUNICH));
+  const countInMunich = async () =>
+    (await api.listPharmacies(MUNICH)).filter(pharmacy => pharmacy.town === 'München').length;
+
+  beforeEach(() => api.importPharmacies([...berlinNodes, ...munichNodes]));
+
+  it('exits with 1, says what it would delete and changes nothing', async () => {
+    expect(await runImportCommand(buildOverpassFile(berlinNodes))).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining(
+        'pharmacies in BY: 3 of 3, such as osm-node-101 Stadt-Apotheke',
+      ),
+    });
+    expect(await countInMunich()).toBe(3);
+  });
+
+  it('is applied with --allow-deletions', async () => {
+    const {exitCode} = await runImportCommand(buildOverpassFile(berlinNodes), [
+      '--allow-deletions',
+    ]);
+
+    expect(exitCode).toBe(0);
+    expect(await countInMunich()).toBe(0);
+  });
 });
 
 it('refuses a file past the size limit', async () => {
