@@ -5,15 +5,31 @@ import {DAY_MS, type LocalDate, type LocalTime, MINUTE_MS} from './localDate';
 
 export type LocalDateTime = {date: LocalDate; time: LocalTime};
 
+/** Both return minutes west of UTC: `utcOffset` for an instant, `parse` for a wall-clock time. */
+type Zone = Pick<moment.MomentZone, 'utcOffset' | 'parse'>;
+
+/** Android names a fixed offset `GMT+01:00`, and iOS `GMT+0100`. */
+const FIXED_OFFSET_PATTERN = /^GMT[+-]\d\d:?\d\d$/;
+
+/** The phone's own rules, for a zone name that is newer than the bundled zone data. */
+const SYSTEM_ZONE: Zone = {
+  utcOffset: timestamp => new Date(timestamp).getTimezoneOffset(),
+  parse: wallTimestamp => {
+    const localText = new Date(wallTimestamp).toISOString().replace('Z', '');
+    return (Date.parse(localText) - wallTimestamp) / MINUTE_MS;
+  },
+};
+
+const createFixedZone = (timeZone: string): Zone => {
+  const offset = -moment(0).utcOffset(timeZone).utcOffset();
+  return {utcOffset: () => offset, parse: () => offset};
+};
+
 // Offsets are read from the zone directly: lists convert thousands of times, and a moment
 // object costs far more than the lookup.
-const getZone = (timeZone: string): moment.MomentZone => {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) {
-    throw new Error(`timeZone must be an IANA zone name, received ${timeZone}`);
-  }
-  return zone;
-};
+const getZone = (timeZone: string): Zone =>
+  moment.tz.zone(timeZone) ??
+  (FIXED_OFFSET_PATTERN.test(timeZone) ? createFixedZone(timeZone) : SYSTEM_ZONE);
 
 export const toLocalDateTime = (instant: Date, timeZone: string): LocalDateTime => {
   const timestamp = instant.getTime();

@@ -20,3 +20,25 @@ it('returns the date of the given zone when it differs from the UTC date', () =>
     time: '21:00',
   });
 });
+
+describe.each([
+  {timeZone: 'GMT+01:00', time: '13:00'},
+  {timeZone: 'GMT-03:30', time: '08:30'},
+  {timeZone: 'GMT+0545', time: '17:45'},
+  {timeZone: 'Europe/Unlisted', time: '15:00'},
+])('the zone name $timeZone on a phone at UTC+3', ({timeZone, time}) => {
+  const instant = new Date('2027-07-01T12:00:00Z');
+
+  beforeEach(() => {
+    vi.stubEnv('TZ', 'Europe/Kyiv');
+  });
+  afterEach(() => vi.unstubAllEnvs());
+
+  it(`converts 12:00 UTC to ${time}`, () => {
+    expect(toLocalDateTime(instant, timeZone)).toEqual({date: '2027-07-01', time});
+  });
+
+  it(`converts ${time} to 12:00 UTC`, () => {
+    expect(toInstant({date: '2027-07-01', time}, timeZone)).toEqual(instant);
+  });
+});
