@@ -8,6 +8,8 @@ const DATE_STYLES = {
   weekdayAndDate: {weekday: 'long', day: 'numeric', month: 'long'},
   shortWeekdayAndDate: {weekday: 'short', day: 'numeric', month: 'short'},
   monthAndYear: {month: 'long', year: 'numeric'},
+  year: {year: 'numeric'},
+  month: {month: 'long'},
   shortMonth: {month: 'short'},
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
