@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {formatDiaryCells, listDiaryHeaders} from '../../features/diaries/diaryCsv';
 import type {DiaryEntryContent, MeasurementType} from '../../features/diaries/diaryEntry';
 import type {GlucoseUnit} from '../../features/diaries/glucoseUnit';
 import {useDiaryTextOptions} from '../../features/diaries/useDiaryTextOptions';
 import {IMPORT_LIMITS} from '../../features/diaryImport/importFile';
-import {formatDiaryCells, listDiaryHeaders} from '../../features/reports/csvExport';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/layout/Card';
 import {Footnote} from '../../shared/ui/layout/Footnote';
