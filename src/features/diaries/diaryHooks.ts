@@ -1,6 +1,7 @@
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
 
-import type {DateRange, LocalTime} from '../../shared/datetime/localDate';
+import type {DateRange} from '../../shared/datetime/localDate';
+import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
 import {usePersonalMutation} from '../core/storage/usePersonalMutation';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import type {DiaryAnalysis} from './diaryAnalysis';
@@ -14,8 +15,9 @@ import {
 } from './diaryRepository';
 import type {GlucoseUnit} from './glucoseUnit';
 import {
-  readMeasurementReminderTime,
-  saveMeasurementReminderTime,
+  readReminderSchedule,
+  type ReminderSchedule,
+  saveReminderSchedule,
 } from './measurementReminderRepository';
 
 export const useLatestDiaryEntries = (
@@ -37,12 +39,12 @@ export const useDiaryEntry = (
 export const useDiaryOverview = (
   diary: Diary,
   period: DateRange,
-): UseQueryResult<{analysis: DiaryAnalysis; reminderTime: LocalTime | null}> =>
+): UseQueryResult<{analysis: DiaryAnalysis; schedule: ReminderSchedule}> =>
   usePersonalQuery(
     ['diaryOverview', diary, period],
     async reader => ({
       analysis: await readDiaryAnalysis(reader, diary, period),
-      reminderTime: await readMeasurementReminderTime(reader, diary),
+      schedule: await readReminderSchedule(reader, diary),
     }),
     {keepsPreviousData: true},
   );
@@ -57,10 +59,11 @@ export const useSaveGlucoseUnit = (
     database.runTransaction(transaction => saveGlucoseUnit(transaction, profileId, unit)),
   );
 
-/** A null time removes the reminder. */
-export const useSaveMeasurementReminder = (
+export const useSaveReminderSchedule = (
   diary: Diary,
-): UseMutationResult<void, Error, LocalTime | null> =>
-  usePersonalMutation(({database}, time) =>
-    database.runTransaction(transaction => saveMeasurementReminderTime(transaction, diary, time)),
+): UseMutationResult<void, Error, ReminderSchedule> =>
+  usePersonalMutation(({database, clock}, schedule) =>
+    database.runTransaction(transaction =>
+      saveReminderSchedule(transaction, diary, schedule, getCurrentLocalDateTime(clock)),
+    ),
   );

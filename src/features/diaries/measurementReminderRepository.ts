@@ -1,43 +1,75 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
-import type {LocalTime} from '../../shared/datetime/localDate';
+import {insertRows} from '../../shared/database/rowWriter';
+import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
+import type {LocalDateTime} from '../../shared/datetime/zonedTime';
 import type {Diary, DiaryType} from './diaryEntry';
+import {toWallClockTime, type WallClockTime} from './wallClockTime';
 
-/** Due every day at `time`. */
-export type MeasurementReminder = {profileId: string; diaryType: DiaryType; time: LocalTime};
+/** One time of a diary's reminder, due every day from `startsAt` to `endDate`. */
+export type MeasurementReminder = {
+  profileId: string;
+  diaryType: DiaryType;
+  time: LocalTime;
+  /** Null for a reminder of release 1.0.0, which stored no start. */
+  startsAt: WallClockTime | null;
+  endDate: LocalDate | null;
+};
 
-/** Lists the reminders of all profiles. */
+/** The reminder is off when `times` is empty. */
+export type ReminderSchedule = {times: LocalTime[]; endDate: LocalDate | null};
+
+/** Lists the reminders of all profiles, one row per time. */
 export const listMeasurementReminders = (reader: SqlReader): Promise<MeasurementReminder[]> =>
   reader.selectRows<MeasurementReminder>(
-    `SELECT profile_id AS profileId, diary_type AS diaryType, time
+    `SELECT profile_id AS profileId, diary_type AS diaryType, time, starts_at AS startsAt,
+       end_date AS endDate
      FROM measurement_reminders ORDER BY time, profile_id, diary_type`,
   );
 
-export const readMeasurementReminderTime = async (
+const listDiaryReminders = async (
   reader: SqlReader,
   {profileId, type}: Diary,
-): Promise<LocalTime | null> => {
-  const rows = await reader.selectRows<{time: LocalTime}>(
-    'SELECT time FROM measurement_reminders WHERE profile_id = ? AND diary_type = ?',
-    [profileId, type],
+): Promise<MeasurementReminder[]> =>
+  (await listMeasurementReminders(reader)).filter(
+    reminder => reminder.profileId === profileId && reminder.diaryType === type,
   );
-  return rows[0]?.time ?? null;
+
+export const hasReminderEnded = (
+  {endDate}: {endDate: LocalDate | null},
+  date: LocalDate,
+): boolean => endDate !== null && endDate < date;
+
+export const readReminderSchedule = async (
+  reader: SqlReader,
+  diary: Diary,
+): Promise<ReminderSchedule> => {
+  const reminders = await listDiaryReminders(reader, diary);
+  return {times: reminders.map(({time}) => time), endDate: reminders[0]?.endDate ?? null};
 };
 
-/** A `time` of null turns the reminder off. */
-export const saveMeasurementReminderTime = async (
+/** A new time starts at `currentDateTime`, so it is never due in the past. */
+export const saveReminderSchedule = async (
   transaction: Transaction,
-  {profileId, type}: Diary,
-  time: LocalTime | null,
+  diary: Diary,
+  {times, endDate}: ReminderSchedule,
+  currentDateTime: LocalDateTime,
 ): Promise<void> => {
-  if (time === null) {
-    await transaction.executeStatement(
-      'DELETE FROM measurement_reminders WHERE profile_id = ? AND diary_type = ?',
-      [profileId, type],
-    );
-    return;
-  }
-  await transaction.executeStatement(
-    'INSERT OR REPLACE INTO measurement_reminders (profile_id, diary_type, time) VALUES (?, ?, ?)',
-    [profileId, type, time],
+  const activeReminders = (await listDiaryReminders(transaction, diary)).filter(
+    reminder => !hasReminderEnded(reminder, currentDateTime.date),
   );
+  await transaction.executeStatement(
+    'DELETE FROM measurement_reminders WHERE profile_id = ? AND diary_type = ?',
+    [diary.profileId, diary.type],
+  );
+  const rows = [...new Set(times)].map(time => {
+    const storedReminder = activeReminders.find(reminder => reminder.time === time);
+    return {
+      profile_id: diary.profileId,
+      diary_type: diary.type,
+      time,
+      starts_at: storedReminder ? storedReminder.startsAt : toWallClockTime(currentDateTime),
+      end_date: endDate,
+    };
+  });
+  await insertRows(transaction, 'measurement_reminders', rows);
 };

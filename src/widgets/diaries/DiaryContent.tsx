@@ -51,7 +51,7 @@ export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): 
   if (!overview.data || !history.data) {
     return <SkeletonList />;
   }
-  const {analysis, reminderTime} = overview.data;
+  const {analysis, schedule} = overview.data;
   const entries = history.data;
   const isEmpty = entries.length === 0 && isLatestPeriod && !history.isPlaceholderData;
 
@@ -84,7 +84,7 @@ export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): 
         </>
       )}
       {actions}
-      <DiarySettings diary={diary} reminderTime={reminderTime} glucoseUnit={analysis.glucoseUnit} />
+      <DiarySettings diary={diary} schedule={schedule} glucoseUnit={analysis.glucoseUnit} />
       {entries.length > 0 && (
         <SectionHeading
           title={

@@ -1,4 +1,4 @@
-import {saveMeasurementReminderTime} from '../../../src/features/diaries/measurementReminderRepository';
+import {saveReminderSchedule} from '../../../src/features/diaries/measurementReminderRepository';
 import {restockMedication} from '../../../src/features/medications/stock/stock';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {saveVaccination} from '../../../src/features/vaccinations/vaccinationRepository';
@@ -120,7 +120,12 @@ it('schedules a measurement reminder on each of 14 days', async () => {
   const {services, listPending} = await createReminderPhone({medications: []});
 
   await services.database.runTransaction(transaction =>
-    saveMeasurementReminderTime(transaction, {profileId: 'anna', type: 'weight'}, '07:30'),
+    saveReminderSchedule(
+      transaction,
+      {profileId: 'anna', type: 'weight'},
+      {times: ['07:30'], endDate: null},
+      {date: '2027-01-01', time: '00:00'},
+    ),
   );
   await syncReminders(services);
 

@@ -5,6 +5,7 @@ import {VACCINATIONS_MIGRATION} from './migrations/003_vaccinations';
 import {DIARIES_MIGRATION} from './migrations/004_diaries';
 import {REMINDERS_MIGRATION} from './migrations/005_reminders';
 import {MEDICATION_PLANS_MIGRATION} from './migrations/006_medicationPlans';
+import {DIARY_DETAILS_MIGRATION} from './migrations/007_diaryDetails';
 
 /** The schema version is the length of this list. Append to it; never edit a released migration. */
 export const PERSONAL_MIGRATIONS: Migration[] = [
@@ -14,4 +15,5 @@ export const PERSONAL_MIGRATIONS: Migration[] = [
   DIARIES_MIGRATION,
   REMINDERS_MIGRATION,
   MEDICATION_PLANS_MIGRATION,
+  DIARY_DETAILS_MIGRATION,
 ];
