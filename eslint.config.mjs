@@ -27,7 +27,7 @@ const SERVER_LEVELS = [
   ['http'],
   ['health', 'sources'],
   ['imports'],
-  ['doping', 'localities', 'media'],
+  ['doping', 'localities', 'media', 'substances'],
   ['news', 'pharmacies', 'products', 'vaccines'],
   ['duties', 'shortages'],
   ['overpass'],
