@@ -39,6 +39,24 @@ it.each(['de', 'en'])('has each iOS permission text in the language %s', languag
   expect(translatedKeys).toEqual(findMatches('ios/Apobell/Info.plist', /(\w+UsageDescription)/g));
 });
 
+it.each([
+  ['@react-native-community/geolocation', 'NSLocationAlwaysAndWhenInUseUsageDescription'],
+  ['react-native-vision-camera', 'NSMicrophoneUsageDescription'],
+  ['react-native-vision-camera', 'NSMotionUsageDescription'],
+  ['react-native-image-picker', 'NSPhotoLibraryAddUsageDescription'],
+])('explains an API that %s links with %s', (_packageName, key) => {
+  expect(findMatches('ios/Apobell/Info.plist', /(\w+UsageDescription)/g)).toContain(key);
+});
+
+it("raises the pods' deployment targets after React Native's own step", () => {
+  const steps = findMatches(
+    'ios/Podfile',
+    /^ +(react_native_post_install|raise_deployment_targets)\(/gm,
+  );
+
+  expect(steps).toEqual(['react_native_post_install', 'raise_deployment_targets']);
+});
+
 it("compiles the iOS class that provides the app's native module", () => {
   const [moduleName] = findMatches('src/native/specs/NativeSystemServices.ts', /<Spec>\('(\w+)'/g);
   const {codegenConfig} = JSON.parse(readFileSync('package.json', 'utf8'));
