@@ -20,11 +20,15 @@ const REQUEST: NotificationRequest = {
   date: new Date('2100-01-11T07:00:00Z'),
 };
 
-const loadNotifier = async (os: 'ios' | 'android', {alarm = 1, authorizationStatus = 1} = {}) => {
+const loadNotifier = async (
+  os: 'ios' | 'android',
+  {alarm = 1, authorizationStatus = 1, apiLevel = 35} = {},
+) => {
   const listeners: Record<string, (event: unknown) => void> = {};
   const headlessTasks: Record<string, () => (event: unknown) => Promise<void>> = {};
   const nativeModule = {
-    ANDROID_API_LEVEL: 35,
+    ANDROID_API_LEVEL: apiLevel,
+    openNotificationSettings: jest.fn(),
     createChannel: jest.fn(async () => {}),
     setNotificationCategories: jest.fn(),
     createTriggerNotification: jest.fn().mockResolvedValue(undefined),
@@ -38,9 +42,15 @@ const loadNotifier = async (os: 'ios' | 'android', {alarm = 1, authorizationStat
     getPowerManagerInfo: async () => ({activity: 'PowerManagerActivity'}),
   };
   const openAppSettings = jest.fn();
+  const permissions = {
+    PERMISSIONS: {POST_NOTIFICATIONS: 'android.permission.POST_NOTIFICATIONS'},
+    check: jest.fn(async () => false),
+    request: jest.fn(),
+  };
   jest.resetModules();
   jest.doMock('react-native', () => ({
-    Platform: {OS: os},
+    Platform: {OS: os, Version: apiLevel},
+    PermissionsAndroid: permissions,
     Linking: {openSettings: openAppSettings},
     NativeModules: {NotifeeApiModule: nativeModule},
     AppRegistry: {registerHeadlessTask: (name, getTask) => (headlessTasks[name] = getTask)},
@@ -66,6 +76,7 @@ const loadNotifier = async (os: 'ios' | 'android', {alarm = 1, authorizationStat
     trigger,
     handleEvent,
     openAppSettings,
+    permissions,
     library: require('@notifee/react-native'),
     emitInForeground: (type: number, id?: string) => listeners[EVENT_NAME](buildEvent(type, id)),
     emitInBackground: (type: number, id?: string) =>
@@ -164,6 +175,41 @@ describe('on Android', () => {
       hasPowerManager: true,
     });
   });
+});
+
+describe("opening Android's notification settings", () => {
+  it.each([
+    {promptResult: 'granted', expectedCount: 0},
+    {promptResult: 'denied', expectedCount: 0},
+    {promptResult: 'never_ask_again', expectedCount: 1},
+  ])(
+    'opens them $expectedCount times when the prompt returns $promptResult',
+    async ({promptResult, expectedCount}) => {
+      const {notifier, nativeModule, permissions} = await loadNotifier('android');
+      permissions.request.mockResolvedValue(promptResult);
+
+      await notifier.openSettings('notifications');
+
+      expect(permissions.request).toHaveBeenCalledWith('android.permission.POST_NOTIFICATIONS');
+      expect(nativeModule.openNotificationSettings).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it.each([
+    {apiLevel: 32, isGranted: false},
+    {apiLevel: 33, isGranted: true},
+  ])(
+    'skips the prompt on API $apiLevel when isGranted is $isGranted',
+    async ({apiLevel, isGranted}) => {
+      const {notifier, nativeModule, permissions} = await loadNotifier('android', {apiLevel});
+      permissions.check.mockResolvedValue(isGranted);
+
+      await notifier.openSettings('notifications');
+
+      expect(permissions.request).not.toHaveBeenCalled();
+      expect(nativeModule.openNotificationSettings).toHaveBeenCalled();
+    },
+  );
 });
 
 describe('on iOS', () => {

@@ -6,7 +6,7 @@ import notifee, {
   type NotificationSettings,
   TriggerType,
 } from '@notifee/react-native';
-import {Linking, Platform} from 'react-native';
+import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
 import type {
   NotificationLabels,
@@ -28,6 +28,8 @@ import {
 const IOS_CAPACITY = 64;
 const ANDROID_CAPACITY = 400;
 
+const NOTIFICATION_PROMPT_API_LEVEL = 33;
+
 const PERMISSIONS: Record<AuthorizationStatus, NotificationPermissionStatus['notifications']> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
   [AuthorizationStatus.DENIED]: 'denied',
@@ -35,10 +37,27 @@ const PERMISSIONS: Record<AuthorizationStatus, NotificationPermissionStatus['not
   [AuthorizationStatus.PROVISIONAL]: 'granted',
 };
 
+/**
+ * Android 13 and later report "never asked" as denied, as on a restored phone. The prompt
+ * therefore comes first, and the settings open only when the system no longer shows it.
+ */
+const openAndroidNotificationSettings = async (): Promise<void> => {
+  const {POST_NOTIFICATIONS} = PermissionsAndroid.PERMISSIONS;
+  const isPermissionMissing =
+    Number(Platform.Version) >= NOTIFICATION_PROMPT_API_LEVEL &&
+    !(await PermissionsAndroid.check(POST_NOTIFICATIONS));
+  const isPromptAnswered =
+    isPermissionMissing &&
+    (await PermissionsAndroid.request(POST_NOTIFICATIONS)) !== 'never_ask_again';
+  if (!isPromptAnswered) {
+    await notifee.openNotificationSettings();
+  }
+};
+
 const SETTINGS_OPENERS: Record<NotificationSettingsPage, () => Promise<void>> = {
   // `openNotificationSettings` does nothing on iOS.
   notifications: () =>
-    Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(),
+    Platform.OS === 'ios' ? Linking.openSettings() : openAndroidNotificationSettings(),
   exactAlarms: () => notifee.openAlarmPermissionSettings(),
   battery: () => notifee.openBatteryOptimizationSettings(),
   powerManager: () => notifee.openPowerManagerSettings(),

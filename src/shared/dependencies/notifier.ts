@@ -48,6 +48,7 @@ export type Notifier = {
   listDisplayedNotifications: () => Promise<NotificationContent[]>;
   getPermissionStatus: () => Promise<NotificationPermissionStatus>;
   requestPermission: () => Promise<void>;
+  /** For `notifications`, Android shows the permission prompt instead while it still can. */
   openSettings: (page: NotificationSettingsPage) => Promise<void>;
   /** Returns the event that launched the app, once. */
   getLaunchEvent: () => Promise<NotificationEvent | null>;
