@@ -1,7 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
-import {render, renderHook, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Platform} from 'react-native';
+import {act, render, renderHook, screen, waitFor} from '@testing-library/react-native';
+import {AppState, PixelRatio, Platform} from 'react-native';
 
 import {createDateTimePicker} from '../../src/native/views/dateTime/dateTimePicker';
 import {createMapView} from '../../src/native/views/map/createMapView';
@@ -38,7 +38,10 @@ jest.mock('../../src/native/specs/NativeSystemServices', () => ({}));
 
 const getProps = (type: string) => screen.UNSAFE_getByType(type).props;
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
 
 describe('MapView', () => {
   const PROPS = {
@@ -52,9 +55,11 @@ describe('MapView', () => {
     onLoadError: jest.fn(),
   };
 
+  const setCamera = jest.fn();
+
   const renderMap = async () => {
     const MapView = createMapView('pk.token');
-    render(<MapView {...PROPS} />);
+    render(<MapView {...PROPS} />, {createNodeMock: () => ({setCamera})});
     await waitFor(() => getProps('MapView'));
     return MapView;
   };
@@ -101,6 +106,38 @@ describe('MapView', () => {
     expect(PROPS.onSelectMarker).toHaveBeenCalledWith('ph1');
   });
 
+  it.each([
+    {os: 'android', size: 132},
+    {os: 'ios', size: 44},
+  ])('passes a hitbox of $size on $os at a pixel ratio of 3', async ({os, size}) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+    await renderMap();
+
+    expect(getProps('ShapeSource').hitbox).toEqual({width: size, height: size});
+  });
+
+  it('sets the camera again on Android when the first style has loaded', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderMap();
+
+    getProps('MapView').onDidFinishLoadingStyle();
+
+    expect(setCamera.mock.calls).toMatchObject([[{centerCoordinate: [13.4, 52.5], zoomLevel: 12}]]);
+  });
+
+  it('keeps the camera on Android when a second style loads', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderMap();
+    getProps('MapView').onDidFinishLoadingStyle();
+    setCamera.mockClear();
+
+    getProps('MapView').onDidFinishLoadingStyle();
+
+    expect(setCamera).not.toHaveBeenCalled();
+  });
+
   it('does not move the camera when the centre keeps its value', async () => {
     const MapView = await renderMap();
     const {centerCoordinate} = getProps('MapCamera');
@@ -121,14 +158,36 @@ describe('BarcodeScanner', () => {
     expect(onScan.mock.calls).toEqual([['-12345678']]);
   });
 
-  it('decodes bytes that are not UTF-8 as Latin-1 on Android', () => {
-    const onScan = jest.fn();
-    const {result} = renderHook(() => useAndroidScannerOutput({onScan, onError: jest.fn()}));
+  it.each([undefined, 'Unknown encoding'])(
+    'decodes the bytes as Latin-1 on Android when rawValue is %p',
+    rawValue => {
+      const onScan = jest.fn();
+      const {result} = renderHook(() => useAndroidScannerOutput({onScan, onError: jest.fn()}));
 
-    result.current.onBarcodeScanned([{rawBytes: Uint8Array.of(0x4a, 0xf6, 0x72, 0x67).buffer}]);
+      result.current.onBarcodeScanned([
+        {rawValue, rawBytes: Uint8Array.of(0x4a, 0xf6, 0x72, 0x67).buffer},
+      ]);
 
-    expect(onScan.mock.calls).toEqual([['Jörg']]);
-  });
+      expect(onScan.mock.calls).toEqual([['Jörg']]);
+    },
+  );
+
+  it.each([
+    {maxZoom: 10, expectedZoom: 2},
+    {maxZoom: 1.5, expectedZoom: 1.5},
+  ])(
+    'starts at a zoom of $expectedZoom when the maximum is $maxZoom',
+    ({maxZoom, expectedZoom}) => {
+      const controller = {maxZoom, setZoom: jest.fn(async () => {}), setTorchMode: async () => {}};
+      render(<BarcodeScanner isActive isTorchOn={false} onScan={jest.fn()} onError={jest.fn()} />, {
+        createNodeMock: () => ({controller}),
+      });
+
+      act(() => getProps('Camera').onStarted());
+
+      expect(controller.setZoom.mock.calls).toEqual([[expectedZoom]]);
+    },
+  );
 });
 
 describe('WebContent', () => {

@@ -18,14 +18,17 @@ export type MapViewProps = {
   /** Receives null for a tap beside the markers. */
   onSelectMarker?: (id: string | null) => void;
   onLoad: () => void;
-  /** Called when there is no access token or tiles fail to load. May repeat, also after `onLoad`. */
+  /**
+   * Called when there is no access token and, on iOS only, when tiles fail to load, so callers
+   * need a timeout. May repeat, also after `onLoad`.
+   */
   onLoadError: () => void;
 };
 
 export type BarcodeScannerProps = {
   isActive: boolean;
   isTorchOn: boolean;
-  /** Repeats while a code is in view. Bytes that are not UTF-8 arrive decoded as Latin-1. */
+  /** Repeats while a code is in view. Medication plans and pack codes are Latin-1. */
   onScan: (text: string) => void;
   onError: () => void;
 };

@@ -1,6 +1,6 @@
 import {Camera, CircleLayer, MapView, ShapeSource} from '@rnmapbox/maps';
 import {type ComponentRef, type ReactElement, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import type {MapViewProps} from '../../../shared/dependencies/views';
@@ -35,6 +35,16 @@ export const MapboxMap = ({
   // `Camera` moves whenever the array's identity changes, which would undo the user's panning.
   const centerCoordinate = useMemo(() => [center.lon, center.lat], [center.lon, center.lat]);
   const [initialCamera] = useState({centerCoordinate, zoomLevel});
+  const hasLoadedStyleRef = useRef(false);
+
+  // On Android, a camera set before the first style has loaded can end at latitude 0
+  // (rnmapbox/maps#4273). A later style is a change of theme, which keeps the user's panning.
+  const restoreOpeningCamera = (): void => {
+    if (Platform.OS === 'android' && !hasLoadedStyleRef.current) {
+      hasLoadedStyleRef.current = true;
+      cameraRef.current?.setCamera({centerCoordinate, zoomLevel, animationMode: 'none'});
+    }
+  };
 
   return (
     <MapView
@@ -49,6 +59,7 @@ export const MapboxMap = ({
       pitchEnabled={false}
       scaleBarEnabled={false}
       onPress={() => onSelectMarker?.(null)}
+      onDidFinishLoadingStyle={restoreOpeningCamera}
       onDidFinishLoadingMap={onLoad}
       onMapLoadingError={onLoadError}>
       <Camera

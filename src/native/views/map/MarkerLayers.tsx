@@ -1,11 +1,19 @@
 import {CircleLayer, ShapeSource, SymbolLayer} from '@rnmapbox/maps';
 import {type ReactElement, useMemo, useRef} from 'react';
+import {PixelRatio, Platform} from 'react-native';
 
 import type {MapMarker} from '../../../shared/dependencies/views';
 import type {Colors} from '../../../shared/theme/colors';
+import {MIN_TARGET_SIZE} from '../../../shared/theme/metrics';
 
 const IS_CLUSTER = ['has', 'point_count'] as const;
 const IS_MARKER = ['!', IS_CLUSTER] as const;
+
+// @rnmapbox/maps 10.3.5 reads the hitbox as physical pixels on Android (rnmapbox/maps#4285).
+const getHitbox = (): {width: number; height: number} => {
+  const size = MIN_TARGET_SIZE * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+  return {width: size, height: size};
+};
 
 const toFeatureCollection = (markers: MapMarker[]): GeoJSON.FeatureCollection => ({
   type: 'FeatureCollection',
@@ -52,6 +60,7 @@ export const MarkerLayers = ({
       cluster
       clusterRadius={36}
       clusterMaxZoomLevel={14}
+      hitbox={getHitbox()}
       onPress={({features}) => selectFeature(features[0])}>
       <CircleLayer
         id="clusterCircles"

@@ -16,17 +16,18 @@ const BARCODE_FORMATS: TargetBarcodeFormat[] = [
   'code-39',
 ];
 
+const decodeLatin1 = (bytes: ArrayBuffer): string => strFromU8(new Uint8Array(bytes), true);
+
 export const useScannerOutput = ({onScan, onError}: ScannerCallbacks): CameraOutput =>
   useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     // The DataMatrix of a pack is too small for the preview's resolution.
     outputResolution: 'full',
     onBarcodeScanned: barcodes => {
-      for (const {rawValue, rawBytes} of barcodes) {
-        // ML Kit gives no `rawValue` for bytes that are not UTF-8.
-        const text = rawValue ?? (rawBytes && strFromU8(new Uint8Array(rawBytes), true));
-        if (text) {
-          onScan(text);
+      // For bytes that are not UTF-8, ML Kit's `rawValue` is absent or an error text.
+      for (const {rawBytes} of barcodes) {
+        if (rawBytes) {
+          onScan(decodeLatin1(rawBytes));
         }
       }
     },
