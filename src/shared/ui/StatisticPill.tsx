@@ -26,9 +26,15 @@ export const StatisticPill = ({
       accessible
       aria-label={`${label}: ${spokenValue}`}
       style={[styles.pill, {backgroundColor: colors.surfaceMuted}]}>
-      <View
-        style={[styles.progress, {width: `${progress * 100}%`, backgroundColor: colors.accentTint}]}
-      />
+      {/* Yoga would resolve the percentage against the pill's width without its padding. */}
+      <View style={StyleSheet.absoluteFill}>
+        <View
+          style={[
+            styles.progress,
+            {width: `${progress * 100}%`, backgroundColor: colors.accentTint},
+          ]}
+        />
+      </View>
       <AppText variant="metadata">{label}</AppText>
       <AppText variant="figure" color="accent">
         {value}
@@ -54,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  progress: {position: 'absolute', top: 0, bottom: 0, left: 0},
+  progress: {flex: 1},
 });
