@@ -10,13 +10,22 @@ import {
   type Platform,
   toModulePaths,
 } from './bundleChecks';
+import {checkLaunch} from './launcher/launchCheck';
+import {readReleaseBundle} from './launcher/releaseBundle';
 
 const PLATFORMS: Platform[] = ['ios', 'android'];
 const PROJECT_DIRECTORY = resolve(__dirname, '..');
 const PACKAGES_DIRECTORY = join(PROJECT_DIRECTORY, 'node_modules');
 
-// These bundles are checked and never installed, so they need no real server.
-const PLACEHOLDER_API_URL = 'https://api.example.com';
+// These bundles are checked and never installed, so they need no real server or publisher.
+const PLACEHOLDER_SETTINGS = {
+  API_URL: 'https://api.example.com',
+  PUBLISHER_NAME: 'placeholder',
+  PUBLISHER_ADDRESS: 'placeholder',
+  PUBLISHER_EMAIL: 'placeholder@example.com',
+  PUBLISHER_PHONE: '000000',
+  PRIVACY_EMAIL: 'placeholder@example.com',
+};
 
 // hermes-compiler ships no binary for other systems, such as Linux on Arm.
 const HERMESC_PATHS: Partial<Record<string, string>> = {
@@ -29,7 +38,7 @@ const HERMESC_PATHS: Partial<Record<string, string>> = {
 const runCommand = (command: string, commandArguments: string[]): string => {
   const {status, stdout, stderr, error} = spawnSync(command, commandArguments, {
     cwd: PROJECT_DIRECTORY,
-    env: {API_URL: PLACEHOLDER_API_URL, ...process.env},
+    env: {...PLACEHOLDER_SETTINGS, ...process.env},
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
@@ -79,7 +88,10 @@ const isNativeLibrary = (packageName: string): boolean =>
   packageName !== 'react-native' &&
   readdirSync(join(PACKAGES_DIRECTORY, packageName)).some(name => name.endsWith('.podspec'));
 
-const checkPlatform = (platform: Platform, autolinkingConfig: AutolinkingConfig): void => {
+const checkPlatform = async (
+  platform: Platform,
+  autolinkingConfig: AutolinkingConfig,
+): Promise<void> => {
   const outputDirectory = join(PROJECT_DIRECTORY, 'build', platform);
   const bundlePath = join(outputDirectory, 'index.bundle');
   rmSync(outputDirectory, {recursive: true, force: true});
@@ -98,7 +110,16 @@ const checkPlatform = (platform: Platform, autolinkingConfig: AutolinkingConfig)
 
   runReactNative('codegen', {platform, outputPath: join(outputDirectory, 'codegen')});
   console.log('  Codegen      passed');
+
+  await checkLaunch(readReleaseBundle(platform));
+  console.log('  Launch       onboarding, a restart and each tab');
 };
 
-const autolinkingConfig: AutolinkingConfig = JSON.parse(runReactNative('config'));
-PLATFORMS.forEach(platform => checkPlatform(platform, autolinkingConfig));
+const checkPlatforms = async (): Promise<void> => {
+  const autolinkingConfig: AutolinkingConfig = JSON.parse(runReactNative('config'));
+  for (const platform of PLATFORMS) {
+    await checkPlatform(platform, autolinkingConfig);
+  }
+};
+
+void checkPlatforms();

@@ -8,6 +8,7 @@ export type AutolinkingConfig = {
 };
 
 const DEVELOPMENT_MODULE = /^(dev|test)\/|(^|\/)node_modules\/(react-native-web|sql\.js)\//;
+const DEFERRED_MODULE = /node_modules\/(victory|@cantoo\/|react-native-quick-crypto)/;
 
 /** Converts the `sources` of a source map to paths from the project root, with forward slashes. */
 export const toModulePaths = (sources: string[], projectDirectory: string): string[] =>
@@ -21,6 +22,14 @@ export const assertNoDevelopmentModules = (modulePaths: string[]): void => {
     throw new Error(
       `A release bundle must not contain development modules, found ${developmentPaths.join(', ')}`,
     );
+  }
+};
+
+/** The chart, PDF and cryptography packages are slow to evaluate, so they load on first use. */
+export const assertNoDeferredModules = (evaluatedPaths: string[]): void => {
+  const deferredPath = evaluatedPaths.find(path => DEFERRED_MODULE.test(path));
+  if (deferredPath) {
+    throw new Error(`Startup and the tabs must not evaluate ${deferredPath}`);
   }
 };
 

@@ -1,4 +1,5 @@
 import {
+  assertNoDeferredModules,
   assertNoDevelopmentModules,
   assertPackagesLinked,
   listPackageNames,
@@ -43,4 +44,10 @@ it('refuses a native library only on the platform where it is not linked', () =>
 
   expect(() => assertPackagesLinked(['scanner'], config, 'ios')).toThrow('scanner');
   expect(() => assertPackagesLinked(['scanner'], config, 'android')).not.toThrow();
+});
+
+it('refuses a launch that evaluates the chart package', () => {
+  const paths = ['index.js', 'node_modules/victory-core/es/index.js'];
+
+  expect(() => assertNoDeferredModules(paths)).toThrow('victory-core');
 });

@@ -1,7 +1,7 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {Script} from 'node:vm';
 
-import {type Platform, toModulePaths} from '../../../scripts/bundleChecks';
+import {type Platform, toModulePaths} from '../bundleChecks';
 
 export type BundledModule = {path: string; byteCount: number};
 

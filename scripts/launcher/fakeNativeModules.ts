@@ -1,7 +1,8 @@
 import {randomBytes} from 'node:crypto';
+import {basename} from 'node:path';
 
-import type {SqliteConnection, SqlValue} from '../../../src/shared/dependencies/sqliteDriver';
-import {openNativeConnection} from '../../support/nativeSqlite';
+import type {SqliteConnection, SqlValue} from '../../src/shared/dependencies/sqliteDriver';
+import {openNativeConnection} from './nativeSqlite';
 
 /** The open databases by file name. An app restarts with its records when it gets the same object. */
 export type DatabaseFiles = Record<string, SqliteConnection>;
@@ -27,12 +28,30 @@ const createSqliteModule = (databaseFiles: DatabaseFiles): object => ({
     databaseFiles[name] ??= openNativeConnection();
     setImmediate(onSuccess);
   },
+  close: (_options: object, onSuccess: Callback) => setImmediate(onSuccess),
   backgroundExecuteSqlBatch: async ({dbargs, executes}: SqlBatch, onSuccess: Callback) => {
     const results = executes.map(async ({sql, params}) => {
       const {rows, changedRowCount} = await databaseFiles[dbargs.dbname].executeSql(sql, params);
       return {type: 'success', result: {rows, rowsAffected: changedRowCount}};
     });
     setImmediate(onSuccess, await Promise.all(results));
+  },
+});
+
+/** The databases are the only files. */
+const createFileSystemModule = (databaseFiles: DatabaseFiles): object => ({
+  ...createConstantsModule({
+    CachesDirectoryPath: '/app/cache',
+    DocumentDirectoryPath: '/app/files',
+    LibraryDirectoryPath: '/app/Library',
+  }),
+  exists: async (path: string) => basename(path) in databaseFiles,
+  unlink: async (path: string) => {
+    delete databaseFiles[basename(path)];
+  },
+  moveFile: async (sourcePath: string, targetPath: string) => {
+    databaseFiles[basename(targetPath)] = databaseFiles[basename(sourcePath)];
+    delete databaseFiles[basename(sourcePath)];
   },
 });
 
@@ -54,6 +73,7 @@ export const createFakeNativeModules = (databaseFiles: DatabaseFiles): object =>
       Version: 36,
       reactNativeVersion: {major: 0, minor: 86, patch: 0},
     }),
+    ReactNativeFs: createFileSystemModule(databaseFiles),
     RNCGeolocation: {
       getCurrentPosition: (_options: object, _onSuccess: Callback, onFailure: Callback) =>
         setImmediate(onFailure, {code: PERMISSION_DENIED_CODE}),

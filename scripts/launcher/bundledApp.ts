@@ -1,13 +1,15 @@
 import {EventEmitter, once} from 'node:events';
+import {setTimeout as waitForDelay} from 'node:timers/promises';
 import type {Context} from 'node:vm';
 
-import {name as appName} from '../../../app.json';
+import {name as appName} from '../../app.json';
 import {createFakeNativeModules, type DatabaseFiles} from './fakeNativeModules';
 import {createFakeUiManager, type FakeUiManager, type NativeView} from './fakeUiManager';
 import {createPhoneContext} from './phoneContext';
 import type {BundledModule, ReleaseBundle} from './releaseBundle';
 
 const COMMIT_TIMEOUT_MS = 20_000;
+const IDLE_PERIOD_MS = 200;
 
 type ModuleFactory = (...parameters: unknown[]) => void;
 type DefineModule = (factory: ModuleFactory, ...parameters: unknown[]) => void;
@@ -15,7 +17,9 @@ type DefineModule = (factory: ModuleFactory, ...parameters: unknown[]) => void;
 export type BundledApp = Pick<FakeUiManager, 'dispatchEvent'> & {
   evaluatedModules: BundledModule[];
   /** Waits for the commit of a view that has all of `expectedProps`. */
-  findView: (expectedProps: Record<string, string>) => Promise<NativeView>;
+  findView: (expectedProps: Record<string, string | RegExp>) => Promise<NativeView>;
+  /** Waits until React stops committing, so that the results of queries have been rendered. */
+  waitUntilIdle: () => Promise<void>;
   stopTimers: () => void;
 };
 
@@ -47,7 +51,11 @@ export const launchBundledApp = (
   databaseFiles: DatabaseFiles,
 ): BundledApp => {
   const commits = new EventEmitter();
-  const uiManager = createFakeUiManager(() => commits.emit('commit'));
+  let commitCount = 0;
+  const uiManager = createFakeUiManager(() => {
+    commitCount++;
+    commits.emit('commit');
+  });
   const stopController = new AbortController();
   const context = Object.assign(createPhoneContext(stopController.signal), {
     nativeModuleProxy: createFakeNativeModules(databaseFiles),
@@ -68,7 +76,9 @@ export const launchBundledApp = (
       );
     }, COMMIT_TIMEOUT_MS);
     const hasExpectedProps = ({props}: NativeView): boolean =>
-      Object.entries(expectedProps).every(([name, value]) => props[name] === value);
+      Object.entries(expectedProps).every(([name, value]) =>
+        value instanceof RegExp ? value.test(String(props[name])) : props[name] === value,
+      );
     let view = uiManager.listViews().find(hasExpectedProps);
     while (!view) {
       await once(commits, 'commit');
@@ -78,9 +88,18 @@ export const launchBundledApp = (
     return view;
   };
 
+  const waitUntilIdle = async (): Promise<void> => {
+    let previousCommitCount;
+    while (previousCommitCount !== commitCount) {
+      previousCommitCount = commitCount;
+      await waitForDelay(IDLE_PERIOD_MS);
+    }
+  };
+
   return {
     evaluatedModules,
     findView,
+    waitUntilIdle,
     dispatchEvent: uiManager.dispatchEvent,
     stopTimers: () => stopController.abort(),
   };
