@@ -11,6 +11,7 @@ type DeviceServices = Pick<
   | 'locale'
   | 'networkState'
   | 'screenReader'
+  | 'systemAppearance'
   | 'urlLauncher'
 >;
 
@@ -55,6 +56,7 @@ export const createDeviceServices = ({
       announceText: text => updateState({announcements: [...getState().announcements, text]}),
       moveFocus: () => {},
     },
+    systemAppearance: {setColorScheme: () => {}},
     urlLauncher: {
       openUrl,
       openDirections: ({lat, lon}) => openUrl(`geo:${lat},${lon}`),

@@ -7,6 +7,7 @@ import {createDeviceServices} from './deviceServices';
 import {createFileServices, type FileServiceOptions} from './fileServices';
 import {createHttpOptions} from './httpOptions';
 import {createNotifier, type StandInNotifier} from './notifier';
+import {SAMPLE_PUBLISHER} from './publisher';
 import {createSecurityServices} from './securityServices';
 import {createSqliteDriver} from './sqliteDriver';
 
@@ -26,5 +27,6 @@ export const createStandIns = (device: Device, options: StandInOptions): StandIn
   ...createSecurityServices(device),
   httpOptions: createHttpOptions(device, options.httpOptions),
   notifier: createNotifier(device),
+  publisher: SAMPLE_PUBLISHER,
   sqliteDriver: createSqliteDriver(device, options.sqlJs),
 });

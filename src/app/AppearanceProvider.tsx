@@ -12,7 +12,7 @@ import {ColorSchemeContext} from '../shared/theme/ThemeContext';
 /** Applies the language and theme settings, which follow the phone by default. */
 export const AppearanceProvider = ({children}: PropsWithChildren): ReactElement => {
   const {i18n} = useTranslation();
-  const {locale} = useDependencies();
+  const {locale, systemAppearance} = useDependencies();
   const language = resolveLanguage(useSetting(LANGUAGE_SETTING), locale);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useSetting(THEME_SETTING);
@@ -23,6 +23,10 @@ export const AppearanceProvider = ({children}: PropsWithChildren): ReactElement 
       void i18n.changeLanguage(language);
     }
   }, [i18n, language]);
+
+  useEffect(() => {
+    systemAppearance.setColorScheme(theme);
+  }, [systemAppearance, theme]);
 
   return (
     <ColorSchemeContext value={colorScheme}>

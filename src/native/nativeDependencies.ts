@@ -8,6 +8,7 @@ import {geolocation} from './device/geolocation';
 import {locale} from './device/locale';
 import {createNetworkState} from './device/networkState';
 import {screenReader} from './device/screenReader';
+import {systemAppearance} from './device/systemAppearance';
 import {urlLauncher} from './device/urlLauncher';
 import {documentPicker} from './files/documentPicker';
 import {fileSharing} from './files/fileSharing';
@@ -15,6 +16,7 @@ import {fileStorage} from './files/fileStorage';
 import {photoPicker} from './files/photoPicker';
 import {createHttpOptions} from './httpOptions';
 import {createNotifier} from './notifications/notifier';
+import {publisher} from './publisher';
 import {deviceAuthentication} from './security/deviceAuthentication';
 import {createEncryption} from './security/encryption';
 import {secureStorage} from './security/secureStorage';
@@ -41,9 +43,11 @@ export const createNativeDependencies = (): Dependencies => ({
   networkState: createNetworkState(),
   notifier: createNotifier(),
   photoPicker,
+  publisher,
   screenReader,
   secureStorage,
   sqliteDriver,
+  systemAppearance,
   urlLauncher,
 
   BarcodeScanner,

@@ -4,6 +4,7 @@ import NativeGeolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import {
   AccessibilityInfo,
+  Appearance,
   AppState,
   Linking,
   NativeModules,
@@ -20,6 +21,7 @@ import {geolocation} from '../../src/native/device/geolocation';
 import {locale} from '../../src/native/device/locale';
 import {createNetworkState} from '../../src/native/device/networkState';
 import {screenReader} from '../../src/native/device/screenReader';
+import {systemAppearance} from '../../src/native/device/systemAppearance';
 import {urlLauncher} from '../../src/native/device/urlLauncher';
 import {createHttpOptions} from '../../src/native/httpOptions';
 import {deviceAuthentication} from '../../src/native/security/deviceAuthentication';
@@ -127,6 +129,20 @@ describe('device services', () => {
   it("lists the languages in the user's order", () => {
     expect(locale.listLanguageCodes()).toEqual(['tr', 'de']);
   });
+
+  it.each([
+    {theme: 'dark', expectedScheme: 'dark'},
+    {theme: 'system', expectedScheme: 'unspecified'},
+  ] as const)(
+    'sets the native scheme $expectedScheme for the theme $theme',
+    ({theme, expectedScheme}) => {
+      const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+      systemAppearance.setColorScheme(theme);
+
+      expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
+    },
+  );
 
   it('queues an announcement behind the current speech', () => {
     screenReader.announceText('Saved');

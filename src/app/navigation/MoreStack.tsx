@@ -6,6 +6,7 @@ import {AppLockSettingsScreen} from '../../screens/appLock/AppLockSettingsScreen
 import {BackupInformationScreen} from '../../screens/backup/BackupInformationScreen';
 import {AboutScreen} from '../../screens/legal/AboutScreen';
 import {DataSourcesScreen} from '../../screens/legal/DataSourcesScreen';
+import {LegalNoticeScreen} from '../../screens/legal/LegalNoticeScreen';
 import {LicencesScreen} from '../../screens/legal/LicencesScreen';
 import {LicenceTextScreen} from '../../screens/legal/LicenceTextScreen';
 import {PrivacyScreen} from '../../screens/legal/PrivacyScreen';
@@ -23,6 +24,7 @@ export const MoreStack = (): ReactElement => (
     <Stack.Screen name="AppLockSettings" getComponent={() => AppLockSettingsScreen} />
     <Stack.Screen name="BackupInformation" getComponent={() => BackupInformationScreen} />
     <Stack.Screen name="About" getComponent={() => AboutScreen} />
+    <Stack.Screen name="LegalNotice" getComponent={() => LegalNoticeScreen} />
     <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
     <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
     <Stack.Screen name="DataSources" getComponent={() => DataSourcesScreen} />

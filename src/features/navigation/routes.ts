@@ -48,6 +48,7 @@ export type MoreStackParams = {
   AppLockSettings: undefined;
   BackupInformation: undefined;
   About: undefined;
+  LegalNotice: undefined;
   Terms: undefined;
   Privacy: undefined;
   DataSources: undefined;

@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
 import Library from 'lucide-react-native/icons/library';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,6 +19,7 @@ import {LANGUAGE_SETTING, THEME_SETTING} from '../../features/core/settings/appe
 import {useSaveSetting, useSetting} from '../../features/core/settings/useSetting';
 import {useDataDeletion} from '../../features/dataDeletion/useDataDeletion';
 import type {TabScreenProps} from '../../features/navigation/routes';
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {Button} from '../../shared/ui/buttons/Button';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
@@ -27,6 +29,7 @@ import {ChoiceRow} from '../../widgets/settings/ChoiceRow';
 
 const INFORMATION_ROWS = [
   {route: 'About', icon: Info, titleKey: 'legal:about.title'},
+  {route: 'LegalNotice', icon: Scale, titleKey: 'legal:notice.title'},
   {route: 'Privacy', icon: ShieldCheck, titleKey: 'legal:privacy.title'},
   {route: 'Terms', icon: FileText, titleKey: 'legal:terms.title'},
   {route: 'DataSources', icon: Library, titleKey: 'legal:sources.title'},
@@ -41,6 +44,10 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
   const theme = useSetting(THEME_SETTING);
   const saveTheme = useSaveSetting(THEME_SETTING);
   const {requestDeletion, isDeleting} = useDataDeletion();
+  const {publisher} = useDependencies();
+  const informationRows = INFORMATION_ROWS.filter(
+    ({route}) => route !== 'LegalNotice' || publisher,
+  );
 
   return (
     <ScrollScreen title={t('common:tabs.MoreTab')} isTabRoot>
@@ -91,7 +98,7 @@ export const MoreScreen = ({navigation}: TabScreenProps<'More'>): ReactElement =
       </RowGroup>
       <SectionHeading title={t('sections.information')} />
       <RowGroup>
-        {INFORMATION_ROWS.map(({route, icon, titleKey}) => (
+        {informationRows.map(({route, icon, titleKey}) => (
           <ActionRow
             key={route}
             icon={icon}

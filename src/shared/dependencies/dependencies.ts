@@ -7,6 +7,7 @@ import type {
   Locale,
   NetworkState,
   ScreenReader,
+  SystemAppearance,
   UrlLauncher,
 } from './deviceServices';
 import type {
@@ -27,6 +28,18 @@ export type HttpOptions = {
   adapter?: AxiosAdapter;
 };
 
+/** The details of the legal notice and the privacy contact. */
+export type Publisher = {
+  name: string;
+  address: string;
+  email: string;
+  phone: string;
+  privacyEmail: string;
+  representative?: string;
+  register?: string;
+  vatId?: string;
+};
+
 /** Everything that the app needs from the phone. The entry point creates it. */
 export type Dependencies = Views & {
   appLifecycle: AppLifecycle;
@@ -43,8 +56,11 @@ export type Dependencies = Views & {
   networkState: NetworkState;
   notifier: Notifier;
   photoPicker: PhotoPicker;
+  /** Null only in a debug build without these settings. */
+  publisher: Publisher | null;
   screenReader: ScreenReader;
   secureStorage: SecureStorage;
   sqliteDriver: SqliteDriver;
+  systemAppearance: SystemAppearance;
   urlLauncher: UrlLauncher;
 };

@@ -1,5 +1,7 @@
 import type {View} from 'react-native';
 
+import type {ColorScheme} from '../theme/colors';
+
 export type Unsubscribe = () => void;
 
 export type Clock = {
@@ -17,6 +19,11 @@ export type LifecycleState = 'active' | 'inactive' | 'background';
 export type AppLifecycle = {
   getState: () => LifecycleState;
   subscribeToState: (listener: (state: LifecycleState) => void) => Unsubscribe;
+};
+
+export type SystemAppearance = {
+  /** Sets the scheme of what the system draws for the app: pickers, dialogs and menus. */
+  setColorScheme: (colorScheme: ColorScheme | 'system') => void;
 };
 
 export type Locale = {

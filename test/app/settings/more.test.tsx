@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
@@ -26,7 +26,8 @@ afterEach(() => jest.restoreAllMocks());
 it.each([
   ['Backup', [/Open Apobell once/, /Use a screen lock/, 'Total']],
   ['About Apobell', [/^Version \d/]],
-  ['Privacy', [/first three digits/, /Mapbox receives/, /YouTube/, /ML Kit/]],
+  ['Legal notice', [/Beispiel GmbH.*Musterstraße 1/, 'Erika Mustermann', /HRB/, /^DE0/]],
+  ['Privacy', [/Beispiel GmbH/, /first three digits/, /Mapbox receives/, /YouTube/, /ML Kit/]],
   [
     'Terms of use',
     [
@@ -70,6 +71,25 @@ it('switches the language', async () => {
 
   expect(await screen.findByRole('button', {name: 'Sprache, Deutsch'})).toBeOnTheScreen();
   expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('applies the chosen theme to the native pickers', async () => {
+  const {standIns} = await openMore();
+  const setColorScheme = jest.spyOn(standIns.systemAppearance, 'setColorScheme');
+
+  await pressButton(/^Theme/);
+  await pressControl('radio', 'Dark');
+
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
+});
+
+it('starts an e-mail to the privacy contact', async () => {
+  const {device} = await openMore();
+  await pressButton('Privacy');
+
+  await pressControl('link', /^Privacy contact/);
+
+  expect(device.getState().openedUrls).toEqual(['mailto:datenschutz@example.com']);
 });
 
 it('warns on Android when the backup approaches 25 MB', async () => {
