@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
+import {FORM_CATEGORIES, PRODUCT_DOSE_UNITS} from './dosageForms';
 import {createParameterError, createTextParameter} from './fields';
+import {shortageSchema} from './shortages';
 
 export const PRODUCT_PAGE_SIZE = 20;
 const MAX_PRODUCT_OFFSET = 10_000;
@@ -23,15 +25,22 @@ export const pznPrefixParameterSchema = z.object({
   prefix: z.string().regex(/^\d{3}$/, createParameterError('prefix', '3 digits')),
 });
 
-const productSummarySchema = z.object({
+export const productSummarySchema = z.object({
   /** The 8-digit PZN of a German product. */
   id: z.string(),
   name: z.string(),
+  /** Null unless it is known to be what the pack says. */
   strength: z.string().nullable(),
   form: z.string().nullable(),
   /** As printed on the pack, such as `20 St` or `100 ml`. */
   packSize: z.string().nullable(),
   activeIngredients: z.array(z.string()),
+  /** `activeIngredients` without salts, esters and hydrates. */
+  baseSubstances: z.array(z.string()),
+  formCategory: z.enum(FORM_CATEGORIES).catch('other'),
+  doseUnit: z.enum(PRODUCT_DOSE_UNITS).catch('unit'),
+  /** Equal, and not null, only when substances, strength and form provably agree. */
+  compositionKey: z.string().nullable(),
 });
 
 const productSearchResultSchema = productSummarySchema.extend({
@@ -39,13 +48,9 @@ const productSearchResultSchema = productSummarySchema.extend({
   correctedQuery: z.string().optional(),
 });
 
-const shortageSchema = z.object({
-  startDate: z.iso.date(),
-  expectedEndDate: z.iso.date().nullable(),
-  reason: z.string().nullable(),
-});
-
 export const productSchema = productSummarySchema.extend({
+  /** The register's amounts, which can be those of the free base or of the whole pack. */
+  registerStrength: z.string().nullable(),
   manufacturer: z.string().nullable(),
   barcodes: z.array(z.string()),
   leafletHtml: z.string().nullable(),

@@ -10,6 +10,7 @@ import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
 import {createProductRoutes} from './products/productRoutes';
+import {createShortageRoutes} from './shortages/shortageRoutes';
 import {createSourceRoutes} from './sources/sourceRoutes';
 import {createVaccineRoutes} from './vaccines/vaccineRoutes';
 
@@ -24,6 +25,7 @@ export const createApp = (pool: Pool, logger: Logger): Hono => {
   });
   app.route('/pharmacies', createPharmacyRoutes(pool));
   app.route('/products', createProductRoutes(pool));
+  app.route('/shortages', createShortageRoutes(pool));
   app.route('/vaccines', createVaccineRoutes(pool));
   app.route('/news', createNewsRoutes(pool));
   app.route('/media', createMediaRoutes(pool));

@@ -1,10 +1,21 @@
-export const buildProduct = (overrides = {}) => ({
+import {classifyDosageForm} from '@apobell/contract/dosageForms';
+import {getBaseSubstance} from '@apobell/contract/substances';
+
+export const buildProduct = ({
+  form = 'Filmtablette',
+  activeIngredients = ['Ibuprofen'],
+  ...overrides
+} = {}) => ({
   id: '17000010',
   name: 'Dolorin',
   strength: '400 mg',
-  form: 'Filmtablette',
+  form,
+  ...classifyDosageForm(form ?? ''),
   packSize: '20 St',
-  activeIngredients: ['Ibuprofen'],
+  activeIngredients,
+  baseSubstances: activeIngredients.map(getBaseSubstance),
+  compositionKey: null,
+  registerStrength: null,
   manufacturer: 'Muster Pharma',
   barcodes: [],
   leafletHtml: null,

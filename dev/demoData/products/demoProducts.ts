@@ -1,9 +1,9 @@
 import moment from 'moment';
 import type {Client} from 'pg';
 
-import {sanitiseHtml} from '../../../server/src/html/htmlSanitiser';
 import {saveImage} from '../../../server/src/media/mediaRepository';
 import {getBarcodeKey} from '../../../server/src/products/barcodeKey';
+import {saveDocument} from '../../../server/src/products/productDocuments';
 import {
   type ProductColumn,
   type ProductRecord,
@@ -36,8 +36,8 @@ const createEverydayRecords = async (client: Client): Promise<ProductRecord[]> =
       active_ingredients: [product.substance],
       barcodes: [barcode],
       barcode_keys: [getBarcodeKey(barcode)],
-      leaflet_html: sanitiseHtml(createSampleLeaflet(product)),
-      insert_html: sanitiseHtml(createSampleInsert(product)),
+      leaflet_hash: await saveDocument(client, createSampleLeaflet(product)),
+      insert_hash: await saveDocument(client, createSampleInsert(product)),
       intake_advice: `Beispiel: ${product.advice}`,
       photo_urls: [await saveImage(client, renderPng(drawPackPicture(product)))],
       video_urls: product.shape === 'inhaler' ? [SAMPLE_VIDEO_URL] : null,

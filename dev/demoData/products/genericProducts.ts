@@ -10,7 +10,7 @@ export const MAKERS = ['med', 'pharm', 'vital'].flatMap(suffix =>
   MAKER_STEMS.map(stem => stem + suffix),
 );
 
-/** Each entry is a substance followed by its strengths in milligrams. */
+/** Each entry is a substance followed by its strengths in mg, or µg for `MICROGRAM_SUBSTANCE`. */
 const SUBSTANCES_BY_FORM = {
   Tablette: `
     Acetylsalicylsäure 100 300 500; Aciclovir 200 400 800; Alendronsäure 10 70; Allopurinol 100 300;
@@ -20,7 +20,7 @@ const SUBSTANCES_BY_FORM = {
     Chlortalidon 12,5 25 50; Clozapin 25 50 100; Dexamethason 0,5 4 8; Diazepam 2 5 10;
     Doxazosin 1 2 4; Doxycyclin 100 200; Enalapril 2,5 5 10 20; Ezetimib 10; Flecainid 50 100;
     Folsäure 0,4 5; Furosemid 20 40 125; Glimepirid 1 2 3 4; Hydrochlorothiazid 12,5 25;
-    Lamotrigin 25 50 100 200; Levothyroxin 0,025 0,05 0,075 0,1 0,125; Lisinopril 2,5 5 10 20;
+    Lamotrigin 25 50 100 200; Levothyroxin 25 50 75 100 125; Lisinopril 2,5 5 10 20;
     Loratadin 10; Lorazepam 0,5 1 2,5; Meloxicam 7,5 15; Metamizol 500; Methotrexat 2,5 7,5 10;
     Methylprednisolon 4 8 16; Metoclopramid 10; Metronidazol 400 500; Naproxen 250 500;
     Olanzapin 2,5 5 10 20; Paracetamol 500 1000; Phenprocoumon 3; Pramipexol 0,18 0,35 0,7;
@@ -50,12 +50,14 @@ const SUBSTANCES_BY_FORM = {
   'magensaftresistente Hartkapsel': 'Duloxetin 30 60; Esomeprazol 20 40; Omeprazol 10 20 40',
 };
 
+const MICROGRAM_SUBSTANCE = 'Levothyroxin';
 const PACK_SIZES = ['20 St', '50 St', '100 St'];
 
 const PREPARATIONS = Object.entries(SUBSTANCES_BY_FORM).flatMap(([form, entries]) =>
   entries.split(';').flatMap(entry => {
     const [substance, ...amounts] = entry.trim().split(' ');
-    return amounts.map(amount => ({substance, form, strength: `${amount} mg`}));
+    const unit = substance === MICROGRAM_SUBSTANCE ? 'µg' : 'mg';
+    return amounts.map(amount => ({substance, form, strength: `${amount} ${unit}`}));
   }),
 );
 

@@ -5,20 +5,18 @@ import {queryRows} from '../database/servingPool';
 import {assessDoping, type DopingAssessment} from '../doping/dopingAssessment';
 import {getBarcodeKey} from './barcodeKey';
 
-export const SUMMARY_COLUMNS =
-  'id, name, strength, form, pack_size AS "packSize", active_ingredients AS "activeIngredients"';
+export const SUMMARY_COLUMNS = `id, name, strength, form, pack_size AS "packSize",
+  active_ingredients AS "activeIngredients", base_substances AS "baseSubstances",
+  form_category AS "formCategory", dose_unit AS "doseUnit", composition_key AS "compositionKey"`;
 
 const PRODUCT_COLUMNS = `${SUMMARY_COLUMNS}, manufacturer, barcodes,
+  register_strength AS "registerStrength",
   leaflet_html AS "leafletHtml", insert_html AS "insertHtml", intake_advice AS "intakeAdvice",
   photo_urls AS "photoUrls", video_urls AS "videoUrls",
   (
     SELECT json_build_object(
       'startDate', start_date, 'expectedEndDate', expected_end_date, 'reason', reason)
-    FROM product_shortages
-    WHERE product_id = products.id
-      AND (now() AT TIME ZONE 'Europe/Berlin')::date
-        BETWEEN start_date AND coalesce(expected_end_date, 'infinity')
-    ORDER BY expected_end_date DESC, start_date LIMIT 1
+    FROM current_shortages WHERE product_id = products.id
   ) AS shortage`;
 
 const queryProducts = async (pool: Pool, query: QueryConfig): Promise<Product[]> => {

@@ -1,4 +1,5 @@
 import {type WriteContext, writeInBatches} from '../imports/batchWriter';
+import {saveProductLabels} from './labels/labelWriter';
 import {updateSearchIndex} from './search/searchIndexWriter';
 
 type TextColumn =
@@ -10,8 +11,8 @@ type TextColumn =
   | 'form'
   | 'pack_size'
   | 'manufacturer'
-  | 'leaflet_html'
-  | 'insert_html'
+  | 'leaflet_hash'
+  | 'insert_hash'
   | 'intake_advice';
 
 type ListColumn =
@@ -58,6 +59,12 @@ export const saveProducts = async (
      INSERT INTO changed_products SELECT id FROM changed`,
     records,
   );
+  const {rowCount} = await client.query(
+    'SELECT WHERE EXISTS (TABLE changed_products) OR NOT EXISTS (TABLE product_labels)',
+  );
+  if (rowCount) {
+    await saveProductLabels(context);
+  }
   reportProgress('Updating the search index');
   await client.query('ANALYZE changed_products, product_records');
   await updateSearchIndex(client);

@@ -1,25 +1,23 @@
-import type {Product, ProductSummary} from '@apobell/contract/products';
+import {classifyDosageForm, type FormCategory} from '@apobell/contract/dosageForms';
+import {isStrengthInName, listAmounts} from '@apobell/contract/nameAmounts';
+import type {ProductSummary} from '@apobell/contract/products';
 
 import {parseDecimalInput} from '../../shared/numbers/decimalInput';
-import {getLabelStrength} from '../products/labelStrength';
 import type {StandardDoseUnit} from './medication';
 
-export type ProductPrefill = {name: string; doseUnit: StandardDoseUnit; packAmount: number | null};
-
-/** The first match applies, so an inhaled capsule is a capsule and an injected solution a unit. */
-const UNITS_BY_FORM: [RegExp, StandardDoseUnit][] = [
-  [/tabl|dragee/i, 'tablet'],
-  [/kaps/i, 'capsule'],
-  [/tropf/i, 'drop'],
-  [/pflaster/i, 'patch'],
-  [/zäpfchen|\bsupp/i, 'suppository'],
-  [/injekt|infusion|spritze/i, 'unit'],
-  [/dosierspray|aerosol|inhalierpulver|inhalation\b/i, 'puff'],
-  [/spray/i, 'spray'],
-  [/beutel|granulat/i, 'sachet'],
-  [/lösung|saft|sirup|suspension|emulsion|tinktur/i, 'ml'],
-  [/creme|salbe|gel\b|paste/i, 'g'],
-];
+export type ProductPrefill = {
+  /** Includes `strength`. */
+  name: string;
+  doseUnit: StandardDoseUnit;
+  /** Null when the pack is not measured in the dose unit, such as drops in ml. */
+  packAmount: number | null;
+  substances: string[];
+  strength: string | null;
+  compositionKey: string | null;
+  formCategory: FormCategory;
+  /** Neither the catalogue nor the name gives a strength, so the user must read it off the pack. */
+  isStrengthMissing: boolean;
+};
 
 /** Units of which a pack's piece count is the number of doses. One inhaler holds many puffs. */
 export const PIECE_UNITS: StandardDoseUnit[] = [
@@ -45,32 +43,34 @@ const parsePackAmount = (packSize: string, doseUnit: StandardDoseUnit): number |
   return amount !== null && isInDoseUnit ? Number(multiplier) * amount : null;
 };
 
-const listNumbers = (text: string): string[] => text.replace(/,/g, '.').match(/\d+(\.\d+)?/g) ?? [];
-
 /** Appends the strength unless the name has its numbers: two strengths must not share a name. */
 export const getNameWithStrength = ({
   name,
   strength,
-}: Pick<Product, 'name' | 'strength'>): string =>
-  strength === null || listNumbers(strength).every(number => listNumbers(name).includes(number))
-    ? name
-    : `${name} ${strength}`;
+}: Pick<ProductSummary, 'name' | 'strength'>): string =>
+  !strength || isStrengthInName(name, strength) ? name : `${name} ${strength}`;
 
-export const getMedicationName = (product: ProductSummary): string =>
-  getNameWithStrength({name: product.name, strength: getLabelStrength(product)});
-
-const getFormUnit = (formText: string): StandardDoseUnit =>
-  UNITS_BY_FORM.find(([pattern]) => pattern.test(formText))?.[1] ?? 'unit';
+export const getMedicationName = (product: ProductSummary): string => getNameWithStrength(product);
 
 export const findPieceUnit = (formText: string): StandardDoseUnit | undefined =>
-  PIECE_UNITS.find(unit => unit === getFormUnit(formText));
+  PIECE_UNITS.find(unit => unit === classifyDosageForm(formText).doseUnit);
 
-/** `packAmount` is null when the pack is not measured in the dose unit, such as drops in ml. */
-export const getProductPrefill = (product: Product): ProductPrefill => {
-  const doseUnit = getFormUnit(product.form ?? product.name);
+/** A number that belongs to a substance, as in `Macrogol 3350`, is no strength. */
+const hasAmountInName = ({name, activeIngredients}: ProductSummary): boolean =>
+  listAmounts(activeIngredients.reduce((text, substance) => text.replace(substance, ''), name))
+    .length > 0;
+
+export const getProductPrefill = (product: ProductSummary): ProductPrefill => {
+  const {strength, compositionKey, formCategory} = product;
+  const doseUnit = product.doseUnit === 'injection' ? 'unit' : product.doseUnit;
   return {
-    name: getMedicationName(product),
+    name: getNameWithStrength(product),
     doseUnit,
     packAmount: parsePackAmount(product.packSize ?? '', doseUnit),
+    substances: product.baseSubstances,
+    strength,
+    compositionKey,
+    formCategory,
+    isStrengthMissing: strength === null && !hasAmountInName(product),
   };
 };

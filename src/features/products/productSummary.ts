@@ -1,13 +1,15 @@
+import {isStrengthInName} from '@apobell/contract/nameAmounts';
 import {parsePzn} from '@apobell/contract/productCodes';
 import type {ProductSummary} from '@apobell/contract/products';
 import {foldText} from '@apobell/contract/textFolding';
 
-import {getLabelStrength} from './labelStrength';
-
 const MAX_LISTED_SUBSTANCE_COUNT = 3;
 
-export const formatPackDescription = (product: ProductSummary): string =>
-  [getLabelStrength(product), product.form, product.packSize].filter(Boolean).join(' · ');
+/** Leaves out a strength that the name already states. */
+export const formatPackDescription = ({name, strength, form, packSize}: ProductSummary): string =>
+  [strength && !isStrengthInName(name, strength) && strength, form, packSize]
+    .filter(Boolean)
+    .join(' · ');
 
 /** The offline search: keeps the products that contain every word and number of `query`. */
 export const filterProducts = (products: ProductSummary[], query: string): ProductSummary[] => {
@@ -19,14 +21,14 @@ export const filterProducts = (products: ProductSummary[], query: string): Produ
 };
 
 /** Distinguishes packs of one name: the substances that the name omits, and the PZN. */
-export const formatProductIdentity = ({id, name, activeIngredients}: ProductSummary): string => {
-  const isNamedBySubstances = activeIngredients.every(substance =>
+export const formatProductIdentity = ({id, name, baseSubstances}: ProductSummary): string => {
+  const isNamedBySubstances = baseSubstances.every(substance =>
     name.toLowerCase().includes(substance.toLowerCase()),
   );
   const substances =
-    activeIngredients.length > MAX_LISTED_SUBSTANCE_COUNT
-      ? [...activeIngredients.slice(0, MAX_LISTED_SUBSTANCE_COUNT), '…']
-      : activeIngredients;
+    baseSubstances.length > MAX_LISTED_SUBSTANCE_COUNT
+      ? [...baseSubstances.slice(0, MAX_LISTED_SUBSTANCE_COUNT), '…']
+      : baseSubstances;
   return [!isNamedBySubstances && substances.join(', '), parsePzn(id) === id && `PZN ${id}`]
     .filter(Boolean)
     .join(' · ');

@@ -1,7 +1,6 @@
 import {
   type Product,
   productListSchema,
-  productSchema,
   type ProductSearchResult,
   productSearchResultListSchema,
 } from '@apobell/contract/products';
@@ -10,6 +9,7 @@ import type {ApiRequest} from '../core/api/apiClient';
 import {type CachedRequest, type CachePolicy, getCacheKey} from '../core/api/cachedRequest';
 import type {RemoteQuery} from '../core/api/useRemoteQuery';
 import {useRemoteQuery} from '../core/api/useRemoteQuery';
+import {storedProductSchema} from './storedProduct';
 
 export const PRODUCT_CACHE_POLICY: CachePolicy = {
   collection: 'products',
@@ -24,7 +24,7 @@ export const PRODUCT_CACHE_POLICY: CachePolicy = {
 
 export const createProductRequest = (productId: string): CachedRequest<Product> => ({
   path: `/products/${encodeURIComponent(productId)}`,
-  schema: productSchema,
+  schema: storedProductSchema,
   cachePolicy: PRODUCT_CACHE_POLICY,
 });
 

@@ -3,7 +3,6 @@ import type {Product} from '@apobell/contract/products';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getLabelStrength} from '../../features/products/labelStrength';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
 
@@ -11,17 +10,17 @@ type ProductFactsProps = {product: Product};
 
 export const ProductFacts = ({product}: ProductFactsProps): ReactElement => {
   const {t} = useTranslation('products');
-  const {id, activeIngredients, manufacturer, strength} = product;
+  const {id, activeIngredients, manufacturer, strength, registerStrength} = product;
   return (
     <RowGroup>
       <RowLayout
         caption={t('detail.substances', {count: activeIngredients.length})}
         title={activeIngredients.join('\n') || t('detail.missing')}
       />
-      {strength !== null && getLabelStrength(product) === null && (
+      {registerStrength !== null && strength === null && (
         <RowLayout
           caption={t('detail.substanceAmount')}
-          title={strength}
+          title={registerStrength}
           subtitle={t('detail.substanceAmountHint')}
         />
       )}

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {formatPackDescription, formatProductIdentity} from '../../features/products/productSummary';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
-import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Decoration} from '../../shared/ui/layout/Decoration';
+import {FormAvatar} from './FormAvatar';
 
 type ProductRowProps = {product: ProductSummary; onPress: () => void};
 
@@ -19,7 +19,7 @@ export const ProductRow = ({product, onPress}: ProductRowProps): ReactElement =>
       onPress={onPress}
       style={styles.row}>
       <Decoration>
-        <Avatar name={product.name} recordId={product.id} />
+        <FormAvatar category={product.formCategory} />
       </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{product.name}</AppText>

@@ -23,8 +23,8 @@ it('names a product by its substances when the edition has no trade names', asyn
   await api.importReference([{pzn, substances}]);
 
   expect(await api.getProduct(pzn)).toMatchObject({
-    name: 'Levothyroxin-Natrium + Kaliumiodid',
-    strength: '0,025 mg + 196 µg',
+    name: 'Levothyroxin + Kaliumiodid',
+    registerStrength: '0,025 mg + 196 µg',
     form: 'Tablette',
     activeIngredients: ['Levothyroxin-Natrium', 'Kaliumiodid'],
   });

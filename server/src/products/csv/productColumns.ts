@@ -1,8 +1,8 @@
 import type {CsvLayout} from '@apobell/contract/csv/csvTable';
 
-import {sanitiseHtml} from '../../html/htmlSanitiser';
 import type {ImportContext} from '../../imports/importer';
 import {getBarcodeKey} from '../barcodeKey';
+import {saveDocument} from '../productDocuments';
 import type {ProductRecord} from '../productWriter';
 import {
   parseBarcode,
@@ -55,8 +55,12 @@ export const CELL_CONVERTERS: Record<ContentColumn, CellConverter> = {
     const barcodes = parseListCell('barcodes', text, CODE_SEPARATOR)?.map(parseBarcode) ?? null;
     return {barcodes, barcode_keys: barcodes && barcodes.map(getBarcodeKey)};
   },
-  leafletHtml: text => ({leaflet_html: (text && sanitiseHtml(text)) || null}),
-  insertHtml: text => ({insert_html: (text && sanitiseHtml(text)) || null}),
+  leafletHtml: async (text, {client}) => ({
+    leaflet_hash: text ? await saveDocument(client, text) : null,
+  }),
+  insertHtml: async (text, {client}) => ({
+    insert_hash: text ? await saveDocument(client, text) : null,
+  }),
   intakeAdvice: text => ({intake_advice: text || null}),
   photoFiles: async (text, context) => {
     const fileNames = parseListCell('photoFiles', text, NAME_SEPARATOR);

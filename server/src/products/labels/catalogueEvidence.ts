@@ -1,0 +1,136 @@
+import {alignWithRegister, readNameStrengths} from './nameStrength';
+import type {ProductFacts} from './productFacts';
+import {convertMass, getStrengthKey, isMassUnit, parseStrengths, type Strength} from './strengths';
+
+/** Tolerates a few typing errors in the register and in trade names. */
+const MIN_AGREEMENT_SHARE = 0.95;
+/** The unit in one trade name outweighs that of this many register rows. */
+const STATED_UNIT_WEIGHT = 1000;
+/** The digits of small strengths that makers choose. A converted amount rarely has them. */
+const ROUND_DIGITS = /^([1-8]|12|15|16|24|25|32|75|125|375|625)$/;
+/** The pack of a mineral salt usually states the weight of the element. */
+const MINERAL_SALT = /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$)./i;
+const UNRELATED_STRENGTH = '';
+
+type Tally = Map<string, Map<string, number>>;
+
+/** What the whole catalogue says about the packs whose own name says nothing. */
+export type CatalogueEvidence = {
+  addProduct: (product: ProductFacts) => void;
+  /** Returns what the pack of a tablet, capsule or suppository says, or null when that is unknown. */
+  inferPieceStrengths: (product: ProductFacts) => Strength[] | null;
+  /** Converts a mass to the unit in which most packs of `substance` state such an amount. */
+  convertToUsualUnit: (strength: Strength, substance: string) => Strength;
+};
+
+const addVote = (tally: Tally, key: string, choice: string, weight = 1): void => {
+  const counts = tally.get(key) ?? new Map<string, number>();
+  tally.set(key, counts.set(choice, (counts.get(choice) ?? 0) + weight));
+};
+
+/** Returns undefined without votes, and null when no choice has `minShare` of them. */
+const findWinner = (tally: Tally, key: string, minShare: number): string | null | undefined => {
+  const counts = [...(tally.get(key) ?? [])].sort((first, second) => second[1] - first[1]);
+  if (counts.length === 0) {
+    return undefined;
+  }
+  const [[choice, count]] = counts;
+  return count >= minShare * counts.reduce((sum, entry) => sum + entry[1], 0) ? choice : null;
+};
+
+export const isRoundAmount = ({value}: Strength): boolean =>
+  value % 5 === 0 || ROUND_DIGITS.test(String(value).replace(/^[0.]+|\./g, ''));
+
+/** Returns a key for each substance of a composition. The register's order does not matter. */
+const listComponentKeys = ({activeIngredients}: ProductFacts, register: Strength[]): string[] => {
+  const composition = register
+    .map((strength, index) => `${activeIngredients[index]} ${getStrengthKey(strength)}`)
+    .sort()
+    .join('|');
+  return activeIngredients.map(substance => `${substance} in ${composition}`);
+};
+
+/** One substance can have a unit for each magnitude: 500 mg and 3 g. */
+const getMagnitudeKey = (strength: Strength, substance: string): string =>
+  `${substance} ${Math.floor(Math.log10(convertMass(strength, 'µg').value) / 3)}`;
+
+export const createCatalogueEvidence = (): CatalogueEvidence => {
+  const statedByComponent: Tally = new Map();
+  const agreementBySubstance: Tally = new Map();
+  const roundnessBySubstance: Tally = new Map();
+  const unitsByMagnitude: Tally = new Map();
+
+  const addUnitVotes = (
+    product: ProductFacts,
+    strengths: Strength[] | null,
+    weight: number,
+  ): void =>
+    strengths?.forEach((strength, index) => {
+      const substance = product.labelSubstances[index];
+      if (substance && isMassUnit(strength.unit)) {
+        addVote(unitsByMagnitude, getMagnitudeKey(strength, substance), strength.unit, weight);
+      }
+    });
+
+  const addPieceVotes = (
+    product: ProductFacts,
+    register: Strength[],
+    stated: Strength[] | null,
+  ): void => {
+    const aligned = stated && alignWithRegister(stated, register);
+    const componentKeys = listComponentKeys(product, register);
+    product.activeIngredients.forEach((substance, index) => {
+      addVote(roundnessBySubstance, substance, String(isRoundAmount(register[index])));
+      if (stated) {
+        const statedText = aligned ? getStrengthKey(aligned[index]) : UNRELATED_STRENGTH;
+        addVote(statedByComponent, componentKeys[index], statedText);
+        addVote(
+          agreementBySubstance,
+          substance,
+          String(statedText === getStrengthKey(register[index])),
+        );
+      }
+    });
+  };
+
+  /** Trade names decide. Without any, the amounts of a substance must all look chosen. */
+  const isRegisteredAsLabelled = (substance: string): boolean => {
+    const tally = agreementBySubstance.has(substance) ? agreementBySubstance : roundnessBySubstance;
+    return (
+      !MINERAL_SALT.test(substance) && findWinner(tally, substance, MIN_AGREEMENT_SHARE) === 'true'
+    );
+  };
+
+  return {
+    addProduct: product => {
+      const {publisherStrengths, registerStrengths, activeIngredients, isPiece} = product;
+      const stated = readNameStrengths(product) ?? publisherStrengths;
+      addUnitVotes(product, stated, STATED_UNIT_WEIGHT);
+      addUnitVotes(product, registerStrengths, 1);
+      if (isPiece && registerStrengths?.length === activeIngredients.length) {
+        addPieceVotes(product, registerStrengths, stated);
+      }
+    },
+    inferPieceStrengths: product => {
+      const {registerStrengths, activeIngredients} = product;
+      if (registerStrengths?.length !== activeIngredients.length) {
+        return null;
+      }
+      const statedTexts = listComponentKeys(product, registerStrengths).map(key =>
+        findWinner(statedByComponent, key, MIN_AGREEMENT_SHARE),
+      );
+      if (!statedTexts.includes(undefined)) {
+        return statedTexts.every(Boolean) ? parseStrengths(statedTexts.join(' + ')) : null;
+      }
+      return activeIngredients.every(isRegisteredAsLabelled) &&
+        registerStrengths.every(isRoundAmount)
+        ? registerStrengths
+        : null;
+    },
+    convertToUsualUnit: (strength, substance) =>
+      convertMass(
+        strength,
+        findWinner(unitsByMagnitude, getMagnitudeKey(strength, substance), 0) ?? strength.unit,
+      ),
+  };
+};
