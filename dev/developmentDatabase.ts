@@ -4,7 +4,7 @@ import {userInfo} from 'node:os';
 
 import {escapeIdentifier} from 'pg';
 
-import {describeError} from '../server/src/commands/runCommand';
+import {describeError} from '../server/src/database/errorDescription';
 import {applyMigrations} from '../server/src/database/migrations';
 import {runWithClient} from '../server/src/database/writeTransaction';
 

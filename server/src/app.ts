@@ -1,11 +1,15 @@
 import {Hono} from 'hono';
-import type {Pool} from 'pg';
+import {except} from 'hono/combine';
+import {compress} from 'hono/compress';
+import {etag} from 'hono/etag';
 import type {Logger} from 'pino';
 
+import type {ServingPools} from './database/servingPool';
 import {createHealthRoutes} from './health/healthRoutes';
+import {limitConcurrency} from './http/concurrencyLimit';
 import {createErrorHandler, sendError} from './http/errorResponses';
 import {logRequests} from './http/requestLog';
-import {encodeResponses} from './http/responseEncoding';
+import {setDefaultHeaders} from './http/responseHeaders';
 import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
@@ -14,23 +18,34 @@ import {createShortageRoutes} from './shortages/shortageRoutes';
 import {createSourceRoutes} from './sources/sourceRoutes';
 import {createVaccineRoutes} from './vaccines/vaccineRoutes';
 
-export const createApp = (pool: Pool, logger: Logger): Hono => {
+const MAX_ACTIVE_REQUESTS_PER_GROUP = 4;
+
+/** These are answered from memory, in less time than an ETag takes to compute. */
+const PATHS_WITHOUT_ETAG = ['/products', '/products/filters'];
+
+export const createApp = (pools: ServingPools, logger: Logger): Hono => {
   const app = new Hono();
-  app.use(logRequests(logger), encodeResponses);
-  app.use((context, next) => {
-    // Caches must revalidate, or the app's "last updated" time would overstate freshness.
-    context.header('Cache-Control', 'no-cache');
-    context.header('X-Content-Type-Options', 'nosniff');
-    return next();
+  const addRouteGroup = (routesByPath: Record<string, Hono>): void => {
+    const concurrencyLimit = limitConcurrency(MAX_ACTIVE_REQUESTS_PER_GROUP);
+    for (const [path, routes] of Object.entries(routesByPath)) {
+      app.use(`${path}/*`, concurrencyLimit, compress(), except(PATHS_WITHOUT_ETAG, etag()));
+      app.route(path, routes);
+    }
+  };
+
+  app.use(logRequests(logger), setDefaultHeaders);
+  addRouteGroup({'/pharmacies': createPharmacyRoutes(pools.pharmacies)});
+  addRouteGroup({
+    '/products': createProductRoutes(pools.products),
+    '/shortages': createShortageRoutes(pools.products),
   });
-  app.route('/pharmacies', createPharmacyRoutes(pool));
-  app.route('/products', createProductRoutes(pool));
-  app.route('/shortages', createShortageRoutes(pool));
-  app.route('/vaccines', createVaccineRoutes(pool));
-  app.route('/news', createNewsRoutes(pool));
-  app.route('/media', createMediaRoutes(pool));
-  app.route('/sources', createSourceRoutes(pool));
-  app.route('/health', createHealthRoutes(pool));
+  addRouteGroup({
+    '/vaccines': createVaccineRoutes(pools.content),
+    '/news': createNewsRoutes(pools.content),
+    '/media': createMediaRoutes(pools.content),
+    '/sources': createSourceRoutes(pools.content),
+  });
+  app.route('/health', createHealthRoutes(pools.health));
   app.notFound(context => sendError(context, 'not_found', 'No route matches the request'));
   app.onError(createErrorHandler(logger));
   return app;

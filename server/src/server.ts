@@ -7,35 +7,41 @@ import type {Logger} from 'pino';
 
 import {createApp} from './app';
 import type {Configuration} from './configuration';
-import {createServingPool} from './database/servingPool';
+import {createServingPools} from './database/servingPool';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+const SHUTDOWN_TIMEOUT_MS = 5000;
+/** Closes a connection that neither sends nor receives, such as that of a stalled reader. */
+const INACTIVITY_TIMEOUT_MS = 30_000;
 
 export type RunningServer = {
   url: string;
-  /** Refuses new connections, completes the requests in progress and closes the pool. */
-  stopServer: () => Promise<void>;
+  /** Refuses new connections, gives the open ones `timeoutMs` to complete, and closes the pools. */
+  stopServer: (timeoutMs?: number) => Promise<void>;
 };
 
 export const startServer = async (
   {databaseUrl, host, port}: Configuration,
   logger: Logger,
 ): Promise<RunningServer> => {
-  const pool = createServingPool(databaseUrl, logger);
-  const server = serve({fetch: createApp(pool, logger).fetch, hostname: host, port}) as Server;
+  const pools = createServingPools(databaseUrl, logger);
+  const server = serve({fetch: createApp(pools, logger).fetch, hostname: host, port}) as Server;
+  server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
-    stopServer: async () => {
+    stopServer: async (timeoutMs = SHUTDOWN_TIMEOUT_MS) => {
       server.close();
       // `close` ends only the connections that are idle now; a busy keep-alive one would stay open.
       server.prependListener('request', (_request, response) =>
         response.setHeader('Connection', 'close'),
       );
-      const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), timeoutMs);
       await once(server, 'close');
-      clearInterval(timer);
-      await pool.end();
+      clearInterval(idleTimer);
+      clearTimeout(deadlineTimer);
+      await Promise.all(Object.values(pools).map(pool => pool.end()));
     },
   };
 };

@@ -8,6 +8,7 @@ import {dutyImporter} from '../../server/src/duties/dutyImporter';
 import {estimateDistanceKm} from '../../server/src/geography/position';
 import {localityImporter} from '../../server/src/localities/localityImporter';
 import {overpassImporter} from '../../server/src/overpass/overpassImporter';
+import {findByIds} from '../../server/src/pharmacies/pharmacyRepository';
 import {canServe, getPharmacyStatus} from '../../src/features/pharmacies/pharmacyStatus';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';
@@ -40,10 +41,10 @@ beforeAll(async () => {
   await api.importFile(overpassImporter, getRealDataPath('pharmacies/overpass-de.json'));
   ({elements} = await readJson('pharmacies/overpass-de.json'));
   tagsById = new Map(elements.map(({type, id, tags}) => [`osm-${type}-${id}`, tags]));
-  const {rows} = await runWithClient(api.databaseUrl, client =>
-    client.query('SELECT record_json::json AS record FROM pharmacies ORDER BY id'),
+  const rows = await runWithClient(api.databaseUrl, client =>
+    findByIds(client, {lat: 0, lon: 0}, [...tagsById.keys()]),
   );
-  pharmacies = rows.map(({record}) => ({...record, duties: []}));
+  pharmacies = rows.map(row => ({...row, duties: []}));
 });
 
 afterAll(() => api.stopApi());

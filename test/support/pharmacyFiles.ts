@@ -68,7 +68,9 @@ const buildRosterCsv = rows => Papa.unparse(rows.map(row => buildRosterRow(row))
 export const setUpPharmacyApi = () => {
   const api = {
     importLocalities: areas =>
-      api.importContent(localityImporter, 'DE.txt', buildGeoNamesFile(areas)),
+      api.importContent(localityImporter, 'DE.txt', buildGeoNamesFile(areas), {
+        allowDeletions: true,
+      }),
     importPharmacies: (elements, fields) =>
       api.importContent(overpassImporter, 'pharmacies.json', buildOverpassFile(elements, fields)),
     importRoster: (rows, options) =>
@@ -80,11 +82,13 @@ export const setUpPharmacyApi = () => {
   };
   beforeAll(async () => {
     Object.assign(api, await startTestApi());
-    vi.setSystemTime('2027-01-11T12:00:00+01:00');
   });
   beforeEach(async () => {
+    vi.setSystemTime('2027-01-11T12:00:00+01:00');
     await runWithClient(api.databaseUrl, client =>
-      client.query('DELETE FROM duties; DELETE FROM pharmacies; DELETE FROM data_sources'),
+      client.query(
+        'DELETE FROM duties; DELETE FROM roster_coverage; DELETE FROM pharmacies; DELETE FROM data_sources',
+      ),
     );
     await api.importLocalities();
   });

@@ -1,10 +1,4 @@
-export const describeError = (error: unknown): string => {
-  // Node reports a refused connection to a host with several addresses as an AggregateError.
-  if (error instanceof AggregateError) {
-    return describeError(error.errors[0]);
-  }
-  return error instanceof Error ? error.message : String(error);
-};
+import {describeError} from '../database/errorDescription';
 
 /** Runs a command-line entry point. A failure prints one line and exits with status 1. */
 export const runCommand = (command: () => Promise<unknown>): void => {

@@ -1,5 +1,7 @@
-import {DatabaseError, Pool, type QueryConfig, type QueryResultRow} from 'pg';
+import {type Client, DatabaseError, Pool, type QueryConfig, type QueryResultRow} from 'pg';
 import type {Logger} from 'pino';
+
+import {describeError} from './errorDescription';
 
 // Connecting and querying together stay under the app's request timeout of 10 s.
 const CONNECTION_TIMEOUT_MS = 3500;
@@ -9,11 +11,19 @@ const UNRESPONSIVE_SERVER_TIMEOUT_MS = 6000;
 /** SQLSTATE classes: connection, authorisation, missing database, rollback, resources, shutdown. */
 const UNAVAILABLE_SQLSTATE = /^(08|28|3D|40|53|55|57)/;
 
+export type Queryable = Pool | Client;
+
+/** The message names the cause and contains no parameter value, so it may be logged. */
 export class DatabaseUnavailableError extends Error {}
 
-export const createServingPool = (databaseUrl: string, logger: Logger): Pool => {
+export const createServingPool = (
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount = 10,
+): Pool => {
   const pool = new Pool({
     connectionString: databaseUrl,
+    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: UNRESPONSIVE_SERVER_TIMEOUT_MS,
@@ -24,17 +34,28 @@ export const createServingPool = (databaseUrl: string, logger: Logger): Pool => 
   return pool;
 };
 
+/** Each route group has its own pool, so that a lock on one group's tables leaves the others served. */
+export type ServingPools = Record<'pharmacies' | 'products' | 'content' | 'health', Pool>;
+
+export const createServingPools = (databaseUrl: string, logger: Logger): ServingPools => ({
+  pharmacies: createServingPool(databaseUrl, logger, 6),
+  products: createServingPool(databaseUrl, logger, 4),
+  content: createServingPool(databaseUrl, logger, 4),
+  health: createServingPool(databaseUrl, logger, 1),
+});
+
 /** Runs a query and throws `DatabaseUnavailableError` for failures that a retry may resolve. */
 export const queryRows = async <Row extends QueryResultRow>(
-  pool: Pool,
+  database: Queryable,
   query: QueryConfig,
 ): Promise<Row[]> => {
   try {
-    return (await pool.query<Row>(query)).rows;
+    return (await database.query<Row>(query)).rows;
   } catch (error) {
     if (error instanceof DatabaseError && !UNAVAILABLE_SQLSTATE.test(error.code ?? '')) {
       throw error;
     }
-    throw new DatabaseUnavailableError('The database is unavailable', {cause: error});
+    const cause = error instanceof DatabaseError ? `SQLSTATE ${error.code}` : describeError(error);
+    throw new DatabaseUnavailableError(cause, {cause: error});
   }
 };

@@ -30,7 +30,8 @@ export const runWriteTransaction = <Result>(
   writeRows: (client: Client) => Promise<Result>,
 ): Promise<Result> =>
   runWithClient(databaseUrl, async client => {
-    await client.query('BEGIN');
+    // Compiling a statement that runs once takes longer than it saves.
+    await client.query('BEGIN; SET LOCAL jit = off');
     await client.query('SELECT pg_advisory_xact_lock($1)', [WRITE_LOCK_ID]);
     const result = await writeRows(client);
     await client.query('COMMIT');

@@ -11,7 +11,16 @@ import {normalisePhone, normalisePostcode} from '../pharmacies/contactDetails';
 import type {RosterRow} from './formats/rosterFormat';
 import type {RosterPharmacy} from './pharmacyMatching';
 
-export type RosterDuty = {pharmacy: RosterPharmacy; start: Date; end: Date; kind: Duty['kind']};
+export type RosterDuty = {
+  rowNumber: number;
+  pharmacy: RosterPharmacy;
+  start: Date;
+  end: Date;
+  kind: Duty['kind'];
+};
+
+/** `pharmacy` is set when only the duty's period or kind is unreadable. */
+type UnreadableRow = {skipReason: string; pharmacy?: RosterPharmacy};
 
 /** A longer duty is a mistyped date, which would show the pharmacy on duty for months. */
 const MAX_DUTY_DAYS = 16;
@@ -57,7 +66,7 @@ const parsePharmacy = (row: RosterRow, locatePostcode: PostcodeLocator): RosterP
 /** Creates a validator of roster rows. Duties of one pharmacy share one `pharmacy` object. */
 export const createRosterRowParser = (
   locatePostcode: PostcodeLocator,
-): ((row: RosterRow) => RosterDuty | {skipReason: string}) => {
+): ((rowNumber: number, row: RosterRow) => RosterDuty | UnreadableRow) => {
   const parseTime = memoiseByText(text => parseDateTimeCell(text, 'Europe/Berlin'));
   const pharmaciesByHash = new Map<string, RosterPharmacy>();
   const internPharmacy = (pharmacy: RosterPharmacy): RosterPharmacy => {
@@ -69,35 +78,37 @@ export const createRosterRowParser = (
     return sharedPharmacy;
   };
 
-  return row => {
-    const {start: startText = '', end: endText = '', kind: kindText = ''} = row;
-    const start = parseTime(startText);
-    if (!start) {
-      return {skipReason: `start must be ${TIME_RULE}, received "${startText}"`};
-    }
-    const end = parseTime(endText);
-    if (!end) {
-      return {skipReason: `end must be ${TIME_RULE}, received "${endText}"`};
-    }
-    if (end <= start || end.getTime() - start.getTime() > MAX_DUTY_DAYS * DAY_MS) {
-      return {
-        skipReason: `end must be after start and within ${MAX_DUTY_DAYS} days, received "${startText}" to "${endText}"`,
-      };
-    }
-    const kind = KINDS_BY_SPELLING.get(kindText.toLowerCase().replace(/[\s_-]/g, ''));
-    if (!kind) {
-      return {skipReason: `kind must be standby or onCall, received "${kindText}"`};
-    }
-    const pharmacy = parsePharmacy(row, locatePostcode);
-    if (!pharmacy) {
+  return (rowNumber, row) => {
+    const parsedPharmacy = parsePharmacy(row, locatePostcode);
+    if (!parsedPharmacy) {
       const {lat = '', lon = '', postcode = ''} = row;
       return {
         skipReason: `position "${lat}", "${lon}" is invalid and postcode "${postcode}" is unknown`,
       };
     }
-    if (pharmacy.isPositionApproximate && !pharmacy.name) {
+    if (parsedPharmacy.isPositionApproximate && !parsedPharmacy.name) {
       return {skipReason: 'name is required when the row has no valid position'};
     }
-    return {pharmacy: internPharmacy(pharmacy), start, end, kind};
+    const pharmacy = internPharmacy(parsedPharmacy);
+    const {start: startText = '', end: endText = '', kind: kindText = ''} = row;
+    const start = parseTime(startText);
+    if (!start) {
+      return {skipReason: `start must be ${TIME_RULE}, received "${startText}"`, pharmacy};
+    }
+    const end = parseTime(endText);
+    if (!end) {
+      return {skipReason: `end must be ${TIME_RULE}, received "${endText}"`, pharmacy};
+    }
+    if (end <= start || end.getTime() - start.getTime() > MAX_DUTY_DAYS * DAY_MS) {
+      return {
+        skipReason: `end must be after start and within ${MAX_DUTY_DAYS} days, received "${startText}" to "${endText}"`,
+        pharmacy,
+      };
+    }
+    const kind = KINDS_BY_SPELLING.get(kindText.toLowerCase().replace(/[\s_-]/g, ''));
+    if (!kind) {
+      return {skipReason: `kind must be standby or onCall, received "${kindText}"`, pharmacy};
+    }
+    return {rowNumber, pharmacy, start, end, kind};
   };
 };

@@ -12,6 +12,7 @@ export const logRequests =
       route: routePath(context),
       status: context.res.status,
       durationMs: Math.round(performance.now() - startTime),
+      cause: context.res.status === 503 ? context.error?.message : undefined,
     };
     // The write is synchronous, so it is deferred until the response has been sent.
     setImmediate(() => logger.info(entry));

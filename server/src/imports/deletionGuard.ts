@@ -1,5 +1,7 @@
 import type {Client} from 'pg';
 
+import type {ImportResult} from './importer';
+
 /** A scope may shrink by this share of its records, or by this count if that is more. */
 const MAX_LOST_SHARE = 0.1;
 const MAX_LOST_COUNT = 2;
@@ -28,15 +30,16 @@ const buildLossQuery = (recordsSql: string): string =>
    ORDER BY "deletedCount" DESC, scope`;
 
 const describeLosses = (losses: ScopeLoss[]): string => {
-  const totalCount = losses.reduce((sum, loss) => sum + loss.deletedCount, 0);
+  const deletedCount = losses.reduce((sum, loss) => sum + loss.deletedCount, 0);
+  const addedCount = losses.reduce((sum, loss) => sum + loss.addedCount, 0);
   const unlistedCount = losses.length - MAX_LISTED_SCOPE_COUNT;
   return [
-    `The import would delete ${totalCount} records, far more than it adds in their place:`,
+    `The import would delete ${deletedCount} records and add ${addedCount} in their place:`,
     ...losses
       .slice(0, MAX_LISTED_SCOPE_COUNT)
       .map(
-        ({scope, deletedCount, storedCount, examples}) =>
-          `  ${scope}: ${deletedCount} of ${storedCount}, such as ${examples.join('; ')}`,
+        loss =>
+          `  ${loss.scope}: ${loss.deletedCount} of ${loss.storedCount}, such as ${loss.examples.join('; ')}`,
       ),
     ...(unlistedCount > 0 ? [`  and ${unlistedCount} more groups`] : []),
     'Nothing was changed. If the file is complete, repeat the command with --allow-deletions.',
@@ -47,20 +50,18 @@ const describeLosses = (losses: ScopeLoss[]): string => {
  * Runs `writeRecords` and throws if it shrank a scope of `recordsSql` by more than an ordinary
  * update does. `client` must be in a transaction, which the caller rolls back on the error.
  */
-export const guardDeletions = async <Result>(
+export const guardDeletions = async (
   client: Client,
   recordsSql: string,
-  writeRecords: () => Promise<Result>,
-): Promise<Result> => {
+  writeRecords: () => Promise<ImportResult>,
+): Promise<ImportResult> => {
   await client.query(
     `CREATE TEMPORARY TABLE stored_records ON COMMIT DROP AS
      SELECT DISTINCT scope::text, label::text FROM (${recordsSql}) records`,
   );
   const result = await writeRecords();
-  const {rows: losses} = await client.query<ScopeLoss>(buildLossQuery(recordsSql), [
-    MAX_LOST_SHARE,
-    MAX_LOST_COUNT,
-  ]);
+  const tolerance = result.isIncomplete ? [0, 0] : [MAX_LOST_SHARE, MAX_LOST_COUNT];
+  const {rows: losses} = await client.query<ScopeLoss>(buildLossQuery(recordsSql), tolerance);
   if (losses.length > 0) {
     throw new Error(describeLosses(losses));
   }

@@ -19,6 +19,8 @@ export type ImportContext = {
 
 export type ImportResult = {
   importedRowCount: number;
+  /** Set when the file is known to lack records. The deletion guard then tolerates no loss. */
+  isIncomplete?: boolean;
   /** `date` is `YYYY-MM-DD` and defaults to the day of the import. */
   source: {name: string; licence?: string; date?: string};
 };

@@ -1,30 +1,32 @@
-import {localityQuerySchema, positionQuerySchema} from '@apobell/contract/pharmacies';
+import {
+  localityQuerySchema,
+  type PharmacySearchResponse,
+  positionQuerySchema,
+} from '@apobell/contract/pharmacies';
 import {type Context, Hono} from 'hono';
 import type {Pool} from 'pg';
 
-import {sendJsonText} from '../http/jsonResponse';
 import {parseQuery} from '../http/requestValidation';
-import {searchLocalities} from '../localities/localitySearch';
+import {searchPlaces} from '../localities/placeSearch';
 import {EMPTY_SEARCH_RESULT, searchPharmacies} from './pharmacySearch';
-import {serialiseSearchResponse} from './searchResponse';
 
-const searchByPosition = async (pool: Pool, context: Context): Promise<string> => {
+const searchByPosition = async (pool: Pool, context: Context): Promise<PharmacySearchResponse> => {
   const query = {...parseQuery(context, positionQuerySchema), currentTime: new Date()};
-  return serialiseSearchResponse([], await searchPharmacies(pool, query));
+  return {localities: [], ...(await searchPharmacies(pool, query, context.req.raw.signal))};
 };
 
-const searchByLocality = async (pool: Pool, context: Context): Promise<string> => {
+const searchByLocality = async (pool: Pool, context: Context): Promise<PharmacySearchResponse> => {
   const {q, radiusKm} = parseQuery(context, localityQuerySchema);
-  const localities = await searchLocalities(pool, q);
-  const result =
-    localities.length === 1
-      ? await searchPharmacies(pool, {...localities[0], radiusKm, currentTime: new Date()})
-      : EMPTY_SEARCH_RESULT;
-  return serialiseSearchResponse(localities, result);
+  const {centre, ...places} = await searchPlaces(pool, q);
+  if (!centre) {
+    return {...places, ...EMPTY_SEARCH_RESULT};
+  }
+  const query = {...centre, radiusKm, currentTime: new Date()};
+  return {...places, ...(await searchPharmacies(pool, query, context.req.raw.signal))};
 };
 
 export const createPharmacyRoutes = (pool: Pool): Hono =>
   new Hono().get('/', async context => {
     const runSearch = context.req.query('q') === undefined ? searchByPosition : searchByLocality;
-    return sendJsonText(context, await runSearch(pool, context));
+    return context.json(await runSearch(pool, context));
   });

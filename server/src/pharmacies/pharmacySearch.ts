@@ -1,49 +1,47 @@
+import type {PharmacySearchResponse} from '@apobell/contract/pharmacies';
 import type {Pool} from 'pg';
 
-import {findNearestOnDutyIds, getRosterEnd} from './dutyRepository';
-import {
-  findByIds,
-  findNearest,
-  findWithinRadius,
-  type NearbyQuery,
-  type PharmacyRow,
-} from './pharmacyRepository';
+import type {Position} from '../geography/position';
+import {assertClientConnected} from '../http/concurrencyLimit';
+import {findDuties, findNearestOnDutyIds, getRosterValidity} from './dutyRepository';
+import {findByIds, findNearest, findWithinRadius} from './pharmacyRepository';
 
 const LOCAL_RADIUS_KM = 5;
 
-export type PharmacySearchResult = {
-  pharmacies: PharmacyRow[];
-  /** True when no pharmacy is local, so that `pharmacies` holds only the nearest one. */
-  isNearestOnly: boolean;
-  alternativePharmacies: PharmacyRow[];
-  rosterEnd: Date | null;
-};
+type NearbyQuery = Position & {radiusKm: number; currentTime: Date; stateCode?: string};
+type PharmacySearchResult = Omit<PharmacySearchResponse, 'localities' | 'suggestions'>;
 
 export const EMPTY_SEARCH_RESULT: PharmacySearchResult = {
   pharmacies: [],
-  isNearestOnly: false,
   alternativePharmacies: [],
-  rosterEnd: null,
+  dutyRosterValidUntil: null,
 };
 
+/** Stops after the first queries when `signal` reports that the client has disconnected. */
 export const searchPharmacies = async (
   pool: Pool,
-  query: NearbyQuery & {stateCode?: string},
+  query: NearbyQuery,
+  signal: AbortSignal,
 ): Promise<PharmacySearchResult> => {
-  const [rowsInRadius, onDutyIds, rosterEnd] = await Promise.all([
+  const [rowsInRadius, onDutyIds, rosterValidity] = await Promise.all([
     findWithinRadius(pool, query),
-    findNearestOnDutyIds(pool, query, query.currentTime),
-    getRosterEnd(pool, query),
+    findNearestOnDutyIds(pool, query),
+    getRosterValidity(pool, query),
   ]);
-  const isNearestOnly = !rowsInRadius.some(row => row.distanceKm <= LOCAL_RADIUS_KM);
+  assertClientConnected(signal);
   const nearbyRows = rowsInRadius.length > 0 ? rowsInRadius : await findNearest(pool, query);
-  const distantIds = onDutyIds.filter(id => !nearbyRows.some(row => row.id === id));
-  const distantRows = distantIds.length > 0 ? await findByIds(pool, query, distantIds) : [];
-  const listedCount = isNearestOnly ? 1 : nearbyRows.length;
-  return {
-    pharmacies: nearbyRows.slice(0, listedCount),
-    isNearestOnly,
-    alternativePharmacies: [...nearbyRows.slice(listedCount), ...distantRows],
-    rosterEnd,
-  };
+  const nearbyIds = nearbyRows.map(row => row.id);
+  const distantIds = onDutyIds.filter(id => !nearbyIds.includes(id));
+  const [distantRows, dutiesById] = await Promise.all([
+    distantIds.length > 0 ? findByIds(pool, query, distantIds) : [],
+    findDuties(pool, [...nearbyIds, ...distantIds], query.currentTime),
+  ]);
+  const records = [...nearbyRows, ...distantRows].map(({distanceKm, ...pharmacy}) => ({
+    ...pharmacy,
+    duties: dutiesById.get(pharmacy.id) ?? [],
+  }));
+  const pharmacies = rowsInRadius.some(row => row.distanceKm <= LOCAL_RADIUS_KM)
+    ? records.slice(0, nearbyRows.length)
+    : records.slice(0, 1).map(pharmacy => ({...pharmacy, nearest: true}));
+  return {pharmacies, alternativePharmacies: records.slice(pharmacies.length), ...rosterValidity};
 };

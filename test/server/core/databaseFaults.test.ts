@@ -1,3 +1,6 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
+
 import {pino} from 'pino';
 
 import {createTemporaryDatabase} from '../../../dev/developmentDatabase';
@@ -9,11 +12,12 @@ import {startDatabaseProxy} from '../../support/databaseProxy';
 let database;
 let proxy;
 let server;
+let logEntries;
 
 const startProxiedServer = () =>
   startServer(
     {databaseUrl: proxy.databaseUrl, host: '127.0.0.1', port: 0},
-    pino({level: 'silent'}),
+    pino({}, {write: line => logEntries.push(JSON.parse(line))}),
   );
 const getStatus = async (path, {url} = server) => {
   const response = await fetch(url + path);
@@ -33,6 +37,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
+  logEntries = [];
   proxy = await startDatabaseProxy(database.databaseUrl);
   server = await startProxiedServer();
   return () => server.stopServer().then(proxy.stopProxy);
@@ -68,8 +73,37 @@ it('answers 503 when the connection drops during a query', async () => {
   expect(status).toBe(503);
 });
 
-it('answers 503 when a query exceeds the statement timeout', async () => {
+it('answers 503 and logs the cause when a query exceeds the statement timeout', async () => {
   expect(await runWithLockedSources(() => getStatus('/sources'))).toBe(503);
+  await expect
+    .poll(() => logEntries)
+    .toContainEqual(expect.objectContaining({route: '/sources', cause: 'SQLSTATE 57014'}));
+});
+
+it('serves pharmacies and /health while product requests wait for a lock', async () => {
+  await runWithClient(database.databaseUrl, async client => {
+    await client.query('BEGIN; LOCK TABLE products');
+    const productRequests = Array.from({length: 30}, () => getStatus('/products/17000027'));
+    await waitForBlockedQuery(client);
+
+    expect(await getStatus('/pharmacies?lat=52.5&lon=13.4')).toBe(200);
+    expect(await getStatus('/health')).toBe(200);
+
+    await client.query('ROLLBACK');
+    await Promise.all(productRequests);
+  });
+});
+
+it('closes a connection with a half-sent request at the shutdown deadline', async () => {
+  const {url, stopServer} = await startProxiedServer();
+  const socket = connect(new URL(url).port, '127.0.0.1');
+  // The response to the first request shows that the server has read the start of the second.
+  socket.write('GET /health HTTP/1.1\r\nHost: localhost\r\n\r\nGET /health HTTP/1.1\r\nHo');
+  await once(socket, 'data');
+
+  await Promise.all([stopServer(50), once(socket, 'close')]);
+
+  expect(socket.closed).toBe(true);
 });
 
 it('completes a request in progress when it shuts down', async () => {

@@ -1,7 +1,10 @@
+import {randomBytes} from 'node:crypto';
+
 import {pino} from 'pino';
 
 import {seedDemoNews} from '../../../dev/demoData/news/demoNews';
 import {runWriteTransaction} from '../../../server/src/database/writeTransaction';
+import {saveImage} from '../../../server/src/media/mediaRepository';
 import {startTestApi} from '../../support/testApi';
 
 const logEntries = [];
@@ -30,8 +33,21 @@ describe('responses', () => {
     expect((await fetch(`${api.url}/news`, {headers, cache: 'force-cache'})).status).toBe(304);
   });
 
-  it('makes caches revalidate JSON', async () => {
-    expect(await getHeader('/news', 'cache-control')).toBe('no-cache');
+  it('lets only shared caches keep JSON, for 60 s', async () => {
+    expect(await getHeader('/news', 'cache-control')).toBe('public, max-age=0, s-maxage=60');
+  });
+
+  it.each(['/health', '/sources/status', '/news/unknown'])('lets no cache keep %s', async path => {
+    expect(await getHeader(path, 'cache-control')).toBe('no-store');
+  });
+
+  it('sends an image of several chunks unchanged', async () => {
+    const image = Buffer.concat([Buffer.from([0xff, 0xd8, 0xff, 0xe0]), randomBytes(300_000)]);
+    const path = await runWriteTransaction(api.databaseUrl, client => saveImage(client, image));
+
+    const body = await (await fetch(api.url + path)).arrayBuffer();
+
+    expect(image.equals(Buffer.from(body))).toBe(true);
   });
 
   it('marks media as immutable', async () => {

@@ -13,6 +13,7 @@ const REQUESTS_BY_ROUTE = {
   '/products/by-barcode/:code': {code: '/products/by-barcode/*'},
   '/products/by-pzn-prefix/:prefix': {prefix: '/products/by-pzn-prefix/*'},
   '/products/:id': {id: '/products/*'},
+  '/shortages': {},
   '/vaccines': {language: '/vaccines?language=*'},
   '/vaccines/recommendations': {},
   '/vaccines/by-barcode/:code': {
@@ -23,6 +24,7 @@ const REQUESTS_BY_ROUTE = {
   '/news/:id': {id: '/news/*'},
   '/media/:hash': {hash: '/media/*'},
   '/sources': {},
+  '/sources/status': {},
   '/health': {},
 };
 
@@ -55,7 +57,7 @@ beforeAll(async () => {
 });
 
 it('covers every route of the app', () => {
-  const routes = createApp().routes.filter(({method}) => method !== 'ALL');
+  const routes = createApp({}).routes.filter(({method}) => method !== 'ALL');
 
   expect(routes.map(({path}) => path).sort()).toEqual(Object.keys(REQUESTS_BY_ROUTE).sort());
 });

@@ -100,17 +100,35 @@ describe('alternativePharmacies', () => {
     expect(await listAlternatives()).toEqual(['12 km', '24 km']);
   });
 
-  it('holds the two nearest on duty for each time in the next 48 hours', async () => {
+  it('holds the two nearest on duty for each time', async () => {
     await api.importPharmacies([buildNodeAt(1, 1)]);
     await api.importRoster([
       buildDutyAt(24),
       buildDutyAt(30),
       buildDutyAt(35),
       buildDutyAt(90, {start: '2027-01-12 08:30', end: '2027-01-13 08:30'}),
-      buildDutyAt(21, {start: '2027-01-14 08:30', end: '2027-01-15 08:30'}),
+      buildDutyAt(21, {start: '2027-01-20 08:30', end: '2027-01-21 08:30'}),
     ]);
 
     expect(await listAlternatives()).toEqual(['24 km', '30 km', '90 km']);
+  });
+
+  it('reaches the last evening that the app offers, six days ahead', async () => {
+    await api.importPharmacies([buildNodeAt(1, 1)]);
+    await api.importRoster([buildDutyAt(24, {start: '2027-01-17 23:00', end: '2027-01-18 08:30'})]);
+
+    expect(await listAlternatives()).toEqual(['24 km']);
+  });
+
+  it('holds a pharmacy for the night besides two nearer ones that serve from 20:00 to 22:00', async () => {
+    const evening = {start: '2027-01-11 20:00', end: '2027-01-11 22:00'};
+    await api.importPharmacies([buildNodeAt(1, 1)]);
+    await api.importRoster([
+      ...[22, 23, 24].map(distanceKm => buildDutyAt(distanceKm, evening)),
+      buildDutyAt(40, {start: '2027-01-11 20:00'}),
+    ]);
+
+    expect(await listAlternatives()).toEqual(['22 km', '23 km', '40 km']);
   });
 
   it('ends at 100 km', async () => {
@@ -121,7 +139,7 @@ describe('alternativePharmacies', () => {
 });
 
 describe('dutyRosterValidUntil', () => {
-  it('is the end of the last duty in the searched state, even when past', async () => {
+  it('is the end of the roster at the searched position, even when past', async () => {
     await api.importRoster([{start: '2027-01-02 08:30', end: '2027-01-03 08:30'}, MUNICH]);
 
     expect((await api.searchPharmacies(BERLIN)).dutyRosterValidUntil).toBe(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {getApiFailure} from '../../../src/features/core/api/apiClient';
+import {createApiClient, getApiFailure} from '../../../src/features/core/api/apiClient';
 import {fetchAndCache, readCachedResponse} from '../../../src/features/core/api/cachedRequest';
 import {createTestServices} from '../../support/testServices';
 
@@ -27,6 +27,18 @@ it('stores a response with the time it was fetched', async () => {
     data: {text: 'A'},
     fetchedAt: '2027-01-11T09:00:00.000Z',
   });
+});
+
+it('dates a response back by the time that a shared cache has kept it', async () => {
+  const {services} = await createTestServices({
+    deviceState: {currentTime: new Date('2027-01-11T09:00:00Z')},
+  });
+  const adapter = async () => ({status: 200, data: {text: 'A'}, headers: {age: '45'}});
+  const apiClient = createApiClient({baseUrl: '', adapter});
+
+  const {fetchedAt} = await fetchAndCache({...services, apiClient}, buildRequest('/a'));
+
+  expect(fetchedAt).toBe('2027-01-11T08:59:15.000Z');
 });
 
 it.each(['serverError', 'captivePortal', 'malformedJson', 'slow'])(

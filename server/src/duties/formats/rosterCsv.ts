@@ -1,4 +1,5 @@
 import {parseCsvTable} from '@apobell/contract/csv/csvTable';
+import {type DateOrder, inferDateOrder, parseDateCell} from '@apobell/contract/csv/dateCell';
 
 import {readInputText} from '../../imports/inputFile';
 import {EXTRA_CELLS_REASON} from '../../imports/skipReasons';
@@ -19,7 +20,13 @@ const COLUMNS = {
   lon: ['lng', 'longitude', 'längengrad'],
 };
 
-const joinDateAndTime = (date = '', time = ''): string => `${date} ${time}`.trim();
+const LEADING_DATE = /^[\d./-]+/;
+
+/** With a known `order`, a date such as `03/02/2027` is rewritten as `YYYY-MM-DD`. */
+const joinDateAndTime = (order: DateOrder | undefined, date = '', time = ''): string =>
+  `${date} ${time}`
+    .trim()
+    .replace(LEADING_DATE, text => (order && parseDateCell(text, order)) ?? text);
 
 export const rosterCsvFormat: RosterFormat = {
   defaultSourceName: 'Notdienstplan',
@@ -28,6 +35,11 @@ export const rosterCsvFormat: RosterFormat = {
       columns: COLUMNS,
       requiredColumns: ['name', 'start', 'end'],
     });
+    const dateOrder = inferDateOrder(
+      rows.flatMap(({values}) =>
+        [values.start, values.end].map(text => text?.match(LEADING_DATE)?.[0] ?? ''),
+      ),
+    );
     // Removing each row as it is read frees its memory.
     rows.reverse();
     for (let row = rows.pop(); row; row = rows.pop()) {
@@ -37,8 +49,8 @@ export const rosterCsvFormat: RosterFormat = {
       } else {
         addRow(rowNumber, {
           ...values,
-          start: joinDateAndTime(values.start, values.startTime),
-          end: joinDateAndTime(values.end, values.endTime),
+          start: joinDateAndTime(dateOrder, values.start, values.startTime),
+          end: joinDateAndTime(dateOrder, values.end, values.endTime),
         });
       }
     }

@@ -15,7 +15,11 @@ export type ApiRequest<Data> = {
   schema: z.ZodType<Data>;
 };
 
+/** `ageSeconds` is how long a shared cache has kept the response. */
+type ApiResponse<Data> = {data: Data; ageSeconds: number};
+
 export type ApiClient = {
+  fetchResponse: <Data>(request: ApiRequest<Data>) => Promise<ApiResponse<Data>>;
   fetchJson: <Data>(request: ApiRequest<Data>) => Promise<Data>;
   getMediaUrl: (path: string) => string;
 };
@@ -30,8 +34,8 @@ export const getApiFailure = (error: unknown): ApiFailure => {
   return error.response?.data?.error?.code === 'not_found' ? 'notFound' : 'unavailable';
 };
 
-export const createApiClient = ({baseUrl, adapter}: HttpOptions): ApiClient => ({
-  fetchJson: async ({path, parameters, schema}) => {
+export const createApiClient = ({baseUrl, adapter}: HttpOptions): ApiClient => {
+  const fetchResponse: ApiClient['fetchResponse'] = async ({path, parameters, schema}) => {
     // On iOS, axios's own timeout measures only the silence between packets.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -41,10 +45,14 @@ export const createApiClient = ({baseUrl, adapter}: HttpOptions): ApiClient => (
         signal: controller.signal,
         adapter,
       });
-      return schema.parse(response.data);
+      return {data: schema.parse(response.data), ageSeconds: Number(response.headers.age) || 0};
     } finally {
       clearTimeout(timer);
     }
-  },
-  getMediaUrl: path => baseUrl + path,
-});
+  };
+  return {
+    fetchResponse,
+    fetchJson: async request => (await fetchResponse(request)).data,
+    getMediaUrl: path => baseUrl + path,
+  };
+};

@@ -40,9 +40,10 @@ export const cacheResponse = async <Data>(
   {clock, database, responseCache}: Services,
   request: CachedRequest<Data>,
   data: Data,
+  ageSeconds = 0,
 ): Promise<Fetched<Data>> => {
   const {collection, maxEntryCount, listRetainedKeys} = request.cachePolicy;
-  const fetchedAt = clock.getCurrentTime().toISOString();
+  const fetchedAt = new Date(clock.getCurrentTime().getTime() - ageSeconds * 1000).toISOString();
   try {
     const retainedKeys = (await listRetainedKeys?.(database)) ?? [];
     await responseCache.writeResponse(
@@ -60,5 +61,7 @@ export const cacheResponse = async <Data>(
 export const fetchAndCache = async <Data>(
   services: Services,
   request: CachedRequest<Data>,
-): Promise<Fetched<Data>> =>
-  cacheResponse(services, request, await services.apiClient.fetchJson(request));
+): Promise<Fetched<Data>> => {
+  const {data, ageSeconds} = await services.apiClient.fetchResponse(request);
+  return cacheResponse(services, request, data, ageSeconds);
+};
