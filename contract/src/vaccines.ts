@@ -34,6 +34,8 @@ export const DISEASE_CODES = [
   'dengue',
   'chikungunya',
   'mpox',
+  'smallpox',
+  'tuberculosis',
 ] as const;
 
 export const localisedTextSchema = z.object({de: z.string().min(1), en: z.string().min(1)});
@@ -52,6 +54,8 @@ const vaccineSchema = z.object({
   isForChildren: z.boolean().optional(),
 });
 
+const durationSchema = z.iso.duration();
+
 const calendarRowSchema = z.object({
   /** Completed units of age, both ends included: 5 to 6 years ends before the seventh birthday. */
   age: z
@@ -67,6 +71,26 @@ const calendarRowSchema = z.object({
   intervalYears: z.int().min(1).max(50).optional(),
   earliestBirthDate: z.iso.date().optional(),
   note: localisedTextSchema.optional(),
+  /** The minimum time since the previous dose. */
+  minInterval: durationSchema.optional(),
+  /** Makes the row a whole course: the minimum interval before each dose after the first. */
+  doseIntervals: z.array(durationSchema).optional(),
+  /** The course needs one more dose if its last dose came sooner than this after the previous one. */
+  repeatBelowInterval: durationSchema.optional(),
+  /** The age from which the dose is no longer given. The default is the end of the catch-up rows. */
+  ageLimit: durationSchema.optional(),
+  /** Doses at a lower age do not count. For a booster, the default is `age.from`. */
+  countsFromAge: durationSchema.optional(),
+  /** By vaccine code: a dose that does not count, and the minimum interval after it. */
+  supersededVaccines: z.record(z.string(), durationSchema).optional(),
+  exceptAfterVaccineCodes: z.array(z.string()).optional(),
+  isWaivedByPrimaryCourse: z.boolean().optional(),
+  /** The dose is given together with the next dose for this disease. */
+  dueWithDiseaseCode: z.string().optional(),
+  /** Spans the turn of the year. Both months are included. */
+  season: z
+    .object({startMonth: z.int().min(7).max(12), endMonth: z.int().min(1).max(6)})
+    .optional(),
 });
 
 export const diseaseSchema = z.object({

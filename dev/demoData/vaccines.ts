@@ -6,7 +6,7 @@ import {saveSource} from '../../server/src/sources/sourceRepository';
 import {readVaccineCatalogue} from '../../server/src/vaccines/vaccineCatalogue';
 import {vaccineImporter} from '../../server/src/vaccines/vaccineImporter';
 
-const CATALOGUE_PATH = path.join(__dirname, '../../server/data/vaccines.json');
+const CATALOGUE_PATH = path.join(__dirname, '../../contract/data/vaccines.json');
 
 /** The demo database gets the real catalogue, so its source is not marked as demo data. */
 export const seedVaccines = async (client: Client): Promise<void> => {

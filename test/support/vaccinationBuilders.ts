@@ -1,14 +1,10 @@
-import catalogue from '../../server/data/vaccines.json';
+import {BUNDLED_CATALOGUE} from '@apobell/contract/vaccineCatalogue';
+
 import {saveVaccination} from '../../src/features/vaccinations/vaccinationRepository';
 
-export const CATALOGUE_PATH = 'server/data/vaccines.json';
+export const CATALOGUE_PATH = 'contract/data/vaccines.json';
 
-export const VACCINES = catalogue.vaccines.map(vaccine => ({...vaccine, infoHtml: ''}));
-
-export const RECOMMENDATIONS = catalogue.diseases.map(disease => ({
-  ...disease,
-  source: catalogue.source,
-}));
+export const {vaccines: VACCINES, recommendations: RECOMMENDATIONS} = BUNDLED_CATALOGUE;
 
 /** The shipped catalogue as routes of the fake backend. */
 export const VACCINE_ROUTES = {'/vaccines': VACCINES, '/vaccines/recommendations': RECOMMENDATIONS};
@@ -38,6 +34,7 @@ export const buildVaccination = ({
 export const buildVaccinationEntry = ({
   dueDate = null,
   dueDiseaseCodes = null,
+  createdDate = undefined,
   isCompleted = false,
   ...overrides
 } = {}) => {
@@ -49,6 +46,7 @@ export const buildVaccinationEntry = ({
     dueDate,
     title: vaccination.vaccineName,
     diseaseCodes: dueDiseaseCodes ?? vaccination.diseaseCodes,
+    createdDate,
     isCompleted,
   };
   return {vaccination, reminder};

@@ -49,7 +49,12 @@ const replaceVaccines = async (
 
 export const vaccineImporter: Importer = {
   kind: 'vaccines',
-  description: 'replace the vaccine catalogue with a JSON file such as server/data/vaccines.json',
+  description: 'replace the vaccine catalogue with a JSON file such as contract/data/vaccines.json',
+  deletableRecordsSql: `SELECT 'vaccines' AS scope, code AS label FROM vaccines
+    UNION ALL SELECT 'vaccine barcodes', unnest(barcodes) FROM vaccines
+    UNION ALL SELECT 'vaccination recommendations', disease_code FROM vaccination_recommendations
+    UNION ALL SELECT 'vaccination calendars', disease_code FROM vaccination_recommendations
+      WHERE calendar <> '[]'`,
   importFile: async ({client, filePath, reportSkippedRow}) => {
     const catalogue = await readVaccineCatalogue(filePath);
     const vaccines = listValidVaccines(catalogue, reportSkippedRow);

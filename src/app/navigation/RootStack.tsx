@@ -21,6 +21,7 @@ import {ProfileEditScreen} from '../../screens/profiles/ProfileEditScreen';
 import {NotificationSettingsScreen} from '../../screens/reminders/NotificationSettingsScreen';
 import {ReportScreen} from '../../screens/reports/ReportScreen';
 import {ScannerScreen} from '../../screens/scanner/ScannerScreen';
+import {VaccinationCalendarScreen} from '../../screens/vaccinations/VaccinationCalendarScreen';
 import {VaccinationEditScreen} from '../../screens/vaccinations/VaccinationEditScreen';
 import {VaccineInfoScreen} from '../../screens/vaccinations/VaccineInfoScreen';
 import {VaccineListScreen} from '../../screens/vaccinations/VaccineListScreen';
@@ -56,6 +57,7 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="ProductDocument" getComponent={() => ProductDocumentScreen} />
           <Stack.Screen name="ProductVideo" getComponent={() => ProductVideoScreen} />
           <Stack.Screen name="VaccinationEdit" getComponent={() => VaccinationEditScreen} />
+          <Stack.Screen name="VaccinationCalendar" getComponent={() => VaccinationCalendarScreen} />
           <Stack.Screen name="VaccineList" getComponent={() => VaccineListScreen} />
           <Stack.Screen name="VaccineInfo" getComponent={() => VaccineInfoScreen} />
           <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />

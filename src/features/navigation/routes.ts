@@ -77,6 +77,7 @@ export type RootStackParams = {
   ProductDocument: ProductDocumentParams;
   ProductVideo: ProductVideoParams;
   VaccinationEdit: VaccinationEditParams;
+  VaccinationCalendar: undefined;
   VaccineList: VaccineListParams;
   VaccineInfo: VaccineInfoParams;
   DiaryEntry: DiaryEntryParams;

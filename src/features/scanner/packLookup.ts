@@ -15,7 +15,7 @@ type PackLookupFailure = ApiFailure | 'unreadable';
 
 export type PackLookup =
   | {kind: 'matched'; barcode: PackBarcode; matches: PackMatch[]}
-  | {kind: 'failed'; failure: PackLookupFailure};
+  | {kind: 'failed'; failure: PackLookupFailure; barcode?: PackBarcode};
 
 const fetchRecords = async <Item>(
   {apiClient}: Services,
@@ -62,11 +62,11 @@ export const lookUpPack = async (
     const matches = await fetchMatches(services, code, purpose);
     return matches.length > 0
       ? {kind: 'matched', barcode, matches}
-      : {kind: 'failed', failure: 'notFound'};
+      : {kind: 'failed', failure: 'notFound', barcode};
   } catch (error) {
     const record = await readCachedProduct(services, code);
     return record
       ? {kind: 'matched', barcode, matches: [{kind: 'product', record}]}
-      : {kind: 'failed', failure: getApiFailure(error)};
+      : {kind: 'failed', failure: getApiFailure(error), barcode};
   }
 };

@@ -1,7 +1,7 @@
 import {DISEASE_CODES, type DiseaseCode} from '@apobell/contract/vaccines';
 import type {TFunction} from 'i18next';
 
-import type {Vaccination} from './vaccination';
+import type {Vaccination, VaccineChoice} from './vaccination';
 
 export type DiseaseGroup = {code: DiseaseCode | 'other'; vaccinations: Vaccination[]};
 
@@ -13,6 +13,11 @@ export const formatDiseaseNames = (codes: string[], t: TFunction<'vaccinations'>
   filterKnownDiseases(codes)
     .map(code => t(`diseases.${code}`))
     .join(', ');
+
+export const formatVaccineName = (
+  {vaccineName, diseaseCodes}: VaccineChoice,
+  t: TFunction<'vaccinations'>,
+): string => vaccineName.trim() || formatDiseaseNames(diseaseCodes, t);
 
 /** Lists a combination vaccine under each of its diseases, and a record with none under `other`. */
 export const groupByDisease = (vaccinations: Vaccination[]): DiseaseGroup[] => {

@@ -1,31 +1,36 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {type NavigationProp, useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
+import {createRecordId} from '../../shared/identifiers/recordId';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import {useDiscardGuard} from '../core/forms/useDiscardGuard';
 import {useFormMutation} from '../core/forms/useFormMutation';
 import {useReminderSetup} from '../reminderSetup/useReminderSetup';
+import type {Vaccination} from './vaccination';
 import {
-  createVaccinationSchema,
   getInitialValues,
-  getPickedValues,
-  toVaccinationEntry,
+  toVaccinationDraft,
   type VaccinationFormContext,
   type VaccinationFormValues,
 } from './vaccinationForm';
 import {deleteVaccination, saveVaccination, type VaccinationEntry} from './vaccinationRepository';
 import type {VaccinationEditParams} from './vaccinationRouteParams';
+import {createVaccinationSchema} from './vaccinationSchema';
+import {applyVaccinePick, readVaccinePick, type VaccinePick} from './vaccinePick';
 
 export type VaccinationFormMethods = UseFormReturn<VaccinationFormValues>;
 
 type VaccinationFormState = {
   form: VaccinationFormMethods;
   isBusy: boolean;
-  submitForm: () => void;
+  /** The last scan, if it was no known vaccine. */
+  unconfirmedPick: VaccinePick | null;
+  pickVaccine: (pick: VaccinePick) => void;
+  saveAndClose: () => void;
+  saveAndAddAnother: () => void;
   confirmDeletion: () => void;
 };
 
@@ -33,48 +38,68 @@ export const useVaccinationForm = (
   params: VaccinationEditParams,
   context: VaccinationFormContext,
 ): VaccinationFormState => {
-  const {t} = useTranslation('vaccinations');
+  const {t, catalogue} = context;
   const navigation =
     useNavigation<NavigationProp<{VaccinationEdit: VaccinationEditParams}, 'VaccinationEdit'>>();
   const showToast = useShowToast();
   const requestConfirmation = useConfirmation();
   const setUpReminders = useReminderSetup();
-  const form = useForm<VaccinationFormValues>({
-    defaultValues: getInitialValues(params, context),
-    resolver: zodResolver(createVaccinationSchema(context, t)),
+  const [unconfirmedPick, setUnconfirmedPick] = useState<VaccinePick | null>(null);
+  const [defaultValues] = useState(() => {
+    const values = getInitialValues(params, context);
+    const pick = readVaccinePick(params, catalogue.vaccines);
+    return pick && !pick.needsConfirmation ? applyVaccinePick(values, pick) : values;
   });
-  const {closeForm, releaseGuard} = useDiscardGuard(form.formState.isDirty);
+  const form = useForm<VaccinationFormValues>({
+    defaultValues,
+    resolver: zodResolver(createVaccinationSchema(context)),
+  });
   const saving = useFormMutation(({database}, entry: VaccinationEntry) =>
     database.runTransaction(transaction => saveVaccination(transaction, entry)),
   );
   const deletion = useFormMutation(({database}) =>
     database.runTransaction(transaction => deleteVaccination(transaction, context.vaccinationId)),
   );
+  const {closeForm} = useDiscardGuard(form.formState.isDirty && !saving.isSuccess);
 
-  const {setValues, clearErrors} = form;
-  useEffect(() => {
-    const pickedValues = getPickedValues(params);
-    if (Object.keys(pickedValues).length > 0) {
-      setValues(pickedValues, {shouldDirty: true});
-      clearErrors('vaccineName');
-      // The next pick is merged into the parameters, so this one must not remain in them.
-      navigation.setParams({vaccine: undefined, productName: undefined, batch: undefined});
-    }
-  }, [params, setValues, clearErrors, navigation]);
-
-  const saveValues = (values: VaccinationFormValues): void => {
-    const entry = toVaccinationEntry(values, context);
-    saving.mutate(entry, {
-      onSuccess: async () => {
-        releaseGuard();
-        if (entry.reminder && entry.reminder.dueDate >= context.today) {
-          await setUpReminders();
-        }
-        closeForm();
-        showToast(t('edit.saved'));
-      },
-    });
+  const pickVaccine = (pick: VaccinePick): void => {
+    setUnconfirmedPick(null);
+    form.setValues(applyVaccinePick(form.getValues(), pick), {shouldDirty: true});
+    form.clearErrors('vaccineName');
   };
+
+  const receivePick = useEffectEvent((pickParams: VaccinationEditParams) => {
+    const pick = readVaccinePick(pickParams, catalogue.vaccines);
+    if (!pick) {
+      return;
+    }
+    if (pick.needsConfirmation) {
+      setUnconfirmedPick(pick);
+    } else {
+      pickVaccine(pick);
+    }
+    // The next pick is merged into the parameters, so this one must not remain in them.
+    const {vaccinationId, nextEntry} = pickParams;
+    navigation.replaceParams({vaccinationId, nextEntry});
+  });
+  useEffect(() => receivePick(params), [params]);
+
+  const createSubmitHandler = (onSaved: (vaccination: Vaccination) => void): (() => void) =>
+    form.handleSubmit(
+      values => {
+        const {vaccination, reminder} = toVaccinationDraft(values, context);
+        const finishSaving = async (): Promise<void> => {
+          if (reminder && reminder.dueDate >= context.today) {
+            await setUpReminders();
+          }
+          onSaved(vaccination);
+          showToast(t('edit.saved'));
+        };
+        saving.mutate({vaccination, reminder}, {onSuccess: finishSaving});
+      },
+      // The invalid field can be scrolled out of view.
+      () => showToast(t('errors.checkFields'), 'warning'),
+    );
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -90,8 +115,12 @@ export const useVaccinationForm = (
   return {
     form,
     isBusy: saving.isBusy || deletion.isBusy,
-    // The invalid field can be scrolled out of view.
-    submitForm: form.handleSubmit(saveValues, () => showToast(t('errors.checkFields'), 'warning')),
+    unconfirmedPick,
+    pickVaccine,
+    saveAndClose: createSubmitHandler(closeForm),
+    saveAndAddAnother: createSubmitHandler(({date}) =>
+      navigation.replaceParams({nextEntry: {id: createRecordId(), date}}),
+    ),
     confirmDeletion,
   };
 };

@@ -1,32 +1,38 @@
+import type {VaccineCatalogue} from '@apobell/contract/vaccineCatalogue';
 import type {TFunction} from 'i18next';
 import {z} from 'zod';
 
+import {formatDateInput, parsePastDateInput} from '../../shared/datetime/dateInput';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import {parseDecimalInput} from '../../shared/numbers/decimalInput';
 import type {Profile} from '../profiles/profileRepository';
-import {filterOpenReminders, hasNextDose} from './reminderCompletion';
-import type {Vaccination, VaccinationReminder} from './vaccination';
+import {
+  type ReminderSuggestion,
+  suggestDoseNumber,
+  type SuggestionContext,
+  suggestReminder,
+} from './calendar/doseSuggestion';
+import {formatVaccineName} from './diseases';
+import {filterOpenReminders} from './reminderCompletion';
+import type {Vaccination, VaccinationReminder, VaccineChoice} from './vaccination';
 import type {VaccinationEntry, VaccinationRecords} from './vaccinationRepository';
-import type {VaccinationEditParams} from './vaccinationRouteParams';
+import type {ScannedPack, VaccinationEditParams} from './vaccinationRouteParams';
 
-const MAX_NAME_LENGTH = 200;
-const MAX_BATCH_LENGTH = 40;
-const MAX_NOTES_LENGTH = 2000;
-const MAX_DOSE_NUMBER = 99;
-
-export type VaccinationFormValues = {
-  vaccineCode: string | null;
-  vaccineName: string;
-  diseaseCodes: string[];
-  date: LocalDate;
-  doseNumber: string;
+export type VaccinationFormValues = VaccineChoice & {
+  dateText: string;
+  /** Null until the user edits it: the number then follows the vaccine and the date. */
+  doseNumber: string | null;
   batch: string;
+  /** The pack that `batch` was read from. */
+  pack: ScannedPack | null;
   vaccinationLocation: string;
   notes: string;
+  /** The reminder is the calendar's suggestion for the current values, not `reminderDate`. */
+  followsSuggestion: boolean;
   reminderDate: LocalDate | null;
-  /** Narrows the reminder to a suggested booster's diseases. Empty means all of the vaccine's. */
-  boosterDiseaseCodes: string[];
+  /** Narrows the reminder to the diseases that are due. Empty means all of the vaccine's. */
+  dueDiseaseCodes: string[];
 };
 
 /** `vaccinationId` is a new id unless a stored record is being edited. */
@@ -34,31 +40,43 @@ export type VaccinationFormContext = {
   vaccinationId: string;
   profile: Profile;
   records: VaccinationRecords;
+  catalogue: VaccineCatalogue;
   today: LocalDate;
+  t: TFunction<'vaccinations'>;
 };
 
-const findStoredReminder = ({
+export type VaccinationDraft = VaccinationEntry & {suggestion: ReminderSuggestion | null};
+
+export const MAX_DOSE_NUMBER = 99;
+
+/** Returns null for empty or invalid text. */
+export const parseDoseNumber = (text: string): number | null =>
+  z.int().min(1).max(MAX_DOSE_NUMBER).safeParse(parseDecimalInput(text)).data ?? null;
+
+export const findStoredReminder = ({
   records,
   vaccinationId,
 }: VaccinationFormContext): VaccinationReminder | undefined =>
   records.reminders.find(reminder => reminder.vaccinationId === vaccinationId);
 
-/** Returns the values that a pick from the vaccine list, or a scan, sets. */
-export const getPickedValues = ({
-  vaccine,
-  productName,
-  batch,
-}: VaccinationEditParams): Partial<VaccinationFormValues> => {
-  const vaccineName = vaccine?.name ?? productName;
-  return {
-    ...(vaccineName && {
-      vaccineName,
-      vaccineCode: vaccine?.code ?? null,
-      diseaseCodes: vaccine?.diseaseCodes ?? [],
-    }),
-    ...(batch && {batch}),
-  };
-};
+export const listOtherVaccinations = ({
+  records,
+  vaccinationId,
+}: VaccinationFormContext): Vaccination[] =>
+  records.vaccinations.filter(({id}) => id !== vaccinationId);
+
+const toSuggestionContext = (context: VaccinationFormContext): SuggestionContext => ({
+  vaccinations: listOtherVaccinations(context),
+  birthDate: context.profile.birthDate,
+  catalogue: context.catalogue,
+});
+
+/** Returns the form's `dueDiseaseCodes` for `reminder`. */
+export const getDueDiseaseCodes = (
+  reminder: VaccinationReminder,
+  vaccination: Vaccination,
+): string[] =>
+  reminder.diseaseCodes.length === vaccination.diseaseCodes.length ? [] : reminder.diseaseCodes;
 
 export const getInitialValues = (
   params: VaccinationEditParams,
@@ -66,59 +84,75 @@ export const getInitialValues = (
 ): VaccinationFormValues => {
   const {vaccinations} = context.records;
   const stored = vaccinations.find(({id}) => id === context.vaccinationId);
-  const previousDose = vaccinations.find(({id}) => id === params.previousVaccinationId);
-  const template = stored ?? previousDose;
-  const nextDoseNumber = previousDose?.doseNumber && previousDose.doseNumber + 1;
+  const template = stored ?? vaccinations.find(({id}) => id === params.previousVaccinationId);
   const reminder = findStoredReminder(context);
-  const isBooster = reminder && reminder.diseaseCodes.length !== stored?.diseaseCodes.length;
+  const suggestion = stored && suggestReminder(stored, toSuggestionContext(context));
   return {
     vaccineCode: template?.vaccineCode ?? null,
     vaccineName: template?.vaccineName ?? '',
     diseaseCodes: template?.diseaseCodes ?? [],
-    date: stored?.date ?? context.today,
-    doseNumber: String(stored?.doseNumber ?? nextDoseNumber ?? ''),
+    dateText: formatDateInput(stored?.date ?? params.nextEntry?.date ?? context.today),
+    doseNumber: stored ? String(stored.doseNumber ?? '') : null,
     batch: stored?.batch ?? '',
+    pack: null,
     vaccinationLocation: template?.vaccinationLocation ?? '',
     notes: stored?.notes ?? '',
+    followsSuggestion: reminder !== undefined && reminder.dueDate === suggestion?.date,
     reminderDate: reminder?.dueDate ?? null,
-    boosterDiseaseCodes: isBooster ? reminder.diseaseCodes : [],
-    ...getPickedValues(params),
+    dueDiseaseCodes: stored && reminder ? getDueDiseaseCodes(reminder, stored) : [],
   };
 };
 
-export const toVaccinationEntry = (
+const toVaccination = (
   values: VaccinationFormValues,
   context: VaccinationFormContext,
-): VaccinationEntry => {
+): Vaccination => {
   const vaccination: Vaccination = {
     id: context.vaccinationId,
     profileId: context.profile.id,
     vaccineCode: values.vaccineCode,
     vaccineName: values.vaccineName.trim(),
     diseaseCodes: values.diseaseCodes,
-    date: values.date,
-    doseNumber: parseDecimalInput(values.doseNumber),
+    // Text that is no date yet is previewed as today. The schema keeps it from being saved.
+    date: parsePastDateInput(values.dateText, context.today) ?? context.today,
+    doseNumber: parseDoseNumber(values.doseNumber ?? ''),
     batch: values.batch.trim() || null,
     vaccinationLocation: values.vaccinationLocation.trim() || null,
     notes: values.notes.trim() || null,
   };
-  if (values.reminderDate === null) {
-    return {vaccination, reminder: null};
+  return values.doseNumber === null
+    ? {...vaccination, doseNumber: suggestDoseNumber(vaccination, toSuggestionContext(context))}
+    : vaccination;
+};
+
+/** Returns what saving `values` would store, with the calendar's suggestion for it. */
+export const toVaccinationDraft = (
+  values: VaccinationFormValues,
+  context: VaccinationFormContext,
+): VaccinationDraft => {
+  const vaccination = toVaccination(values, context);
+  const suggestion = suggestReminder(vaccination, toSuggestionContext(context));
+  const followedSuggestion = values.followsSuggestion ? suggestion : null;
+  const dueDate = followedSuggestion?.date ?? values.reminderDate;
+  if (dueDate === null) {
+    return {vaccination, reminder: null, suggestion};
   }
   const storedReminder = findStoredReminder(context);
-  const boosterCodes = values.diseaseCodes.filter(code =>
-    values.boosterDiseaseCodes.includes(code),
+  const isDateUnchanged = storedReminder?.dueDate === dueDate;
+  const dueCodes = values.diseaseCodes.filter(code =>
+    (followedSuggestion?.diseaseCodes ?? values.dueDiseaseCodes).includes(code),
   );
   const reminder: VaccinationReminder = {
     id: storedReminder?.id ?? createRecordId(),
     profileId: vaccination.profileId,
     vaccinationId: vaccination.id,
-    dueDate: values.reminderDate,
-    title: vaccination.vaccineName,
-    diseaseCodes: boosterCodes.length > 0 ? boosterCodes : values.diseaseCodes,
-    isCompleted: storedReminder?.dueDate === values.reminderDate && storedReminder.isCompleted,
+    dueDate,
+    title: formatVaccineName(vaccination, context.t),
+    diseaseCodes: dueCodes.length > 0 ? dueCodes : values.diseaseCodes,
+    createdDate: isDateUnchanged ? storedReminder.createdDate : context.today,
+    isCompleted: isDateUnchanged && storedReminder.isCompleted,
   };
-  return {vaccination, reminder};
+  return {vaccination, reminder, suggestion};
 };
 
 /** Returns the open reminders of other records that saving `vaccination` would complete. */
@@ -135,55 +169,4 @@ export const listRemindersCompletedBy = (
     vaccination,
   ]);
   return openReminders.filter(reminder => !remainingReminders.includes(reminder));
-};
-
-const isValidDoseNumber = (text: string): boolean =>
-  text.trim() === '' ||
-  z.int().min(1).max(MAX_DOSE_NUMBER).safeParse(parseDecimalInput(text)).success;
-
-/** A new reminder on a record that already has its next dose would never be shown. */
-const canReminderBecomeDue = (
-  values: VaccinationFormValues,
-  context: VaccinationFormContext,
-): boolean => {
-  const {vaccination, reminder} = toVaccinationEntry(values, context);
-  return (
-    !reminder ||
-    reminder.dueDate === findStoredReminder(context)?.dueDate ||
-    !hasNextDose(vaccination, reminder.diseaseCodes, context.records.vaccinations)
-  );
-};
-
-export const createVaccinationSchema = (
-  context: VaccinationFormContext,
-  t: TFunction<'vaccinations'>,
-): z.ZodType<VaccinationFormValues, VaccinationFormValues> => {
-  const createTextSchema = (maxLength: number): z.ZodString =>
-    z.string().trim().max(maxLength, t('errors.tooLong', {maxLength}));
-  return z
-    .object({
-      vaccineCode: z.string().nullable(),
-      vaccineName: createTextSchema(MAX_NAME_LENGTH).min(1, t('errors.nameMissing')),
-      diseaseCodes: z.array(z.string()),
-      date: z.iso
-        .date()
-        .refine(date => date <= context.today, t('errors.dateInFuture'))
-        .refine(date => date >= (context.profile.birthDate ?? ''), t('errors.dateBeforeBirth')),
-      doseNumber: z
-        .string()
-        .refine(isValidDoseNumber, t('errors.doseNumber', {maximum: MAX_DOSE_NUMBER})),
-      batch: createTextSchema(MAX_BATCH_LENGTH),
-      vaccinationLocation: createTextSchema(MAX_NAME_LENGTH),
-      notes: createTextSchema(MAX_NOTES_LENGTH),
-      reminderDate: z.iso.date().nullable(),
-      boosterDiseaseCodes: z.array(z.string()),
-    })
-    .refine(({date, reminderDate}) => reminderDate === null || reminderDate > date, {
-      path: ['reminderDate'],
-      error: t('errors.reminderTooEarly'),
-    })
-    .refine(values => canReminderBecomeDue(values, context), {
-      path: ['reminderDate'],
-      error: t('errors.nextDoseRecorded'),
-    });
 };

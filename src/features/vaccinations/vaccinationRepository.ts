@@ -1,12 +1,13 @@
 import {z} from 'zod';
 
 import type {SqlReader, Transaction} from '../../shared/database/database';
-import {insertRow, saveRow} from '../../shared/database/rowWriter';
+import {saveRow} from '../../shared/database/rowWriter';
 import {filterOpenReminders} from './reminderCompletion';
 import type {Vaccination, VaccinationReminder} from './vaccination';
 
 type VaccinationRow = Omit<Vaccination, 'diseaseCodes'> & {diseaseCodesJson: string};
-type ReminderRow = Omit<VaccinationReminder, 'diseaseCodes' | 'isCompleted'> & {
+type ReminderRow = Omit<VaccinationReminder, 'diseaseCodes' | 'createdDate' | 'isCompleted'> & {
+  createdDate: string | null;
   diseaseCodesJson: string;
   isCompleted: number;
 };
@@ -22,12 +23,13 @@ const selectVaccinations = async (
   reader: SqlReader,
   whereClause = '',
   parameters: string[] = [],
+  orderClause = 'ORDER BY date DESC, rowid DESC',
 ): Promise<Vaccination[]> => {
   const rows = await reader.selectRows<VaccinationRow>(
     `SELECT id, profile_id AS profileId, vaccine_code AS vaccineCode, vaccine_name AS vaccineName,
        disease_codes_json AS diseaseCodesJson, date, dose_number AS doseNumber, batch,
        vaccination_location AS vaccinationLocation, notes
-     FROM vaccinations ${whereClause} ORDER BY date DESC, rowid DESC`,
+     FROM vaccinations ${whereClause} ${orderClause}`,
     parameters,
   );
   return rows.map(({diseaseCodesJson, ...row}) => ({
@@ -43,13 +45,15 @@ const selectReminders = async (
 ): Promise<VaccinationReminder[]> => {
   const rows = await reader.selectRows<ReminderRow>(
     `SELECT id, profile_id AS profileId, vaccination_id AS vaccinationId, due_date AS dueDate, title,
-       disease_codes_json AS diseaseCodesJson, is_completed AS isCompleted
+       disease_codes_json AS diseaseCodesJson, created_date AS createdDate,
+       is_completed AS isCompleted
      FROM vaccination_reminders ${whereClause} ORDER BY due_date, title`,
     parameters,
   );
   return rows.map(({diseaseCodesJson, ...row}) => ({
     ...row,
     diseaseCodes: diseaseCodesSchema.parse(JSON.parse(diseaseCodesJson)),
+    createdDate: row.createdDate ?? undefined,
     isCompleted: row.isCompleted === 1,
   }));
 };
@@ -57,6 +61,13 @@ const selectReminders = async (
 /** Returns one profile's vaccinations, newest first. */
 export const listVaccinations = (reader: SqlReader, profileId: string): Promise<Vaccination[]> =>
   selectVaccinations(reader, 'WHERE profile_id = ?', [profileId]);
+
+/** Returns one profile's vaccinations, the last one entered first. */
+export const listVaccinationsByEntry = (
+  reader: SqlReader,
+  profileId: string,
+): Promise<Vaccination[]> =>
+  selectVaccinations(reader, 'WHERE profile_id = ?', [profileId], 'ORDER BY rowid DESC');
 
 export const readVaccinationRecords = async (
   reader: SqlReader,
@@ -71,6 +82,21 @@ export const listOpenVaccinationReminders = async (
   reader: SqlReader,
 ): Promise<VaccinationReminder[]> =>
   filterOpenReminders(await selectReminders(reader), await selectVaccinations(reader));
+
+export const saveVaccinationReminder = (
+  transaction: Transaction,
+  reminder: VaccinationReminder,
+): Promise<void> =>
+  saveRow(transaction, 'vaccination_reminders', {
+    id: reminder.id,
+    profile_id: reminder.profileId,
+    vaccination_id: reminder.vaccinationId,
+    due_date: reminder.dueDate,
+    title: reminder.title,
+    disease_codes_json: JSON.stringify(reminder.diseaseCodes),
+    created_date: reminder.createdDate ?? null,
+    is_completed: Number(reminder.isCompleted),
+  });
 
 /** Inserts or updates the record, and replaces its reminder. */
 export const saveVaccination = async (
@@ -93,15 +119,7 @@ export const saveVaccination = async (
     vaccination.id,
   ]);
   if (reminder) {
-    await insertRow(transaction, 'vaccination_reminders', {
-      id: reminder.id,
-      profile_id: reminder.profileId,
-      vaccination_id: reminder.vaccinationId,
-      due_date: reminder.dueDate,
-      title: reminder.title,
-      disease_codes_json: JSON.stringify(reminder.diseaseCodes),
-      is_completed: Number(reminder.isCompleted),
-    });
+    await saveVaccinationReminder(transaction, reminder);
   }
 };
 
@@ -109,10 +127,5 @@ export const saveVaccination = async (
 export const deleteVaccination = (transaction: Transaction, id: string): Promise<number> =>
   transaction.executeStatement('DELETE FROM vaccinations WHERE id = ?', [id]);
 
-export const completeVaccinationReminder = (
-  transaction: Transaction,
-  id: string,
-): Promise<number> =>
-  transaction.executeStatement('UPDATE vaccination_reminders SET is_completed = 1 WHERE id = ?', [
-    id,
-  ]);
+export const deleteVaccinationReminder = (transaction: Transaction, id: string): Promise<number> =>
+  transaction.executeStatement('DELETE FROM vaccination_reminders WHERE id = ?', [id]);

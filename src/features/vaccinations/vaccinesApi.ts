@@ -6,8 +6,6 @@ import {
 } from '@apobell/contract/vaccines';
 
 import type {CachedRequest} from '../core/api/cachedRequest';
-import type {RemoteQuery} from '../core/api/useRemoteQuery';
-import {useRemoteQuery} from '../core/api/useRemoteQuery';
 
 export const VACCINES_REQUEST: CachedRequest<Vaccine[]> = {
   path: '/vaccines',
@@ -28,8 +26,3 @@ export const createVaccineBarcodeRequest = (code: string): CachedRequest<Vaccine
   schema: vaccineListSchema,
   cachePolicy: {collection: 'vaccineBarcodes', maxEntryCount: 20},
 });
-
-export const useVaccines = (): RemoteQuery<Vaccine[]> => useRemoteQuery(VACCINES_REQUEST);
-
-export const useRecommendations = (): RemoteQuery<Recommendation[]> =>
-  useRemoteQuery(RECOMMENDATIONS_REQUEST);

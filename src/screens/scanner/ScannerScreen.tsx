@@ -32,7 +32,7 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
     if (match.kind === 'vaccine') {
       return navigation.popTo(
         'VaccinationEdit',
-        {vaccine: match.record, productName: undefined, batch},
+        {vaccine: match.record, pack: {batch, expiryDate}},
         {merge: true},
       );
     }
@@ -40,7 +40,7 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
     if (purpose === 'vaccination') {
       return navigation.popTo(
         'VaccinationEdit',
-        {vaccine: undefined, productName: product.name, batch},
+        {productName: product.name, isScannedProduct: true, pack: {batch, expiryDate}},
         {merge: true},
       );
     }
@@ -58,8 +58,13 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
   const openNameSearch = (): void => {
     if (purpose === 'product') {
       navigation.popTo('Tabs', {screen: 'MedicinesTab'});
+    } else if (purpose === 'medication') {
+      navigation.replace('ProductPicker');
     } else {
-      navigation.replace(purpose === 'medication' ? 'ProductPicker' : 'VaccineList');
+      const barcode = state.kind === 'failed' ? state.barcode : undefined;
+      navigation.replace('VaccineList', {
+        pack: barcode && {batch: barcode.batch, expiryDate: barcode.expiryDate},
+      });
     }
   };
 

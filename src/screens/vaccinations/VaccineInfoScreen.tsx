@@ -6,34 +6,32 @@ import {View} from 'react-native';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {selectTranslation} from '../../features/vaccinations/catalogueText';
-import {filterKnownDiseases} from '../../features/vaccinations/diseases';
-import {useRecommendations, useVaccines} from '../../features/vaccinations/vaccinesApi';
+import {filterKnownDiseases, formatVaccineName} from '../../features/vaccinations/diseases';
+import {useVaccineCatalogue} from '../../features/vaccinations/useVaccineCatalogue';
 import {AppText} from '../../shared/ui/AppText';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
-import {CachedDataNotice} from '../../widgets/remote/CachedDataNotice';
-import {RemoteContent} from '../../widgets/remote/RemoteContent';
 import {RecommendationCards} from '../../widgets/vaccinations/RecommendationCards';
 
 export const VaccineInfoScreen = ({route}: RootScreenProps<'VaccineInfo'>): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
-  const {vaccineCode, vaccineName} = route.params;
+  const {vaccineCode} = route.params;
   const diseaseCodes = filterKnownDiseases(route.params.diseaseCodes);
   const [selectedCode, setSelectedCode] = useState(diseaseCodes[0]);
   const profile = useActiveProfile();
-  const query = useRecommendations();
-  const description = useVaccines().data?.find(({code}) => code === vaccineCode)?.description;
+  const {vaccines, recommendations} = useVaccineCatalogue();
+  const recommendation = recommendations.find(({code}) => code === selectedCode);
+  const description = vaccines.find(({code}) => code === vaccineCode)?.description;
 
   return (
     <ScrollScreen title={t('info.title')}>
-      <CachedDataNotice query={query} />
       <Card>
         <View>
           <AppText role="heading" variant="pageTitle">
-            {vaccineName.trim() || t('edit.vaccine')}
+            {formatVaccineName(route.params, t)}
           </AppText>
           {description && (
             <AppText color="textSecondary">{selectTranslation(description, i18n.language)}</AppText>
@@ -53,24 +51,19 @@ export const VaccineInfoScreen = ({route}: RootScreenProps<'VaccineInfo'>): Reac
           </WrapRow>
         )}
       </Card>
-      <RemoteContent query={query}>
-        {recommendations => {
-          const recommendation = recommendations.find(({code}) => code === selectedCode);
-          return recommendation ? (
-            <RecommendationCards
-              diseaseName={t(`diseases.${selectedCode}`)}
-              recommendation={recommendation}
-              profile={profile}
-            />
-          ) : (
-            <EmptyState
-              icon={BookOpen}
-              title={t('info.empty.title')}
-              message={t('info.empty.message')}
-            />
-          );
-        }}
-      </RemoteContent>
+      {recommendation ? (
+        <RecommendationCards
+          diseaseName={t(`diseases.${selectedCode}`)}
+          recommendation={recommendation}
+          profile={profile}
+        />
+      ) : (
+        <EmptyState
+          icon={BookOpen}
+          title={t('info.empty.title')}
+          message={t('info.empty.message')}
+        />
+      )}
     </ScrollScreen>
   );
 };

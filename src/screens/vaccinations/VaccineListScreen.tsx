@@ -2,22 +2,24 @@ import type {Vaccine} from '@apobell/contract/vaccines';
 import {FlashList} from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Syringe from 'lucide-react-native/icons/syringe';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {RootScreenProps} from '../../features/navigation/routes';
-import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
-import {useRecommendations, useVaccines} from '../../features/vaccinations/vaccinesApi';
-import {searchVaccines} from '../../features/vaccinations/vaccineSearch';
+import {formatDiseaseNames} from '../../features/vaccinations/diseases';
+import {useVaccineCatalogue} from '../../features/vaccinations/useVaccineCatalogue';
+import type {VaccinePickParams} from '../../features/vaccinations/vaccinationRouteParams';
+import {parseDiseaseQuery, searchVaccines} from '../../features/vaccinations/vaccineSearch';
 import {SPACING} from '../../shared/theme/metrics';
+import {Avatar} from '../../shared/ui/Avatar';
 import {Button} from '../../shared/ui/buttons/Button';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {Screen} from '../../shared/ui/layout/Screen';
-import {CachedDataNotice} from '../../widgets/remote/CachedDataNotice';
-import {RemoteContent} from '../../widgets/remote/RemoteContent';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {VaccineRow} from '../../widgets/vaccinations/VaccineRow';
 
 const MAX_SEARCH_LENGTH = 100;
@@ -29,12 +31,11 @@ export const VaccineListScreen = ({
   const {t} = useTranslation('vaccinations');
   const isForReading = route.params?.isForReading ?? false;
   const [searchText, setSearchText] = useState('');
-  const query = useVaccines();
-  // Cached along with the list, so that every listed vaccine's information is readable offline.
-  useRecommendations();
+  const {vaccines} = useVaccineCatalogue();
+  const diseaseCodes = isForReading ? [] : parseDiseaseQuery(searchText);
 
-  const openForm = (params: VaccinationEditParams): void =>
-    navigation.popTo('VaccinationEdit', params, {merge: true});
+  const openForm = (pick: VaccinePickParams): void =>
+    navigation.popTo('VaccinationEdit', {...pick, pack: route.params?.pack}, {merge: true});
 
   const renderVaccine = (vaccine: Vaccine): ReactElement => {
     const openInfo = (): void =>
@@ -56,28 +57,39 @@ export const VaccineListScreen = ({
         <SearchField
           label={t('list.search')}
           value={searchText}
+          autoFocus={!isForReading}
           maxLength={MAX_SEARCH_LENGTH}
           onChangeText={setSearchText}
         />
       </Gutter>
       <FlashList
-        data={searchVaccines(query.data ?? [], searchText, t)}
+        data={searchVaccines(vaccines, searchText)}
         keyExtractor={vaccine => vaccine.code}
         renderItem={({item}) => renderVaccine(item)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={<CachedDataNotice query={query} />}
-        ListEmptyComponent={
-          <RemoteContent query={query}>
-            {() => (
-              <EmptyState
-                icon={SearchX}
-                title={t('list.empty.title')}
-                message={t('list.empty.message')}
+        ListHeaderComponent={
+          diseaseCodes.length > 0 ? (
+            <View style={styles.diseaseRow}>
+              <ActionRow
+                isCompact
+                leading={<Avatar icon={Syringe} hue="blue" shape="circle" />}
+                title={formatDiseaseNames(diseaseCodes, t)}
+                subtitle={t('list.withoutProduct')}
+                onPress={() => openForm({diseaseCodes})}
               />
-            )}
-          </RemoteContent>
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={
+          diseaseCodes.length > 0 ? null : (
+            <EmptyState
+              icon={SearchX}
+              title={t('list.empty.title')}
+              message={t('list.empty.message')}
+            />
+          )
         }
         ListFooterComponent={
           isForReading ? null : (
@@ -96,4 +108,5 @@ export const VaccineListScreen = ({
 
 const styles = StyleSheet.create({
   search: {paddingVertical: SPACING.chip},
+  diseaseRow: {paddingHorizontal: SPACING.tight},
 });

@@ -41,7 +41,7 @@ export const DiseaseCard = ({group, onSelect}: DiseaseCardProps): ReactElement =
             <WrapRow style={styles.doseContent}>
               <Badge text={formatDate(date, 'numeric', i18n.language)} />
               <View style={styles.vaccine}>
-                <AppText>{vaccineName}</AppText>
+                <AppText>{vaccineName || t('history.noProduct')}</AppText>
                 {doseText !== null && (
                   <AppText variant="metadata" color="textSecondary">
                     {doseText}

@@ -3,18 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {useExternalLinks} from '../../features/links/useExternalLinks';
 import type {Profile} from '../../features/profiles/profileRepository';
+import {isRowForAge} from '../../features/vaccinations/calendar/calendarDates';
 import {selectTranslation} from '../../features/vaccinations/catalogueText';
-import {isRowForAge} from '../../features/vaccinations/vaccinationCalendar';
-import {formatDate} from '../../shared/datetime/dateFormat';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/layout/Card';
-import {Footnote} from '../../shared/ui/layout/Footnote';
-import {ActionRow} from '../../shared/ui/rows/ActionRow';
-import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {RecommendationSource} from './RecommendationSource';
 import {VaccinationCalendarRow} from './VaccinationCalendarRow';
 
 type RecommendationCardsProps = {
@@ -30,7 +26,6 @@ export const RecommendationCards = ({
 }: RecommendationCardsProps): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
   const {today} = useCurrentTime();
-  const {openWebsite} = useExternalLinks();
   const {information, calendar, source} = recommendation;
   const {name, birthDate} = profile;
   return (
@@ -63,15 +58,7 @@ export const RecommendationCards = ({
           </AppText>
         )}
       </Card>
-      <RowGroup>
-        <ActionRow
-          role="link"
-          title={t('info.source', {date: formatDate(source.date, 'medium', i18n.language)})}
-          subtitle={selectTranslation(source.name, i18n.language)}
-          onPress={() => openWebsite(source.url)}
-        />
-      </RowGroup>
-      <Footnote text={t('info.disclaimer')} />
+      <RecommendationSource source={source} />
     </>
   );
 };

@@ -1,16 +1,14 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {formatCalendarAge, formatCalendarDose} from '../../features/vaccinations/catalogueText';
-import {formatDiseaseNames} from '../../features/vaccinations/diseases';
 import {hasNextDose} from '../../features/vaccinations/reminderCompletion';
-import {useReminderSuggestion} from '../../features/vaccinations/useReminderSuggestion';
 import type {VaccinationFormMethods} from '../../features/vaccinations/useVaccinationForm';
 import {
+  getDueDiseaseCodes,
+  listOtherVaccinations,
   listRemindersCompletedBy,
-  toVaccinationEntry,
+  type VaccinationDraft,
   type VaccinationFormContext,
 } from '../../features/vaccinations/vaccinationForm';
 import {formatDate} from '../../shared/datetime/dateFormat';
@@ -18,23 +16,38 @@ import {addDays, type LocalDate} from '../../shared/datetime/localDate';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {Card} from '../../shared/ui/layout/Card';
+import {PastReminderNotice} from './PastReminderNotice';
+import {ReminderSuggestionBanner} from './ReminderSuggestionBanner';
 
-type ReminderFieldsProps = {form: VaccinationFormMethods; context: VaccinationFormContext};
+type ReminderFieldsProps = {
+  form: VaccinationFormMethods;
+  draft: VaccinationDraft;
+  context: VaccinationFormContext;
+};
 
-export const ReminderFields = ({form, context}: ReminderFieldsProps): ReactElement => {
+export const ReminderFields = ({
+  form,
+  draft: {vaccination, reminder, suggestion},
+  context,
+}: ReminderFieldsProps): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
-  const {control} = form;
-  const {field, fieldState} = useController({control, name: 'reminderDate'});
-  const {vaccination, reminder} = toVaccinationEntry(form.watch(), context);
-  const suggestion = useReminderSuggestion(vaccination, context);
+  const {field, fieldState} = useController({control: form.control, name: 'reminderDate'});
   const isCompleted =
     reminder &&
     (reminder.isCompleted ||
-      hasNextDose(vaccination, reminder.diseaseCodes, context.records.vaccinations));
+      hasNextDose(reminder, [vaccination, ...listOtherVaccinations(context)]));
+  const isSuggestionOffered =
+    suggestion && suggestion.date > context.today && suggestion.date !== reminder?.dueDate;
 
-  const setReminder = (dueDate: LocalDate | null, boosterDiseaseCodes: string[]): void => {
-    form.setValue('boosterDiseaseCodes', boosterDiseaseCodes);
+  const setReminderDate = (dueDate: LocalDate | null): void => {
+    const dueDiseaseCodes = dueDate && reminder ? getDueDiseaseCodes(reminder, vaccination) : [];
+    form.setValues({followsSuggestion: false, dueDiseaseCodes}, {shouldDirty: true});
     field.onChange(dueDate);
+  };
+
+  const acceptSuggestion = (): void => {
+    form.setValues({followsSuggestion: true}, {shouldDirty: true});
+    field.onChange(null);
   };
 
   return (
@@ -45,30 +58,17 @@ export const ReminderFields = ({form, context}: ReminderFieldsProps): ReactEleme
         placeholder={t('edit.noReminder')}
         hint={t(isCompleted ? 'edit.reminderCompleted' : 'edit.reminderHint')}
         error={fieldState.error?.message}
-        value={field.value}
+        value={reminder?.dueDate ?? null}
         minimumDate={addDays(vaccination.date, 1)}
-        onChange={field.onChange}
-        onClear={() => setReminder(null, [])}
+        onChange={setReminderDate}
+        onClear={() => setReminderDate(null)}
       />
-      {suggestion && suggestion.dueDate !== field.value && (
-        <Banner
-          icon={CalendarClock}
-          title={formatCalendarDose(suggestion.calendarRow, t)}
-          message={t(
-            suggestion.calendarRow.kind === 'booster'
-              ? 'edit.boosterSuggestion'
-              : 'edit.suggestion',
-            {
-              diseases: formatDiseaseNames(suggestion.diseaseCodes, t),
-              age: formatCalendarAge(suggestion.calendarRow, t),
-            },
-          )}
-          action={{
-            title: t('edit.acceptSuggestion', {
-              date: formatDate(suggestion.dueDate, 'medium', i18n.language),
-            }),
-            onPress: () => setReminder(suggestion.dueDate, suggestion.diseaseCodes),
-          }}
+      {reminder && !isCompleted && <PastReminderNotice dueDate={reminder.dueDate} />}
+      {isSuggestionOffered && (
+        <ReminderSuggestionBanner
+          suggestion={suggestion}
+          hasBirthDate={context.profile.birthDate !== null}
+          onAccept={acceptSuggestion}
         />
       )}
       {listRemindersCompletedBy(vaccination, context.records).map(({id, title, dueDate}) => (

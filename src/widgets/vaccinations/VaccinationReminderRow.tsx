@@ -5,13 +5,13 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Syringe from 'lucide-react-native/icons/syringe';
+import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {formatDiseaseNames} from '../../features/vaccinations/diseases';
 import {getReminderStatus, type VaccinationReminder} from '../../features/vaccinations/vaccination';
-import type {VaccinationEditParams} from '../../features/vaccinations/vaccinationRouteParams';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
@@ -32,22 +32,28 @@ const BLOCKED_BADGE_STYLE = {icon: BellOff, color: 'textSecondary', fill: 'surfa
 
 type VaccinationReminderRowProps = {
   reminder: VaccinationReminder;
+  /** The vaccine of the previous dose, if it has a name. */
+  vaccineName?: string;
   today: LocalDate;
   isNotificationBlocked: boolean;
-  onOpenForm: (params: VaccinationEditParams) => void;
+  onRecordDose: () => void;
+  onChangeDate: () => void;
+  onDelete: () => void;
   onComplete: () => void;
 };
 
 export const VaccinationReminderRow = ({
   reminder,
+  vaccineName,
   today,
   isNotificationBlocked,
-  onOpenForm,
+  onRecordDose,
+  onChangeDate,
+  onDelete,
   onComplete,
 }: VaccinationReminderRowProps): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const vaccinationId = reminder.vaccinationId ?? undefined;
   const status = getReminderStatus(reminder, today);
   const statusText = t(`reminders.${status}`, {
     date: formatDate(reminder.dueDate, 'medium', i18n.language),
@@ -56,7 +62,8 @@ export const VaccinationReminderRow = ({
     status === 'upcoming' && isNotificationBlocked ? BLOCKED_BADGE_STYLE : BADGE_STYLES[status];
   const diseaseNames = formatDiseaseNames(reminder.diseaseCodes, t);
   const title = diseaseNames || reminder.title;
-  const subtitle = diseaseNames && t('reminders.lastVaccine', {name: reminder.title});
+  const subtitle =
+    diseaseNames && vaccineName ? t('reminders.lastVaccine', {name: vaccineName}) : '';
 
   return (
     <>
@@ -85,14 +92,15 @@ export const VaccinationReminderRow = ({
           {
             icon: Syringe,
             title: t('reminders.recordDose'),
-            onPress: () => onOpenForm({previousVaccinationId: vaccinationId}),
+            onPress: onRecordDose,
           },
           {
             icon: Calendar,
             title: t('reminders.changeDate'),
-            onPress: () => onOpenForm({vaccinationId}),
+            onPress: onChangeDate,
           },
           {icon: Check, title: t('reminders.complete'), onPress: onComplete},
+          {icon: Trash, title: t('reminders.delete'), onPress: onDelete},
         ]}
       />
     </>

@@ -9,6 +9,7 @@ import {StyleSheet} from 'react-native';
 import {formatDiseaseNames} from '../../features/vaccinations/diseases';
 import type {VaccinationFormMethods} from '../../features/vaccinations/useVaccinationForm';
 import type {VaccineInfoParams} from '../../features/vaccinations/vaccinationRouteParams';
+import {NO_VACCINE, type VaccinePick} from '../../features/vaccinations/vaccinePick';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {ClearButton} from '../../shared/ui/fields/ClearButton';
@@ -18,6 +19,7 @@ import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {DiseaseField} from './DiseaseField';
+import {RecentVaccines} from './RecentVaccines';
 
 export type VaccineActions = {
   onOpenList: () => void;
@@ -25,10 +27,16 @@ export type VaccineActions = {
   onOpenInfo: (params: VaccineInfoParams) => void;
 };
 
-type VaccineFieldsProps = VaccineActions & {form: VaccinationFormMethods};
+type VaccineFieldsProps = VaccineActions & {
+  form: VaccinationFormMethods;
+  profileId: string;
+  onPick: (pick: VaccinePick) => void;
+};
 
 export const VaccineFields = ({
   form,
+  profileId,
+  onPick,
   onOpenList,
   onOpenScanner,
   onOpenInfo,
@@ -40,8 +48,10 @@ export const VaccineFields = ({
     name: ['vaccineCode', 'vaccineName', 'diseaseCodes'],
   });
   const label = t('edit.vaccine');
-  const clearVaccine = (): void =>
-    setValues({vaccineCode: null, vaccineName: '', diseaseCodes: []}, {shouldDirty: true});
+  const setDiseases = (codes: string[]): void => {
+    setValues({diseaseCodes: codes}, {shouldDirty: true});
+    form.clearErrors('vaccineName');
+  };
 
   return (
     <Card style={styles.card}>
@@ -54,15 +64,12 @@ export const VaccineFields = ({
             placeholder={t('edit.vaccinePlaceholder')}
             autoCorrect={false}
           />
-          <DiseaseField
-            diseaseCodes={diseaseCodes}
-            onChange={codes => setValues({diseaseCodes: codes}, {shouldDirty: true})}
-          />
+          <DiseaseField diseaseCodes={diseaseCodes} onChange={setDiseases} />
         </>
       ) : (
         <FieldFrame label={label} hint={formatDiseaseNames(diseaseCodes, t)}>
           <FieldButton label={label} text={vaccineName} onPress={onOpenList} />
-          <ClearButton fieldLabel={label} onPress={clearVaccine} />
+          <ClearButton fieldLabel={label} onPress={() => onPick(NO_VACCINE)} />
         </FieldFrame>
       )}
       <WrapRow>
@@ -93,6 +100,9 @@ export const VaccineFields = ({
           />
         )}
       </WrapRow>
+      {vaccineName === '' && diseaseCodes.length === 0 && (
+        <RecentVaccines profileId={profileId} onPick={onPick} />
+      )}
     </Card>
   );
 };

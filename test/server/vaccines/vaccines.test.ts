@@ -1,7 +1,7 @@
 import {recommendationListSchema, vaccineListSchema} from '@apobell/contract/vaccines';
 
+import catalogue from '../../../contract/data/vaccines.json';
 import {seedVaccines} from '../../../dev/demoData/vaccines';
-import catalogue from '../../../server/data/vaccines.json';
 import {runWriteTransaction} from '../../../server/src/database/writeTransaction';
 import {vaccineImporter} from '../../../server/src/vaccines/vaccineImporter';
 import {startTestApi} from '../../support/testApi';
@@ -14,7 +14,8 @@ let api;
 
 const getBody = async path => (await api.getJson(path)).body;
 const listNames = async (path = '/vaccines') => (await getBody(path)).map(({name}) => name);
-const importText = text => api.importContent(vaccineImporter, 'vaccines.json', text);
+const importText = (text, options = {allowDeletions: true}) =>
+  api.importContent(vaccineImporter, 'vaccines.json', text, options);
 const buildFile = overrides => JSON.stringify({...catalogue, ...overrides});
 
 beforeAll(async () => {
@@ -96,6 +97,21 @@ describe('importer', () => {
     await importText(buildFile({vaccines: [{...TETANA, name: 'Tetana N'}]}));
 
     expect(await listNames()).toEqual(['Tetana N']);
+  });
+
+  it.each([
+    ['vaccines', {vaccines: catalogue.vaccines.slice(0, 20)}],
+    ['barcodes', {vaccines: catalogue.vaccines.map(vaccine => ({...vaccine, barcodes: []}))}],
+    ['calendars', {diseases: catalogue.diseases.map(disease => ({...disease, calendar: []}))}],
+  ])('refuses a file that would delete most %s', async (_description, overrides) => {
+    const readCatalogue = () =>
+      Promise.all(['/vaccines', '/vaccines/recommendations'].map(getBody));
+    await importText(buildFile({}));
+    const expectedCatalogue = await readCatalogue();
+
+    await expect(importText(buildFile(overrides), {})).rejects.toThrow('--allow-deletions');
+
+    expect(await readCatalogue()).toEqual(expectedCatalogue);
   });
 
   it('reads a file with a byte order mark', async () => {

@@ -1,15 +1,23 @@
 import {groupByDisease} from '../../../src/features/vaccinations/diseases';
 import {getReminderStatus} from '../../../src/features/vaccinations/vaccination';
 import {
-  completeVaccinationReminder,
+  createRowReminder,
+  getFirstNotificationDate,
+} from '../../../src/features/vaccinations/vaccinationReminder';
+import {
   deleteVaccination,
   listOpenVaccinationReminders,
   listVaccinations,
+  saveVaccinationReminder,
 } from '../../../src/features/vaccinations/vaccinationRepository';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {expectAtomicAction, readAllTables} from '../../support/sqlFaults';
 import {createTestServices} from '../../support/testServices';
-import {buildVaccination, storeVaccinations} from '../../support/vaccinationBuilders';
+import {
+  buildVaccination,
+  buildVaccinationEntry,
+  storeVaccinations,
+} from '../../support/vaccinationBuilders';
 
 const OLD_DOSE = {id: 'old', vaccineCode: 'boostrix', date: '2016-05-02', dueDate: '2026-05-02'};
 
@@ -111,6 +119,11 @@ describe('reminders', () => {
 
   it.each([
     ['the same vaccine', {}, [{vaccineCode: 'boostrix'}]],
+    [
+      'a past dose, if it was overdue when it was set',
+      {createdDate: '2027-01-11'},
+      [{date: '2026-03-02'}],
+    ],
     ['another brand', {}, [{vaccineCode: 'covaxis'}]],
     ['a wider combination', {}, [{vaccineCode: 'repevax'}]],
     ['the same name typed without diseases', {}, [{vaccineCode: null, vaccineName: 'BOOSTRIX®'}]],
@@ -134,6 +147,12 @@ describe('reminders', () => {
     ['a vaccine for another disease', {}, {vaccineCode: 'influvac'}],
     ['one part of a combination', {vaccineCode: 'twinrix-erwachsene'}, {vaccineCode: 'avaxim'}],
     ['an older dose that is entered afterwards', {}, {date: '2006-01-09'}],
+    [
+      'a dose that had been given before the reminder was set',
+      {createdDate: '2026-04-01'},
+      {date: '2019-06-03'},
+    ],
+    ['an earlier dose number whose date was left at the default', {doseNumber: 3}, {doseNumber: 2}],
     ['a second record on the same day', {}, {date: OLD_DOSE.date}],
     ["another profile's dose", {}, {profileId: 'ben'}],
     [
@@ -172,7 +191,10 @@ describe('reminders', () => {
     const app = await createApp([OLD_DOSE]);
 
     await app.database.runTransaction(transaction =>
-      completeVaccinationReminder(transaction, 'reminder-old'),
+      saveVaccinationReminder(
+        transaction,
+        buildVaccinationEntry({...OLD_DOSE, isCompleted: true}).reminder,
+      ),
     );
 
     expect(await listOpenDueDates(app)).toEqual([]);
@@ -185,4 +207,45 @@ describe('reminders', () => {
 
     expect(await listOpenDueDates(app)).toEqual([]);
   });
+});
+
+describe('a reminder from the overview', () => {
+  const createAppWithRowReminder = async (row, entries = []) => {
+    const app = await createApp(entries);
+    const fields = {profileId: 'anna', title: 'Shingles', diseaseCodes: ['herpesZoster']};
+    const reminder = createRowReminder(row, fields, {date: '2027-01-11', time: '11:00'});
+    await app.database.runTransaction(transaction =>
+      saveVaccinationReminder(transaction, reminder),
+    );
+    return app;
+  };
+
+  it('is completed by a dose from that day on', async () => {
+    const app = await createAppWithRowReminder({}, [{vaccineCode: 'shingrix', date: '2027-01-11'}]);
+
+    expect(await listOpenDueDates(app)).toEqual([]);
+  });
+
+  it('stays open when an older dose is entered', async () => {
+    const app = await createAppWithRowReminder({}, [{vaccineCode: 'zostavax', date: '2015-05-04'}]);
+
+    expect(await listOpenDueDates(app)).toEqual(['2027-01-12']);
+  });
+
+  it("stays open for the dose after today's", async () => {
+    const lastDose = {vaccineCode: 'shingrix', date: '2027-01-11'};
+
+    const app = await createAppWithRowReminder({lastDose, nextDose: {date: '2027-03-11'}}, [
+      lastDose,
+    ]);
+
+    expect(await listOpenDueDates(app)).toEqual(['2027-03-11']);
+  });
+});
+
+it.each([
+  ['08:59', '2027-01-11'],
+  ['09:00', '2027-01-12'],
+])('at %s on 11 January, can first notify on %s', (time, expectedDate) => {
+  expect(getFirstNotificationDate({date: '2027-01-11', time})).toBe(expectedDate);
 });

@@ -1,11 +1,13 @@
+import {BUNDLED_CATALOGUE} from '@apobell/contract/vaccineCatalogue';
 import {DISEASE_CODES} from '@apobell/contract/vaccines';
 
 import {createI18n} from '../../../src/features/localisation/i18n';
 import {RESOURCES} from '../../../src/features/localisation/resources';
+import {groupCalendarByAge} from '../../../src/features/vaccinations/calendar/calendarByAge';
+import {isRowForAge} from '../../../src/features/vaccinations/calendar/calendarDates';
+import {mergeCatalogues} from '../../../src/features/vaccinations/catalogueMerge';
 import {formatCalendarAge} from '../../../src/features/vaccinations/catalogueText';
-import {isRowForAge, suggestReminder} from '../../../src/features/vaccinations/vaccinationCalendar';
-import {searchVaccines} from '../../../src/features/vaccinations/vaccineSearch';
-import {buildVaccination, RECOMMENDATIONS, VACCINES} from '../../support/vaccinationBuilders';
+import {getVaccine, RECOMMENDATIONS, VACCINES} from '../../support/vaccinationBuilders';
 
 const getTranslator = language => createI18n(language).getFixedT(language, 'vaccinations');
 
@@ -52,6 +54,22 @@ describe('shipped catalogue', () => {
     expect(new Set(barcodes).size).toBe(barcodes.length);
   });
 
+  it('refers only to its own vaccines in calendar rows', () => {
+    const codes = RECOMMENDATIONS.flatMap(({calendar}) => calendar).flatMap(row => [
+      ...Object.keys(row.supersededVaccines ?? {}),
+      ...(row.exceptAfterVaccineCodes ?? []),
+    ]);
+
+    expect(codes.filter(code => !getVaccine(code))).toEqual([]);
+  });
+
+  it('names travel as an indication for hepatitis B', () => {
+    expect(RECOMMENDATIONS.find(({code}) => code === 'hepatitisB').recommendation).toEqual({
+      de: expect.stringContaining('Reise'),
+      en: expect.stringContaining('Travel'),
+    });
+  });
+
   it('never says that someone is protected', () => {
     const texts = JSON.stringify([
       VACCINES,
@@ -65,10 +83,10 @@ describe('shipped catalogue', () => {
 });
 
 it.each([
-  ['tetanus', '2022-01-12', ['From 1 year']],
-  ['tetanus', '2022-01-11', ['At 5 to 6 years', 'From 1 year']],
-  ['tetanus', '2020-01-12', ['At 5 to 6 years', 'From 1 year']],
-  ['tetanus', '2020-01-11', ['From 1 year']],
+  ['tetanus', '2022-01-12', ['At 1 to 4 years']],
+  ['tetanus', '2022-01-11', ['At 5 to 6 years', 'From 5 years']],
+  ['tetanus', '2020-01-12', ['At 5 to 6 years', 'From 5 years']],
+  ['tetanus', '2020-01-11', ['From 5 years']],
   ['tetanus', '2026-11-11', ['At 2 months']],
   ['rotavirus', '2026-12-01', []],
   ['rotavirus', '2026-11-30', ['At 6 to 12 weeks']],
@@ -87,64 +105,46 @@ it.each([
   },
 );
 
-describe('reminder suggestion', () => {
-  const getSuggestion = (vaccination, birthDate) =>
-    suggestReminder(buildVaccination(vaccination), birthDate, {
-      vaccines: VACCINES,
-      recommendations: RECOMMENDATIONS,
-    });
+describe('calendar by age', () => {
+  const ageGroups = groupCalendarByAge(RECOMMENDATIONS, 'regular');
 
-  it('offers tetanus and diphtheria ten years after a four-fold booster', () => {
-    expect(getSuggestion({vaccineCode: 'repevax', date: '2026-03-02'}, null)).toMatchObject({
-      dueDate: '2036-03-02',
-      diseaseCodes: ['tetanus', 'diphtheria'],
-    });
+  it('runs from birth to 75 years', () => {
+    const ages = ageGroups.map(([{row}]) => formatCalendarAge(row, getTranslator('en')));
+
+    expect(ages.slice(0, 3)).toEqual(['At 0 to 11 months', 'At 6 to 12 weeks', 'At 2 months']);
+    expect(ages.slice(-3)).toEqual(['From 18 years', 'From 60 years', 'From 75 years']);
   });
 
-  it('offers 28 February after a dose on a leap day', () => {
-    expect(getSuggestion({date: '2024-02-29'}, null).dueDate).toBe('2034-02-28');
-  });
-
-  it('offers influenza a year later to someone who is 60 by then', () => {
-    expect(getSuggestion({vaccineCode: 'influvac', date: '2026-10-20'}, '1967-10-20').dueDate).toBe(
-      '2027-10-20',
-    );
-  });
-
-  it.each([
-    ['a five-year-old, whose next tetanus booster is due sooner', 'boostrix', '2021-01-05'],
-    ['an eight-year-old, who would skip the booster at 9 to 16', 'boostrix', '2018-01-05'],
-    ['an infant vaccine, even without a birth date', 'hexyon', null],
-    ['influenza at 40', 'influvac', '1986-01-05'],
-    ['tick-borne encephalitis, which has no fixed interval', 'encepur-erwachsene', null],
-  ])('offers nothing for %s', (_description, vaccineCode, birthDate) => {
-    expect(getSuggestion({vaccineCode, date: '2026-03-02'}, birthDate)).toBeNull();
+  it('shows diseases with the same dose as one entry', () => {
+    expect(ageGroups.find(([{row}]) => row.age.from === 15)).toMatchObject([
+      {diseaseCodes: ['measles', 'mumps', 'rubella', 'varicella']},
+    ]);
   });
 });
 
-describe('search', () => {
-  const searchCodes = query =>
-    searchVaccines(VACCINES, query, getTranslator('de')).map(({code}) => code);
+describe('updates from the server', () => {
+  const mergeServedTetanus = date => {
+    const [tetanus] = RECOMMENDATIONS;
+    const recommendations = [{...tetanus, calendar: [], source: {...tetanus.source, date}}];
+    return mergeCatalogues(BUNDLED_CATALOGUE, {vaccines: [], recommendations}).recommendations[0];
+  };
 
-  it.each(['Gürtelrose', 'guertelrose', 'GURTELROSE ', 'herpes zoster'])(
-    'finds the shingles vaccines by %j',
-    query => {
-      expect(searchCodes(query)).toEqual(['shingrix', 'zostavax']);
-    },
-  );
-
-  it.each([
-    ['mmrvax', 'm-m-rvaxpro'],
-    ['merieux', 'ipv-merieux'],
-    ['polio boostrix', 'boostrix-polio'],
-    ['fsme immun junior', 'fsme-immun-junior'],
-    ['engerix b kinder', 'engerix-b-kinder'],
-  ])('finds a trade name by %j', (query, expectedCode) => {
-    expect(searchCodes(query)).toEqual([expectedCode]);
+  it('takes a calendar with a later source date', () => {
+    expect(mergeServedTetanus('2099-01-22').calendar).toEqual([]);
   });
 
-  it('tells hepatitis A from hepatitis B', () => {
-    expect(searchCodes('Hepatitis A')).toContain('havrix-1440');
-    expect(searchCodes('Hepatitis A')).not.toContain('fendrix');
+  it('keeps the bundled calendar for the same source date', () => {
+    expect(mergeServedTetanus(RECOMMENDATIONS[0].source.date)).toEqual(RECOMMENDATIONS[0]);
+  });
+
+  it('adds a vaccine that only the server has, in name order', () => {
+    const vaccine = {...getVaccine('tetana'), code: 'aavax', name: 'Aavax'};
+
+    const {vaccines} = mergeCatalogues(BUNDLED_CATALOGUE, {
+      vaccines: [vaccine],
+      recommendations: [],
+    });
+
+    expect(vaccines.slice(0, 2)).toEqual([vaccine, getVaccine('abrysvo')]);
   });
 });

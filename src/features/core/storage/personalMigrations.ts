@@ -6,6 +6,7 @@ import {DIARIES_MIGRATION} from './migrations/004_diaries';
 import {REMINDERS_MIGRATION} from './migrations/005_reminders';
 import {MEDICATION_PLANS_MIGRATION} from './migrations/006_medicationPlans';
 import {DIARY_DETAILS_MIGRATION} from './migrations/007_diaryDetails';
+import {VACCINATION_REMINDER_DATES_MIGRATION} from './migrations/008_vaccinationReminderDates';
 
 /** The schema version is the length of this list. Append to it; never edit a released migration. */
 export const PERSONAL_MIGRATIONS: Migration[] = [
@@ -16,4 +17,5 @@ export const PERSONAL_MIGRATIONS: Migration[] = [
   REMINDERS_MIGRATION,
   MEDICATION_PLANS_MIGRATION,
   DIARY_DETAILS_MIGRATION,
+  VACCINATION_REMINDER_DATES_MIGRATION,
 ];

@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatDate} from '../../datetime/dateFormat';
@@ -8,6 +8,7 @@ import {getCurrentLocalDateTime} from '../../datetime/zonedTime';
 import {useDependencies} from '../../dependencies/DependenciesContext';
 import {useTheme} from '../../theme/ThemeContext';
 import {Button} from '../buttons/Button';
+import {IconButton} from '../buttons/IconButton';
 import {Sheet} from '../overlays/Sheet';
 import {ClearButton} from './ClearButton';
 import {FieldButton} from './FieldButton';
@@ -22,6 +23,8 @@ type DateTimeFieldProps = FieldProps & {
   placeholder?: string;
   minimumDate?: string;
   maximumDate?: string;
+  /** Shows the value instead of the button, which shrinks to its icon. */
+  textInput?: ReactNode;
   onChange: (value: string) => void;
   /** Makes the value optional. */
   onClear?: () => void;
@@ -33,6 +36,7 @@ export const DateTimeField = ({
   placeholder,
   minimumDate,
   maximumDate,
+  textInput,
   onChange,
   onClear,
   ...fieldProps
@@ -45,6 +49,7 @@ export const DateTimeField = ({
   const {label} = fieldProps;
   const options = {mode, minimumDate, maximumDate};
   const isClearable = onClear !== undefined && value !== null;
+  const text = value && mode === 'date' ? formatDate(value, 'medium', i18n.language) : value;
 
   const openPicker = async (): Promise<void> => {
     const preferredValue = value ?? getCurrentLocalDateTime(clock)[mode];
@@ -67,13 +72,22 @@ export const DateTimeField = ({
 
   return (
     <FieldFrame {...fieldProps}>
-      <FieldButton
-        label={label}
-        text={value && mode === 'date' ? formatDate(value, 'medium', i18n.language) : value}
-        placeholder={placeholder}
-        icon={isClearable ? undefined : MODE_ICONS[mode]}
-        onPress={openPicker}
-      />
+      {textInput}
+      {textInput ? (
+        <IconButton
+          icon={MODE_ICONS[mode]}
+          label={`${label}, ${text ?? t('choose')}`}
+          onPress={openPicker}
+        />
+      ) : (
+        <FieldButton
+          label={label}
+          text={text}
+          placeholder={placeholder}
+          icon={isClearable ? undefined : MODE_ICONS[mode]}
+          onPress={openPicker}
+        />
+      )}
       {isClearable && <ClearButton fieldLabel={label} onPress={onClear} />}
       {dateTimePicker.presentation === 'inline' && (
         <Sheet
