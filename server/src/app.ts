@@ -1,5 +1,4 @@
 import {Hono} from 'hono';
-import {except} from 'hono/combine';
 import {compress} from 'hono/compress';
 import {etag} from 'hono/etag';
 import type {Logger} from 'pino';
@@ -14,26 +13,31 @@ import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
 import {createProductRoutes} from './products/productRoutes';
+import type {SearchIndex} from './products/search/searchIndex';
+import {createSearchRoutes} from './products/search/searchRoutes';
 import {createShortageRoutes} from './shortages/shortageRoutes';
 import {createSourceRoutes} from './sources/sourceRoutes';
 import {createVaccineRoutes} from './vaccines/vaccineRoutes';
 
 const MAX_ACTIVE_REQUESTS_PER_GROUP = 4;
 
-/** These are answered from memory, in less time than an ETag takes to compute. */
-const PATHS_WITHOUT_ETAG = ['/products', '/products/filters'];
-
-export const createApp = (pools: ServingPools, logger: Logger): Hono => {
+export const createApp = (
+  pools: ServingPools,
+  logger: Logger,
+  getSearchIndex: () => SearchIndex,
+): Hono => {
   const app = new Hono();
   const addRouteGroup = (routesByPath: Record<string, Hono>): void => {
     const concurrencyLimit = limitConcurrency(MAX_ACTIVE_REQUESTS_PER_GROUP);
     for (const [path, routes] of Object.entries(routesByPath)) {
-      app.use(`${path}/*`, concurrencyLimit, compress(), except(PATHS_WITHOUT_ETAG, etag()));
+      app.use(`${path}/*`, concurrencyLimit, compress(), etag());
       app.route(path, routes);
     }
   };
 
   app.use(logRequests(logger), setDefaultHeaders);
+  // A search waits for no database, and takes less time than an ETag would.
+  app.route('/products', createSearchRoutes(getSearchIndex));
   addRouteGroup({'/pharmacies': createPharmacyRoutes(pools.pharmacies)});
   addRouteGroup({
     '/products': createProductRoutes(pools.products),

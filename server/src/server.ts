@@ -8,6 +8,7 @@ import type {Logger} from 'pino';
 import {createApp} from './app';
 import type {Configuration} from './configuration';
 import {createServingPools} from './database/servingPool';
+import {startSearchIndexProvider} from './products/search/searchIndexProvider';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 const SHUTDOWN_TIMEOUT_MS = 5000;
@@ -23,13 +24,16 @@ export type RunningServer = {
 export const startServer = async (
   {databaseUrl, host, port}: Configuration,
   logger: Logger,
-): Promise<RunningServer> => {
+): Promise<RunningServer & {refreshSearchIndex: () => Promise<void>}> => {
   const pools = createServingPools(databaseUrl, logger);
-  const server = serve({fetch: createApp(pools, logger).fetch, hostname: host, port}) as Server;
+  const searchIndex = await startSearchIndexProvider(databaseUrl, pools.products, logger);
+  const app = createApp(pools, logger, searchIndex.getIndex);
+  const server = serve({fetch: app.fetch, hostname: host, port}) as Server;
   server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server, 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    refreshSearchIndex: searchIndex.refreshIndex,
     stopServer: async (timeoutMs = SHUTDOWN_TIMEOUT_MS) => {
       server.close();
       // `close` ends only the connections that are idle now; a busy keep-alive one would stay open.
@@ -41,6 +45,7 @@ export const startServer = async (
       await once(server, 'close');
       clearInterval(idleTimer);
       clearTimeout(deadlineTimer);
+      await searchIndex.stopRefreshing();
       await Promise.all(Object.values(pools).map(pool => pool.end()));
     },
   };

@@ -51,7 +51,9 @@ export const startCatalogueApi = async () => {
     importReference: products =>
       importArchive(buildReferenceArchive(buildReferenceTables(products))),
     getProduct: async id => (await api.getJson(`/products/${id}`)).body,
-    searchProducts: async (query, offset = 0) =>
-      (await api.getJson(`/products?q=${encodeURIComponent(query)}&offset=${offset}`)).body,
+    searchProducts: async (query, offset = 0) => {
+      await api.refreshSearchIndex();
+      return (await api.getJson(`/products?q=${encodeURIComponent(query)}&offset=${offset}`)).body;
+    },
   };
 };

@@ -11,7 +11,10 @@ import {startServer} from '../../server/src/server';
 /** Starts the server on a loopback port with a new, empty database. */
 export const startTestApi = async (logger = pino({level: 'error'})) => {
   const {databaseUrl, dropDatabase} = await createTemporaryDatabase();
-  const {url, stopServer} = await startServer({databaseUrl, host: '127.0.0.1', port: 0}, logger);
+  const {url, refreshSearchIndex, stopServer} = await startServer(
+    {databaseUrl, host: '127.0.0.1', port: 0},
+    logger,
+  );
   const inputDirectory = await mkdtemp(path.join(tmpdir(), 'apobell-'));
 
   const writeInputFile = async (name, content) => {
@@ -24,6 +27,7 @@ export const startTestApi = async (logger = pino({level: 'error'})) => {
   return {
     url,
     databaseUrl,
+    refreshSearchIndex,
     writeInputFile,
     importFile,
     importContent: async (importer, name, content, options) =>

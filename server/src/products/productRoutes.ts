@@ -1,25 +1,19 @@
 import {idParameterSchema} from '@apobell/contract/fields';
 import {barcodeParameterSchema} from '@apobell/contract/productCodes';
-import {productSearchParameterSchema, pznPrefixParameterSchema} from '@apobell/contract/products';
+import {pznPrefixParameterSchema} from '@apobell/contract/products';
 import {Hono} from 'hono';
 import type {Pool} from 'pg';
 
 import {sendError} from '../http/errorResponses';
-import {sendJsonText} from '../http/jsonResponse';
-import {parsePath, parseQuery} from '../http/requestValidation';
+import {parsePath} from '../http/requestValidation';
 import {
   findProductById,
   findProductsByBarcode,
   findSummariesByPznPrefix,
 } from './productRepository';
-import {searchProducts} from './search/productSearch';
 
 export const createProductRoutes = (pool: Pool): Hono =>
   new Hono()
-    .get('/', async context => {
-      const {q, offset} = parseQuery(context, productSearchParameterSchema);
-      return sendJsonText(context, JSON.stringify(await searchProducts(pool, q, offset)));
-    })
     .get('/by-barcode/:code', async context => {
       const {code} = parsePath(context, barcodeParameterSchema);
       return context.json(await findProductsByBarcode(pool, code));

@@ -1,6 +1,5 @@
 import {type WriteContext, writeInBatches} from '../imports/batchWriter';
 import {saveProductLabels} from './labels/labelWriter';
-import {updateSearchIndex} from './search/searchIndexWriter';
 
 type TextColumn =
   | 'reference_name'
@@ -39,7 +38,7 @@ export const saveProducts = async (
   columns: ProductColumn[],
   records: Iterable<ProductRecord> | AsyncIterable<ProductRecord>,
 ): Promise<number> => {
-  const {client, reportProgress} = context;
+  const {client} = context;
   const listColumns = (prefix = ''): string => columns.map(column => prefix + column).join(', ');
 
   await client.query(
@@ -65,9 +64,7 @@ export const saveProducts = async (
   if (rowCount) {
     await saveProductLabels(context);
   }
-  reportProgress('Updating the search index');
   await client.query('ANALYZE changed_products, product_records');
-  await updateSearchIndex(client);
   await client.query('DROP TABLE changed_products');
   return recordCount;
 };

@@ -10,6 +10,7 @@ import deMore from './de/more.json';
 import deNews from './de/news.json';
 import dePharmacies from './de/pharmacies.json';
 import deProducts from './de/products.json';
+import deProductSearch from './de/productSearch.json';
 import deProfiles from './de/profiles.json';
 import deReminders from './de/reminders.json';
 import deReports from './de/reports.json';
@@ -28,6 +29,7 @@ import enMore from './en/more.json';
 import enNews from './en/news.json';
 import enPharmacies from './en/pharmacies.json';
 import enProducts from './en/products.json';
+import enProductSearch from './en/productSearch.json';
 import enProfiles from './en/profiles.json';
 import enReminders from './en/reminders.json';
 import enReports from './en/reports.json';
@@ -46,6 +48,7 @@ export const RESOURCES = {
     medications: deMedications,
     medicationPlans: deMedicationPlans,
     products: deProducts,
+    productSearch: deProductSearch,
     more: deMore,
     news: deNews,
     pharmacies: dePharmacies,
@@ -66,6 +69,7 @@ export const RESOURCES = {
     medications: enMedications,
     medicationPlans: enMedicationPlans,
     products: enProducts,
+    productSearch: enProductSearch,
     more: enMore,
     news: enNews,
     pharmacies: enPharmacies,

@@ -1,10 +1,11 @@
-import {PRODUCT_PAGE_SIZE, type ProductSearchResult} from '@apobell/contract/products';
+import {PRODUCT_PAGE_SIZE} from '@apobell/contract/products';
+import type {ProductQuery, ProductSearchResult} from '@apobell/contract/productSearch';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {type RemoteQuery, useRemoteQuery} from '../core/api/useRemoteQuery';
 import {useServices} from '../core/services/ServicesContext';
-import {createProductSearchRequest} from './productsApi';
+import {createProductSearchRequest} from './productSearchApi';
 
 type ProductSearch = RemoteQuery<ProductSearchResult[]> & {
   isFetchingNextPage: boolean;
@@ -23,7 +24,7 @@ const removeDuplicates = (results: ProductSearchResult[]): ProductSearchResult[]
  * Responses are stored under their query, so a late one cannot replace a newer one. Only the
  * first page is cached for offline use.
  */
-export const useProductSearch = (query: string): ProductSearch => {
+export const useProductSearch = (query: ProductQuery): ProductSearch => {
   const {apiClient} = useServices();
   const firstPage = useRemoteQuery(createProductSearchRequest(query, 0));
   const laterPages = useInfiniteQuery({

@@ -14,8 +14,8 @@ import {SkeletonList} from '../../shared/ui/feedback/SkeletonList';
 import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {FilteredSearchResults} from './FilteredSearchResults';
 import {ProductList} from './ProductList';
-import {ProductSearchResults} from './ProductSearchResults';
 import {SearchPlaceholder} from './SearchPlaceholder';
 
 const SEARCH_DEBOUNCE_MS = 300;
@@ -31,7 +31,7 @@ export const ProductSearch = ({
   onSelect,
   onOpenScanner,
 }: ProductSearchProps): ReactElement => {
-  const {t} = useTranslation('products');
+  const {t} = useTranslation('productSearch');
   const [text, setText] = useState('');
   const trimmedText = text.trim();
   const query = useDebouncedValue(trimmedText, trimmedText ? SEARCH_DEBOUNCE_MS : 0);
@@ -39,11 +39,11 @@ export const ProductSearch = ({
 
   const renderContent = (): ReactNode => {
     if (query) {
-      // The key resets the scroll position for each query.
+      // The key resets the filters and the scroll position for each query.
       return (
-        <ProductSearchResults
+        <FilteredSearchResults
           key={query}
-          query={query}
+          text={query}
           recentProducts={recentProducts ?? []}
           onSelect={onSelect}
         />
@@ -53,7 +53,7 @@ export const ProductSearch = ({
       return (
         <ProductList
           products={recentProducts}
-          header={<SectionHeading title={t('search.recent')} />}
+          header={<SectionHeading title={t('recent')} />}
           onSelect={onSelect}
         />
       );
@@ -63,8 +63,8 @@ export const ProductSearch = ({
         {recentProducts ? (
           <EmptyState
             icon={Pill}
-            title={t('search.introduction.title')}
-            message={t('search.introduction.message')}
+            title={t('introduction.title')}
+            message={t('introduction.message')}
           />
         ) : (
           <SkeletonList />
@@ -78,7 +78,7 @@ export const ProductSearch = ({
       <Gutter style={styles.controls}>
         <View style={styles.field}>
           <SearchField
-            label={t('search.label')}
+            label={t('label')}
             value={text}
             maxLength={MAX_QUERY_LENGTH}
             autoFocus={autoFocus}
@@ -87,7 +87,7 @@ export const ProductSearch = ({
         </View>
         <IconButton
           icon={ScanBarcode}
-          label={t('search.scan')}
+          label={t('scan')}
           color="textOnFill"
           background="accent"
           onPress={onOpenScanner}

@@ -1,9 +1,10 @@
 import type {ProductSummary} from '@apobell/contract/products';
+import type {ProductQuery} from '@apobell/contract/productSearch';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {filterProducts} from '../../features/products/productSummary';
+import {searchCachedProducts} from '../../features/products/cachedSearch';
 import {useProductSearch} from '../../features/products/useProductSearch';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
@@ -13,10 +14,11 @@ import {Gutter} from '../../shared/ui/layout/Gutter';
 import {CachedDataNotice} from '../remote/CachedDataNotice';
 import {RemoteContent} from '../remote/RemoteContent';
 import {ProductList} from './ProductList';
+import {SearchNotices} from './SearchNotices';
 import {SearchPlaceholder} from './SearchPlaceholder';
 
 type ProductSearchResultsProps = {
-  query: string;
+  query: ProductQuery;
   recentProducts: ProductSummary[];
   onSelect: (productId: string) => void;
 };
@@ -26,18 +28,21 @@ export const ProductSearchResults = ({
   recentProducts,
   onSelect,
 }: ProductSearchResultsProps): ReactElement => {
-  const {t} = useTranslation(['products', 'common']);
+  const {t} = useTranslation(['productSearch', 'common']);
   const search = useProductSearch(query);
   const {data: results = [], failure, hasNextPageFailed, fetchNextPage} = search;
-  useAnnouncement(
-    results.length > 0 ? t('search.resultCount', {count: results.length}) : undefined,
-  );
+  useAnnouncement(results.length > 0 ? t('resultCount', {count: results.length}) : undefined);
 
   if (results.length > 0) {
     return (
       <ProductList
         products={results}
-        header={<CachedDataNotice query={search} />}
+        header={
+          <>
+            <CachedDataNotice query={search} />
+            <SearchNotices results={results} />
+          </>
+        }
         footer={
           <>
             {search.isFetchingNextPage && <SkeletonList rowCount={2} />}
@@ -45,7 +50,7 @@ export const ProductSearchResults = ({
               <Gutter>
                 <Banner
                   tone="warning"
-                  message={t('search.nextPageFailed')}
+                  message={t('nextPageFailed')}
                   action={{title: t('common:retry'), onPress: fetchNextPage}}
                 />
               </Gutter>
@@ -58,7 +63,7 @@ export const ProductSearchResults = ({
     );
   }
 
-  const recentMatches = filterProducts(recentProducts, query);
+  const recentMatches = searchCachedProducts(recentProducts, query);
   if (failure && recentMatches.length > 0) {
     return (
       <ProductList
@@ -68,7 +73,7 @@ export const ProductSearchResults = ({
             <Banner
               tone="warning"
               title={t(`common:remote.${failure}.title`)}
-              message={t('search.recentOnly')}
+              message={t('recentOnly')}
               action={{title: t('common:retry'), onPress: search.refetchData}}
             />
           </Gutter>
@@ -84,8 +89,8 @@ export const ProductSearchResults = ({
         {() => (
           <EmptyState
             icon={SearchX}
-            title={t('search.empty.title', {query})}
-            message={t('search.empty.message')}
+            title={t('empty.title', {query: query.q})}
+            message={t('empty.message')}
           />
         )}
       </RemoteContent>

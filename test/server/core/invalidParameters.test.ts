@@ -9,7 +9,13 @@ const REQUESTS_BY_ROUTE = {
     radiusKm: '/pharmacies?lat=52&lon=13&radiusKm=*',
     q: '/pharmacies?q=*',
   },
-  '/products': {q: '/products?q=*', offset: '/products?q=ibu&offset=*'},
+  '/products': {
+    q: '/products?q=*',
+    offset: '/products?q=ibu&offset=*',
+    form: '/products?q=ibu&form=*',
+    strength: '/products?q=ibu&strength=*',
+  },
+  '/products/search/filters': {q: '/products/search/filters?q=*'},
   '/products/by-barcode/:code': {code: '/products/by-barcode/*'},
   '/products/by-pzn-prefix/:prefix': {prefix: '/products/by-pzn-prefix/*'},
   '/products/:id': {id: '/products/*'},
@@ -29,7 +35,7 @@ const REQUESTS_BY_ROUTE = {
 };
 
 /** No record has any of the texts below, so a search is empty and an id is unknown. */
-const FREE_TEXT_STATUSES = {q: 200, id: 404};
+const FREE_TEXT_STATUSES = {q: 200, strength: 200, id: 404};
 
 const UNPRINTABLE_OR_OVERSIZED_VALUES = [
   ['a NUL byte', '1%002'],
@@ -59,7 +65,7 @@ beforeAll(async () => {
 it('covers every route of the app', () => {
   const routes = createApp({}).routes.filter(({method}) => method !== 'ALL');
 
-  expect(routes.map(({path}) => path).sort()).toEqual(Object.keys(REQUESTS_BY_ROUTE).sort());
+  expect(new Set(routes.map(({path}) => path))).toEqual(new Set(Object.keys(REQUESTS_BY_ROUTE)));
 });
 
 describe.each(PARAMETERS)('$name of $route', ({name, request}) => {

@@ -1,77 +1,101 @@
-import {
-  deriveCompoundWords,
-  joinHyphenatedStart,
-  removeSaltSuffix,
-  type SearchWord,
-  tokeniseText,
-} from './searchTerms';
+import type {ProductSummary} from '@apobell/contract/products';
 
-const SORTED_NAME_LENGTH = 24;
-const MAX_DIGIT = 9;
+import {memoiseByText} from '../../imports/memoise';
+import {findListedSubstance} from '../../substances/substanceGroups';
+import {findCompositionWords, FORM_WORDS, STOP_TERMS} from './everydayWords';
+import {joinHyphenatedStart, type SearchWord, splitFormCompound, tokeniseText} from './searchTerms';
+
+/** Where a `name` word stands, the most relevant position first. */
+export const NAME_TIERS = {
+  wholeName: 0,
+  nameStart: 1,
+  ingredientStart: 2,
+  baseSubstanceStart: 3,
+  elsewhere: 4,
+};
+
+/** Everyday words that all products with the same `key` share. */
+export type SynonymSet = {key: string; field: 'group' | 'form'; rank: number; words: SearchWord[]};
+
+export type SearchDocument = {
+  /** Indexed by `NAME_TIERS`. */
+  nameWordsByTier: SearchWord[][];
+  detailWords: SearchWord[];
+  synonymSets: SynonymSet[];
+};
 
 export type SearchableProduct = {
-  id: string;
-  name: string;
-  strength: string | null;
-  form: string | null;
+  summary: ProductSummary;
   manufacturer: string | null;
-  activeIngredients: string[];
+  registerStrength: string | null;
   hasTradeName: boolean;
-  hasLeaflet: boolean;
-  isDuplicate: boolean;
 };
 
-type SearchDocument = {
-  /** Every term and number of the product, each between spaces. */
-  searchText: string;
-  /** The products of one term are listed in ascending `sortKey` order. */
-  postings: {word: SearchWord; sortKey: string}[];
+const convertToWords = (numbers: string[]): SearchWord[] =>
+  numbers.map(term => ({term, spelling: term}));
+
+const listWords = (text: string): SearchWord[] => {
+  const {words, numbers} = tokeniseText(text);
+  return [...words, ...words.flatMap(splitFormCompound), ...convertToWords(numbers)];
 };
 
-const addSaltFreeWords = (words: SearchWord[]): SearchWord[] => [
-  ...words,
-  ...words.map(removeSaltSuffix),
-];
+/** Adds `schilddrüsen` to `schilddrüse`: it is the plural, and the form that compounds use. */
+const listEverydayWords = (text: string): SearchWord[] => {
+  const {words, numbers} = tokeniseText(text.replace(/\p{L}{3,}e(?!\p{L})/gu, '$& $&n'));
+  return [...words.filter(({term}) => !STOP_TERMS.has(term)), ...convertToWords(numbers)];
+};
 
-export const buildSearchDocument = (product: SearchableProduct): SearchDocument => {
-  const name = tokeniseText(product.name);
-  const ingredients = product.activeIngredients.map(tokeniseText);
-  const details = tokeniseText(`${product.form ?? ''}; ${product.manufacturer ?? ''}`);
-  const strength = tokeniseText(product.strength ?? '');
-  const nameLength = name.words.length + name.numbers.length;
+const listGroupSynonyms = (ingredientName: string): SynonymSet[] => {
+  const substance = findListedSubstance(ingredientName);
+  if (!substance) {
+    return [];
+  }
+  const {pattern, group, rank} = substance;
+  const groupNames = [group.de, group.en].map(description => description.split(',')[0]);
+  const words = listEverydayWords([...groupNames, group.searchWords].join('; '));
+  return [{key: pattern, field: 'group', rank, words}];
+};
 
-  const wordGroupsByRelevance = [
-    product.hasTradeName && nameLength === 1 ? name.words : [],
-    addSaltFreeWords(name.words.slice(0, 1)),
-    addSaltFreeWords(ingredients.flatMap(({words}) => words.slice(0, 1))),
-    addSaltFreeWords([name, ...ingredients].flatMap(({words}) => words.slice(1))),
-    [
-      ...details.words,
-      ...joinHyphenatedStart(product.name),
-      ...[...name.words, ...details.words].flatMap(deriveCompoundWords),
-    ],
-  ];
-  const duplicateRank = product.isDuplicate && !product.hasLeaflet ? 1 : 0;
-  const productSortKey = [
-    product.activeIngredients.length === 1 ? 0 : 1,
-    product.hasLeaflet ? 0 : 1,
-    product.hasTradeName ? 0 : 1,
-    Math.min(nameLength, MAX_DIGIT),
-    [...name.words.map(({term}) => term), ...name.numbers].join(' ').slice(0, SORTED_NAME_LENGTH),
-  ].join('');
+/** The returned function analyses each substance, form and strength once, as products repeat them. */
+export const createDocumentBuilder = (): ((product: SearchableProduct) => SearchDocument) => {
+  const getWords = memoiseByText(listWords);
+  const getEverydayWords = memoiseByText(listEverydayWords);
+  const getGroupSynonyms = memoiseByText(listGroupSynonyms);
+  const getAmounts = memoiseByText(strength => tokeniseText(strength).numbers);
 
-  const postingsByTerm = new Map<string, SearchDocument['postings'][number]>();
-  wordGroupsByRelevance.forEach((words, groupIndex) => {
-    for (const word of words.filter(({term}) => !postingsByTerm.has(term))) {
-      postingsByTerm.set(word.term, {
-        word,
-        sortKey: `${duplicateRank}${groupIndex}${productSortKey}`,
-      });
-    }
-  });
-  const numbers = new Set([name, strength, details, ...ingredients].flatMap(text => text.numbers));
-  return {
-    searchText: ` ${[...numbers, ...postingsByTerm.keys()].join(' ')} `,
-    postings: [...postingsByTerm.values()],
+  return ({summary, manufacturer, registerStrength, hasTradeName}) => {
+    const {words: nameWords, numbers: nameNumbers} = tokeniseText(summary.name);
+    const ingredients = summary.activeIngredients.map(getWords);
+    const baseSubstances = summary.baseSubstances.map(getWords);
+    const amounts = getAmounts(summary.strength ?? registerStrength ?? '');
+    return {
+      nameWordsByTier: [
+        hasTradeName && nameWords.length === 1 && nameNumbers.length === 0 ? nameWords : [],
+        [...nameWords.slice(0, 1), ...joinHyphenatedStart(summary.name)],
+        ingredients.flatMap(words => words.slice(0, 1)),
+        baseSubstances.flatMap(words => words.slice(0, 1)),
+        nameWords.concat(
+          ...nameWords.map(splitFormCompound),
+          ...ingredients,
+          convertToWords([...nameNumbers, ...amounts]),
+        ),
+      ],
+      detailWords: [...getWords(summary.form ?? ''), ...getWords(manufacturer ?? '')],
+      synonymSets: [
+        ...summary.activeIngredients.flatMap(getGroupSynonyms),
+        ...findCompositionWords(summary, amounts).map((rule): SynonymSet => ({
+          key: `${rule.substances} ${rule.words}`,
+          field: 'group',
+          rank: Number.MAX_SAFE_INTEGER,
+          words: getEverydayWords(rule.words),
+        })),
+        {
+          key: summary.formCategory,
+          field: 'form',
+          rank: 0,
+          words: getEverydayWords(FORM_WORDS[summary.formCategory]),
+        },
+      ],
+    };
   };
 };

@@ -16,11 +16,8 @@ const NUMBER = /\d+([.,]\d+)*/g;
 // `20.000` has a thousands separator, whereas `3.125` is a decimal.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})*\.\d\d0$/;
 
-const SALT_SUFFIX =
-  /(?<=.{5})(mono|di|tri|hemi)?(hydrogen|hydro)?(acetat|besilat|bromid|carbonat|chlorid|cilexetil|citrat|etexilat|fumarat|furoat|maleat|medoxomil|mesilat|nitrat|phosphat|propionat|succinat|sulfat|tartrat|valerat)$/;
-
-const COMPOUND_ENDING =
-  /(tabletten|kapseln|tropfen|spray|salbe|creme|gel|lösung|saft|zäpfchen|pflaster|hexal)$/;
+const FORM_COMPOUND =
+  /^(.{3,}?)(tabletten?|kapseln?|tropfen|spray|salbe|creme|gel|lösung|saft|sirup|tee|z(?:ä|ae)pfchen|pflaster|spritzen?|hexal)$/;
 
 export type SearchWord = {
   /** Lower-case ASCII letters, with umlauts spelled out. */
@@ -31,12 +28,13 @@ export type SearchWord = {
 
 const convertToLowerCase = (text: string): string => text.normalize('NFKC').toLowerCase();
 
-const normaliseWord = (spelling: string): string =>
-  transliterateUmlauts(spelling)
-    .replace(/[^a-z]/g, '')
-    .slice(0, MAX_TERM_LENGTH);
+const normaliseWord = (spelling: string): string => {
+  const isAscii = /^[a-z]*$/.test(spelling);
+  const term = isAscii ? spelling : transliterateUmlauts(spelling).replace(/[^a-z]/g, '');
+  return term.slice(0, MAX_TERM_LENGTH);
+};
 
-const createSearchWord = (spelling: string): SearchWord => ({
+export const createSearchWord = (spelling: string): SearchWord => ({
   term: normaliseWord(spelling),
   spelling,
 });
@@ -59,18 +57,13 @@ export const tokeniseText = (text: string): {words: SearchWord[]; numbers: strin
   };
 };
 
-/** Turns `cetirizindihydrochlorid` into `cetirizin`. Other words are returned unchanged. */
-export const removeSaltSuffix = ({term, spelling}: SearchWord): SearchWord => ({
-  term: term.replace(SALT_SUFFIX, ''),
-  spelling: spelling.replace(SALT_SUFFIX, ''),
-});
+/** Removes the s that only links the parts of a compound such as `Erkältungstee`. */
+export const removeLinkingS = ({spelling}: SearchWord): SearchWord =>
+  createSearchWord(spelling.replace(/(?<=ung|ion)s/, ''));
 
-/** Returns the plural and the last part of a compound: `filmtablette` is also found as `tabletten`. */
-export const deriveCompoundWords = ({spelling}: SearchWord): SearchWord[] => {
-  const plural = spelling.replace(/(tablette|kapsel)$/, '$1n');
-  const ending = COMPOUND_ENDING.exec(plural)?.[0];
-  return ending ? [plural, ending].map(createSearchWord) : [];
-};
+/** Splits `hustensaft` into `husten` and `saft`. Returns no parts for any other kind of word. */
+export const splitFormCompound = ({spelling}: SearchWord): SearchWord[] =>
+  FORM_COMPOUND.exec(spelling)?.slice(1).map(createSearchWord).map(removeLinkingS) ?? [];
 
 /** Returns a hyphenated first word without its hyphens: `ben-u-ron` is also found as `benuron`. */
 export const joinHyphenatedStart = (name: string): SearchWord[] =>
@@ -78,4 +71,7 @@ export const joinHyphenatedStart = (name: string): SearchWord[] =>
 
 /** Returns `query` in lower case, with each word that is a key of `spellingsByTerm` replaced. */
 export const replaceWords = (query: string, spellingsByTerm: Map<string, string>): string =>
-  convertToLowerCase(query).replace(WORD, word => spellingsByTerm.get(normaliseWord(word)) ?? word);
+  convertToLowerCase(query)
+    .replace(WORD, word => spellingsByTerm.get(normaliseWord(word)) ?? word)
+    .replace(/\s+/g, ' ')
+    .trim();

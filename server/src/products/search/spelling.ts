@@ -17,19 +17,14 @@ const PHONETIC_RULES: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
-export type CorrectionCandidate = {term: string; spelling: string; productCount: number};
+type CorrectionCandidate = {term: string; phoneticKey: string; productCount: number};
 
 export const getPhoneticKey = (term: string): string =>
   PHONETIC_RULES.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), term);
 
-const addDeletions = (text: string): string[] => [
-  text,
-  ...Array.from(text, (_, index) => text.slice(0, index) + text.slice(index + 1)),
-];
-
-/** Two terms share a deletion key when their letters or their sounds are at most one edit apart. */
-export const getDeletionKeys = (term: string): string[] => [
-  ...new Set([term, getPhoneticKey(term)].flatMap(addDeletions)),
+/** Returns the distinct pairs of adjacent letters. A space marks the start and the end. */
+export const listBigrams = (text: string): string[] => [
+  ...new Set(Array.from(`${text} `, (letter, index) => (text[index - 1] ?? ' ') + letter)),
 ];
 
 /** Returns the edit distance of `source` to each prefix of `target`. A transposition is one edit. */
@@ -65,15 +60,15 @@ const computeEditCost = (typed: string, target: string): number => {
 };
 
 /** Selects the candidate closest to `term` by sound or letters; ties go to the more common one. */
-export const selectCorrection = (
+export const selectCorrection = <Candidate extends CorrectionCandidate>(
   term: string,
-  candidates: CorrectionCandidate[],
-): CorrectionCandidate | undefined => {
+  candidates: Candidate[],
+): Candidate | undefined => {
   const phoneticKey = getPhoneticKey(term);
   return candidates
     .map(candidate => {
       const letterCost = computeEditCost(term, candidate.term);
-      const soundCost = computeEditCost(phoneticKey, getPhoneticKey(candidate.term));
+      const soundCost = computeEditCost(phoneticKey, candidate.phoneticKey);
       return {candidate, cost: Math.min(letterCost, soundCost), isBySound: soundCost < letterCost};
     })
     .filter(({cost}) => cost < Infinity)
