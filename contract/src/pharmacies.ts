@@ -60,7 +60,7 @@ export const pharmacySchema = z.object({
   nearest: z.boolean().optional(),
 });
 
-const localitySchema = z.object({
+export const localitySchema = z.object({
   name: z.string(),
   postcode: z.string().nullable(),
   district: z.string(),
@@ -71,8 +71,8 @@ const localitySchema = z.object({
   /** Set when the hit is a pharmacy, whose name is then `name`. */
   pharmacyId: z.string().optional(),
   street: z.string().nullish(),
-  /** `completed`: `q` is the start of the name. `shortened`: some words of `q` were not used. */
-  correction: z.enum(['completed', 'shortened']).optional(),
+  /** `corrected`: `q` only resembles the name. `shortened`: some words of `q` were not used. */
+  correction: z.enum(['corrected', 'shortened']).optional(),
 });
 
 /** Compiled, since the phone validates some 700 pharmacies in the response for a large city. */

@@ -1,21 +1,22 @@
-import {estimateDistanceKm, isInGermany} from '../geography/position';
+import {estimateDistanceKm} from '../geography/position';
 import type {Importer} from '../imports/importer';
-import {readInputText} from '../imports/inputFile';
-import {normaliseText} from '../imports/textNormalisation';
-import {type PostalArea, replaceLocalities} from './localityWriter';
+import {findPlaceError, GEONAMES_SOURCE, readGeoNamesRows} from './geoNamesFile';
+import {replaceLocalities} from './localityWriter';
+import {findOrganisationRows, type PostalRow} from './organisations';
+import type {PostalArea} from './postalLocalities';
+import {STATE_CODES} from './states';
 
-const COLUMN_COUNT = 12;
-
-/** In the order of the states' official numbers, 01 to 16, with which a district key starts. */
-const STATE_CODES = 'SH HH NI HB NW HE RP BW BY SL BE BB MV SN ST TH'.split(' ');
+const FORMAT = {name: 'postal code', columnCount: 12};
 
 const HAMBURG = {lat: 53.55, lon: 10, radiusKm: 30};
 
-const parseArea = (cells: string[]): PostalArea => {
-  const [, postcode, name, stateName, stateCode, , , district, districtKey, lat, lon] = cells;
+const parseArea = (cells: string[]): PostalArea & PostalRow => {
+  const [, postcode, name, stateName, stateCode, , regionCode, district, districtKey, lat, lon] =
+    cells;
   const area = {
     postcode,
     name,
+    regionCode,
     district: district || stateName,
     stateCode: STATE_CODES[Number(districtKey.slice(0, 2)) - 1] ?? stateCode,
     lat: Number(lat),
@@ -29,50 +30,35 @@ const parseArea = (cells: string[]): PostalArea => {
     : area;
 };
 
-const findSkipReason = (countryCode: string, area: PostalArea): string | null => {
-  if (countryCode !== 'DE') {
-    return `country must be DE, received "${countryCode}"`;
+const findAreaError = ({postcode, stateCode}: PostalRow): string | null => {
+  if (!/^\d{5}$/.test(postcode)) {
+    return `postcode must have 5 digits, received "${postcode}"`;
   }
-  if (!/^\d{5}$/.test(area.postcode ?? '')) {
-    return `postcode must have 5 digits, received "${area.postcode}"`;
-  }
-  if (!area.name) {
-    return 'name is empty';
-  }
-  if (!STATE_CODES.includes(area.stateCode)) {
-    return `state must be a German state, received "${area.stateCode}"`;
-  }
-  return isInGermany(area)
+  return STATE_CODES.includes(stateCode)
     ? null
-    : `position must be in Germany, received ${area.lat}, ${area.lon}`;
+    : `state must be a German state, received "${stateCode}"`;
 };
 
 export const localityImporter: Importer = {
   kind: 'localities',
   description: 'Replace the localities with the GeoNames postal codes of Germany (DE.txt)',
+  deletableRecordsSql: `SELECT 'localities in ' || state_code AS scope,
+    concat_ws(' ', postcode, name) AS label FROM postal_areas`,
   importFile: async context => {
-    const areas: PostalArea[] = [];
-    for (const [index, line] of (await readInputText(context.filePath))
-      .split(/\r\n?|\n/)
-      .entries()) {
-      if (line.trim() === '') {
-        continue;
-      }
-      const cells = line.split('\t').map(cell => normaliseText(cell) ?? '');
-      if (cells.length !== COLUMN_COUNT) {
-        throw new Error(
-          `${context.filePath} is truncated or not a GeoNames postal code file: row ${index + 1} has ${cells.length} of ${COLUMN_COUNT} tab-separated columns`,
-        );
-      }
-      const area = parseArea(cells);
-      const skipReason = findSkipReason(cells[0], area);
+    const rows: (PostalArea & PostalRow)[] = [];
+    for await (const {rowNumber, cells} of readGeoNamesRows(context.filePath, FORMAT)) {
+      const row = parseArea(cells);
+      const skipReason = findPlaceError(cells[0], row) ?? findAreaError(row);
       if (skipReason) {
-        context.reportSkippedRow(index + 1, skipReason);
+        context.reportSkippedRow(rowNumber, skipReason);
       } else {
-        areas.push(area);
+        rows.push(row);
       }
     }
+    const organisationRows = findOrganisationRows(rows);
+    context.reportProgress(`Left out ${organisationRows.size} rows of firms and offices`);
+    const areas = rows.filter(row => !organisationRows.has(row));
     await replaceLocalities(context, areas);
-    return {importedRowCount: areas.length, source: {name: 'GeoNames', licence: 'CC BY 4.0'}};
+    return {importedRowCount: areas.length, source: GEONAMES_SOURCE};
   },
 };

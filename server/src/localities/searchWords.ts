@@ -5,6 +5,7 @@ const STOP_WORDS = new Set('a am an auf b bei d dem den der i im in'.split(' '))
 
 const SYNONYMS = new Map([
   ['st', 'sankt'],
+  ['nrw', 'nordrhein'],
   ['brunswick', 'braunschweig'],
   ['cologne', 'koln'],
   ['hanover', 'hannover'],
@@ -22,6 +23,15 @@ export const getSearchWords = (text: string): string[] =>
     .map(word => SYNONYMS.get(word) ?? word);
 
 export const getSearchKey = (text: string): string => getSearchWords(text).join(' ');
+
+/** Turns `Porz am Rhein`, `Halle (Saale)` and `Neustadt/Harz` into their first word. */
+export const removeQualifier = (name: string): string => name.replace(/( ?[(/,]| \p{Ll}).*/u, '');
+
+/** Lists the keys of all sequences of consecutive `words`. */
+export const listSequenceKeys = (words: string[]): string[] =>
+  words.flatMap((_word, start) =>
+    words.slice(start).map((_next, index) => words.slice(start, start + index + 1).join(' ')),
+  );
 
 /** Lists the search keys of `text` with one deletion, transposition, substitution or insertion. */
 export const listTypoKeys = (text: string): string[] => {

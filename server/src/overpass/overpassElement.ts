@@ -10,6 +10,7 @@ import {
   normaliseWebsite,
 } from '../pharmacies/contactDetails';
 import type {PharmacyHours, PharmacyInput} from '../pharmacies/pharmacyWriter';
+import {findExclusionReason} from './publicPharmacy';
 
 const elementSchema = z.object({
   type: z.enum(['node', 'way', 'relation']),
@@ -33,6 +34,10 @@ export const parseOverpassElement = (
   const id = `osm-${element.type}-${element.id}`;
   if (tags.amenity !== 'pharmacy' && tags.healthcare !== 'pharmacy') {
     return {skipReason: `${id} is not tagged as a pharmacy`};
+  }
+  const exclusionReason = findExclusionReason(tags);
+  if (exclusionReason) {
+    return {skipReason: `${id} "${normaliseText(tags.name) ?? ''}" ${exclusionReason}`};
   }
   const {lat, lon} = element.center ?? element;
   if (lat === undefined || lon === undefined) {

@@ -22,16 +22,31 @@ it.each([
   ['Frankfurt a. M.', 'Frankfurt am Main'],
   ['Frankfurt/Main', 'Frankfurt am Main'],
   ['Frankfurt an der Oder', 'Frankfurt (Oder)'],
-  ['Halle (Saale)', 'Halle'],
-  ['Klock', 'Klocksin'],
-  ['Berlim', 'Berlin'],
-  ['Brelin', 'Berlin'],
-  ['Hamburrg', 'Hamburg'],
-  ['Mnchen', 'München'],
-  ['Mzenchen', 'München'],
-  ['Frankfurt ma Main', 'Frankfurt am Main'],
+  ['Friedrichstraße 100, Berlin', 'Berlin'],
+  ['Unter den Linden 3-5 Berlin', 'Berlin'],
+  ['Berlin Friedrichstr. 12a', 'Berlin'],
+  ['Ulmer Straße, Hamburg', 'Hamburg'],
+  ['Hauptstr. 5 17194 Klocksin', 'Klocksin'],
 ])('resolves "%s" to the single locality %s', async (query, name) => {
   expect(await findLocalities(query)).toMatchObject([{name}]);
+});
+
+it.each([
+  ['Halle (Westfalen)', 'Halle', 'shortened'],
+  ['Klock', 'Klocksin', 'corrected'],
+  ['Berlim', 'Berlin', 'corrected'],
+  ['Hamburrg', 'Hamburg', 'corrected'],
+  ['Mnchen', 'München', 'corrected'],
+  ['Mzenchen', 'München', 'corrected'],
+  ['Frankfurt ma Main', 'Frankfurt am Main', 'corrected'],
+])('only suggests for "%s" the locality %s without a gazetteer', async (q, name, correction) => {
+  await api.importPharmacies([buildOsmNode(1)]);
+
+  expect(await api.searchPharmacies({q})).toMatchObject({
+    localities: [],
+    suggestions: [{name, correction}],
+    pharmacies: [],
+  });
 });
 
 it.each(['Atlantis', '99999', '%', '_ _', "' OR 1=1 --", '\\', '💊', 'constructor'])(
