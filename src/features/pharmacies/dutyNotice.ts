@@ -1,12 +1,7 @@
 import {isRosterValidAt} from './dutyPeriods';
-import {SEARCH_RADIUS_KM} from './pharmaciesApi';
-import type {PharmacyEntry} from './pharmacyList';
-import {canServe} from './pharmacyStatus';
+import {canServeNearby, type PharmacyEntry} from './pharmacyList';
 
 export type DutyNotice = 'dutyUnknown' | 'noneServing';
-
-const canServeNearby = ({status, distanceKm = Infinity, isStoredCopy}: PharmacyEntry): boolean =>
-  !isStoredCopy && canServe(status) && distanceKm <= SEARCH_RADIUS_KM;
 
 /**
  * Returns the reason to refer to the duty line, if any. A valid roster may cover only some districts

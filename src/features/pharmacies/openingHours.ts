@@ -10,12 +10,15 @@ export const PHARMACY_TIME_ZONE = 'Europe/Berlin';
 /** Reaches a weekly opening even when Christmas and New Year both fall on its weekday. */
 const LOOKAHEAD_DAY_COUNT = 22;
 
-/** On 24 and 31 December, duty replaces the regular hours from 14:00 (ApBetrO § 23 (1)). */
+/** An assumption: most pharmacies close by 14:00 on 24 and 31 December, and few publish it. */
 const EARLY_CLOSING_DATE_PATTERN = /-12-(24|31)$/;
 const EARLY_CLOSING_TIME = '14:00';
 
 /** `end` is undefined when the pharmacy does not close within the lookahead. */
 export type OpeningPeriod = {start: Date; end?: Date};
+
+export const isEarlyClosingDay = (time: Date): boolean =>
+  EARLY_CLOSING_DATE_PATTERN.test(toLocalDateTime(time, PHARMACY_TIME_ZONE).date);
 
 /** Ends `ranges` at 14:00, or later when the pharmacy's holiday hours run past that time. */
 const applyEarlyClosing = ({holidayHours}: Pharmacy, ranges: TimeRange[]): TimeRange[] => {

@@ -8,7 +8,9 @@ import {formatDecimal} from '../../shared/numbers/decimalFormat';
 import {PHARMACY_TIME_ZONE} from './openingHours';
 import {canServe, type PharmacyStatus} from './pharmacyStatus';
 
-export type FormatContext = {t: TFunction<'pharmacies'>; language: string; currentTime: Date};
+export type FormatContext = {t: TFunction<'pharmacies'>; language: string; currentTime: Date;
+/** The time that the user chose, whose date then needs no mention. */
+laterTime?: Date};
 
 export const formatAddress = ({street, postcode, town}: Pharmacy): string =>
   [street, postcode ? `${postcode} ${town}` : town].filter(Boolean).join(', ');
@@ -36,17 +38,42 @@ export const formatDateAndTime = (instant: Date, language: string): string => {
   return `${formatDate(date, 'shortWeekdayAndDate', language)}, ${time}`;
 };
 
-/** Formats in German time, with as much of the date as tells it apart from today. */
-export const formatInstant = (instant: Date, {t, language, currentTime}: FormatContext): string => {
-  const {date, time} = toLocalDateTime(instant, PHARMACY_TIME_ZONE);
-  const dayCount = countDaysBetween(toLocalDateTime(currentTime, PHARMACY_TIME_ZONE).date, date);
+const countDaysUntil = (instant: Date, startTime: Date): number =>
+  countDaysBetween(
+    toLocalDateTime(startTime, PHARMACY_TIME_ZONE).date,
+    toLocalDateTime(instant, PHARMACY_TIME_ZONE).date,
+  );
+
+/** Formats in German time, with as much of the date as tells it apart from today or the chosen day. */
+export const formatInstant = (instant: Date, context: FormatContext): string => {
+  const {t, language, currentTime, laterTime = currentTime} = context;
+  const {time} = toLocalDateTime(instant, PHARMACY_TIME_ZONE);
+  const dayCount = countDaysUntil(instant, laterTime);
   if (dayCount === 0) {
     return time;
   }
   if (dayCount === 1 && time === '00:00') {
     return '24:00';
   }
-  return dayCount === 1 ? t('tomorrowAt', {time}) : formatDateAndTime(instant, language);
+  return countDaysUntil(instant, currentTime) === 1
+    ? t('tomorrowAt', {time})
+    : formatDateAndTime(instant, language);
+};
+
+/** Formats a time within the next six days, for which the weekday identifies the date. */
+export const formatWeekdayAndTime = (instant: Date, {language, currentTime}: FormatContext): string => {
+  const {date, time} = toLocalDateTime(instant, PHARMACY_TIME_ZONE);
+  return countDaysUntil(instant, currentTime) === 0
+    ? time
+    : `${formatDate(date, 'shortWeekday', language)} ${time}`;
+};
+
+export const formatRosterAge = (updatedAt: Date, {t, currentTime}: FormatContext): string => {
+  const count = countDaysUntil(currentTime, updatedAt);
+  const {time} = toLocalDateTime(updatedAt, PHARMACY_TIME_ZONE);
+  return count > 1
+    ? t('rosterAge.days', {count})
+    : t(count === 1 ? 'rosterAge.yesterday' : 'rosterAge.today', {time});
 };
 
 export const formatStatus = (status: PharmacyStatus, t: FormatContext['t']): string =>

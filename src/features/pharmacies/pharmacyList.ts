@@ -2,8 +2,9 @@ import type {Pharmacy} from '@apobell/contract/pharmacies';
 
 import {getDistanceKm} from './distance';
 import {SEARCH_RADIUS_KM} from './pharmaciesApi';
+import type {PharmacySnapshot} from './pharmacyRouteParams';
 import type {SearchResult} from './pharmacySearch';
-import {canServe, getPharmacyStatus, type PharmacyStatus} from './pharmacyStatus';
+import {canServe, getPharmacyStatus, getScheduledStatus, type PharmacyStatus} from './pharmacyStatus';
 
 export type PharmacyEntry = {
   pharmacy: Pharmacy;
@@ -13,35 +14,47 @@ export type PharmacyEntry = {
   isNearest?: boolean;
   /** The closest pharmacy that can serve when no listed one can. */
   isAlternative?: boolean;
-  /** The favourite as stored, without duties, because the response does not contain it. */
-  isStoredCopy?: boolean;
+  /** The pharmacy that was searched by name. */
+  isSearched?: boolean;
+  /** The next one nearby to open or to start a duty, when none nearby can serve. */
+  isFirstToOpen?: boolean;
+  /** Set for a favourite that the response does not contain. */
+  snapshot?: PharmacySnapshot;
+  /** The time of `status`, unless that is the current time. */
+  laterTime?: Date;
 };
 
 export type HiddenCounts = {closed: number; unknown: number};
 
 export type PharmacyList = {entries: PharmacyEntry[]; hiddenCounts: HiddenCounts};
 
-type ListOptions = {statusTime: Date; isFiltered: boolean; favourite: Pharmacy | null};
+type TimeOptions = {statusTime: Date; isLaterTime: boolean};
+
+type ListOptions = TimeOptions & {isFiltered: boolean; favourite: PharmacySnapshot | null};
 
 type LocatedEntry = PharmacyEntry & {distanceKm: number};
 
-export const buildStoredEntry = (favourite: Pharmacy, statusTime: Date): PharmacyEntry => ({
-  pharmacy: favourite,
-  status: getPharmacyStatus(favourite, statusTime),
+const buildEntry = (pharmacy: Pharmacy, {statusTime, isLaterTime}: TimeOptions): PharmacyEntry =>
+  isLaterTime
+    ? {pharmacy, status: getScheduledStatus(pharmacy, statusTime), laterTime: statusTime}
+    : {pharmacy, status: getPharmacyStatus(pharmacy, statusTime)};
+
+export const buildFavouriteEntry = (snapshot: PharmacySnapshot, options: TimeOptions): PharmacyEntry => ({
+  ...buildEntry(snapshot.pharmacy, options),
   isFavourite: true,
-  isStoredCopy: true,
+  snapshot,
 });
 
 const listEntriesByDistance = (
   {mode, origin, response}: SearchResult,
-  {statusTime, favourite}: ListOptions,
+  options: ListOptions,
 ): LocatedEntry[] => {
   const entries = [...response.pharmacies, ...response.alternativePharmacies]
     .map<LocatedEntry>(pharmacy => ({
-      pharmacy,
-      status: getPharmacyStatus(pharmacy, statusTime),
+      ...buildEntry(pharmacy, options),
       distanceKm: getDistanceKm(origin, pharmacy),
-      isFavourite: pharmacy.id === favourite?.id,
+      isFavourite: pharmacy.id === options.favourite?.pharmacy.id,
+      isSearched: mode === 'place' && pharmacy.id === origin.locality?.pharmacyId,
     }))
     .sort((first, second) => first.distanceKm - second.distanceKm);
   // The backend measured from rounded coordinates, so another pharmacy may be the nearest.
@@ -51,7 +64,21 @@ const listEntriesByDistance = (
   return entries;
 };
 
-/** Returns the rows in display order: the favourite, those listed by distance, the alternative. */
+export const canServeNearby = ({status, distanceKm = Infinity, snapshot}: PharmacyEntry): boolean =>
+  !snapshot && canServe(status) && distanceKm <= SEARCH_RADIUS_KM;
+
+/** Of those that open at the same time, returns the first in `entries`. */
+const findFirstToOpen = (entries: LocatedEntry[], statusTime: Date): LocatedEntry | undefined => {
+  const candidates = entries.filter(entry => entry.isNearest || entry.distanceKm <= SEARCH_RADIUS_KM);
+  const startTimes = candidates.map(({pharmacy}) => {
+    const status = getScheduledStatus(pharmacy, statusTime);
+    return ('opensAt' in status && (status.dutyStartsAt ?? status.opensAt)?.getTime()) || Infinity;
+  });
+  const firstStartTime = Math.min(...startTimes);
+  return firstStartTime < Infinity ? candidates[startTimes.indexOf(firstStartTime)] : undefined;
+};
+
+/** Returns the rows: the favourite, those listed by distance, the alternative, the first to open. */
 export const buildPharmacyList = (result: SearchResult, options: ListOptions): PharmacyList => {
   const {mode, origin, response} = result;
   const {statusTime, isFiltered, favourite} = options;
@@ -62,16 +89,23 @@ export const buildPharmacyList = (result: SearchResult, options: ListOptions): P
   const isListed = ({pharmacy, distanceKm, isNearest}: LocatedEntry): boolean =>
     isNearest || matchIds.has(pharmacy.id) || (!origin.placeName && distanceKm <= SEARCH_RADIUS_KM);
 
+  const firstToOpen = allEntries.some(canServeNearby) ? undefined : findFirstToOpen(allEntries, statusTime);
+  if (firstToOpen) {
+    firstToOpen.isFirstToOpen = true;
+  }
+
   const entries: PharmacyEntry[] = [];
   const hiddenCounts = {closed: 0, unknown: 0};
   for (const entry of allEntries) {
     if (entry.isFavourite) {
       entries.unshift(entry);
+    } else if (entry.isSearched) {
+      entries.push(entry);
     } else if (!isListed(entry)) {
       continue;
     } else if (!isFiltered || entry.isNearest || canServe(entry.status)) {
       entries.push(entry);
-    } else {
+    } else if (!entry.isFirstToOpen) {
       hiddenCounts[entry.status.kind === 'unknown' ? 'unknown' : 'closed']++;
     }
   }
@@ -81,10 +115,13 @@ export const buildPharmacyList = (result: SearchResult, options: ListOptions): P
   if (alternative && !alternative.isFavourite) {
     entries.push({...alternative, isAlternative: true});
   }
+  if (firstToOpen && !entries.includes(firstToOpen)) {
+    entries.push(firstToOpen);
+  }
   if (favourite && mode !== 'place' && !entries.at(0)?.isFavourite) {
     entries.unshift({
-      ...buildStoredEntry(favourite, statusTime),
-      distanceKm: getDistanceKm(origin, favourite),
+      ...buildFavouriteEntry(favourite, options),
+      distanceKm: getDistanceKm(origin, favourite.pharmacy),
     });
   }
   return {entries, hiddenCounts};
@@ -93,5 +130,5 @@ export const buildPharmacyList = (result: SearchResult, options: ListOptions): P
 /** Returns the rows that the response contains, nearest first, also ahead of the favourite. */
 export const listMapEntries = ({entries}: PharmacyList): PharmacyEntry[] =>
   entries
-    .filter(entry => !entry.isStoredCopy)
+    .filter(entry => !entry.snapshot)
     .sort((first, second) => (first.distanceKm ?? 0) - (second.distanceKm ?? 0));

@@ -1,12 +1,16 @@
 import type {Pharmacy} from '@apobell/contract/pharmacies';
 
-export type PharmacyDetailParams = {
+/** A pharmacy with what is known about the response that contained it. */
+export type PharmacySnapshot = {
   pharmacy: Pharmacy;
-  distanceKm?: number;
-  /** From the response that contained `pharmacy`. Without it, duty is shown as unknown. */
+  /** Without it, duty is shown as unknown. */
   dutyRosterValidUntil?: string | null;
-  /** The later time for which the list was shown. */
-  laterTime?: string;
   /** Set when `pharmacy` came from the cache because the request failed. */
   cachedAt?: string;
+};
+
+export type PharmacyDetailParams = PharmacySnapshot & {
+  distanceKm?: number;
+  /** The later time for which the list was shown. */
+  laterTime?: string;
 };

@@ -1,10 +1,13 @@
-import type {Locality, PharmacySearchResponse} from '@apobell/contract/pharmacies';
+import type {Locality, Pharmacy, PharmacySearchResponse} from '@apobell/contract/pharmacies';
 
 import type {Database} from '../../shared/database/database';
 import type {Coordinates, PositionResult} from '../../shared/dependencies/deviceServices';
 import {readSetting, type Setting, writeSetting} from '../core/settings/settingsRepository';
 import {getDistanceKm, roundCoordinates} from './distance';
 import {FAVOURITE_PHARMACY_SETTING, toStoredPharmacy} from './favouritePharmacySetting';
+import type {Services} from '../core/services/services';
+import {formatLocalityName} from './localityFormat';
+import {recordRecentPlace} from './recentPlaces';
 import type {SearchTarget} from './pharmaciesApi';
 import {LAST_LOCATION_SETTING, LAST_PLACE_SETTING, type SearchArea} from './searchAreaSettings';
 
@@ -30,11 +33,15 @@ type LastAreas = {lastLocation: SearchArea | null; lastPlace: SearchArea | null}
 /** One character, or the start of a postcode, cannot identify a place. */
 export const isIncompleteSearchText = (text: string): boolean => /^(.|\d{1,4})$/.test(text);
 
-export const toSearchArea = ({name, postcode, lat, lon}: Locality): SearchArea => ({
-  lat,
-  lon,
-  placeName: postcode ? `${postcode} ${name}` : name,
+export const toSearchArea = (locality: Locality): SearchArea => ({
+  lat: locality.lat,
+  lon: locality.lon,
+  placeName: formatLocalityName(locality),
+  locality,
 });
+
+export const findPharmacy = (response: PharmacySearchResponse, id: string): Pharmacy | undefined =>
+  [...response.pharmacies, ...response.alternativePharmacies].find(pharmacy => pharmacy.id === id);
 
 /** Selects what to load while the search field is empty. */
 export const selectDefaultSearch = (
@@ -80,25 +87,25 @@ const updateSetting = async <Value>(
   setting: Setting<Value>,
   value: Value,
 ): Promise<void> => {
-  if (JSON.stringify(await readSetting(database, setting)) !== JSON.stringify(value)) {
+  if (JSON.stringify(await readSetting(database, setting)) !== JSON.stringify(setting.schema.parse(value))) {
     await database.runTransaction(transaction => writeSetting(transaction, setting, value));
   }
 };
 
 /** Stores the area of a fresh result, and the favourite's current details if it contains them. */
 export const recordSearchResult = async (
-  database: Database,
+  services: Services,
   {mode, origin, response}: SearchResult,
 ): Promise<void> => {
+  const {database} = services;
   if (mode === 'position') {
     await updateSetting(database, LAST_LOCATION_SETTING, roundCoordinates(origin));
   } else if (mode === 'place') {
+    await recordRecentPlace(services, origin);
     await updateSetting(database, LAST_PLACE_SETTING, origin);
   }
   const storedFavourite = await readSetting(database, FAVOURITE_PHARMACY_SETTING);
-  const favourite = [...response.pharmacies, ...response.alternativePharmacies].find(
-    pharmacy => pharmacy.id === storedFavourite?.id,
-  );
+  const favourite = storedFavourite && findPharmacy(response, storedFavourite.id);
   if (favourite) {
     await updateSetting(database, FAVOURITE_PHARMACY_SETTING, toStoredPharmacy(favourite));
   }

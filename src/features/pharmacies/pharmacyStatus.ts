@@ -15,43 +15,38 @@ export type PharmacyStatus =
   | {kind: 'closed' | 'unknown'; opensAt?: Date; dutyStartsAt?: Date}
   | {kind: 'standby' | 'onCall'; dutyEndsAt: Date};
 
-const countMinutesUntil = (time: Date, currentTime: Date): number =>
-  Math.ceil((time.getTime() - currentTime.getTime()) / MINUTE_MS);
-
-const getOpenStatus = (
-  closesAt: Date | undefined,
-  duties: DutyPeriod[],
-  currentTime: Date,
-): PharmacyStatus => {
-  if (!closesAt) {
-    return {kind: 'open'};
+/** Returns the status at any time. It has no countdown, which would be read as counting from now. */
+export const getScheduledStatus = (pharmacy: Pharmacy, time: Date): PharmacyStatus => {
+  const opening = findOpeningPeriod(pharmacy, time);
+  const duties = listDutyPeriods(pharmacy, time);
+  if (opening && opening.start <= time) {
+    const closesAt = opening.end;
+    return {kind: 'open', closesAt, dutyEndsAt: closesAt && findDutyAt(duties, closesAt)?.end};
   }
-  const followingDuty = findDutyAt(duties, closesAt);
-  const remainingMinutes = countMinutesUntil(closesAt, currentTime);
-  return !followingDuty && remainingMinutes <= CLOSING_SOON_MINUTES
-    ? {kind: 'closingSoon', remainingMinutes}
-    : {kind: 'open', closesAt, dutyEndsAt: followingDuty?.end};
-};
-
-export const getPharmacyStatus = (pharmacy: Pharmacy, currentTime: Date): PharmacyStatus => {
-  const opening = findOpeningPeriod(pharmacy, currentTime);
-  const duties = listDutyPeriods(pharmacy, currentTime);
-  const minutesUntilOpening = opening ? countMinutesUntil(opening.start, currentTime) : Infinity;
-  if (minutesUntilOpening <= 0) {
-    return getOpenStatus(opening?.end, duties, currentTime);
-  }
-  const activeDuty = findDutyAt(duties, currentTime);
+  const activeDuty = findDutyAt(duties, time);
   if (activeDuty) {
     return {kind: activeDuty.kind, dutyEndsAt: activeDuty.end};
-  }
-  if (minutesUntilOpening <= OPENING_SOON_MINUTES) {
-    return {kind: 'openingSoon', remainingMinutes: minutesUntilOpening};
   }
   return {
     kind: pharmacy.openingHours ? 'closed' : 'unknown',
     opensAt: opening?.start,
     dutyStartsAt: duties.find(duty => !opening || duty.start < opening.start)?.start,
   };
+};
+
+export const getPharmacyStatus = (pharmacy: Pharmacy, currentTime: Date): PharmacyStatus => {
+  const status = getScheduledStatus(pharmacy, currentTime);
+  const countMinutesUntil = (time: Date): number =>
+    Math.ceil((time.getTime() - currentTime.getTime()) / MINUTE_MS);
+  if (status.kind === 'open' && status.closesAt && !status.dutyEndsAt) {
+    const remainingMinutes = countMinutesUntil(status.closesAt);
+    return remainingMinutes <= CLOSING_SOON_MINUTES ? {kind: 'closingSoon', remainingMinutes} : status;
+  }
+  if (status.kind === 'closed' && status.opensAt) {
+    const remainingMinutes = countMinutesUntil(status.opensAt);
+    return remainingMinutes <= OPENING_SOON_MINUTES ? {kind: 'openingSoon', remainingMinutes} : status;
+  }
+  return status;
 };
 
 export const canServe = ({kind}: PharmacyStatus): boolean =>

@@ -1,14 +1,16 @@
+import {localitySchema} from '@apobell/contract/pharmacies';
 import {z} from 'zod';
 
 import type {Setting} from '../core/settings/settingsRepository';
 
-const searchAreaSchema = z.object({
+export const searchAreaSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   /** Absent for a position of the phone. */
   placeName: z.string().optional(),
   /** The text that found the place, under which its response is cached. */
   searchText: z.string().optional(),
+  locality: localitySchema.optional(),
 });
 
 export type SearchArea = z.infer<typeof searchAreaSchema>;

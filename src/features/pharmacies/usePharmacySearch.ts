@@ -6,6 +6,8 @@ import {type Fetched, getCacheKey, readCachedResponse} from '../core/api/cachedR
 import {type RemoteQuery, useRemoteQuery} from '../core/api/useRemoteQuery';
 import {useServices} from '../core/services/ServicesContext';
 import {useSetting} from '../core/settings/useSetting';
+import type {Services} from '../core/services/services';
+import {findRecentPlace} from './recentPlaces';
 import {limitRosterEnd} from './dutyPeriods';
 import {createPharmacyRequest, type SearchTarget} from './pharmaciesApi';
 import {
@@ -20,21 +22,28 @@ import {LAST_LOCATION_SETTING, LAST_PLACE_SETTING, type SearchArea} from './sear
 
 type PharmacySearch = {query: RemoteQuery<PharmacySearchResponse>; result: SearchResult | null};
 
+type Fallback = {area: SearchArea; cached: Fetched<PharmacySearchResponse>};
+
+const readFallback = async (services: Services, target: SearchTarget): Promise<Fallback | null> => {
+  const area = typeof target === 'string' ? await findRecentPlace(services, target) : target;
+  if (!area) {
+    return null;
+  }
+  const request = createPharmacyRequest(area);
+  const cached = await readCachedResponse(services, getCacheKey(request), request.schema);
+  return cached && {area, cached};
+};
+
 /** Reads the cache once `isEnabled` is true, and keeps the response while a retry runs. */
-const useCachedResponse = (
-  area: SearchArea | undefined,
-  isEnabled: boolean,
-): Fetched<PharmacySearchResponse> | null | undefined => {
+const useFallback = (target: SearchTarget | undefined, isEnabled: boolean): Fallback | null => {
   const services = useServices();
-  const request = area && createPharmacyRequest(area);
-  return useQuery({
-    queryKey: ['cachedPharmacies', area],
-    queryFn: request
-      ? () => readCachedResponse(services, getCacheKey(request), request.schema)
-      : skipToken,
+  const {data} = useQuery({
+    queryKey: ['cachedPharmacies', target],
+    queryFn: target ? () => readFallback(services, target) : skipToken,
     enabled: isEnabled,
     gcTime: 0,
-  }).data;
+  });
+  return data ?? null;
 };
 
 /** Loads the pharmacies around `placeTarget` or, when that is null, around the phone. */
@@ -42,7 +51,7 @@ export const usePharmacySearch = (
   placeTarget: SearchTarget | null,
   position: PositionState,
 ): PharmacySearch => {
-  const {database} = useServices();
+  const services = useServices();
   const lastAreas = {
     lastLocation: useSetting(LAST_LOCATION_SETTING),
     lastPlace: useSetting(LAST_PLACE_SETTING),
@@ -50,16 +59,16 @@ export const usePharmacySearch = (
   const search = placeTarget
     ? {mode: 'place' as const, target: placeTarget}
     : selectDefaultSearch(position, lastAreas);
-  const {target} = search;
-  const targetQuery = useRemoteQuery(target === null ? null : createPharmacyRequest(target));
-  const fallback = useCachedResponse(
-    !placeTarget && position.kind === 'located' && !targetQuery.data
-      ? findClosestArea(position.coordinates, lastAreas)
-      : undefined,
+  const targetQuery = useRemoteQuery(search.target ? createPharmacyRequest(search.target) : null);
+  const closestArea =
+    position.kind === 'located' ? findClosestArea(position.coordinates, lastAreas) : undefined;
+  const fallback = useFallback(
+    targetQuery.data ? undefined : (placeTarget ?? closestArea),
     targetQuery.failure !== null,
   );
-  const query = {...targetQuery, ...fallback};
-  const mode = fallback ? 'otherArea' : search.mode;
+  const query = {...targetQuery, ...fallback?.cached};
+  const mode = fallback && !placeTarget ? 'otherArea' : search.mode;
+  const target = fallback && placeTarget ? fallback.area : search.target;
   const {data: response, fetchedAt} = query;
 
   const result = useMemo(() => {
@@ -74,11 +83,11 @@ export const usePharmacySearch = (
   const freshResult = query.isFetching || query.failure || fallback ? null : result;
   useEffect(() => {
     if (freshResult) {
-      recordSearchResult(database, freshResult).catch(error =>
+      recordSearchResult(services, freshResult).catch(error =>
         console.warn(`Settings write failed for search mode ${freshResult.mode}`, error),
       );
     }
-  }, [database, freshResult]);
+  }, [services, freshResult]);
 
   return {query, result};
 };

@@ -4,7 +4,9 @@ import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import type {PositionResult} from '../../shared/dependencies/deviceServices';
 import type {PositionState} from './pharmacySearch';
 
-export type PositionControls = {position: PositionState; requestPosition: () => void};
+export type PositionControls = {position: PositionState; requestPosition: () => void;
+/** Never asks for the permission. */
+refreshPosition: () => void};
 
 /** Determines the phone's position on mount and on each return to the foreground. */
 export const usePosition = (): PositionControls => {
@@ -30,6 +32,7 @@ export const usePosition = (): PositionControls => {
 
   return {
     position,
+    refreshPosition: () => updatePosition(geolocation.refreshPosition),
     requestPosition: () => {
       setPosition(current => (current.kind === 'located' ? current : {kind: 'locating'}));
       void updatePosition(geolocation.getCurrentPosition);

@@ -8,9 +8,13 @@ import {roundCoordinates} from '../../features/pharmacies/distance';
 import {FAVOURITE_PHARMACY_SETTING} from '../../features/pharmacies/favouritePharmacySetting';
 import {
   buildPharmacyList,
-  buildStoredEntry,
+  buildFavouriteEntry,
   type PharmacyEntry,
 } from '../../features/pharmacies/pharmacyList';
+import {useManualRefresh} from '../../features/core/api/useManualRefresh';
+import {useFavouritePharmacy} from '../../features/pharmacies/useFavouritePharmacy';
+import {usePeriodicReload} from '../../features/pharmacies/usePeriodicReload';
+import {useProfiles} from '../../features/profiles/useProfiles';
 import {usePharmacySearch} from '../../features/pharmacies/usePharmacySearch';
 import {usePlaceInput} from '../../features/pharmacies/usePlaceInput';
 import {usePosition} from '../../features/pharmacies/usePosition';
@@ -32,7 +36,7 @@ const VIEW_MODES = ['list', 'map'] as const;
 export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): ReactElement => {
   const {t} = useTranslation('pharmacies');
   const {currentTime} = useCurrentTime();
-  const favourite = useSetting(FAVOURITE_PHARMACY_SETTING);
+  const hasProfile = useProfiles().length > 0;
   const placeInput = usePlaceInput();
   const positionControls = usePosition();
   const {position} = positionControls;
@@ -42,18 +46,34 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
   const [chosenTime, setChosenTime] = useState<Date | null>(null);
   const laterTime = chosenTime && chosenTime > currentTime ? chosenTime : null;
   const statusTime = laterTime ?? currentTime;
+  const isLaterTime = laterTime !== null;
+  // Until the first response has arrived, it may still contain the favourite.
+  const isLoading = position.kind === 'locating' || (!result && query.isFetching);
+  const {favourite, refetchFavourite} = useFavouritePharmacy(result, !placeInput.target && !isLoading);
   const list = useMemo(
-    () => result && buildPharmacyList(result, {statusTime, isFiltered, favourite}),
-    [result, statusTime, isFiltered, favourite],
+    () => result && buildPharmacyList(result, {statusTime, isLaterTime, isFiltered, favourite}),
+    [result, statusTime, isLaterTime, isFiltered, favourite],
   );
 
-  const openDetail = ({pharmacy, distanceKm, isStoredCopy}: PharmacyEntry): void =>
+  const refetchData = (): void => {
+    query.refetchData();
+    refetchFavourite();
+    if (!placeInput.target) {
+      positionControls.refreshPosition();
+    }
+  };
+  const refreshProps = useManualRefresh({...query, refetchData});
+  usePeriodicReload({...query, refetchData});
+
+  const openDetail = ({pharmacy, distanceKm, snapshot}: PharmacyEntry): void =>
     navigation.navigate('PharmacyDetail', {
-      pharmacy,
+      ...(snapshot ?? {
+        pharmacy,
+        dutyRosterValidUntil: result?.dutyRosterValidUntil,
+        cachedAt: query.failure ? query.fetchedAt : undefined,
+      }),
       distanceKm,
-      dutyRosterValidUntil: isStoredCopy ? null : result?.dutyRosterValidUntil,
       laterTime: laterTime?.toISOString(),
-      cachedAt: query.failure && !isStoredCopy ? query.fetchedAt : undefined,
     });
 
   const renderContent = (): ReactElement => {
@@ -61,7 +81,7 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
       return (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           {favourite && placeInput.text === '' && (
-            <PharmacyRow entry={buildStoredEntry(favourite, statusTime)} onOpen={openDetail} />
+            <PharmacyRow entry={buildFavouriteEntry(favourite, {statusTime, isLaterTime})} onOpen={openDetail} />
           )}
           <SearchPrompt query={query} placeInput={placeInput} positionControls={positionControls} />
           <PharmaciesFooter />
@@ -70,7 +90,7 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
     }
     const viewProps = {
       list,
-      heading: <AreaHeading result={result} />,
+      heading: <AreaHeading result={result} onChooseLocality={placeInput.chooseLocality} />,
       notices: (
         <ResultNotices
           query={query}
@@ -86,7 +106,7 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
     // A new key returns the list to its nearest row.
     const listKey = JSON.stringify([roundCoordinates(result.origin), isFiltered, laterTime]);
     return viewMode === 'list' ? (
-      <PharmacyListView key={listKey} {...viewProps} />
+      <PharmacyListView key={listKey} {...viewProps} {...refreshProps} />
     ) : (
       <PharmacyMapView
         {...viewProps}
@@ -100,7 +120,7 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
   return (
     <Screen
       title={t('title')}
-      isTabRoot
+      isTabRoot={hasProfile}
       background="surface"
       headerActions={
         <View style={styles.viewSwitch}>

@@ -1,9 +1,11 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import type {DutyNotice} from '../../features/pharmacies/dutyNotice';
-import {EMERGENCY_NUMBERS} from '../../features/pharmacies/emergencyNumbers';
+import {DUTY_SEARCH_URL, EMERGENCY_NUMBERS} from '../../features/pharmacies/emergencyNumbers';
+import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
@@ -12,8 +14,8 @@ type DutyLineBannerProps = {reason: DutyNotice};
 /** Refers to the pharmacy duty line when the data cannot say who is on duty. */
 export const DutyLineBanner = ({reason}: DutyLineBannerProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
-  const {dialNumber} = useExternalLinks();
-  const number = EMERGENCY_NUMBERS.dutyLine;
+  const {dialNumber, openWebsite} = useExternalLinks();
+  const number = EMERGENCY_NUMBERS.mobileDutyLine;
   return (
     <Gutter>
       <Banner
@@ -21,6 +23,12 @@ export const DutyLineBanner = ({reason}: DutyLineBannerProps): ReactElement => {
         title={t(`${reason}.title`)}
         message={t(`${reason}.message`)}
         action={{title: t('callNumber', {number}), onPress: () => dialNumber(number)}}
+      />
+      <Button
+        title={t('openDutySearch')}
+        icon={ExternalLink}
+        variant="link"
+        onPress={() => openWebsite(DUTY_SEARCH_URL)}
       />
     </Gutter>
   );

@@ -1,10 +1,11 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
-import {EMERGENCY_NUMBERS} from '../../features/pharmacies/emergencyNumbers';
+import {DUTY_SEARCH_URL, EMERGENCY_NUMBERS} from '../../features/pharmacies/emergencyNumbers';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
@@ -12,12 +13,13 @@ import {RowLayout} from '../../shared/ui/rows/RowLayout';
 const SERVICES = [
   {service: 'emergency', hue: 'red'},
   {service: 'doctor', hue: 'blue'},
-  {service: 'dutyLine', hue: 'indigo'},
+  {service: 'mobileDutyLine', hue: 'indigo'},
+  {service: 'landlineDutyLine', hue: 'indigo'},
 ] as const;
 
 export const EmergencyNumbers = (): ReactElement => {
   const {t} = useTranslation('pharmacies');
-  const {dialNumber} = useExternalLinks();
+  const {dialNumber, openWebsite} = useExternalLinks();
   return (
     <View>
       {SERVICES.map(({service, hue}) => {
@@ -37,6 +39,14 @@ export const EmergencyNumbers = (): ReactElement => {
           </Touchable>
         );
       })}
+      <Touchable role="link" aria-label={`aponet.de, ${t('emergency.dutySearch')}`} onPress={() => openWebsite(DUTY_SEARCH_URL)}>
+        <RowLayout
+          isCompact
+          title="aponet.de"
+          subtitle={t('emergency.dutySearch')}
+          indicator={<Avatar icon={ExternalLink} hue="teal" shape="circle" size={40} />}
+        />
+      </Touchable>
     </View>
   );
 };

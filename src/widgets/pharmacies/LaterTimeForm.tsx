@@ -1,3 +1,4 @@
+import {MAX_DAYS_AHEAD} from '@apobell/contract/pharmacies';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,8 +12,6 @@ import {Button} from '../../shared/ui/buttons/Button';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
-
-const MAX_DAYS_AHEAD = 6;
 
 const PRESETS = [
   {name: 'tonight', dayOffset: 0, time: '23:00'},

@@ -9,6 +9,7 @@ import {Gutter} from '../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {LocalityOptions} from './LocalityOptions';
 
 type LocalityChooserProps = {
   localities: Locality[];
@@ -25,25 +26,12 @@ export const LocalityChooser = ({
   onCloseSheet,
 }: LocalityChooserProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
-  const title = t('search.choosePlace');
+  const [{correction, pharmacyId}] = localities;
+  const title = correction
+    ? t('search.confirmPlace')
+    : t(pharmacyId ? 'search.choosePharmacy' : 'search.choosePlace');
   useAnnouncement(title);
-  const options = (
-    <View>
-      {localities.map(locality => (
-        <ActionRow
-          key={`${locality.name} ${locality.lat} ${locality.lon}`}
-          isCompact
-          icon={MapPin}
-          title={locality.name}
-          subtitle={[locality.postcode, locality.district].filter(Boolean).join(' · ')}
-          onPress={() => {
-            Keyboard.dismiss();
-            onChoose(locality);
-          }}
-        />
-      ))}
-    </View>
-  );
+  const options = <LocalityOptions localities={localities} onChoose={onChoose} />;
   return (
     <>
       {!isSheetOpen && (

@@ -3,18 +3,19 @@ import Siren from 'lucide-react-native/icons/siren';
 import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {formatInstant} from '../../features/pharmacies/pharmacyFormat';
+import {formatInstant, formatWeekdayAndTime} from '../../features/pharmacies/pharmacyFormat';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {REGULAR_WIDTH, useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {Chip} from '../../shared/ui/buttons/Chip';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
+import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {EmergencyNumbers} from './EmergencyNumbers';
 import {LaterTimeForm} from './LaterTimeForm';
 
-/** A larger first chip would hide that a second one follows. */
+/** The bar does not scroll, so larger chips would take the list's height. */
 const MAX_CHIP_SCALE = 1.3;
 
 type PharmacyFiltersProps = {
@@ -39,11 +40,7 @@ export const PharmacyFilters = ({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}>
+      <WrapRow style={styles.chips}>
         <ChoiceChip
           role="checkbox"
           title={t(time ? 'filter.later' : 'filter.now')}
@@ -54,14 +51,14 @@ export const PharmacyFilters = ({
         />
         <Chip
           icon={isNarrow ? undefined : Clock}
-          title={time ?? t('time.later')}
+          title={laterTime ? formatWeekdayAndTime(laterTime, context) : t('time.later')}
           aria-label={time ? t('time.change', {time}) : t('time.choose')}
           variant={time ? 'selected' : 'neutral'}
           maxFontScale={MAX_CHIP_SCALE}
           style={styles.chip}
           onPress={() => setOpenSheet('time')}
         />
-      </ScrollView>
+      </WrapRow>
       {isNarrow ? (
         <IconButton
           icon={Siren}
@@ -100,5 +97,5 @@ export const PharmacyFilters = ({
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.gutter},
   chip: {paddingHorizontal: 10},
-  chips: {gap: SPACING.chip, padding: SPACING.chip, paddingLeft: SPACING.gutter},
+  chips: {flex: 1, padding: SPACING.chip, paddingLeft: SPACING.gutter},
 });

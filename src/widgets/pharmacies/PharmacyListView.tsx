@@ -2,13 +2,14 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {RefreshProps} from '../../features/core/api/useManualRefresh';
 import type {PharmacyEntry, PharmacyList} from '../../features/pharmacies/pharmacyList';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {HiddenPharmacies} from './HiddenPharmacies';
 import {PharmaciesFooter} from './PharmaciesFooter';
 import {PharmacyRow} from './PharmacyRow';
 
-type PharmacyListViewProps = {
+type PharmacyListViewProps = RefreshProps & {
   list: PharmacyList;
   heading: ReactElement;
   notices: ReactElement;
@@ -22,10 +23,12 @@ export const PharmacyListView = ({
   notices,
   onOpen,
   onShowAll,
+  ...refreshProps
 }: PharmacyListViewProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
   return (
     <FlashList
+      {...refreshProps}
       data={list.entries}
       keyExtractor={entry => entry.pharmacy.id}
       keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ import {
   formatStatusNote,
   getDistinctiveName,
 } from '../../features/pharmacies/pharmacyFormat';
+import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
 import type {PharmacyEntry} from '../../features/pharmacies/pharmacyList';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
@@ -27,15 +28,18 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
   const context = useFormatContext();
   const {dialNumber} = useExternalLinks();
   const {t} = context;
-  const {pharmacy, status, distanceKm, isFavourite, isNearest, isStoredCopy} = entry;
+  const {pharmacy, status, distanceKm, isFavourite, snapshot, laterTime} = entry;
   const {id, name, street, town, phone} = pharmacy;
-  const caption = [isNearest && t('list.nearest'), isFavourite && t('favourite.title')]
+  const caption = [entry.isSearched && t('list.searched'), entry.isNearest && t('list.nearest'), isFavourite && t('favourite.title'), entry.isFirstToOpen && t('list.firstToOpen')]
     .filter(Boolean)
     .join(' · ');
   const address = street ? `${street}, ${town}` : town;
   const distance =
     distanceKm === undefined ? undefined : formatDistance(pharmacy, distanceKm, context);
-  const note = formatStatusNote(status, !isStoredCopy, context);
+  // The list's own notice covers the rows of its response.
+  const isDutyKnown =
+    !snapshot || isRosterValidAt(snapshot.dutyRosterValidUntil, laterTime ?? context.currentTime);
+  const note = formatStatusNote(status, isDutyKnown, {...context, laterTime});
 
   return (
     <View style={styles.row}>

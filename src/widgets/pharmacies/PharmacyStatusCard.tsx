@@ -11,7 +11,8 @@ import {
   formatInstant,
   formatStatusNote,
 } from '../../features/pharmacies/pharmacyFormat';
-import {getPharmacyStatus} from '../../features/pharmacies/pharmacyStatus';
+import {isEarlyClosingDay} from '../../features/pharmacies/openingHours';
+import {getPharmacyStatus, getScheduledStatus} from '../../features/pharmacies/pharmacyStatus';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -43,15 +44,16 @@ export const PharmacyStatusCard = ({
       : links.openDirections({lat, lon}, name);
 
   const renderStatus = (time: Date, caption: string): ReactElement => {
-    const status = getPharmacyStatus(pharmacy, time);
+    const status = (time > currentTime ? getScheduledStatus : getPharmacyStatus)(pharmacy, time);
     const isDutyKnown = isRosterValidAt(dutyRosterValidUntil, time);
     return (
       <View>
         {hasLaterTime && <AppText color="textSecondary">{caption}</AppText>}
-        <PharmacyStatusLine status={status} note={formatStatusNote(status, isDutyKnown, context)} />
+        <PharmacyStatusLine status={status} note={formatStatusNote(status, isDutyKnown, {...context, laterTime: time})} />
         {(status.kind === 'standby' || status.kind === 'onCall') && (
           <AppText style={styles.advice}>{t(`dutyAdvice.${status.kind}`)}</AppText>
         )}
+        {isEarlyClosingDay(time) && <AppText style={styles.advice}>{t('earlyClosing')}</AppText>}
       </View>
     );
   };

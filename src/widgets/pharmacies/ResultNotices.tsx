@@ -5,7 +5,12 @@ import {StyleSheet, View} from 'react-native';
 
 import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import {getDutyNotice} from '../../features/pharmacies/dutyNotice';
-import type {PharmacyList} from '../../features/pharmacies/pharmacyList';
+import {isEarlyClosingDay} from '../../features/pharmacies/openingHours';
+import {formatRosterAge} from '../../features/pharmacies/pharmacyFormat';
+import {useFormatContext} from '../../features/pharmacies/useFormatContext';
+import {AppText} from '../../shared/ui/AppText';
+import {Banner} from '../../shared/ui/feedback/Banner';
+import {canServeNearby, type PharmacyList} from '../../features/pharmacies/pharmacyList';
 import type {SearchResult} from '../../features/pharmacies/pharmacySearch';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
 import {SPACING} from '../../shared/theme/metrics';
@@ -26,17 +31,38 @@ type ResultNoticesProps = {
 /** Says how far the result can be relied on. */
 export const ResultNotices = ({
   query,
-  result: {mode, dutyRosterValidUntil},
+  result: {mode, origin, response, dutyRosterValidUntil},
   list,
   statusTime,
   positionControls,
 }: ResultNoticesProps): ReactElement => {
-  const {t} = useTranslation('pharmacies');
+  const context = useFormatContext();
+  const {t} = context;
   const positionAction = usePositionAction(positionControls);
   const dutyNotice = getDutyNotice(list.entries, dutyRosterValidUntil, statusTime);
+  const needsDutyLine = dutyNotice && !list.entries.some(canServeNearby);
+  const {locality, searchText} = origin;
+  const rosterLine = [
+    dutyNotice && !needsDutyLine && t('dutyUnknown.title'),
+    response.dutyRosterUpdatedAt && formatRosterAge(new Date(response.dutyRosterUpdatedAt), context),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={styles.notices}>
+      {rosterLine !== '' && (
+        <AppText variant="metadata" color="textSecondary" style={styles.rosterLine}>
+          {rosterLine}
+        </AppText>
+      )}
+      {mode === 'place' && locality?.correction && (
+        <Gutter>
+          <Banner
+            message={t(`search.${locality.correction}`, {text: searchText, place: locality.name, district: locality.district})}
+          />
+        </Gutter>
+      )}
       <CachedDataNotice query={query} />
       {mode === 'lastArea' && (
         <Gutter>
@@ -47,11 +73,17 @@ export const ResultNotices = ({
           />
         </Gutter>
       )}
-      {dutyNotice && <DutyLineBanner reason={dutyNotice} />}
+      {isEarlyClosingDay(statusTime) && (
+        <Gutter>
+          <Banner message={t('earlyClosing')} />
+        </Gutter>
+      )}
+      {needsDutyLine && <DutyLineBanner reason={dutyNotice} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   notices: {gap: SPACING.chip},
+  rosterLine: {paddingHorizontal: SPACING.card},
 });

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import type {PlaceInput} from '../../features/pharmacies/usePlaceInput';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
+import {useIsDemoData} from '../../features/pharmacies/useIsDemoData';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {RemoteContent} from '../remote/RemoteContent';
 import {LocalityChooser} from './LocalityChooser';
@@ -27,6 +28,7 @@ export const SearchPrompt = ({
 }: SearchPromptProps): ReactElement => {
   const {t} = useTranslation('pharmacies');
   const positionAction = usePositionAction(positionControls);
+  const isDemo = useIsDemoData();
   const {kind} = positionControls.position;
   const isIdle = !query.data && !query.failure && !query.isFetching;
 
@@ -51,10 +53,10 @@ export const SearchPrompt = ({
   }
   return (
     <RemoteContent query={query}>
-      {({localities}) =>
-        localities.length > 0 ? (
+      {({localities, suggestions = []}) =>
+        localities.length + suggestions.length > 0 ? (
           <LocalityChooser
-            localities={localities}
+            localities={[...localities, ...suggestions]}
             isSheetOpen={placeInput.isSubmitted}
             onChoose={placeInput.chooseLocality}
             onCloseSheet={() => placeInput.setIsSubmitted(false)}
@@ -63,7 +65,7 @@ export const SearchPrompt = ({
           <EmptyState
             icon={SearchX}
             title={t('search.noMatch.title')}
-            message={t('search.noMatch.message')}
+            message={t(isDemo ? 'search.noMatch.demoMessage' : 'search.noMatch.message')}
           />
         )
       }

@@ -67,6 +67,18 @@ describe('offline', () => {
     expect(screen.getByText('Near 10115 Berlin')).toBeOnTheScreen();
   });
 
+  it('finds a searched place again by its postcode', async () => {
+    const app = await renderPharmacies({localities: [buildLocality({name: 'Klocksin', postcode: '17194'})]});
+    await searchPlace('Klocksin');
+    await waitForSetting(app, LAST_PLACE_SETTING);
+    await updateDevice(app.device, {isConnected: false});
+
+    await searchPlace('17194');
+
+    await screen.findByText(CACHE_NOTICE);
+    expect(screen.getByText('Near 17194 Klocksin')).toBeOnTheScreen();
+  });
+
   it('shows the offline message for a search that is not cached', async () => {
     const {device} = await loadNearbyList();
     await updateDevice(device, {isConnected: false});
@@ -85,7 +97,7 @@ describe('offline', () => {
     });
 
     await screen.findByText('Duty unknown');
-    expect(screen.getByRole('button', {name: 'Call 0800 00 22833'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Call 22833'})).toBeOnTheScreen();
   });
 
   it('shows "Duty unknown" when the cached response is older than the duty horizon', async () => {
@@ -105,9 +117,9 @@ describe('offline', () => {
 
     await pressButton(/^Call 112,/);
     await pressButton(/^Call 116117,/);
-    await pressButton(/^Call 0800 00 22833,/);
+    await pressButton(/^Call 22833, .* 69 cents/);
 
-    expect(device.getState().openedUrls).toEqual(['tel:112', 'tel:116117', 'tel:08000022833']);
+    expect(device.getState().openedUrls).toEqual(['tel:112', 'tel:116117', 'tel:22833']);
   });
 });
 

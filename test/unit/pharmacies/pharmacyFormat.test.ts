@@ -4,6 +4,7 @@ import {createI18n} from '../../../src/features/localisation/i18n';
 import {
   formatAddress,
   formatDistance,
+  formatRosterAge,
   formatStatusNote,
   getDistinctiveName,
 } from '../../../src/features/pharmacies/pharmacyFormat';
@@ -40,6 +41,23 @@ it.each([
   [{kind: 'unknown', dutyStartsAt: new Date('2026-12-25T19:00Z')}, /^on duty from 20:00$/],
 ])('describes the next change of %j', (status, expectedText) => {
   expect(formatStatusNote(status, true, buildContext('en'))).toMatch(expectedText);
+});
+
+it.each([
+  ['2026-12-28T17:30Z', /^until 18:30$/],
+  ['2026-12-29T07:30Z', /^until Tue,? 29 Dec, 08:30$/],
+])('dates the closing time %s relative to the chosen day', (closesAt, expectedText) => {
+  const context = {...buildContext('en'), laterTime: new Date('2026-12-28T18:10+01:00')};
+
+  expect(formatStatusNote({kind: 'open', closesAt: new Date(closesAt)}, true, context)).toMatch(expectedText);
+});
+
+it.each([
+  ['2026-12-24T23:30Z', 'Roster updated today, 00:30'],
+  ['2026-12-24T05:00Z', 'Roster updated yesterday, 06:00'],
+  ['2026-12-20T05:00Z', 'Roster updated 5 days ago'],
+])('gives the age of a roster from %s', (updatedAt, expectedText) => {
+  expect(formatRosterAge(new Date(updatedAt), buildContext('en'))).toBe(expectedText);
 });
 
 it('omits the unknown parts of an address', () => {

@@ -5,6 +5,7 @@ import {
   buildDuty,
   buildPharmacyAtDistance,
   buildPharmacyResponse,
+  buildWeeklyHours,
 } from '../../support/pharmacyBuilders';
 
 const POSITION = {lat: 52.5321, lon: 13.3846};
@@ -12,11 +13,11 @@ const NOON = new Date('2027-01-11T12:00+01:00');
 const NIGHT = new Date('2027-01-12T02:00+01:00');
 const ON_DUTY = {duties: [buildDuty()]};
 
-const buildList = (response, {mode = 'position', ...options} = {}) =>
+const buildList = (response, {mode = 'position', locality, ...options} = {}) =>
   buildPharmacyList(
     {
       mode,
-      origin: mode === 'place' ? {...POSITION, placeName: 'Klocksin'} : POSITION,
+      origin: mode === 'place' ? {...POSITION, placeName: 'Klocksin', locality} : POSITION,
       response: buildPharmacyResponse(response),
     },
     {statusTime: NOON, isFiltered: true, favourite: null, ...options},
@@ -107,13 +108,13 @@ describe('no pharmacy within 5 km', () => {
 
 describe('the favourite', () => {
   it('comes first and appears once', () => {
-    const list = buildList(TOWN_RESPONSE, {favourite: buildPharmacyAtDistance('Dom', 4)});
+    const list = buildList(TOWN_RESPONSE, {favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)}});
 
     expect(listNames(list)).toEqual(['Dom', 'Adler', 'Bären']);
   });
 
   it('does not precede a nearer pharmacy on the map', () => {
-    const list = buildList(TOWN_RESPONSE, {favourite: buildPharmacyAtDistance('Dom', 4)});
+    const list = buildList(TOWN_RESPONSE, {favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)}});
 
     expect(listNames({entries: listMapEntries(list)})).toEqual(['Adler', 'Bären', 'Dom']);
   });
@@ -121,7 +122,7 @@ describe('the favourite', () => {
   it('ignores the filter', () => {
     const list = buildList(TOWN_RESPONSE, {
       statusTime: NIGHT,
-      favourite: buildPharmacyAtDistance('Bären', 2),
+      favourite: {pharmacy: buildPharmacyAtDistance('Bären', 2)},
     });
 
     expect(listNames(list)).toEqual(['Bären', 'Dom']);
@@ -130,7 +131,7 @@ describe('the favourite', () => {
   it('takes its duties from the response', () => {
     const list = buildList(TOWN_RESPONSE, {
       statusTime: NIGHT,
-      favourite: buildPharmacyAtDistance('Dom', 4),
+      favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)},
     });
 
     expect(list.entries[0].status.kind).toBe('standby');
@@ -139,9 +140,58 @@ describe('the favourite', () => {
   it('is left out of a search for a place elsewhere', () => {
     const list = buildList(RURAL_RESPONSE, {
       mode: 'place',
-      favourite: buildPharmacyAtDistance('Zentral', 300),
+      favourite: {pharmacy: buildPharmacyAtDistance('Zentral', 300)},
     });
 
     expect(listNames(list)).toEqual(['Adler']);
   });
+});
+
+describe('the first to open', () => {
+  const buildEarlyOpener = (name, distanceKm, from) =>
+    buildPharmacyAtDistance(name, distanceKm, {openingHours: buildWeeklyHours(from)});
+
+  const listFirstToOpen = (pharmacies, statusTime = NIGHT) =>
+    listNames({entries: buildList({pharmacies}, {statusTime}).entries.filter(entry => entry.isFirstToOpen)});
+
+  it('is the nearest of those nearby that open earliest', () => {
+    const pharmacies = [
+      buildEarlyOpener('Adler', 1, '08:00'),
+      buildEarlyOpener('Bären', 3, '07:30'),
+      buildEarlyOpener('City', 4, '07:30'),
+      buildEarlyOpener('Dom', 24, '06:00'),
+    ];
+
+    expect(listFirstToOpen(pharmacies)).toEqual(['Bären']);
+  });
+
+  it('may be one whose partial duty starts that evening', () => {
+    const duties = [buildDuty({start: '2027-01-11T20:00:00+01:00', end: '2027-01-11T22:00:00+01:00'})];
+    const pharmacies = [buildPharmacyAtDistance('Adler', 1), buildPharmacyAtDistance('Bären', 3, {duties})];
+
+    expect(listFirstToOpen(pharmacies, new Date('2027-01-11T19:00+01:00'))).toEqual(['Bären']);
+  });
+
+  it('is not named while a pharmacy nearby can serve', () => {
+    expect(listFirstToOpen(TOWN_RESPONSE.pharmacies)).toEqual([]);
+  });
+
+  it('is not counted as hidden', () => {
+    expect(buildList({}, {statusTime: NIGHT}).hiddenCounts.closed).toBe(0);
+  });
+});
+
+it('lists a closed pharmacy that was searched by name', () => {
+  const list = buildList(TOWN_RESPONSE, {mode: 'place', locality: {pharmacyId: 'Adler'}, statusTime: NIGHT});
+
+  expect(listNames(list)).toEqual(['Adler', 'Dom']);
+});
+
+it.each([
+  ['2027-01-18T17:40+01:00', 'open'],
+  ['2027-01-18T07:40+01:00', 'closed'],
+])('shows no countdown for the later time %s', (time, expectedKind) => {
+  const list = buildList({}, {statusTime: new Date(time), isLaterTime: true});
+
+  expect(list.entries[0].status.kind).toBe(expectedKind);
 });
