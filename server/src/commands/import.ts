@@ -6,6 +6,7 @@ import {applyMigrations} from '../database/migrations';
 import {dutyImporter} from '../duties/dutyImporter';
 import type {ImportOptions} from '../imports/importer';
 import {runImport} from '../imports/runImport';
+import {gazetteerImporter} from '../localities/gazetteerImporter';
 import {localityImporter} from '../localities/localityImporter';
 import {newsImporter} from '../news/newsImporter';
 import {overpassImporter} from '../overpass/overpassImporter';
@@ -17,6 +18,7 @@ import {runCommand} from './runCommand';
 
 const IMPORTERS = [
   localityImporter,
+  gazetteerImporter,
   overpassImporter,
   dutyImporter,
   bfarmImporter,

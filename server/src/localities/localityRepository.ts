@@ -83,7 +83,9 @@ export const findPharmaciesIn = (pool: Pool, places: LocalityRow[]): Promise<Loc
            FROM unnest($1::text[], $2::text[], $3::float8[], $4::float8[])
              AS places(place_name, district, place_lat, place_lon)
            JOIN pharmacies ON project_position(lat, lon) <@ project_circle(place_lat, place_lon, 25)
-           WHERE starts_with(town, place_name) OR get_distance_km(place_lat, place_lon, lat, lon) < 3
+           WHERE starts_with(replace(town, '/', ' ') || ' ', place_name || ' ')
+             OR starts_with(town, place_name || '-')
+             OR get_distance_km(place_lat, place_lon, lat, lon) < 3
            ORDER BY id, get_distance_km(place_lat, place_lon, lat, lon)`,
     values: [
       places.map(place => removeQualifier(place.name)),

@@ -1,7 +1,9 @@
+import {estimateDistanceKm} from '../geography/position';
 import type {LocalityMatch} from './localityRepository';
 import {getSearchKey, listSequenceKeys} from './searchWords';
 import {STATE_NAMES} from './states';
 
+const MAX_SUBURB_DISTANCE_KM = 25;
 const MIN_DOMINANT_POPULATION = 5000;
 const MIN_DOMINANCE_RATIO = 20;
 
@@ -32,6 +34,17 @@ export const selectDescribed = (
   });
 };
 
+/** Selects Schönefeld for `Berlin Schönefeld`, although it is a municipality of its own. */
+const selectSuburbs = (matches: LocalityMatch[], searchKey: string): LocalityMatch[] =>
+  matches.filter(suburb =>
+    matches.some(
+      town =>
+        `${town.searchKey} ${suburb.searchKey}` === searchKey &&
+        town.population > suburb.population &&
+        estimateDistanceKm(town, suburb) < MAX_SUBURB_DISTANCE_KM,
+    ),
+  );
+
 /** Selects the localities whose whole name is `words`, or else is in `words` with its region. */
 export const selectNamed = (
   matches: LocalityMatch[],
@@ -43,7 +56,8 @@ export const selectNamed = (
   const largest = keyMatches.find(match => match.isWholeName);
   if (!largest) {
     const wholeMatches = matches.filter(match => match.isWholeName);
-    return removeRepeatedLocalities(selectDescribed(wholeMatches, words, allowsAbbreviations));
+    const described = selectDescribed(wholeMatches, words, allowsAbbreviations);
+    return removeRepeatedLocalities(described.length > 0 ? described : selectSuburbs(wholeMatches, searchKey));
   }
   // `Oeynhausen` is a village, but may as well mean the larger Bad Oeynhausen.
   const ownTowns = keyMatches.filter(match => match.isWholeName).map(match => match.town);

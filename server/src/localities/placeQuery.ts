@@ -23,6 +23,8 @@ const STREET_PATTERN = /(stra(ß|ss)e|str\.?|weg|platz|allee|gasse|damm|ufer|cha
 export const getNameWords = (text: string): string[] =>
   getSearchWords(text.replace(PHARMACY_WORD_PATTERN, ' ')).filter(word => !FILLER_WORDS.has(word));
 
+const hasPharmacyWord = (text: string): boolean => text.search(PHARMACY_WORD_PATTERN) >= 0;
+
 export const parsePlaceQuery = (query: string): PlaceQuery => {
   // A postcode or a house number ends a part of an address, as a comma does.
   const parts = query
@@ -33,7 +35,7 @@ export const parsePlaceQuery = (query: string): PlaceQuery => {
     .filter(Boolean);
   // Places such as Heiligendamm end like a street, so the ending counts only without a house number.
   const streetPattern = parts.some(part => /\d/.test(part)) ? /\d/ : STREET_PATTERN;
-  const nameParts = parts.filter(part => !streetPattern.test(part));
+  const nameParts = parts.filter(part => hasPharmacyWord(part) || !streetPattern.test(part));
   const hasStreet = nameParts.length > 0 && nameParts.length < parts.length;
   const text = (hasStreet ? nameParts : parts).join(' ');
   return {
@@ -41,6 +43,6 @@ export const parsePlaceQuery = (query: string): PlaceQuery => {
     text,
     words: getNameWords(text).slice(0, MAX_WORD_COUNT),
     hasStreet,
-    hasPharmacyWord: text.search(PHARMACY_WORD_PATTERN) >= 0,
+    hasPharmacyWord: hasPharmacyWord(text),
   };
 };

@@ -16,7 +16,7 @@ import {
   selectNamedInPart,
 } from './nameMatching';
 import {findPharmaciesByName, findPharmaciesByNameAndPlace} from './pharmacyNameSearch';
-import {parsePlaceQuery, type PlaceQuery} from './placeQuery';
+import {getNameWords, parsePlaceQuery, type PlaceQuery} from './placeQuery';
 import {resolvePostcode} from './postcodeSearch';
 import {getSearchWords, listSequenceKeys, listTypoKeys} from './searchWords';
 
@@ -68,18 +68,16 @@ const searchInPostcode = async (
   return {hits: [place?.postcodeCount === 0 ? {...place, postcode: area.postcode} : area]};
 };
 
-/** The postal file repeats some towns under a second spelling, such as `Chemnitz, Sachsen`. */
-const isOtherMunicipality = (match: LocalityMatch, town: LocalityMatch): boolean =>
-  !match.town && match.postcodeCount > 0 && estimateDistanceKm(match, town) > MAX_TOWN_RADIUS_KM;
-
-const selectNamesakes = (matches: LocalityMatch[]): Hits => {
-  const [first, ...others] = matches;
-  // A namesake that is a municipality is always offered, however small it is.
-  const isCertain =
-    first.isWholeName &&
-    isFirstDominant(matches) &&
-    !others.some(other => isOtherMunicipality(other, first));
-  return isCertain ? acceptFirst(matches) : {hits: matches};
+/** A namesake that is a municipality is always offered, however small it is. */
+const isFirstUnambiguous = (matches: LocalityMatch[]): boolean => {
+  const [first] = matches;
+  // The postal file repeats some towns under a second spelling, such as `Chemnitz, Sachsen`.
+  const isOtherMunicipality = (match: LocalityMatch): boolean =>
+    match.searchKey === first.searchKey &&
+    !match.town &&
+    match.postcodeCount > 0 &&
+    estimateDistanceKm(match, first) > MAX_TOWN_RADIUS_KM;
+  return first.isWholeName && isFirstDominant(matches) && !matches.some(isOtherMunicipality);
 };
 
 const searchSimilarNames = async (
@@ -116,7 +114,7 @@ const selectByFewerWords = (matches: LocalityMatch[], words: string[]): Hits => 
   const isCertain =
     first &&
     (first.population >= MIN_TOWN_POPULATION || first.postcodeCount > 1) &&
-    isFirstDominant(candidates);
+    isFirstUnambiguous(candidates);
   return {
     ...(isCertain ? acceptFirst(candidates) : requireConfirmation(candidates)),
     correction: 'shortened',
@@ -135,12 +133,17 @@ const findHits = async (pool: Pool, query: PlaceQuery): Promise<Hits> => {
     return {hits: []};
   }
   if (hasPharmacyWord) {
-    const hits = await findPharmaciesByNameAndPlace(pool, words, matches);
+    // GeoNames lacks many qualifiers, such as that of `Menden (Sauerland)`.
+    const unqualifiedWords = words.slice(0, getNameWords(text.replace(/[(/].*/, '')).length);
+    let hits = await findPharmaciesByNameAndPlace(pool, words, matches);
+    if (hits.length === 0 && unqualifiedWords.length < words.length) {
+      hits = await findPharmaciesByNameAndPlace(pool, unqualifiedWords, matches);
+    }
     return hits.length > 0 ? {hits} : selectByFewerWords(matches, words);
   }
   const namesakes = selectNamed(matches, words, text.includes('.'));
   if (namesakes.length > 0) {
-    return {...selectNamesakes(namesakes), correction: hasStreet ? 'shortened' : undefined};
+    return {...(isFirstUnambiguous(namesakes) ? acceptFirst(namesakes) : {hits: namesakes}), correction: hasStreet ? 'shortened' : undefined};
   }
   return (await searchSimilarNames(pool, query, matches)) ?? selectByFewerWords(matches, words);
 };

@@ -10,6 +10,10 @@ export const formatLocalityName = ({name, postcode, town}: Locality): string => 
 
 /** Tells namesakes apart. The district of a town that forms one by itself is left out. */
 export const formatLocalityRegion = ({street, postcode, town, district}: Locality): string =>
-  [street, [postcode, town].filter(Boolean).join(' '), !(town && district.includes(town)) && district]
+  [
+    street,
+    [postcode, town].filter(Boolean).join(' '),
+    !(town && district.includes(town)) && district,
+  ]
     .filter(Boolean)
     .join(' · ');

@@ -39,11 +39,17 @@ export const createPharmacyRequest = (
   path: '/pharmacies',
   parameters: toParameters(target),
   schema: pharmacySearchResponseSchema,
-  cachePolicy: {collection: 'pharmacies', maxEntryCount: MAX_CACHED_RESPONSE_COUNT, listRetainedKeys},
+  cachePolicy: {
+    collection: 'pharmacies',
+    maxEntryCount: MAX_CACHED_RESPONSE_COUNT,
+    listRetainedKeys,
+  },
 });
 
 /** Requests the favourite's surroundings, so that the backend learns only a rounded position. */
-export const createFavouriteRequest = (favourite: Coordinates): CachedRequest<PharmacySearchResponse> => ({
+export const createFavouriteRequest = (
+  favourite: Coordinates,
+): CachedRequest<PharmacySearchResponse> => ({
   path: '/pharmacies',
   parameters: {...roundCoordinates(favourite), radiusKm: FAVOURITE_RADIUS_KM},
   schema: pharmacySearchResponseSchema,

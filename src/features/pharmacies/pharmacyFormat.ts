@@ -8,9 +8,13 @@ import {formatDecimal} from '../../shared/numbers/decimalFormat';
 import {PHARMACY_TIME_ZONE} from './openingHours';
 import {canServe, type PharmacyStatus} from './pharmacyStatus';
 
-export type FormatContext = {t: TFunction<'pharmacies'>; language: string; currentTime: Date;
-/** The time that the user chose, whose date then needs no mention. */
-laterTime?: Date};
+export type FormatContext = {
+  t: TFunction<'pharmacies'>;
+  language: string;
+  currentTime: Date;
+  /** The time that the user chose, whose date then needs no mention. */
+  laterTime?: Date;
+};
 
 export const formatAddress = ({street, postcode, town}: Pharmacy): string =>
   [street, postcode ? `${postcode} ${town}` : town].filter(Boolean).join(', ');
@@ -61,7 +65,10 @@ export const formatInstant = (instant: Date, context: FormatContext): string => 
 };
 
 /** Formats a time within the next six days, for which the weekday identifies the date. */
-export const formatWeekdayAndTime = (instant: Date, {language, currentTime}: FormatContext): string => {
+export const formatWeekdayAndTime = (
+  instant: Date,
+  {language, currentTime}: FormatContext,
+): string => {
   const {date, time} = toLocalDateTime(instant, PHARMACY_TIME_ZONE);
   return countDaysUntil(instant, currentTime) === 0
     ? time

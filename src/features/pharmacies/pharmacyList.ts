@@ -4,7 +4,12 @@ import {getDistanceKm} from './distance';
 import {SEARCH_RADIUS_KM} from './pharmaciesApi';
 import type {PharmacySnapshot} from './pharmacyRouteParams';
 import type {SearchResult} from './pharmacySearch';
-import {canServe, getPharmacyStatus, getScheduledStatus, type PharmacyStatus} from './pharmacyStatus';
+import {
+  canServe,
+  getPharmacyStatus,
+  getScheduledStatus,
+  type PharmacyStatus,
+} from './pharmacyStatus';
 
 export type PharmacyEntry = {
   pharmacy: Pharmacy;
@@ -39,7 +44,10 @@ const buildEntry = (pharmacy: Pharmacy, {statusTime, isLaterTime}: TimeOptions):
     ? {pharmacy, status: getScheduledStatus(pharmacy, statusTime), laterTime: statusTime}
     : {pharmacy, status: getPharmacyStatus(pharmacy, statusTime)};
 
-export const buildFavouriteEntry = (snapshot: PharmacySnapshot, options: TimeOptions): PharmacyEntry => ({
+export const buildFavouriteEntry = (
+  snapshot: PharmacySnapshot,
+  options: TimeOptions,
+): PharmacyEntry => ({
   ...buildEntry(snapshot.pharmacy, options),
   isFavourite: true,
   snapshot,
@@ -69,7 +77,9 @@ export const canServeNearby = ({status, distanceKm = Infinity, snapshot}: Pharma
 
 /** Of those that open at the same time, returns the first in `entries`. */
 const findFirstToOpen = (entries: LocatedEntry[], statusTime: Date): LocatedEntry | undefined => {
-  const candidates = entries.filter(entry => entry.isNearest || entry.distanceKm <= SEARCH_RADIUS_KM);
+  const candidates = entries.filter(
+    entry => entry.isNearest || entry.distanceKm <= SEARCH_RADIUS_KM,
+  );
   const startTimes = candidates.map(({pharmacy}) => {
     const status = getScheduledStatus(pharmacy, statusTime);
     return ('opensAt' in status && (status.dutyStartsAt ?? status.opensAt)?.getTime()) || Infinity;
@@ -89,7 +99,9 @@ export const buildPharmacyList = (result: SearchResult, options: ListOptions): P
   const isListed = ({pharmacy, distanceKm, isNearest}: LocatedEntry): boolean =>
     isNearest || matchIds.has(pharmacy.id) || (!origin.placeName && distanceKm <= SEARCH_RADIUS_KM);
 
-  const firstToOpen = allEntries.some(canServeNearby) ? undefined : findFirstToOpen(allEntries, statusTime);
+  const firstToOpen = allEntries.some(canServeNearby)
+    ? undefined
+    : findFirstToOpen(allEntries, statusTime);
   if (firstToOpen) {
     firstToOpen.isFirstToOpen = true;
   }

@@ -2,13 +2,13 @@ import type {Locality, Pharmacy, PharmacySearchResponse} from '@apobell/contract
 
 import type {Database} from '../../shared/database/database';
 import type {Coordinates, PositionResult} from '../../shared/dependencies/deviceServices';
+import type {Services} from '../core/services/services';
 import {readSetting, type Setting, writeSetting} from '../core/settings/settingsRepository';
 import {getDistanceKm, roundCoordinates} from './distance';
 import {FAVOURITE_PHARMACY_SETTING, toStoredPharmacy} from './favouritePharmacySetting';
-import type {Services} from '../core/services/services';
 import {formatLocalityName} from './localityFormat';
-import {recordRecentPlace} from './recentPlaces';
 import type {SearchTarget} from './pharmaciesApi';
+import {recordRecentPlace} from './recentPlaces';
 import {LAST_LOCATION_SETTING, LAST_PLACE_SETTING, type SearchArea} from './searchAreaSettings';
 
 export type PositionState = PositionResult | {kind: 'locating'};
@@ -87,7 +87,10 @@ const updateSetting = async <Value>(
   setting: Setting<Value>,
   value: Value,
 ): Promise<void> => {
-  if (JSON.stringify(await readSetting(database, setting)) !== JSON.stringify(setting.schema.parse(value))) {
+  if (
+    JSON.stringify(await readSetting(database, setting)) !==
+    JSON.stringify(setting.schema.parse(value))
+  ) {
     await database.runTransaction(transaction => writeSetting(transaction, setting, value));
   }
 };

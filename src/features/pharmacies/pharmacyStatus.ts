@@ -1,7 +1,7 @@
 import type {Pharmacy} from '@apobell/contract/pharmacies';
 
 import {MINUTE_MS} from '../../shared/datetime/localDate';
-import {type DutyPeriod, findDutyAt, listDutyPeriods} from './dutyPeriods';
+import {findDutyAt, listDutyPeriods} from './dutyPeriods';
 import {findOpeningPeriod} from './openingHours';
 
 const CLOSING_SOON_MINUTES = 30;
@@ -40,11 +40,15 @@ export const getPharmacyStatus = (pharmacy: Pharmacy, currentTime: Date): Pharma
     Math.ceil((time.getTime() - currentTime.getTime()) / MINUTE_MS);
   if (status.kind === 'open' && status.closesAt && !status.dutyEndsAt) {
     const remainingMinutes = countMinutesUntil(status.closesAt);
-    return remainingMinutes <= CLOSING_SOON_MINUTES ? {kind: 'closingSoon', remainingMinutes} : status;
+    return remainingMinutes <= CLOSING_SOON_MINUTES
+      ? {kind: 'closingSoon', remainingMinutes}
+      : status;
   }
   if (status.kind === 'closed' && status.opensAt) {
     const remainingMinutes = countMinutesUntil(status.opensAt);
-    return remainingMinutes <= OPENING_SOON_MINUTES ? {kind: 'openingSoon', remainingMinutes} : status;
+    return remainingMinutes <= OPENING_SOON_MINUTES
+      ? {kind: 'openingSoon', remainingMinutes}
+      : status;
   }
   return status;
 };

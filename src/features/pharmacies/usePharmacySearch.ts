@@ -4,10 +4,9 @@ import {useEffect, useMemo} from 'react';
 
 import {type Fetched, getCacheKey, readCachedResponse} from '../core/api/cachedRequest';
 import {type RemoteQuery, useRemoteQuery} from '../core/api/useRemoteQuery';
+import type {Services} from '../core/services/services';
 import {useServices} from '../core/services/ServicesContext';
 import {useSetting} from '../core/settings/useSetting';
-import type {Services} from '../core/services/services';
-import {findRecentPlace} from './recentPlaces';
 import {limitRosterEnd} from './dutyPeriods';
 import {createPharmacyRequest, type SearchTarget} from './pharmaciesApi';
 import {
@@ -18,6 +17,7 @@ import {
   type SearchResult,
   selectDefaultSearch,
 } from './pharmacySearch';
+import {findRecentPlace} from './recentPlaces';
 import {LAST_LOCATION_SETTING, LAST_PLACE_SETTING, type SearchArea} from './searchAreaSettings';
 
 type PharmacySearch = {query: RemoteQuery<PharmacySearchResponse>; result: SearchResult | null};

@@ -34,6 +34,7 @@ export const usePlaceInput = (): PlaceInput => {
     isSubmitted,
     changeText: newText => setState({text: newText}),
     setIsSubmitted: value => setState(state => ({...state, isSubmitted: value})),
-    chooseLocality: ({correction, ...locality}) => setState({text: locality.name, chosenArea: toSearchArea(locality)}),
+    chooseLocality: ({correction, ...locality}) =>
+      setState({text: locality.name, chosenArea: toSearchArea(locality)}),
   };
 };

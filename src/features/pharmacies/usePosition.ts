@@ -4,9 +4,12 @@ import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import type {PositionResult} from '../../shared/dependencies/deviceServices';
 import type {PositionState} from './pharmacySearch';
 
-export type PositionControls = {position: PositionState; requestPosition: () => void;
-/** Never asks for the permission. */
-refreshPosition: () => void};
+export type PositionControls = {
+  position: PositionState;
+  requestPosition: () => void;
+  /** Never asks for the permission. */
+  refreshPosition: () => void;
+};
 
 /** Determines the phone's position on mount and on each return to the foreground. */
 export const usePosition = (): PositionControls => {

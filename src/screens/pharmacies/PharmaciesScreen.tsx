@@ -2,22 +2,20 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {useSetting} from '../../features/core/settings/useSetting';
+import {useManualRefresh} from '../../features/core/api/useManualRefresh';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {roundCoordinates} from '../../features/pharmacies/distance';
-import {FAVOURITE_PHARMACY_SETTING} from '../../features/pharmacies/favouritePharmacySetting';
 import {
-  buildPharmacyList,
   buildFavouriteEntry,
+  buildPharmacyList,
   type PharmacyEntry,
 } from '../../features/pharmacies/pharmacyList';
-import {useManualRefresh} from '../../features/core/api/useManualRefresh';
 import {useFavouritePharmacy} from '../../features/pharmacies/useFavouritePharmacy';
 import {usePeriodicReload} from '../../features/pharmacies/usePeriodicReload';
-import {useProfiles} from '../../features/profiles/useProfiles';
 import {usePharmacySearch} from '../../features/pharmacies/usePharmacySearch';
 import {usePlaceInput} from '../../features/pharmacies/usePlaceInput';
 import {usePosition} from '../../features/pharmacies/usePosition';
+import {useProfiles} from '../../features/profiles/useProfiles';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {Screen} from '../../shared/ui/layout/Screen';
@@ -49,7 +47,10 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
   const isLaterTime = laterTime !== null;
   // Until the first response has arrived, it may still contain the favourite.
   const isLoading = position.kind === 'locating' || (!result && query.isFetching);
-  const {favourite, refetchFavourite} = useFavouritePharmacy(result, !placeInput.target && !isLoading);
+  const {favourite, refetchFavourite} = useFavouritePharmacy(
+    result,
+    !placeInput.target && !isLoading,
+  );
   const list = useMemo(
     () => result && buildPharmacyList(result, {statusTime, isLaterTime, isFiltered, favourite}),
     [result, statusTime, isLaterTime, isFiltered, favourite],
@@ -81,7 +82,10 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
       return (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
           {favourite && placeInput.text === '' && (
-            <PharmacyRow entry={buildFavouriteEntry(favourite, {statusTime, isLaterTime})} onOpen={openDetail} />
+            <PharmacyRow
+              entry={buildFavouriteEntry(favourite, {statusTime, isLaterTime})}
+              onOpen={openDetail}
+            />
           )}
           <SearchPrompt query={query} placeInput={placeInput} positionControls={positionControls} />
           <PharmaciesFooter />

@@ -55,7 +55,10 @@ export const AreaHeading = ({
           {t('sources.demoLabel')}
         </AppText>
       )}
-      <Sheet title={t('search.choosePlace')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      <Sheet
+        title={t('search.choosePlace')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}>
         <LocalityOptions
           localities={suggestions}
           onChoose={suggestion => {

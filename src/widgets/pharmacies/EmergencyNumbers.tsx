@@ -39,7 +39,10 @@ export const EmergencyNumbers = (): ReactElement => {
           </Touchable>
         );
       })}
-      <Touchable role="link" aria-label={`aponet.de, ${t('emergency.dutySearch')}`} onPress={() => openWebsite(DUTY_SEARCH_URL)}>
+      <Touchable
+        role="link"
+        aria-label={`aponet.de, ${t('emergency.dutySearch')}`}
+        onPress={() => openWebsite(DUTY_SEARCH_URL)}>
         <RowLayout
           isCompact
           title="aponet.de"

@@ -1,14 +1,11 @@
 import type {Locality} from '@apobell/contract/pharmacies';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
 
 import {useAnnouncement} from '../../shared/ui/feedback/useAnnouncement';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {Sheet} from '../../shared/ui/overlays/Sheet';
-import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {LocalityOptions} from './LocalityOptions';
 
 type LocalityChooserProps = {

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Siren from 'lucide-react-native/icons/siren';
 import {type ReactElement, useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {formatInstant, formatWeekdayAndTime} from '../../features/pharmacies/pharmacyFormat';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';

@@ -4,13 +4,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
+import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
 import {
   formatDistance,
   formatStatus,
   formatStatusNote,
   getDistinctiveName,
 } from '../../features/pharmacies/pharmacyFormat';
-import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
 import type {PharmacyEntry} from '../../features/pharmacies/pharmacyList';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
@@ -30,7 +30,12 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
   const {t} = context;
   const {pharmacy, status, distanceKm, isFavourite, snapshot, laterTime} = entry;
   const {id, name, street, town, phone} = pharmacy;
-  const caption = [entry.isSearched && t('list.searched'), entry.isNearest && t('list.nearest'), isFavourite && t('favourite.title'), entry.isFirstToOpen && t('list.firstToOpen')]
+  const caption = [
+    entry.isSearched && t('list.searched'),
+    entry.isNearest && t('list.nearest'),
+    isFavourite && t('favourite.title'),
+    entry.isFirstToOpen && t('list.firstToOpen'),
+  ]
     .filter(Boolean)
     .join(' · ');
   const address = street ? `${street}, ${town}` : town;

@@ -6,12 +6,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
+import {isEarlyClosingDay} from '../../features/pharmacies/openingHours';
 import {
   formatAddress,
   formatInstant,
   formatStatusNote,
 } from '../../features/pharmacies/pharmacyFormat';
-import {isEarlyClosingDay} from '../../features/pharmacies/openingHours';
 import {getPharmacyStatus, getScheduledStatus} from '../../features/pharmacies/pharmacyStatus';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {SPACING} from '../../shared/theme/metrics';
@@ -49,7 +49,10 @@ export const PharmacyStatusCard = ({
     return (
       <View>
         {hasLaterTime && <AppText color="textSecondary">{caption}</AppText>}
-        <PharmacyStatusLine status={status} note={formatStatusNote(status, isDutyKnown, {...context, laterTime: time})} />
+        <PharmacyStatusLine
+          status={status}
+          note={formatStatusNote(status, isDutyKnown, {...context, laterTime: time})}
+        />
         {(status.kind === 'standby' || status.kind === 'onCall') && (
           <AppText style={styles.advice}>{t(`dutyAdvice.${status.kind}`)}</AppText>
         )}

@@ -1,19 +1,18 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
 import {getDutyNotice} from '../../features/pharmacies/dutyNotice';
 import {isEarlyClosingDay} from '../../features/pharmacies/openingHours';
 import {formatRosterAge} from '../../features/pharmacies/pharmacyFormat';
-import {useFormatContext} from '../../features/pharmacies/useFormatContext';
-import {AppText} from '../../shared/ui/AppText';
-import {Banner} from '../../shared/ui/feedback/Banner';
 import {canServeNearby, type PharmacyList} from '../../features/pharmacies/pharmacyList';
 import type {SearchResult} from '../../features/pharmacies/pharmacySearch';
+import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
 import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Banner} from '../../shared/ui/feedback/Banner';
 import {InlineEmptyState} from '../../shared/ui/feedback/InlineEmptyState';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {CachedDataNotice} from '../remote/CachedDataNotice';
@@ -44,7 +43,8 @@ export const ResultNotices = ({
   const {locality, searchText} = origin;
   const rosterLine = [
     dutyNotice && !needsDutyLine && t('dutyUnknown.title'),
-    response.dutyRosterUpdatedAt && formatRosterAge(new Date(response.dutyRosterUpdatedAt), context),
+    response.dutyRosterUpdatedAt &&
+      formatRosterAge(new Date(response.dutyRosterUpdatedAt), context),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -59,7 +59,11 @@ export const ResultNotices = ({
       {mode === 'place' && locality?.correction && (
         <Gutter>
           <Banner
-            message={t(`search.${locality.correction}`, {text: searchText, place: locality.name, district: locality.district})}
+            message={t(`search.${locality.correction}`, {
+              text: searchText,
+              place: locality.name,
+              district: locality.district,
+            })}
           />
         </Gutter>
       )}

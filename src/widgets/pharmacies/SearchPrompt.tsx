@@ -6,9 +6,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {RemoteQuery} from '../../features/core/api/useRemoteQuery';
+import {useIsDemoData} from '../../features/pharmacies/useIsDemoData';
 import type {PlaceInput} from '../../features/pharmacies/usePlaceInput';
 import type {PositionControls} from '../../features/pharmacies/usePosition';
-import {useIsDemoData} from '../../features/pharmacies/useIsDemoData';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {RemoteContent} from '../remote/RemoteContent';
 import {LocalityChooser} from './LocalityChooser';

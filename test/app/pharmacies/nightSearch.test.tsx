@@ -1,12 +1,23 @@
 import {act, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
-import {buildDuty, buildLocality, buildPharmacy, buildPharmacyAtDistance, buildPharmacyResponse} from '../../support/pharmacyBuilders';
-import {findPharmacyRow, renderPharmacies, searchPlace, TUESDAY_NIGHT} from '../../support/pharmacyScreens';
-import {renderApp} from '../../support/renderApp';
-import {pressButton, updateDevice} from '../../support/userActions';
 import {writeSetting} from '../../../src/features/core/settings/settingsRepository';
 import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
+import {
+  buildDuty,
+  buildLocality,
+  buildPharmacy,
+  buildPharmacyAtDistance,
+  buildPharmacyResponse,
+} from '../../support/pharmacyBuilders';
+import {
+  findPharmacyRow,
+  renderPharmacies,
+  searchPlace,
+  TUESDAY_NIGHT,
+} from '../../support/pharmacyScreens';
+import {renderApp} from '../../support/renderApp';
+import {pressButton, updateDevice} from '../../support/userActions';
 
 it('finds a pharmacy from the welcome screen, without a profile', async () => {
   await renderApp({profiles: [], routes: {'/pharmacies': buildPharmacyResponse()}});
@@ -33,7 +44,9 @@ it('mentions unknown duty without a banner while a pharmacy is open', async () =
 });
 
 it('lists the pharmacies of a doubtful place after it is confirmed', async () => {
-  const suggestions = [buildLocality({name: 'Geising', postcode: '01778', correction: 'corrected'})];
+  const suggestions = [
+    buildLocality({name: 'Geising', postcode: '01778', correction: 'corrected'}),
+  ];
   await renderPharmacies(({q}) => (q ? {suggestions, pharmacies: []} : {}));
   await searchPlace('Giesing');
   await screen.findByText(/^No exact match/);
@@ -44,11 +57,15 @@ it('lists the pharmacies of a doubtful place after it is confirmed', async () =>
 });
 
 it('says that a name was corrected', async () => {
-  await renderPharmacies({localities: [buildLocality({district: 'Berlin, Stadt', correction: 'corrected'})]});
+  await renderPharmacies({
+    localities: [buildLocality({district: 'Berlin, Stadt', correction: 'corrected'})],
+  });
 
   await searchPlace('Brelin');
 
-  expect(await screen.findByText('Showing Berlin (Berlin, Stadt) instead of “Brelin”.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Showing Berlin (Berlin, Stadt) instead of “Brelin”.'),
+  ).toBeOnTheScreen();
 });
 
 it('loads the duty of a distant favourite by its rounded position', async () => {
@@ -59,10 +76,14 @@ it('loads the duty of a distant favourite by its rounded position', async () => 
   );
 
   await act(() =>
-    services.database.runTransaction(transaction => writeSetting(transaction, FAVOURITE_PHARMACY_SETTING, favourite)),
+    services.database.runTransaction(transaction =>
+      writeSetting(transaction, FAVOURITE_PHARMACY_SETTING, favourite),
+    ),
   );
 
-  expect(await screen.findByRole('button', {name: /^Adler, My pharmacy, Standby duty/})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: /^Adler, My pharmacy, Standby duty/}),
+  ).toBeOnTheScreen();
 });
 
 describe('a changed list', () => {

@@ -68,7 +68,9 @@ describe('offline', () => {
   });
 
   it('finds a searched place again by its postcode', async () => {
-    const app = await renderPharmacies({localities: [buildLocality({name: 'Klocksin', postcode: '17194'})]});
+    const app = await renderPharmacies({
+      localities: [buildLocality({name: 'Klocksin', postcode: '17194'})],
+    });
     await searchPlace('Klocksin');
     await waitForSetting(app, LAST_PLACE_SETTING);
     await updateDevice(app.device, {isConnected: false});

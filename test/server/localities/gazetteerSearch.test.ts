@@ -19,6 +19,8 @@ it.each([
   ['München Schwabing', {name: 'Schwabing', lat: 48.17}],
   ['Altstadt, München', {name: 'Altstadt', town: 'München'}],
   ['Berlin-Kreuzberg', {name: 'Berlin Kreuzberg', lat: 52.5}],
+  ['Berlin-Bernau', {name: 'Bernau bei Berlin'}],
+  ['Klocksin Jabel', {name: 'Jabel'}],
   ['Blücherhof', {town: 'Klocksin', district: 'Seenplatte'}],
   ['17194 Klocksin OT Blücherhof', {name: 'Blücherhof', postcode: '17194'}],
 ])('resolves "%s" to one uncorrected hit', async (q, expected) => {
@@ -69,6 +71,7 @@ describe('a pharmacy by name', () => {
 
   it.each([
     ['Adler Apotheke München', [3]],
+    ['Adler Apotheke München (Isar)', [3]],
     ['München, Adlerapotheke', [3]],
     ['apotheke am dom muenchen', [4]],
     ['Adler-Apotheke 10115 Berlin', [1]],

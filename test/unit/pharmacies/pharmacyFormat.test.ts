@@ -49,7 +49,9 @@ it.each([
 ])('dates the closing time %s relative to the chosen day', (closesAt, expectedText) => {
   const context = {...buildContext('en'), laterTime: new Date('2026-12-28T18:10+01:00')};
 
-  expect(formatStatusNote({kind: 'open', closesAt: new Date(closesAt)}, true, context)).toMatch(expectedText);
+  expect(formatStatusNote({kind: 'open', closesAt: new Date(closesAt)}, true, context)).toMatch(
+    expectedText,
+  );
 });
 
 it.each([

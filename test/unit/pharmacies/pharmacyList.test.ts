@@ -108,13 +108,17 @@ describe('no pharmacy within 5 km', () => {
 
 describe('the favourite', () => {
   it('comes first and appears once', () => {
-    const list = buildList(TOWN_RESPONSE, {favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)}});
+    const list = buildList(TOWN_RESPONSE, {
+      favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)},
+    });
 
     expect(listNames(list)).toEqual(['Dom', 'Adler', 'Bären']);
   });
 
   it('does not precede a nearer pharmacy on the map', () => {
-    const list = buildList(TOWN_RESPONSE, {favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)}});
+    const list = buildList(TOWN_RESPONSE, {
+      favourite: {pharmacy: buildPharmacyAtDistance('Dom', 4)},
+    });
 
     expect(listNames({entries: listMapEntries(list)})).toEqual(['Adler', 'Bären', 'Dom']);
   });
@@ -152,7 +156,9 @@ describe('the first to open', () => {
     buildPharmacyAtDistance(name, distanceKm, {openingHours: buildWeeklyHours(from)});
 
   const listFirstToOpen = (pharmacies, statusTime = NIGHT) =>
-    listNames({entries: buildList({pharmacies}, {statusTime}).entries.filter(entry => entry.isFirstToOpen)});
+    listNames({
+      entries: buildList({pharmacies}, {statusTime}).entries.filter(entry => entry.isFirstToOpen),
+    });
 
   it('is the nearest of those nearby that open earliest', () => {
     const pharmacies = [
@@ -166,8 +172,13 @@ describe('the first to open', () => {
   });
 
   it('may be one whose partial duty starts that evening', () => {
-    const duties = [buildDuty({start: '2027-01-11T20:00:00+01:00', end: '2027-01-11T22:00:00+01:00'})];
-    const pharmacies = [buildPharmacyAtDistance('Adler', 1), buildPharmacyAtDistance('Bären', 3, {duties})];
+    const duties = [
+      buildDuty({start: '2027-01-11T20:00:00+01:00', end: '2027-01-11T22:00:00+01:00'}),
+    ];
+    const pharmacies = [
+      buildPharmacyAtDistance('Adler', 1),
+      buildPharmacyAtDistance('Bären', 3, {duties}),
+    ];
 
     expect(listFirstToOpen(pharmacies, new Date('2027-01-11T19:00+01:00'))).toEqual(['Bären']);
   });
@@ -182,7 +193,11 @@ describe('the first to open', () => {
 });
 
 it('lists a closed pharmacy that was searched by name', () => {
-  const list = buildList(TOWN_RESPONSE, {mode: 'place', locality: {pharmacyId: 'Adler'}, statusTime: NIGHT});
+  const list = buildList(TOWN_RESPONSE, {
+    mode: 'place',
+    locality: {pharmacyId: 'Adler'},
+    statusTime: NIGHT,
+  });
 
   expect(listNames(list)).toEqual(['Adler', 'Dom']);
 });

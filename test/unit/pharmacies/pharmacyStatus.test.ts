@@ -215,10 +215,16 @@ it.each([
   ['19:00', {kind: 'closed', dutyStartsAt: new Date('2027-01-11T20:00+01:00')}],
   ['20:00', {kind: 'standby', dutyEndsAt: new Date('2027-01-11T22:00+01:00')}],
   ['22:00', {kind: 'closed', opensAt: new Date('2027-01-12T08:00+01:00')}],
-])('reports at %s around a partial duty from 20:00 to 22:00 the status %j', (time, expectedStatus) => {
-  const duty = buildDuty({start: '2027-01-11T20:00:00+01:00', end: '2027-01-11T22:00:00+01:00'});
+])(
+  'reports at %s around a partial duty from 20:00 to 22:00 the status %j',
+  (time, expectedStatus) => {
+    const duty = buildDuty({start: '2027-01-11T20:00:00+01:00', end: '2027-01-11T22:00:00+01:00'});
 
-  const status = getPharmacyStatus(buildPharmacy({duties: [duty]}), new Date(`2027-01-11T${time}+01:00`));
+    const status = getPharmacyStatus(
+      buildPharmacy({duties: [duty]}),
+      new Date(`2027-01-11T${time}+01:00`),
+    );
 
-  expect(status).toMatchObject(expectedStatus);
-});
+    expect(status).toMatchObject(expectedStatus);
+  },
+);
