@@ -84,7 +84,7 @@ export const pharmacySearchResponseSchema = z.compile(
     pharmacies: z.array(pharmacySchema),
     alternativePharmacies: z.array(pharmacySchema),
     dutyRosterValidUntil: instantSchema.nullable(),
-    /** When the roster of the searched state was last imported. */
+    /** When the roster of the searched district was last imported. */
     dutyRosterUpdatedAt: instantSchema.nullish(),
   }),
 );

@@ -57,7 +57,9 @@ export const selectNamed = (
   if (!largest) {
     const wholeMatches = matches.filter(match => match.isWholeName);
     const described = selectDescribed(wholeMatches, words, allowsAbbreviations);
-    return removeRepeatedLocalities(described.length > 0 ? described : selectSuburbs(wholeMatches, searchKey));
+    return removeRepeatedLocalities(
+      described.length > 0 ? described : selectSuburbs(wholeMatches, searchKey),
+    );
   }
   // `Oeynhausen` is a village, but may as well mean the larger Bad Oeynhausen.
   const ownTowns = keyMatches.filter(match => match.isWholeName).map(match => match.town);

@@ -143,7 +143,10 @@ const findHits = async (pool: Pool, query: PlaceQuery): Promise<Hits> => {
   }
   const namesakes = selectNamed(matches, words, text.includes('.'));
   if (namesakes.length > 0) {
-    return {...(isFirstUnambiguous(namesakes) ? acceptFirst(namesakes) : {hits: namesakes}), correction: hasStreet ? 'shortened' : undefined};
+    return {
+      ...(isFirstUnambiguous(namesakes) ? acceptFirst(namesakes) : {hits: namesakes}),
+      correction: hasStreet ? 'shortened' : undefined,
+    };
   }
   return (await searchSimilarNames(pool, query, matches)) ?? selectByFewerWords(matches, words);
 };

@@ -1,10 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useManualRefresh} from '../../features/core/api/useManualRefresh';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useNewsList} from '../../features/news/newsApi';
 import {SPACING} from '../../shared/theme/metrics';
@@ -18,16 +19,7 @@ import {RemoteContent} from '../../widgets/remote/RemoteContent';
 export const NewsScreen = ({navigation}: TabScreenProps<'News'>): ReactElement => {
   const {t} = useTranslation(['news', 'common']);
   const query = useNewsList();
-  // The indicator follows only a refresh by the user; a background one must not move the list.
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  if (isRefreshing && !query.isFetching) {
-    setIsRefreshing(false);
-  }
-
-  const refreshNews = (): void => {
-    query.refetchData();
-    setIsRefreshing(true);
-  };
+  const {refreshing, onRefresh} = useManualRefresh(query);
 
   return (
     <Screen
@@ -38,8 +30,8 @@ export const NewsScreen = ({navigation}: TabScreenProps<'News'>): ReactElement =
         <IconButton
           icon={RefreshCw}
           label={t('refresh')}
-          isDisabled={isRefreshing}
-          onPress={refreshNews}
+          isDisabled={refreshing}
+          onPress={onRefresh}
         />
       }>
       <RemoteContent query={query}>
@@ -48,8 +40,8 @@ export const NewsScreen = ({navigation}: TabScreenProps<'News'>): ReactElement =
             data={articles}
             keyExtractor={article => article.id}
             maintainVisibleContentPosition={{disabled: true}}
-            refreshing={isRefreshing}
-            onRefresh={refreshNews}
+            refreshing={refreshing}
+            onRefresh={onRefresh}
             ListHeaderComponent={query.failure && <CachedDataNotice query={query} />}
             ListHeaderComponentStyle={styles.notice}
             ListEmptyComponent={
