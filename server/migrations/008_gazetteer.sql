@@ -17,3 +17,10 @@ ALTER TABLE localities
 
 -- True for a key that is a complete name, with or without a qualifier such as "am Main".
 ALTER TABLE locality_search_keys RENAME COLUMN is_name_start TO is_whole_name;
+UPDATE locality_search_keys keys SET is_whole_name = false
+FROM localities, (
+  SELECT locality_id, max(length(search_key)) AS name_length
+  FROM locality_search_keys GROUP BY locality_id
+) lengths
+WHERE keys.locality_id = id AND lengths.locality_id = id AND is_whole_name
+  AND length(search_key) < name_length AND name !~ '[(/,]| [a-z]';

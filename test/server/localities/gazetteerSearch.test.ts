@@ -63,7 +63,11 @@ describe('a pharmacy by name', () => {
   beforeEach(() =>
     api.importPharmacies([
       buildOsmNode(1, BERLIN, {name: 'Adler-Apotheke', 'addr:postcode': '10115'}),
-      buildOsmNode(2, {lat: 52.55, lon: 13.2}, {name: 'Adler Apotheke Spandau'}),
+      buildOsmNode(
+        2,
+        {lat: 52.55, lon: 13.2},
+        {name: 'Adler Apotheke Spandau', 'addr:postcode': '13597'},
+      ),
       buildOsmNode(3, moveNorth(MUNICH, 8), {name: 'Adler-Apotheke'}),
       buildOsmNode(4, MUNICH, {name: 'Apotheke am Dom'}),
     ]),

@@ -6,8 +6,14 @@ import {readSetting, writeSetting} from '../../../src/features/core/settings/set
 import {FAVOURITE_PHARMACY_SETTING} from '../../../src/features/pharmacies/favouritePharmacySetting';
 import {createPharmacyRequest} from '../../../src/features/pharmacies/pharmaciesApi';
 import {findClosestArea, recordSearchResult} from '../../../src/features/pharmacies/pharmacySearch';
+import {findRecentPlace} from '../../../src/features/pharmacies/recentPlaces';
 import {LAST_LOCATION_SETTING} from '../../../src/features/pharmacies/searchAreaSettings';
-import {buildDuty, buildPharmacy, buildPharmacyResponse} from '../../support/pharmacyBuilders';
+import {
+  buildDuty,
+  buildLocality,
+  buildPharmacy,
+  buildPharmacyResponse,
+} from '../../support/pharmacyBuilders';
 import {createTestServices} from '../../support/testServices';
 
 const POSITION = {lat: 52.5321, lon: 13.3846};
@@ -27,14 +33,14 @@ const createServicesWithFavourite = async () => {
 };
 
 it('updates the details of the favourite from a response, except its duties', async () => {
-  const {database} = await createServicesWithFavourite();
+  const services = await createServicesWithFavourite();
 
   await recordSearchResult(
-    database,
+    services,
     buildResult(buildPharmacy({phone: '+49 30 23125002', duties: [buildDuty()]})),
   );
 
-  expect(await readSetting(database, FAVOURITE_PHARMACY_SETTING)).toEqual(
+  expect(await readSetting(services.database, FAVOURITE_PHARMACY_SETTING)).toEqual(
     buildPharmacy({phone: '+49 30 23125002'}),
   );
 });
@@ -42,7 +48,7 @@ it('updates the details of the favourite from a response, except its duties', as
 it('stores the position rounded to two decimals', async () => {
   const {services} = await createTestServices();
 
-  await recordSearchResult(services.database, buildResult());
+  await recordSearchResult(services, buildResult());
 
   expect(await readSetting(services.database, LAST_LOCATION_SETTING)).toEqual({
     lat: 52.53,
@@ -51,12 +57,12 @@ it('stores the position rounded to two decimals', async () => {
 });
 
 it('commits nothing for an unchanged result', async () => {
-  const {database} = await createServicesWithFavourite();
-  await recordSearchResult(database, buildResult());
+  const services = await createServicesWithFavourite();
+  await recordSearchResult(services, buildResult());
   const handleCommit = vi.fn();
-  database.subscribeToCommits(handleCommit);
+  services.database.subscribeToCommits(handleCommit);
 
-  await recordSearchResult(database, buildResult());
+  await recordSearchResult(services, buildResult());
 
   expect(handleCommit).not.toHaveBeenCalled();
 });
@@ -65,7 +71,7 @@ it('keeps the response for the last location cached through 30 searches', async 
   const {services} = await createTestServices();
   const request = createPharmacyRequest(POSITION);
   await cacheResponse(services, request, buildPharmacyResponse());
-  await recordSearchResult(services.database, buildResult());
+  await recordSearchResult(services, buildResult());
 
   for (let postcode = 10115; postcode < 10145; postcode++) {
     await cacheResponse(services, createPharmacyRequest(String(postcode)), buildPharmacyResponse());
@@ -80,4 +86,20 @@ it('falls back to the last searched place when it is closer than the last locati
   expect(findClosestArea({lat: 48.2, lon: 11.6}, {lastLocation: POSITION, lastPlace})).toBe(
     lastPlace,
   );
+});
+
+it.each([
+  ['SCHWABING ', true],
+  ['muenchen-schwabing', true],
+  ['80801', true],
+  ['München', false],
+  ['?!', false],
+])('finds the cached borough Schwabing by "%s": %s', async (text, isFound) => {
+  const {services} = await createTestServices();
+  const locality = buildLocality({name: 'Schwabing', postcode: '80801', town: 'München'});
+  const origin = {...POSITION, locality};
+
+  await recordSearchResult(services, {...buildResult(), mode: 'place', origin});
+
+  expect(await findRecentPlace(services, text)).toEqual(isFound ? origin : undefined);
 });
