@@ -78,7 +78,7 @@ it.each([
   ['Frankfurt a. M.', 'Frankfurt am Main'],
   ['Rothenburg o. d. T.', 'Rothenburg ob der Tauber'],
   ['St. Wendel', 'Sankt Wendel'],
-  ['Aue', 'Aue'],
+  ['Aue, Sachsen', 'Aue'],
 ])('resolves "%s" to the single locality %s', async (query, name) => {
   expect((await searchPharmacies(query)).localities).toMatchObject([{name}]);
 });
