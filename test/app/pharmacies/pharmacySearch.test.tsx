@@ -137,7 +137,7 @@ describe('place search', () => {
 
     await findPharmacyRow('Mond-Apotheke');
     expect(screen.getAllByText(/^Nearest|-Apotheke$/).map(text => text.props.children)).toEqual([
-      'Nearest pharmacy',
+      'Nearest pharmacy · Opens first',
       'Land-Apotheke',
       'Nearest open or on duty',
       'Mond-Apotheke',
