@@ -10,6 +10,7 @@ import {useCameraAccess} from '../../features/scanner/useCameraAccess';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
+import {AppText} from '../../shared/ui/AppText';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {ScannerFrame} from './ScannerFrame';
@@ -52,29 +53,34 @@ export const ScannerCamera = ({isPaused = false, onScan}: ScannerCameraProps): R
     );
   }
   return (
-    <View style={[styles.viewport, {backgroundColor: colors.backdrop}]}>
-      {permission === 'granted' && (
-        <>
-          <View style={StyleSheet.absoluteFill}>
-            <BarcodeScanner
-              isActive={isActive}
-              isTorchOn={isActive && isTorchOn}
-              onScan={text => isActive && onScan(text)}
-              onError={() => setHasFailed(true)}
+    <>
+      <View style={[styles.viewport, {backgroundColor: colors.backdrop}]}>
+        {permission === 'granted' && (
+          <>
+            <View style={StyleSheet.absoluteFill}>
+              <BarcodeScanner
+                isActive={isActive}
+                isTorchOn={isActive && isTorchOn}
+                onScan={text => isActive && onScan(text)}
+                onError={() => setHasFailed(true)}
+              />
+            </View>
+            <ScannerFrame />
+            <IconButton
+              icon={isTorchOn ? FlashlightOff : Flashlight}
+              label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
+              color={isTorchOn ? 'textOnFill' : 'textPrimary'}
+              background={isTorchOn ? 'accent' : 'surfaceMuted'}
+              style={styles.torch}
+              onPress={() => setIsTorchOn(!isTorchOn)}
             />
-          </View>
-          <ScannerFrame />
-          <IconButton
-            icon={isTorchOn ? FlashlightOff : Flashlight}
-            label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
-            color={isTorchOn ? 'textOnFill' : 'textPrimary'}
-            background={isTorchOn ? 'accent' : 'surfaceMuted'}
-            style={styles.torch}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        </>
-      )}
-    </View>
+          </>
+        )}
+      </View>
+      <AppText variant="metadata" color="textSecondary" isCentered>
+        {t('camera.distanceHint')}
+      </AppText>
+    </>
   );
 };
 
