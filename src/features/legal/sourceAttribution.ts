@@ -6,6 +6,7 @@ const IMPORT_KINDS = [
   'pharmacies',
   'duties',
   'localities',
+  'gazetteer',
   'bfarm',
   'products',
   'shortages',

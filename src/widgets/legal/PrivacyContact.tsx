@@ -27,8 +27,8 @@ export const PrivacyContact = ({
         <ActionRow
           role="link"
           icon={Mail}
-          caption={t('contact')}
-          title={privacyEmail}
+          title={t('contact')}
+          subtitle={privacyEmail}
           onPress={() => composeEmail(privacyEmail)}
         />
       </RowGroup>
