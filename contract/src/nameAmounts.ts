@@ -14,7 +14,10 @@ export const listAmounts = (text: string): number[] =>
 export const isStrengthInName = (name: string, strength: string): boolean => {
   const nameAmounts = listAmounts(name);
   const amounts = listAmounts(strength);
-  return amounts.length > 0
-    ? amounts.every(amount => nameAmounts.includes(amount))
-    : name.includes(strength);
+  // `1000 mg` in the name also states `1 g`.
+  const isStated = (amount: number): boolean =>
+    nameAmounts.some(nameAmount =>
+      [1, 1000, 0.001].includes(Number((nameAmount / amount).toPrecision(6))),
+    );
+  return amounts.length > 0 ? amounts.every(isStated) : name.includes(strength);
 };

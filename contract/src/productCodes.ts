@@ -61,3 +61,6 @@ export const normaliseProductCode = (text: string): string | null => {
 export const barcodeParameterSchema = z.object({
   code: z.string().regex(/^\d{7,14}$/, createParameterError('code', '7 to 14 digits')),
 });
+
+/** Returns the key that all forms of one code share. An EAN-8 is its own key. */
+export const getBarcodeKey = (code: string): string => normaliseProductCode(code) ?? code;

@@ -1,25 +1,10 @@
 import {z} from 'zod';
 
 import {FORM_CATEGORIES, PRODUCT_DOSE_UNITS} from './dosageForms';
-import {createParameterError, createTextParameter} from './fields';
+import {createParameterError} from './fields';
 import {shortageSchema} from './shortages';
 
 export const PRODUCT_PAGE_SIZE = 20;
-const MAX_PRODUCT_OFFSET = 10_000;
-
-const offsetError = createParameterError(
-  'offset',
-  `an integer between 0 and ${MAX_PRODUCT_OFFSET}`,
-);
-
-export const productSearchParameterSchema = z.object({
-  q: createTextParameter('q'),
-  offset: z
-    .string()
-    .refine(text => /^\d+$/.test(text) && Number(text) <= MAX_PRODUCT_OFFSET, offsetError)
-    .transform(Number)
-    .default(0),
-});
 
 export const pznPrefixParameterSchema = z.object({
   prefix: z.string().regex(/^\d{3}$/, createParameterError('prefix', '3 digits')),
@@ -43,11 +28,6 @@ export const productSummarySchema = z.object({
   compositionKey: z.string().nullable(),
 });
 
-const productSearchResultSchema = productSummarySchema.extend({
-  /** Present when the product matches only after the spelling of the query was corrected. */
-  correctedQuery: z.string().optional(),
-});
-
 export const productSchema = productSummarySchema.extend({
   /** The register's amounts, which can be those of the free base or of the whole pack. */
   registerStrength: z.string().nullable(),
@@ -60,6 +40,14 @@ export const productSchema = productSummarySchema.extend({
   dopingWarning: z.boolean().nullable(),
   dopingSubstances: z.array(z.string()),
   dopingListEdition: z.string(),
+  /** What the list says about this way of using the substances. Null when it makes no difference. */
+  dopingRouteRule: z.enum(['localUse', 'inhaledDoseLimit', 'inCompetition']).nullable().catch(null),
+  /** Describes the substances, never what the product is for. */
+  substanceGroups: z
+    .array(z.object({substance: z.string(), de: z.string(), en: z.string()}))
+    .default([]),
+  /** One pack of each other trade name with the same `compositionKey`. */
+  equivalentProducts: z.array(productSummarySchema).default([]),
   shortage: shortageSchema.nullable(),
   /** Paths relative to the API address. */
   photoUrls: z.array(z.string()),
@@ -67,9 +55,7 @@ export const productSchema = productSummarySchema.extend({
 });
 
 export const productSummaryListSchema = z.array(productSummarySchema);
-export const productSearchResultListSchema = z.array(productSearchResultSchema);
 export const productListSchema = z.array(productSchema);
 
 export type ProductSummary = z.infer<typeof productSummarySchema>;
-export type ProductSearchResult = z.infer<typeof productSearchResultSchema>;
 export type Product = z.infer<typeof productSchema>;

@@ -1,14 +1,10 @@
+import {getBarcodeKey} from '@apobell/contract/productCodes';
 import moment from 'moment';
 import type {Client} from 'pg';
 
 import {saveImage} from '../../../server/src/media/mediaRepository';
-import {getBarcodeKey} from '../../../server/src/products/barcodeKey';
 import {saveDocument} from '../../../server/src/products/productDocuments';
-import {
-  type ProductColumn,
-  type ProductRecord,
-  saveProducts,
-} from '../../../server/src/products/productWriter';
+import {type ProductRecord, saveProducts} from '../../../server/src/products/productWriter';
 import {replaceShortages} from '../../../server/src/shortages/shortageWriter';
 import {renderPng} from '../renderPng';
 import {createDemoEan, generatePzns} from './demoCodes';
@@ -56,8 +52,7 @@ export const seedDemoProducts = async (client: Client, currentTime: Date): Promi
   const genericRecords = [...generateGenericProducts()].filter(
     record => !everydayPackKeys.has(getPackKey(record)),
   );
-  const columns = Object.keys(everydayRecords[0]).filter(column => column !== 'id');
-  await saveProducts(context, columns as ProductColumn[], [...everydayRecords, ...genericRecords]);
+  await saveProducts(context, [...everydayRecords, ...genericRecords]);
   await replaceShortages(
     context,
     everydayRecords

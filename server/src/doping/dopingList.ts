@@ -38,8 +38,8 @@ const SUBSTANCES_BY_CLASS = {
     Acetazolamid Albumin Amilorid Bemetizid Bendroflumethiazid Bumetanid Canrenon Chlorothiazid
     Chlortalidon Clopamid Conivaptan Desmopressin Dextran Etacrynsäure Furosemid
     Gelatinepolysuccinat Humanalbumin Hydrochlorothiazid Hydroxyethylstärke Indapamid
-    Kaliumcanrenoat Mannitol Mefrusid Metolazon Mozavaptan Piretanid Probenecid Spironolacton
-    Tolvaptan Torasemid Triamteren Xipamid`,
+    Kaliumcanrenoat Mannitol Mefrusid Metolazon Mozavaptan Oxypolygelatine Piretanid Polygelin
+    Probenecid Spironolacton Tolvaptan Torasemid Triamteren Xipamid`,
   oxygenTransferEnhancers: 'Efaproxiral Voxelotor',
   stimulants: `
     Adrafinil Adrenalin Amezinium Amfepramon Amfetamin Amiphenazol Armodafinil Benfluorex
@@ -71,15 +71,23 @@ const SUBSTANCES_BY_CLASS = {
   laterAdditions: 'Eplerenon Finerenon Imlunestrant Seladelpar',
 };
 
-export const DOPING_SUBSTANCES = Object.values(SUBSTANCES_BY_CLASS).flatMap(names =>
-  names.trim().split(/\s+/),
-);
+const splitNames = (names: string): string[] => names.trim().split(/\s+/);
 
-/** Abbreviations in trade names. They match only as whole words. */
-export const DOPING_ABBREVIATIONS = new Map([
+export const DOPING_SUBSTANCES = Object.values(SUBSTANCES_BY_CLASS).flatMap(splitNames);
+
+export const GLUCOCORTICOIDS = splitNames(SUBSTANCES_BY_CLASS.glucocorticoids);
+
+/** Class S3 exempts these up to a maximum inhaled dose. */
+export const DOSE_LIMITED_INHALANTS = ['Formoterol', 'Salbutamol', 'Salmeterol', 'Vilanterol'];
+
+/** Abbreviations in trade names, and plants that contain a substance. They match only as whole words. */
+export const DOPING_ALIASES = new Map([
+  ['brechnuss', 'Strychnin'],
   ['dhea', 'Prasteron'],
   ['hct', 'Hydrochlorothiazid'],
   ['hctz', 'Hydrochlorothiazid'],
+  ['meertraeubel', 'Ephedrin'],
+  ['schlafmohn', 'Morphin'],
   ['thc', 'Tetrahydrocannabinol'],
 ]);
 

@@ -1,15 +1,11 @@
 import {createHash} from 'node:crypto';
 
 import {fileTypeFromBuffer} from 'file-type';
-import type {Client, Pool} from 'pg';
-
-import {queryRows} from '../database/servingPool';
+import type {Client} from 'pg';
 
 export const MAX_IMAGE_BYTE_COUNT = 5_000_000;
 
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
-
-type Media = {contentType: string; content: Uint8Array<ArrayBuffer>};
 
 /** The content is not a usable image. It is thrown before any query, so the transaction stays valid. */
 export class InvalidImageError extends Error {}
@@ -26,18 +22,21 @@ export const saveImage = async (client: Client, content: Uint8Array): Promise<st
     throw new InvalidImageError(`image must be JPEG, PNG, WebP or GIF, received ${contentType}`);
   }
   const hash = createHash('sha256').update(content).digest('hex');
-  await client.query(
-    'INSERT INTO media (content_hash, content_type, content) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
-    [hash, contentType, content],
-  );
+  const {rowCount} = await client.query('SELECT FROM media WHERE content_hash = $1', [hash]);
+  if (rowCount === 0) {
+    await client.query(
+      'INSERT INTO media (content_hash, content_type, content) VALUES ($1, $2, $3)',
+      [hash, contentType, content],
+    );
+  }
   return `/media/${hash}`;
 };
 
-export const findMedia = async (pool: Pool, hash: string): Promise<Media | undefined> => {
-  const [media] = await queryRows<Media>(pool, {
-    name: 'find-media',
-    text: 'SELECT content_type AS "contentType", content FROM media WHERE content_hash = $1',
-    values: [hash],
-  });
-  return media;
+export const deleteUnreferencedMedia = async (client: Client): Promise<void> => {
+  await client.query(
+    `WITH media_paths (path) AS MATERIALIZED (
+       SELECT unnest(photo_urls) FROM product_records UNION SELECT image_path FROM news_articles
+     )
+     DELETE FROM media WHERE NOT EXISTS (SELECT FROM media_paths WHERE path = '/media/' || content_hash)`,
+  );
 };

@@ -30,7 +30,7 @@ type FeedItem = {
   html: string;
 };
 
-type Feed = {title?: string; copyright?: string; items: FeedItem[]};
+type Feed = {title?: string; link?: string; copyright?: string; items: FeedItem[]};
 
 type ParsedFeed<Format> = Extract<ReturnType<typeof parseFeed<string>>, {format: Format}>['feed'];
 type RssItem = NonNullable<ParsedFeed<'rss'>['items']>[number];
@@ -109,6 +109,7 @@ export const parseNewsFeed = (xml: string): Feed => {
   if (format === 'rss') {
     return {
       title: feed.title,
+      link: feed.link,
       copyright: feed.copyright,
       items: (feed.items ?? []).map(convertRssItem),
     };
@@ -116,6 +117,7 @@ export const parseNewsFeed = (xml: string): Feed => {
   if (format === 'atom') {
     return {
       title: convertToPlainText(feed.title),
+      link: feed.links?.[0]?.href,
       copyright: convertToPlainText(feed.rights),
       items: (feed.entries ?? []).map(convertAtomEntry),
     };

@@ -5,10 +5,16 @@ import {isAxiosError} from 'axios';
 import {sanitiseHtml} from '../html/htmlSanitiser';
 import type {ImportContext, Importer, ImportResult} from '../imports/importer';
 import {readInputFile} from '../imports/inputFile';
-import {InvalidImageError, MAX_IMAGE_BYTE_COUNT, saveImage} from '../media/mediaRepository';
+import {
+  deleteUnreferencedMedia,
+  InvalidImageError,
+  MAX_IMAGE_BYTE_COUNT,
+  saveImage,
+} from '../media/mediaRepository';
 import {downloadFile} from './download';
 import {parseFeedDate, parseNewsFeed} from './feedParser';
-import {saveArticle} from './newsRepository';
+import {renameSource, saveArticle} from './newsRepository';
+import {getPublisherName} from './publisherName';
 
 const MAX_FEED_BYTE_COUNT = 20_000_000;
 
@@ -49,7 +55,8 @@ const importImage = async (
 const importNews = async (context: ImportContext): Promise<ImportResult> => {
   const feed = parseNewsFeed(await readFeedText(context.filePath));
   const feedUrl = parseWebUrl(context.filePath);
-  const sourceName = context.options.source ?? feed.title;
+  const sourceName =
+    context.options.source ?? getPublisherName(feed.title ?? '', parseWebUrl(feed.link)?.hostname);
   if (!sourceName) {
     throw new Error('The feed has no title; name its publisher with --source');
   }
@@ -70,7 +77,7 @@ const importNews = async (context: ImportContext): Promise<ImportResult> => {
     const link = parseWebUrl(item.link, feedUrl);
     const imageUrl = parseWebUrl(item.imageUrl, feedUrl ?? link);
     // A guid is unique only within its publisher's site.
-    const identity = `${link?.host ?? sourceName} ${item.guid ?? link?.href ?? publishedAt + item.title}`;
+    const identity = `${link?.host ?? context.options.source ?? feed.title} ${item.guid ?? link?.href ?? publishedAt + item.title}`;
     await saveArticle(context.client, {
       id: createHash('sha256').update(identity).digest('hex').slice(0, 24),
       title: item.title,
@@ -83,11 +90,16 @@ const importNews = async (context: ImportContext): Promise<ImportResult> => {
     importedRowCount++;
     context.reportProgress(`Read ${rowNumber} of ${feed.items.length} articles`);
   }
+  if (feed.title && feed.title !== sourceName) {
+    await renameSource(context.client, feed.title, sourceName);
+  }
+  await deleteUnreferencedMedia(context.client);
   return {importedRowCount, source: {name: sourceName, licence: feed.copyright}};
 };
 
 export const newsImporter: Importer = {
   kind: 'news',
   description: 'RSS or Atom feed, from a file or an http(s) address',
+  deletableRecordsSql: null,
   importFile: importNews,
 };

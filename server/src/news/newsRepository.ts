@@ -36,3 +36,16 @@ export const saveArticle = async (client: Client, article: NewsItem): Promise<vo
     [id, title, publishedAt, imageUrl, bodyHtml, link, sourceName],
   );
 };
+
+/** Moves the articles that are credited to `previousName`. The import then records the new source. */
+export const renameSource = async (
+  client: Client,
+  previousName: string,
+  name: string,
+): Promise<void> => {
+  await client.query('UPDATE news_articles SET source_name = $2 WHERE source_name = $1', [
+    previousName,
+    name,
+  ]);
+  await client.query("DELETE FROM data_sources WHERE kind = 'news' AND name = $1", [previousName]);
+};

@@ -1,9 +1,14 @@
-import {type Product, PRODUCT_PAGE_SIZE, type ProductSummary} from '@apobell/contract/products';
+import {getBarcodeKey} from '@apobell/contract/productCodes';
+import {type Product, type ProductSummary} from '@apobell/contract/products';
 import type {Pool, QueryConfig} from 'pg';
 
 import {queryRows} from '../database/servingPool';
 import {assessDoping, type DopingAssessment} from '../doping/dopingAssessment';
-import {getBarcodeKey} from './barcodeKey';
+import {findSubstanceGroups} from '../substances/substanceGroups';
+
+const MAX_EQUIVALENT_COUNT = 100;
+/** What a substance does says nothing about a homeopathic dilution of it. */
+const HOMEOPATHIC_FORM = /verdünnung(en)?\b|streukügelchen|globuli|urtinktur|verreibung/i;
 
 export const SUMMARY_COLUMNS = `id, name, strength, form, pack_size AS "packSize",
   active_ingredients AS "activeIngredients", base_substances AS "baseSubstances",
@@ -17,11 +22,27 @@ const PRODUCT_COLUMNS = `${SUMMARY_COLUMNS}, manufacturer, barcodes,
     SELECT json_build_object(
       'startDate', start_date, 'expectedEndDate', expected_end_date, 'reason', reason)
     FROM current_shortages WHERE product_id = products.id
-  ) AS shortage`;
+  ) AS shortage,
+  (
+    SELECT coalesce(json_agg(equivalents), '[]') FROM (
+      SELECT DISTINCT ON (name) ${SUMMARY_COLUMNS} FROM products AS others
+      WHERE composition_key = products.composition_key AND has_trade_name AND name <> products.name
+      ORDER BY name, id LIMIT ${MAX_EQUIVALENT_COUNT}
+    ) AS equivalents
+  ) AS "equivalentProducts"`;
 
 const queryProducts = async (pool: Pool, query: QueryConfig): Promise<Product[]> => {
-  const rows = await queryRows<Omit<Product, keyof DopingAssessment>>(pool, query);
-  return rows.map(row => ({...row, ...assessDoping(row)}));
+  const rows = await queryRows<Omit<Product, keyof DopingAssessment | 'substanceGroups'>>(
+    pool,
+    query,
+  );
+  return rows.map(row => ({
+    ...row,
+    ...assessDoping(row),
+    substanceGroups: HOMEOPATHIC_FORM.test(row.form ?? '')
+      ? []
+      : findSubstanceGroups(row.activeIngredients),
+  }));
 };
 
 export const findProductById = async (pool: Pool, id: string): Promise<Product | undefined> => {
@@ -39,28 +60,6 @@ export const findProductsByBarcode = (pool: Pool, code: string): Promise<Product
     text: `SELECT ${PRODUCT_COLUMNS} FROM products
            WHERE id = $1 OR barcode_keys @> ARRAY[$1] ORDER BY name, id`,
     values: [getBarcodeKey(code)],
-  });
-
-/** Returns a page of the products that have the code `digits`, then those whose id starts with it. */
-export const findSummariesByCode = (
-  pool: Pool,
-  digits: string,
-  offset: number,
-): Promise<ProductSummary[]> =>
-  queryRows<ProductSummary>(pool, {
-    name: 'find-product-summaries-by-code',
-    text: `
-      WITH matches AS (
-        SELECT id, 0 AS rank FROM products WHERE id = $1 OR barcode_keys @> ARRAY[$1]
-        UNION ALL
-        (SELECT id, 1 FROM products WHERE id BETWEEN $2 AND $2 || '~'
-         ORDER BY id LIMIT $3::integer + ${PRODUCT_PAGE_SIZE})
-      ), page AS (
-        SELECT id, min(rank) AS rank FROM matches GROUP BY id
-        ORDER BY rank, id OFFSET $3::integer LIMIT ${PRODUCT_PAGE_SIZE}
-      )
-      SELECT ${SUMMARY_COLUMNS} FROM page JOIN products USING (id) ORDER BY rank, id`,
-    values: [getBarcodeKey(digits), digits, offset],
   });
 
 export const findSummariesByPznPrefix = (pool: Pool, prefix: string): Promise<ProductSummary[]> =>

@@ -22,49 +22,71 @@ type ListColumn =
   | 'photo_urls'
   | 'video_urls';
 
-export type ProductColumn = TextColumn | ListColumn;
+type ProductColumn = TextColumn | ListColumn;
 
 /** A row of `product_records`. */
 export type ProductRecord = {id: string} & Partial<
   Record<TextColumn, string | null> & Record<ListColumn, string[] | null>
 >;
 
+/** Lists which products have a value in each of `columns`, for the deletion guard. */
+export const buildStoredValuesQuery = (columns: ProductColumn[]): string =>
+  columns
+    .map(
+      column =>
+        `SELECT 'products with ${column}' AS scope, id AS label FROM product_records WHERE ${column} IS NOT NULL`,
+    )
+    .join(' UNION ALL ');
+
+type ProductRecords = Iterable<ProductRecord> | AsyncIterable<ProductRecord>;
+
+async function* collectColumns(
+  records: ProductRecords,
+  columns: Set<string>,
+): AsyncGenerator<ProductRecord> {
+  for await (const record of records) {
+    Object.keys(record).forEach(column => columns.add(column));
+    yield record;
+  }
+}
+
 /**
- * Adds or updates `columns` of `records`, whose ids must be distinct, and reindexes the products
- * that changed. Other columns keep their values. Returns the number of records.
+ * Adds or updates `records`, whose ids must be distinct. A column that no record has keeps its
+ * values. Returns the number of records.
  */
 export const saveProducts = async (
   context: WriteContext,
-  columns: ProductColumn[],
-  records: Iterable<ProductRecord> | AsyncIterable<ProductRecord>,
+  records: ProductRecords,
 ): Promise<number> => {
   const {client} = context;
-  const listColumns = (prefix = ''): string => columns.map(column => prefix + column).join(', ');
+  const columns = new Set(['id']);
+  const listColumns = (prefix = ''): string =>
+    [...columns].map(column => prefix + column).join(', ');
 
   await client.query(
     `SET LOCAL work_mem = '64MB';
      SET LOCAL jit = off;
-     CREATE TEMPORARY TABLE changed_products (id text COLLATE "C")`,
+     CREATE TEMPORARY TABLE imported_products (LIKE product_records)`,
   );
   const recordCount = await writeInBatches(
     context,
-    `WITH changed AS (
-       INSERT INTO product_records (id, ${listColumns()})
-       SELECT id, ${listColumns()} FROM json_populate_recordset(NULL::product_records, $1)
-       ON CONFLICT (id) DO UPDATE SET (${listColumns()}) = ROW(${listColumns('excluded.')})
-       WHERE (${listColumns('product_records.')}) IS DISTINCT FROM (${listColumns('excluded.')})
-       RETURNING id
-     )
-     INSERT INTO changed_products SELECT id FROM changed`,
-    records,
+    'INSERT INTO imported_products SELECT * FROM json_populate_recordset(NULL::product_records, $1)',
+    collectColumns(records, columns),
   );
-  const {rowCount} = await client.query(
-    'SELECT WHERE EXISTS (TABLE changed_products) OR NOT EXISTS (TABLE product_labels)',
+  const {rowCount: changedCount} = await client.query(
+    `CREATE TEMPORARY TABLE changed_products AS
+     SELECT ${listColumns()} FROM imported_products EXCEPT SELECT ${listColumns()} FROM product_records`,
   );
-  if (rowCount) {
+  const {rowCount: labelCount} = await client.query('SELECT FROM product_labels LIMIT 1');
+  // Any write makes every server rebuild its search index.
+  if (changedCount !== 0 || labelCount === 0) {
+    await client.query(
+      `INSERT INTO product_records (${listColumns()}) SELECT * FROM changed_products ORDER BY id
+       ON CONFLICT (id) DO UPDATE SET (${listColumns()}) = ROW(${listColumns('excluded.')})`,
+    );
+    await client.query('ANALYZE product_records');
     await saveProductLabels(context);
   }
-  await client.query('ANALYZE changed_products, product_records');
-  await client.query('DROP TABLE changed_products');
+  await client.query('DROP TABLE imported_products, changed_products');
   return recordCount;
 };

@@ -97,6 +97,7 @@ const readReports = async ({
 export const shortageImporter: Importer = {
   kind: 'shortages',
   description: "BfArM's CSV list of supply shortages, which replaces the previous list",
+  deletableRecordsSql: "SELECT 'shortages' AS scope, product_id AS label FROM current_shortages",
   importFile: async context => {
     const reports = (await readReports(context)).sort(
       (first, second) =>

@@ -1,9 +1,4 @@
-import {
-  type Product,
-  productListSchema,
-  type ProductSearchResult,
-  productSearchResultListSchema,
-} from '@apobell/contract/products';
+import {type Product, productListSchema} from '@apobell/contract/products';
 
 import type {ApiRequest} from '../core/api/apiClient';
 import {type CachedRequest, type CachePolicy, getCacheKey} from '../core/api/cachedRequest';
@@ -26,16 +21,6 @@ export const createProductRequest = (productId: string): CachedRequest<Product> 
   path: `/products/${encodeURIComponent(productId)}`,
   schema: storedProductSchema,
   cachePolicy: PRODUCT_CACHE_POLICY,
-});
-
-export const createProductSearchRequest = (
-  query: string,
-  offset: number,
-): CachedRequest<ProductSearchResult[]> => ({
-  path: '/products',
-  parameters: {q: query, offset},
-  schema: productSearchResultListSchema,
-  cachePolicy: {collection: 'productSearches', maxEntryCount: 30},
 });
 
 export const createProductBarcodeRequest = (code: string): ApiRequest<Product[]> => ({

@@ -36,16 +36,22 @@ export const resolveVideoSource = (
   return {element: VIDEO_FILE_PATTERN.test(videoUrl) ? 'video' : 'iframe', url: videoUrl};
 };
 
+const SHOW_FAILURE = 'this.nextElementSibling.hidden = false; this.remove()';
+
 /** YouTube refuses to play without a referrer, so load the result with an HTTPS base address. */
-export const createVideoDocument = ({element, url}: VideoSource, title: string): string => {
+export const createVideoDocument = (
+  {element, url}: VideoSource,
+  {title, failureMessage}: {title: string; failureMessage: string},
+): string => {
   const attributes =
     element === 'video'
-      ? 'controls playsinline autoplay'
+      ? `controls playsinline autoplay onerror="${SHOW_FAILURE}"`
       : 'sandbox="allow-scripts allow-same-origin" allow="fullscreen; encrypted-media"';
   return `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="referrer" content="origin">
-<style>body { background: black; } ${element} { position: fixed; top: 0; left: 0; width: 100%; height: 100%; border: 0; }</style>
-<${element} src="${escapeHtml(url)}" title="${escapeHtml(title)}" ${attributes}></${element}>`;
+<style>body { background: black; color: white; font: 1rem/1.5 sans-serif; } p { margin: 35vh 24px 0; text-align: center; } ${element} { position: fixed; top: 0; left: 0; width: 100%; height: 100%; border: 0; }</style>
+<${element} src="${escapeHtml(url)}" title="${escapeHtml(title)}" ${attributes}></${element}>
+<p role="alert" hidden>${escapeHtml(failureMessage)}</p>`;
 };

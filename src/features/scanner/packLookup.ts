@@ -3,7 +3,7 @@ import type {Vaccine} from '@apobell/contract/vaccines';
 
 import {type ApiFailure, type ApiRequest, getApiFailure} from '../core/api/apiClient';
 import type {Services} from '../core/services/services';
-import {readCachedProduct} from '../products/productCache';
+import {findCachedProductsByCode} from '../products/productCache';
 import type {ScannerParams} from '../products/productRouteParams';
 import {createProductBarcodeRequest} from '../products/productsApi';
 import {createVaccineBarcodeRequest} from '../vaccinations/vaccinesApi';
@@ -64,9 +64,9 @@ export const lookUpPack = async (
       ? {kind: 'matched', barcode, matches}
       : {kind: 'failed', failure: 'notFound', barcode};
   } catch (error) {
-    const record = await readCachedProduct(services, code);
-    return record
-      ? {kind: 'matched', barcode, matches: [{kind: 'product', record}]}
+    const products = await findCachedProductsByCode(services, code);
+    return products.length > 0
+      ? {kind: 'matched', barcode, matches: products.map(record => ({kind: 'product', record}))}
       : {kind: 'failed', failure: getApiFailure(error), barcode};
   }
 };

@@ -1,9 +1,10 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
 import {useServices} from '../core/services/ServicesContext';
 import type {ScannerParams} from '../products/productRouteParams';
 import type {PackBarcode} from './packBarcode';
 import {lookUpPack, type PackLookup, type PackMatch} from './packLookup';
+import {createScanFilter} from './scanFilter';
 
 export type PackScanState = {kind: 'scanning'} | {kind: 'lookingUp'} | PackLookup;
 
@@ -13,7 +14,7 @@ type PackScan = {
   state: PackScanState;
   /** Where the text of the latest lookup came from. */
   inputSource: InputSource;
-  /** For the camera, which reports a code in every frame. Looks each text up once. */
+  /** For the camera, which reports a code in every frame. Looks it up when it comes into view. */
   handleScan: (text: string) => void;
   lookUpTypedText: (text: string) => void;
   retryLookup: () => void;
@@ -29,15 +30,19 @@ export const usePackScan = (
   const [inputSource, setInputSource] = useState<InputSource>('camera');
   // Refs, because several frames can arrive before the next render.
   const isLookupPending = useRef(false);
-  const scannedTexts = useRef(new Set<string>());
   const lastText = useRef('');
+  const [scanFilter] = useState(createScanFilter);
+  const {clock, networkState} = services;
+  useEffect(
+    () => networkState.subscribeToConnection(isConnected => isConnected && scanFilter.clearScans()),
+    [networkState, scanFilter],
+  );
 
   const lookUpText = async (text: string, source: InputSource): Promise<void> => {
     if (isLookupPending.current) {
       return;
     }
     isLookupPending.current = true;
-    scannedTexts.current.add(text);
     lastText.current = text;
     setInputSource(source);
     setState({kind: 'lookingUp'});
@@ -53,7 +58,12 @@ export const usePackScan = (
     state,
     inputSource,
     handleScan: text => {
-      if (!scannedTexts.current.has(text)) {
+      // A code that appears during a lookup stays new, so that it is looked up afterwards.
+      if (isLookupPending.current && !scanFilter.hasScan(text)) {
+        return;
+      }
+      const isNewInView = scanFilter.acceptScan(text, clock.getCurrentTime());
+      if (isNewInView && !(state.kind === 'matched' && text === lastText.current)) {
         void lookUpText(text, 'camera');
       }
     },

@@ -1,8 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useExternalLinks} from '../../features/links/useExternalLinks';
 import {useProductUsers} from '../../features/medications/useProductUsers';
 import type {RootScreenProps} from '../../features/navigation/routes';
+import {LEAFLET_SEARCH_URL} from '../../features/products/productDetails';
 import {useProduct} from '../../features/products/productsApi';
 import {useProfiles} from '../../features/profiles/useProfiles';
 import {AppText} from '../../shared/ui/AppText';
@@ -10,8 +12,10 @@ import {Button} from '../../shared/ui/buttons/Button';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {DopingCard} from '../../widgets/products/DopingCard';
+import {EquivalentProducts} from '../../widgets/products/EquivalentProducts';
 import {ProductFacts} from '../../widgets/products/ProductFacts';
 import {ProductOverviewCard} from '../../widgets/products/ProductOverviewCard';
+import {ProductSubstances} from '../../widgets/products/ProductSubstances';
 import {ProductUsageRows} from '../../widgets/products/ProductUsageRows';
 import {ProductUsersCard} from '../../widgets/products/ProductUsersCard';
 import {ShortageBanner} from '../../widgets/products/ShortageBanner';
@@ -28,6 +32,7 @@ export const ProductDetailScreen = ({
 }: RootScreenProps<'ProductDetail'>): ReactElement => {
   const {t} = useTranslation('products');
   const {productId} = route.params;
+  const {openWebsite} = useExternalLinks();
   const query = useProduct(productId);
   const profiles = useProfiles();
   const users = useProductUsers(productId);
@@ -54,11 +59,14 @@ export const ProductDetailScreen = ({
         </>
       }>
       <CachedDataNotice query={query} />
-      <RemoteContent query={query}>
+      <RemoteContent
+        query={query}
+        notFoundTexts={{title: t('notFound.title'), message: t('notFound.message', {productId})}}>
         {product => (
           <>
             <ProductOverviewCard product={product} />
             {product.shortage && <ShortageBanner shortage={product.shortage} />}
+            {product.activeIngredients.length > 0 && <ProductSubstances product={product} />}
             {users.length > 0 && <ProductUsersCard users={users} />}
             <SectionHeading title={t('detail.usage')} />
             <ProductUsageRows
@@ -66,9 +74,15 @@ export const ProductDetailScreen = ({
               onOpenDocument={document =>
                 navigation.navigate('ProductDocument', {productId, document})
               }
+              onSearchLeaflet={() => openWebsite(LEAFLET_SEARCH_URL)}
               onOpenVideo={videoUrl => navigation.navigate('ProductVideo', {videoUrl})}
             />
-            <SectionHeading title={t('detail.facts')} />
+            {product.equivalentProducts.length > 0 && (
+              <EquivalentProducts
+                products={product.equivalentProducts}
+                onSelect={id => navigation.push('ProductDetail', {productId: id})}
+              />
+            )}
             <ProductFacts product={product} />
             <SectionHeading title={t('doping.title')} />
             <DopingCard product={product} />

@@ -3,6 +3,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useServices} from '../../features/core/services/ServicesContext';
 import {useExternalLinks} from '../../features/links/useExternalLinks';
@@ -12,8 +13,11 @@ import {
   getVideoHost,
   resolveVideoSource,
 } from '../../features/products/videoPlayer';
+import {SPACING} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
+import {Banner} from '../../shared/ui/feedback/Banner';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
+import {Gutter} from '../../shared/ui/layout/Gutter';
 import {Screen} from '../../shared/ui/layout/Screen';
 
 export const ProductVideoScreen = ({route}: RootScreenProps<'ProductVideo'>): ReactElement => {
@@ -46,13 +50,24 @@ export const ProductVideoScreen = ({route}: RootScreenProps<'ProductVideo'>): Re
       );
     }
     return (
-      <WebContent
-        mode="videoPlayer"
-        label={t('video.title')}
-        html={createVideoDocument(source, t('video.title'))}
-        baseUrl={httpOptions.baseUrl}
-        onOpenLink={openWebsite}
-      />
+      <>
+        <WebContent
+          mode="videoPlayer"
+          label={t('video.title')}
+          html={createVideoDocument(source, {
+            title: t('video.title'),
+            failureMessage: t('video.failed'),
+          })}
+          baseUrl={httpOptions.baseUrl}
+          onOpenLink={openWebsite}
+        />
+        {/* Another site's frame does not report a failure. */}
+        {source.element === 'iframe' && (
+          <Gutter style={styles.hint}>
+            <Banner message={t('video.frameHint')} />
+          </Gutter>
+        )}
+      </>
     );
   };
 
@@ -72,3 +87,7 @@ export const ProductVideoScreen = ({route}: RootScreenProps<'ProductVideo'>): Re
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  hint: {paddingVertical: SPACING.gutter},
+});

@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {getDopingStatus} from '../../features/products/dopingStatus';
+import {getDopingStatus, hasRouteException} from '../../features/products/dopingStatus';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
@@ -17,13 +17,14 @@ type DopingCardProps = {product: Product};
 export const DopingCard = ({product}: DopingCardProps): ReactElement => {
   const {t} = useTranslation('products');
   const status = getDopingStatus(product);
+  const isWarning = product.dopingWarning && !hasRouteException(product);
   return (
     <Card style={styles.card}>
-      {status === 'listed' ? <Icon icon={TriangleAlert} color="danger" /> : <Icon icon={Info} />}
+      {isWarning ? <Icon icon={TriangleAlert} color="danger" /> : <Icon icon={Info} />}
       <View style={styles.texts}>
         <AppText variant="rowTitle">{t(`doping.${status}.title`)}</AppText>
         {product.dopingSubstances.length > 0 && (
-          <AppText variant="button" color="danger">
+          <AppText variant="button" color={isWarning ? 'danger' : 'textSecondary'}>
             {t('doping.substances', {substances: product.dopingSubstances.join(', ')})}
           </AppText>
         )}

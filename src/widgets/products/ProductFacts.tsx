@@ -3,6 +3,8 @@ import type {Product} from '@apobell/contract/products';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getRegisterAmountKind} from '../../features/products/productDetails';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
 
@@ -10,22 +12,26 @@ type ProductFactsProps = {product: Product};
 
 export const ProductFacts = ({product}: ProductFactsProps): ReactElement => {
   const {t} = useTranslation('products');
-  const {id, activeIngredients, manufacturer, strength, registerStrength} = product;
+  const {id, manufacturer, strength, registerStrength} = product;
   return (
-    <RowGroup>
-      <RowLayout
-        caption={t('detail.substances', {count: activeIngredients.length})}
-        title={activeIngredients.join('\n') || t('detail.missing')}
-      />
-      {registerStrength !== null && strength === null && (
+    <>
+      <SectionHeading title={t('detail.facts')} />
+      <RowGroup>
+        {strength === null && registerStrength !== null && (
+          <RowLayout
+            caption={t('registerAmount.title')}
+            title={registerStrength}
+            subtitle={t(`registerAmount.${getRegisterAmountKind(product)}`)}
+          />
+        )}
+        {manufacturer !== null && (
+          <RowLayout caption={t('detail.manufacturer')} title={manufacturer} />
+        )}
         <RowLayout
-          caption={t('detail.substanceAmount')}
-          title={registerStrength}
-          subtitle={t('detail.substanceAmountHint')}
+          caption={t(parsePzn(id) === id ? 'detail.pzn' : 'detail.productCode')}
+          title={id}
         />
-      )}
-      <RowLayout caption={t('detail.manufacturer')} title={manufacturer ?? t('detail.missing')} />
-      {parsePzn(id) === id && <RowLayout caption={t('detail.pzn')} title={id} />}
-    </RowGroup>
+      </RowGroup>
+    </>
   );
 };

@@ -10,10 +10,19 @@ import {SkeletonList} from '../../shared/ui/feedback/SkeletonList';
 
 const FAILURE_ICONS = {offline: WifiOff, unavailable: CloudOff, notFound: SearchX};
 
-type RemoteContentProps<Data> = {query: RemoteQuery<Data>; children: (data: Data) => ReactNode};
+type RemoteContentProps<Data> = {
+  query: RemoteQuery<Data>;
+  /** For a record that may never have existed. By default, it is described as removed. */
+  notFoundTexts?: {title: string; message: string};
+  children: (data: Data) => ReactNode;
+};
 
 /** Renders the loading, offline and error states of a request that has no data yet. */
-export const RemoteContent = <Data,>({query, children}: RemoteContentProps<Data>): ReactNode => {
+export const RemoteContent = <Data,>({
+  query,
+  notFoundTexts,
+  children,
+}: RemoteContentProps<Data>): ReactNode => {
   const {t} = useTranslation('common');
   const {data, failure, refetchData} = query;
   if (data !== undefined) {
@@ -27,6 +36,7 @@ export const RemoteContent = <Data,>({query, children}: RemoteContentProps<Data>
       icon={FAILURE_ICONS[failure]}
       title={t(`remote.${failure}.title`)}
       message={t(`remote.${failure}.message`)}
+      {...(failure === 'notFound' && notFoundTexts)}
       action={{title: t('retry'), onPress: refetchData}}
     />
   );

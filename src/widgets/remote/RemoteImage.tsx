@@ -1,7 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {Image, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
+import {useImageFailure} from '../../features/core/api/useImageFailure';
 import {useServices} from '../../features/core/services/ServicesContext';
 import {RADIUS} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
@@ -19,14 +20,13 @@ type RemoteImageProps = {
 export const RemoteImage = ({path, label, resizeMode, style}: RemoteImageProps): ReactElement => {
   const {apiClient} = useServices();
   const {colors} = useTheme();
-  // A list recycles its rows, so the failure is stored with its path.
-  const [failedPath, setFailedPath] = useState<string>();
+  const {hasFailed, reportFailure} = useImageFailure(path);
 
   return (
     <View
       aria-hidden={!label}
       style={[styles.frame, {backgroundColor: colors.surfaceMuted}, style]}>
-      {failedPath === path ? (
+      {hasFailed ? (
         <Icon icon={ImageOff} color="iconDecorative" size={32} />
       ) : (
         <Image
@@ -35,7 +35,7 @@ export const RemoteImage = ({path, label, resizeMode, style}: RemoteImageProps):
           source={{uri: apiClient.getMediaUrl(path)}}
           resizeMode={resizeMode}
           style={StyleSheet.absoluteFill}
-          onError={() => setFailedPath(path)}
+          onError={reportFailure}
         />
       )}
     </View>

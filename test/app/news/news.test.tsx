@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {renderApp, restartApp} from '../../support/renderApp';
@@ -39,6 +40,17 @@ it('loads new articles on a pull to refresh', async () => {
   fireEvent(headline, 'refresh');
 
   expect(await screen.findByText('Besser schlafen')).toBeOnTheScreen();
+});
+
+it('loads a picture that failed again after a refresh', async () => {
+  await openNews();
+  await screen.findByText(ARTICLE.title);
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+
+  await pressButton('Check for new articles');
+
+  await waitFor(() => expect(screen.UNSAFE_queryByType(Image)).not.toBeNull());
 });
 
 it('keeps the list when a refresh reaches a captive portal', async () => {

@@ -73,6 +73,19 @@ it('retries the scanned code after the connection returns', async () => {
   expect(await findHeading('Dolorin')).toBeOnTheScreen();
 });
 
+it('opens the first of two packs that failed offline when it is scanned again', async () => {
+  const {device} = await openScanner({isConnected: false});
+  for (const code of [KNOWN_EAN, UNKNOWN_EAN]) {
+    await scanCode(code);
+    await screen.findByText('No connection');
+  }
+  await updateDevice(device, {isConnected: true});
+
+  await scanCode(KNOWN_EAN);
+
+  expect(await findHeading('Dolorin')).toBeOnTheScreen();
+});
+
 it('sends one request for a code that stays in view', async () => {
   const {backend} = await openScanner();
 
@@ -93,12 +106,15 @@ it('opens the product that is chosen among several with one code', async () => {
   expect(await findHeading('Cardiol')).toBeOnTheScreen();
 });
 
-it('warns of a pack that has expired', async () => {
+it.each([
+  ['261200', 'This pack expired on 31 Dec 2026.'],
+])('shows the expiry date %s on the product page', async (expiryDigits, expectedText) => {
   await openScanner();
 
-  await scanCode(`010${KNOWN_EAN}17261200`);
+  await scanCode(`010${KNOWN_EAN}17${expiryDigits}`);
 
-  expect(await screen.findByText('This pack expired on 31 Dec 2026.')).toBeOnTheScreen();
+  await findHeading('Dolorin');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('looks up a typed PZN when the camera is refused', async () => {

@@ -86,6 +86,8 @@ it.each([
   ['strength', '1.000 mg'],
   ['barcodes', '2000000000016'],
   ['videoUrls', 'javascript:run()'],
+  ['leafletFile', 'missing.html'],
+  ['insertFile', 'products.csv'],
   ['photoFiles', 'missing.png'],
   ['photoFiles', 'products.csv'],
   ['photoFiles', '../outside.png'],
@@ -127,7 +129,7 @@ it.each([
   ['has no known content column', 'id,price\n12345678,5', /must have one of: name/],
   ['is truncated', 'id,name,form\n12345678,Dolomin,Gel\n00000017,Dol', /truncated/],
   ['is not UTF-8', Buffer.from('id,name\n12345678,Lösung', 'latin1'), /utf-8/],
-  ['has too many lines', `id,name\n${'1,a\n'.repeat(400_000)}`, /at most 400000 lines/],
+  ['has too many rows', `id,name\n${'1,a\n'.repeat(1_000_000)}`, /at most 1000000 rows/],
 ])('refuses a file that %s', async (_description, content, expectedMessage) => {
   await expect(api.importCsv(content)).rejects.toThrow(expectedMessage);
 

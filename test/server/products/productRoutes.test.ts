@@ -43,6 +43,11 @@ it('returns a product with explicit values for missing content', async () => {
     dopingWarning: true,
     dopingSubstances: ['Salbutamol'],
     dopingListEdition: expect.stringContaining('2025'),
+    dopingRouteRule: null,
+    substanceGroups: [
+      {substance: 'Salbutamolsulfat', de: expect.any(String), en: expect.any(String)},
+    ],
+    equivalentProducts: [],
     shortage: null,
     photoUrls: [],
     videoUrls: [],

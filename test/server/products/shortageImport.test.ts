@@ -104,3 +104,26 @@ it.each([
 
   expect(skippedRows).toEqual([{rowNumber: 3, reason}]);
 });
+
+it('lists each product with a current shortage once, also one that the catalogue lacks', async () => {
+  const pzn = createPzn();
+  await importReports({pzn, end: '30.06.2998'}, {pzn, number: 'LE2'}, {end: '31.12.2020'});
+
+  expect((await api.getJson('/shortages')).body).toEqual([
+    {
+      productId: pzn,
+      startDate: '2020-02-01',
+      expectedEndDate: '2999-12-31',
+      reason: 'Erhöhte Nachfrage',
+    },
+  ]);
+});
+
+it('refuses a list that omits most current shortages', async () => {
+  const reports = Array.from({length: 5}, () => ({pzn: createPzn()}));
+  await importReports(...reports);
+
+  await expect(importReports(reports[0])).rejects.toThrow('--allow-deletions');
+
+  expect((await api.getJson('/shortages')).body).toHaveLength(5);
+});

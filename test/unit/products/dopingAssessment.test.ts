@@ -14,6 +14,8 @@ it.each([
   ['ETACRYNSAEURE', 'Etacrynsäure'],
   ['Erythropoietin', 'Erythropoietin'],
   ['Dihydrotestosteron', 'Dihydrotestosteron'],
+  ['Polygelin', 'Polygelin'],
+  ['Schlafmohn-Extrakt', 'Morphin'],
   ['THC', 'Tetrahydrocannabinol'],
   ['Finerenon', 'Finerenon'],
 ])('warns of %s as %s', (ingredient, listedName) => {
@@ -49,3 +51,18 @@ it.each(['Ibuprofen Auwald', 'Insulinspritze 1 ml'])(
     expect(assessName(name).dopingWarning).toBeNull();
   },
 );
+
+it.each([
+  [['Hydrocortison'], 'topical', 'localUse'],
+  [['Mometasonfuroat'], 'nasal', 'localUse'],
+  [['Prednisolon'], 'tablet', 'inCompetition'],
+  [['Prednisolon'], 'rectal', 'inCompetition'],
+  [['Prednisolon'], 'mouth', null],
+  [['Budesonid', 'Formoterol'], 'inhaler', 'inhaledDoseLimit'],
+  [['Mometason', 'Indacaterol'], 'inhaler', null],
+  [['Testosteron'], 'topical', null],
+])('gives %s in the form %s the route rule %s', (activeIngredients, formCategory, expected) => {
+  expect(assessDoping({name: 'Muster', activeIngredients, formCategory}).dopingRouteRule).toBe(
+    expected,
+  );
+});

@@ -62,3 +62,28 @@ it.each(['serverError', 'captivePortal', 'malformedJson'])(
     expect(await loadProduct(services, PRODUCT.id)).toEqual(PRODUCT);
   },
 );
+
+it('does not parse a leaflet again when it lists the products a second time', async () => {
+  const {services} = await createTestServices();
+  await cacheProduct(services, buildProduct({leafletHtml: '<p>Dosierung</p>'}));
+  await listCachedProducts(services);
+  const parseSpy = vi.spyOn(JSON, 'parse');
+  onTestFinished(() => parseSpy.mockRestore());
+
+  expect(await listCachedProducts(services)).toHaveLength(1);
+
+  expect(parseSpy.mock.calls.join()).not.toContain('Dosierung');
+});
+
+it('treats a strength that release 1.0.0 cached as the amount in the register', async () => {
+  const {services} = await createTestServices();
+  const {baseSubstances, formCategory, doseUnit, compositionKey, registerStrength, ...product} =
+    buildProduct({form: 'Sirup', strength: '4 g'});
+  await cacheProduct(services, product);
+
+  expect(await readCachedProduct(services, product.id)).toMatchObject({
+    strength: null,
+    registerStrength: '4 g',
+    doseUnit: 'ml',
+  });
+});

@@ -34,6 +34,9 @@ it.each(['javascript:alert(1)', 'http://videos.test/a.mp4', 'https://youtube.com
 
 it('escapes markup in the video address', () => {
   expect(
-    createVideoDocument({element: 'iframe', url: 'https://videos.test/"><script>'}, 'Video'),
+    createVideoDocument(
+      {element: 'iframe', url: 'https://videos.test/"><script>'},
+      {title: 'Video', failureMessage: '<script>'},
+    ),
   ).not.toContain('<script');
 });

@@ -59,6 +59,15 @@ it('matches a cached product while offline', async () => {
   expect(lookup.matches).toEqual([{kind: 'product', record: PRODUCT}]);
 });
 
+it('matches a cached product by its EAN while offline', async () => {
+  const {services} = await createTestServices({deviceState: {isConnected: false}});
+  await cacheProduct(services, {...PRODUCT, barcodes: ['7680555000019']});
+
+  const lookup = await lookUpPack(services, '7680555000019', 'product');
+
+  expect(lookup.matches).toMatchObject([{record: {id: PRODUCT.id}}]);
+});
+
 it('matches the product when a scanned vaccine is not in the vaccine list', async () => {
   const {services} = await createTestServices({routes: createProductRoutes([PRODUCT])});
 

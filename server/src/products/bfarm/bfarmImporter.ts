@@ -4,7 +4,7 @@ import {readInBatches} from '../../imports/batchReader';
 import {writeInBatches} from '../../imports/batchWriter';
 import type {ImportContext, Importer} from '../../imports/importer';
 import {readInputFile} from '../../imports/inputFile';
-import {type ProductRecord, saveProducts} from '../productWriter';
+import {buildStoredValuesQuery, type ProductRecord, saveProducts} from '../productWriter';
 import {parsePznCell} from '../pznCell';
 import {describeComposition, type ReferenceSubstance} from './composition';
 import {readReferenceTable, type ReferenceRow} from './referenceArchive';
@@ -113,16 +113,13 @@ async function* generateRecords({client}: ImportContext): AsyncGenerator<Product
 export const bfarmImporter: Importer = {
   kind: 'bfarm',
   description: 'the zip archive of the BfArM reference database',
+  deletableRecordsSql: buildStoredValuesQuery(['reference_name', 'reference_strength']),
   importFile: async context => {
     const archive = await readInputFile(context.filePath, MAX_ARCHIVE_BYTE_COUNT);
     const editionDate = await stageProducts(context, archive);
     await stageSubstances(context, archive);
     context.reportProgress('Saving the products');
-    const importedRowCount = await saveProducts(
-      context,
-      ['reference_name', 'reference_form', 'reference_strength', 'reference_ingredients'],
-      generateRecords(context),
-    );
+    const importedRowCount = await saveProducts(context, generateRecords(context));
     return {
       importedRowCount,
       source: {

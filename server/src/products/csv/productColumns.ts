@@ -1,8 +1,6 @@
 import type {CsvLayout} from '@apobell/contract/csv/csvTable';
+import {getBarcodeKey} from '@apobell/contract/productCodes';
 
-import type {ImportContext} from '../../imports/importer';
-import {getBarcodeKey} from '../barcodeKey';
-import {saveDocument} from '../productDocuments';
 import type {ProductRecord} from '../productWriter';
 import {
   parseBarcode,
@@ -11,7 +9,7 @@ import {
   parseStrengthCell,
   parseVideoUrl,
 } from './productCells';
-import {savePhotos} from './productPhotos';
+import type {ProductFileWriter} from './productFiles';
 
 const NAME_SEPARATOR = /[|;\n]/;
 const CODE_SEPARATOR = /[|;,\s]/;
@@ -29,6 +27,8 @@ export const PRODUCT_CSV_LAYOUT = {
     barcodes: ['barcode', 'EAN', 'GTIN'],
     leafletHtml: ['leaflet', 'Gebrauchsinformation'],
     insertHtml: ['insert', 'Fachinformation'],
+    leafletFile: [],
+    insertFile: [],
     intakeAdvice: ['advice', 'Einnahmehinweis'],
     photoFiles: ['photos', 'Fotos'],
     videoUrls: ['videos'],
@@ -39,7 +39,10 @@ export const PRODUCT_CSV_LAYOUT = {
 export type ContentColumn = Exclude<keyof typeof PRODUCT_CSV_LAYOUT.columns, 'id'>;
 
 type RecordFields = Omit<ProductRecord, 'id'>;
-type CellConverter = (text: string, context: ImportContext) => RecordFields | Promise<RecordFields>;
+type CellConverter = (
+  text: string,
+  fileWriter: ProductFileWriter,
+) => RecordFields | Promise<RecordFields>;
 
 /** Each converter returns the record fields that its column sets. An empty cell sets them to null. */
 export const CELL_CONVERTERS: Record<ContentColumn, CellConverter> = {
@@ -55,16 +58,26 @@ export const CELL_CONVERTERS: Record<ContentColumn, CellConverter> = {
     const barcodes = parseListCell('barcodes', text, CODE_SEPARATOR)?.map(parseBarcode) ?? null;
     return {barcodes, barcode_keys: barcodes && barcodes.map(getBarcodeKey)};
   },
-  leafletHtml: async (text, {client}) => ({
-    leaflet_hash: text ? await saveDocument(client, text) : null,
+  leafletHtml: async (text, fileWriter) => ({
+    leaflet_hash: text ? await fileWriter.saveDocumentText(text) : null,
   }),
-  insertHtml: async (text, {client}) => ({
-    insert_hash: text ? await saveDocument(client, text) : null,
+  insertHtml: async (text, fileWriter) => ({
+    insert_hash: text ? await fileWriter.saveDocumentText(text) : null,
+  }),
+  leafletFile: async (text, fileWriter) => ({
+    leaflet_hash: text ? await fileWriter.saveLeafletFile(text) : null,
+  }),
+  insertFile: async (text, fileWriter) => ({
+    insert_hash: text ? await fileWriter.saveInsertFile(text) : null,
   }),
   intakeAdvice: text => ({intake_advice: text || null}),
-  photoFiles: async (text, context) => {
+  photoFiles: async (text, {savePhotoFile}) => {
     const fileNames = parseListCell('photoFiles', text, NAME_SEPARATOR);
-    return {photo_urls: fileNames && (await savePhotos(context, fileNames))};
+    const photoUrls: string[] = [];
+    for (const fileName of fileNames ?? []) {
+      photoUrls.push(await savePhotoFile(fileName));
+    }
+    return {photo_urls: fileNames && photoUrls};
   },
   videoUrls: text => ({
     video_urls: parseListCell('videoUrls', text, URL_SEPARATOR)?.map(parseVideoUrl) ?? null,

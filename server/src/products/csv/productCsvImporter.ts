@@ -1,38 +1,50 @@
 import path from 'node:path';
 
-import {type CsvRow, parseCsvTable} from '@apobell/contract/csv/csvTable';
+import type {CsvRow} from '@apobell/contract/csv/csvTable';
 
 import type {ImportContext, Importer} from '../../imports/importer';
-import {readInputText} from '../../imports/inputFile';
 import {EXTRA_CELLS_REASON} from '../../imports/skipReasons';
-import {type ProductColumn, type ProductRecord, saveProducts} from '../productWriter';
+import {deleteUnreferencedMedia} from '../../media/mediaRepository';
+import {deleteUnreferencedDocuments} from '../productDocuments';
+import {buildStoredValuesQuery, type ProductRecord, saveProducts} from '../productWriter';
+import {streamCsvTables} from './csvStream';
 import {InvalidCellError, parseIdCell} from './productCells';
 import {CELL_CONVERTERS, type ContentColumn, PRODUCT_CSV_LAYOUT} from './productColumns';
-
-// The whole table is held in memory; these limits bound its size.
-const MAX_FILE_BYTE_COUNT = 16_000_000;
-const MAX_LINE_COUNT = 400_000;
+import {createProductFileWriter, type ProductFileWriter} from './productFiles';
 
 const convertCells = async (
   cells: Partial<Record<ContentColumn, string>>,
-  context: ImportContext,
+  fileWriter: ProductFileWriter,
 ): Promise<Omit<ProductRecord, 'id'>> => {
-  const fields = {};
+  const fields: Record<string, unknown> = {};
   for (const [column, text] of Object.entries(cells)) {
     if (text.includes('\0')) {
       throw new InvalidCellError(column, 'printable text', 'a NUL byte');
     }
-    Object.assign(fields, await CELL_CONVERTERS[column as ContentColumn](text, context));
+    const cellFields = await CELL_CONVERTERS[column as ContentColumn](text, fileWriter);
+    for (const [field, value] of Object.entries(cellFields)) {
+      if (value && fields[field]) {
+        throw new InvalidCellError(column, 'empty when another column gives the document', 'both');
+      }
+      fields[field] ??= value;
+    }
   }
   return fields;
 };
 
-async function* generateRecords(
-  rows: CsvRow<ContentColumn | 'id'>[],
-  context: ImportContext,
-): AsyncGenerator<ProductRecord> {
+async function* readRows(filePath: string): AsyncGenerator<CsvRow<ContentColumn | 'id'>> {
+  for await (const {headers, rows} of streamCsvTables(filePath, PRODUCT_CSV_LAYOUT)) {
+    if (Object.keys(headers).every(column => column === 'id')) {
+      throw new Error(`The header must have one of: ${Object.keys(CELL_CONVERTERS).join(', ')}`);
+    }
+    yield* rows;
+  }
+}
+
+async function* generateRecords(context: ImportContext): AsyncGenerator<ProductRecord> {
+  const fileWriter = await createProductFileWriter(context);
   const rowNumbersById = new Map<string, number>();
-  for (const {rowNumber, values, hasExtraCells} of rows) {
+  for await (const {rowNumber, values, hasExtraCells} of readRows(context.filePath)) {
     if (hasExtraCells) {
       context.reportSkippedRow(rowNumber, EXTRA_CELLS_REASON);
       continue;
@@ -43,7 +55,7 @@ async function* generateRecords(
       if (rowNumbersById.has(id)) {
         throw new InvalidCellError('id', 'unique', `${id} as in row ${rowNumbersById.get(id)}`);
       }
-      yield {id, ...(await convertCells(cells, context))};
+      yield {id, ...(await convertCells(cells, fileWriter))};
       rowNumbersById.set(id, rowNumber);
     } catch (error) {
       if (!(error instanceof InvalidCellError)) {
@@ -54,28 +66,21 @@ async function* generateRecords(
   }
 }
 
-const readCsvText = async (filePath: string): Promise<string> => {
-  const text = await readInputText(filePath, MAX_FILE_BYTE_COUNT);
-  if (text.trimEnd().split(/\r\n?|\n/, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
-    throw new Error(`${filePath} must have at most ${MAX_LINE_COUNT} lines; split it`);
-  }
-  return text;
-};
-
 export const productCsvImporter: Importer = {
   kind: 'products',
   description: 'a CSV file that adds products or updates the columns it has',
+  deletableRecordsSql: buildStoredValuesQuery([
+    'name',
+    'active_ingredients',
+    'barcodes',
+    'leaflet_hash',
+    'insert_hash',
+    'photo_urls',
+  ]),
   importFile: async context => {
-    const {headers, rows} = parseCsvTable(await readCsvText(context.filePath), PRODUCT_CSV_LAYOUT);
-    const contentColumns = Object.keys(headers).filter(column => column !== 'id');
-    if (contentColumns.length === 0) {
-      throw new Error(`The header must have one of: ${Object.keys(CELL_CONVERTERS).join(', ')}`);
-    }
-    const emptyCells = Object.fromEntries(contentColumns.map(column => [column, '']));
-    const recordColumns = Object.keys(await convertCells(emptyCells, context)) as ProductColumn[];
-    return {
-      importedRowCount: await saveProducts(context, recordColumns, generateRecords(rows, context)),
-      source: {name: path.basename(context.filePath)},
-    };
+    const importedRowCount = await saveProducts(context, generateRecords(context));
+    await deleteUnreferencedDocuments(context.client);
+    await deleteUnreferencedMedia(context.client);
+    return {importedRowCount, source: {name: path.basename(context.filePath)}};
   },
 };

@@ -1,6 +1,13 @@
 import {alignWithRegister, readNameStrengths} from './nameStrength';
 import type {ProductFacts} from './productFacts';
-import {convertMass, getStrengthKey, isMassUnit, parseStrengths, type Strength} from './strengths';
+import {
+  convertMass,
+  getComparableValue,
+  getStrengthKey,
+  isMassUnit,
+  parseStrengths,
+  type Strength,
+} from './strengths';
 
 /** Tolerates a few typing errors in the register and in trade names. */
 const MIN_AGREEMENT_SHARE = 0.95;
@@ -8,8 +15,9 @@ const MIN_AGREEMENT_SHARE = 0.95;
 const STATED_UNIT_WEIGHT = 1000;
 /** The digits of small strengths that makers choose. A converted amount rarely has them. */
 const ROUND_DIGITS = /^([1-8]|12|15|16|24|25|32|75|125|375|625)$/;
-/** The pack of a mineral salt usually states the weight of the element. */
-const MINERAL_SALT = /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$)./i;
+/** Their packs state another measure: the element, the base of a heavy salt, or enzyme units. */
+const OTHER_MEASURE_SUBSTANCE =
+  /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$).|embonat$|^pankrea|lipase/i;
 const UNRELATED_STRENGTH = '';
 
 type Tally = Map<string, Map<string, number>>;
@@ -52,7 +60,11 @@ const listComponentKeys = ({activeIngredients}: ProductFacts, register: Strength
 
 /** One substance can have a unit for each magnitude: 500 mg and 3 g. */
 const getMagnitudeKey = (strength: Strength, substance: string): string =>
-  `${substance} ${Math.floor(Math.log10(convertMass(strength, 'µg').value) / 3)}`;
+  [
+    substance,
+    strength.reference?.unit,
+    Math.floor(Math.log10(getComparableValue(strength)) / 3),
+  ].join();
 
 export const createCatalogueEvidence = (): CatalogueEvidence => {
   const statedByComponent: Tally = new Map();
@@ -97,7 +109,8 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
   const isRegisteredAsLabelled = (substance: string): boolean => {
     const tally = agreementBySubstance.has(substance) ? agreementBySubstance : roundnessBySubstance;
     return (
-      !MINERAL_SALT.test(substance) && findWinner(tally, substance, MIN_AGREEMENT_SHARE) === 'true'
+      !OTHER_MEASURE_SUBSTANCE.test(substance) &&
+      findWinner(tally, substance, MIN_AGREEMENT_SHARE) === 'true'
     );
   };
 

@@ -4,9 +4,17 @@ import {type CatalogueEvidence, isRoundAmount} from './catalogueEvidence';
 import {getCompositionKey} from './compositionKey';
 import {readNameStrengths} from './nameStrength';
 import type {ProductFacts} from './productFacts';
-import {formatStrengths, getComparableValue, normaliseUnits, type Strength} from './strengths';
+import {
+  formatStrengths,
+  getComparableValue,
+  normaliseUnits,
+  reduceReference,
+  type Strength,
+} from './strengths';
 
 const MAX_NAMED_SUBSTANCE_COUNT = 3;
+/** A higher figure is an error in the register. */
+const MAX_INSULIN_UNITS_PER_ML = 700;
 
 export type ProductLabel = Omit<ProductSummary, 'form' | 'packSize' | 'activeIngredients'>;
 
@@ -31,8 +39,11 @@ const readRegisterConcentrations = (product: ProductFacts): Strength[] | null =>
     if (!strength.reference) {
       return false;
     }
+    if (isInsulin) {
+      return reduceReference(strength).value <= MAX_INSULIN_UNITS_PER_ML;
+    }
     // Syringes of one concentration are told apart by their dose.
-    const hidesDose = formCategory === 'injection' && !isInsulin && strength.reference.value === 1;
+    const hidesDose = formCategory === 'injection' && strength.reference.value === 1;
     return strength.reference.unit === 'h' || (isRoundAmount(strength) && !hidesDose);
   };
   return registerStrengths?.length === activeIngredients.length &&

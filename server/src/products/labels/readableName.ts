@@ -15,7 +15,7 @@ const TRUNCATED_WORDS = splitWords(`
   Pharma ratiopharm neuraxpharm Aurobindo Glenmark Heumann Hormosan Zentiva`);
 const MIN_TRUNCATED_LENGTH = 4;
 /** Starts of the words above that can also be complete, or the start of another word. */
-const AMBIGUOUS_START = /^(AUGEN?|FERT(IG?)?|BRAUSE)$/;
+const AMBIGUOUS_START = /^(AUGEN?|FERT(IG?)?|BRAUSE|SCHME?)$/;
 
 const SPELLINGS = new Map([
   ...TRUNCATED_WORDS.flatMap(word =>
@@ -43,7 +43,8 @@ const SPELLINGS = new Map([
 ]);
 
 /** Only these stems get their umlaut back: `AERIUS` and `BLUEFISH` never had one. */
-const UMLAUT_STEM = /SAEURE|LOES|ZAEPF|HUEBE|\bFUER\b|KAELT|FLUESS|SPRUEH|UEBERZ|OEL\b/g;
+const UMLAUT_STEM =
+  /SAEURE|LOES|ZAEPF|HUEBE|\bFUER\b|KAELT|FLUESS|SPRUEH|STOESS|TAEGL|UEBERZ|OEL\b/g;
 const UMLAUTS: Record<string, string> = {AE: 'Ä', OE: 'Ö', UE: 'Ü'};
 
 const capitaliseWord = (word: string): string => word[0] + word.slice(1).toLowerCase();

@@ -20,6 +20,7 @@ const CACHE_MIGRATIONS: Migration[] = [
       PRIMARY KEY (cache_key, chunk_index)
     )`,
   ],
+  ['ALTER TABLE responses ADD COLUMN summary TEXT'],
 ];
 
 type CachedResponse = {body: string; fetchedAt: string};
@@ -36,6 +37,8 @@ export type ResponseCache = {
   ) => Promise<void>;
   /** Returns the most recently written key first. */
   listKeys: (collection: string) => Promise<string[]>;
+  /** Like `listKeys`. Each body is summarised once, so a list does not read large responses again. */
+  listSummaries: (collection: string, summariseBody: (body: string) => string) => Promise<string[]>;
   deleteAllResponses: () => Promise<void>;
 };
 
@@ -56,6 +59,43 @@ const selectKeys = async (reader: SqlReader, collection: string): Promise<string
     [collection],
   );
   return rows.map(row => row.cache_key);
+};
+
+const selectResponse = async (
+  reader: SqlReader,
+  cacheKey: string,
+): Promise<CachedResponse | null> => {
+  const chunks = await reader.selectRows<{content: string; fetched_at: string}>(
+    `SELECT content, fetched_at FROM responses JOIN response_chunks USING (cache_key)
+     WHERE cache_key = ? ORDER BY chunk_index`,
+    [cacheKey],
+  );
+  const body = chunks.map(chunk => chunk.content).join('');
+  return chunks.length > 0 ? {body, fetchedAt: chunks[0].fetched_at} : null;
+};
+
+const loadSummaries = async (
+  transaction: Transaction,
+  collection: string,
+  summariseBody: (body: string) => string,
+): Promise<string[]> => {
+  const rows = await transaction.selectRows<{cache_key: string; summary: string | null}>(
+    'SELECT cache_key, summary FROM responses WHERE collection = ? ORDER BY rowid DESC',
+    [collection],
+  );
+  const saveSummary = async (cacheKey: string): Promise<string> => {
+    const summary = summariseBody((await selectResponse(transaction, cacheKey))?.body ?? '');
+    await transaction.executeStatement('UPDATE responses SET summary = ? WHERE cache_key = ?', [
+      summary,
+      cacheKey,
+    ]);
+    return summary;
+  };
+  const summaries: string[] = [];
+  for (const row of rows) {
+    summaries.push(row.summary ?? (await saveSummary(row.cache_key)));
+  }
+  return summaries;
 };
 
 const deleteResponse = (transaction: Transaction, cacheKey: string): Promise<number> =>
@@ -84,17 +124,7 @@ export const createResponseCache = (driver: SqliteDriver): ResponseCache => {
   };
 
   return {
-    readResponse: async cacheKey => {
-      const chunks = await runWithRecovery(() =>
-        database.selectRows<{content: string; fetched_at: string}>(
-          `SELECT content, fetched_at FROM responses JOIN response_chunks USING (cache_key)
-         WHERE cache_key = ? ORDER BY chunk_index`,
-          [cacheKey],
-        ),
-      );
-      const body = chunks.map(chunk => chunk.content).join('');
-      return chunks.length > 0 ? {body, fetchedAt: chunks[0].fetched_at} : null;
-    },
+    readResponse: cacheKey => runWithRecovery(() => selectResponse(database, cacheKey)),
     writeResponse: async (
       cacheKey,
       {body, fetchedAt},
@@ -122,6 +152,12 @@ export const createResponseCache = (driver: SqliteDriver): ResponseCache => {
       await runWithRecovery(() => database.runTransaction(writeRows));
     },
     listKeys: collection => runWithRecovery(() => selectKeys(database, collection)),
+    listSummaries: (collection, summariseBody) =>
+      runWithRecovery(() =>
+        database.runTransaction(transaction =>
+          loadSummaries(transaction, collection, summariseBody),
+        ),
+      ),
     deleteAllResponses: database.deleteFile,
   };
 };
