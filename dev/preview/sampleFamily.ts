@@ -6,14 +6,16 @@ import {createBlankMedication} from '../../src/features/medications/blankMedicat
 import {logAsNeededDose} from '../../src/features/medications/intakes/asNeededIntakes';
 import {listDueDoses} from '../../src/features/medications/intakes/dueDoses';
 import {setDoseStates} from '../../src/features/medications/intakes/intakeLogging';
-import type {MedicationInput} from '../../src/features/medications/medication';
+import type {DoseUnit, MedicationInput} from '../../src/features/medications/medication';
 import {saveMedication} from '../../src/features/medications/medicationActions';
+import type {Phase} from '../../src/features/medications/regimen/phase';
+import {createRegimen} from '../../src/features/medications/regimen/regimen';
 import {ACTIVE_PROFILE_SETTING} from '../../src/features/profiles/activeProfileSetting';
 import {saveProfile} from '../../src/features/profiles/profileRepository';
 import {saveVaccination} from '../../src/features/vaccinations/vaccinationRepository';
 import type {Transaction} from '../../src/shared/database/database';
 import {addDays, HOUR_MS, type LocalDate} from '../../src/shared/datetime/localDate';
-import {getCurrentLocalDateTime} from '../../src/shared/datetime/zonedTime';
+import {getCurrentLocalDateTime, readZonedTime} from '../../src/shared/datetime/zonedTime';
 import type {Clock} from '../../src/shared/dependencies/deviceServices';
 import {createRecordId} from '../../src/shared/identifiers/recordId';
 
@@ -33,13 +35,25 @@ const GRANDPARENT = {
 
 type SampleMedication = Partial<MedicationInput> & {
   name: string;
-  amountsByTime: Record<string, number>;
+  phases: Phase[];
+  doseUnit?: DoseUnit;
 };
+
+const buildDailyPhase = (
+  amountsByTime: Record<string, number>,
+  dayCount: number | null = null,
+): Phase => ({
+  kind: 'daily',
+  dayCount,
+  intakeTimes: Object.entries(amountsByTime).map(([time, amount]) => ({time, amount})),
+});
 
 const MEDICATIONS: SampleMedication[] = [
   {
     name: 'Ramipril 5 mg',
-    amountsByTime: {'08:00': 1, '20:00': 0.5},
+    phases: [buildDailyPhase({'08:00': 1, '20:00': 0.5})],
+    substances: ['Ramipril'],
+    reason: 'Blutdruck',
     intakeAdvice: 'Mit einem Glas Wasser',
     stockCount: 30,
     refillThreshold: 10,
@@ -47,29 +61,43 @@ const MEDICATIONS: SampleMedication[] = [
   },
   {
     name: 'Vitamin D3',
-    amountsByTime: {'08:00': 1000},
+    phases: [buildDailyPhase({'08:00': 1000})],
     doseUnit: 'iu',
     intakeAdvice: 'Zum Frühstück',
   },
   {
     name: 'Paracetamol 500 mg',
     id: 'sample-as-needed',
-    amountsByTime: {},
-    frequency: {kind: 'asNeeded'},
+    phases: [
+      {kind: 'asNeeded', dayCount: null, amount: 1, minIntervalHours: 6, maxAmountPer24Hours: 4},
+    ],
     stockCount: 12,
   },
-  {name: 'Cetirizin Saft', profileId: CHILD.id, amountsByTime: {'19:00': 5}, doseUnit: 'ml'},
+  {
+    name: 'Cetirizin Saft',
+    profileId: CHILD.id,
+    phases: [buildDailyPhase({'19:00': 5})],
+    doseUnit: 'ml',
+  },
   {
     name: 'Metformin 850 mg',
     profileId: GRANDPARENT.id,
-    amountsByTime: {'08:00': 1, '18:00': 1},
+    phases: [buildDailyPhase({'08:00': 1, '18:00': 1})],
     intakeAdvice: 'Zum Essen',
   },
   {
     name: 'Alendronsäure 70 mg',
     profileId: GRANDPARENT.id,
-    amountsByTime: {'07:00': 1},
-    frequency: {kind: 'weekdays', weekdays: [1]},
+    phases: [
+      {kind: 'weekdays', dayCount: null, intakeTimes: [{weekday: 1, time: '07:00', amount: 1}]},
+    ],
+  },
+  {
+    name: 'Prednisolon',
+    profileId: GRANDPARENT.id,
+    formCategory: 'tablet',
+    phases: [40, 20, 10, 5].map(amount => buildDailyPhase({'08:00': amount}, 6)),
+    doseUnit: 'mg',
   },
 ];
 
@@ -104,27 +132,23 @@ const addMedications = async (
   clock: Clock,
 ): Promise<void> => {
   const startDate = addDays(today, -14);
-  for (const {amountsByTime, id = createRecordId(), ...overrides} of MEDICATIONS) {
-    const intakeTimes = Object.entries(amountsByTime).map(([time, amount]) => ({
-      time,
-      amount,
-      reminderOn: true,
-    }));
+  for (const {phases, doseUnit = 'tablet', id = createRecordId(), ...overrides} of MEDICATIONS) {
     const medication: MedicationInput = {
       ...createBlankMedication(PARENT.id, startDate),
       id,
-      doseAmount: intakeTimes[0]?.amount ?? 1,
-      doseUnit: 'tablet',
-      frequency: {kind: 'daily'},
-      intakeTimes,
+      regimen: createRegimen(doseUnit, startDate, phases),
       ...overrides,
     };
     await saveMedication(transaction, medication, clock);
-    const pastDoses = await listDueDoses(transaction, {
-      medicationId: id,
-      startDate,
-      endDate: addDays(today, -1),
-    });
+    const pastDoses = await listDueDoses(
+      transaction,
+      {
+        medicationId: id,
+        startDate,
+        endDate: addDays(today, -1),
+      },
+      readZonedTime(clock),
+    );
     await setDoseStates(
       transaction,
       pastDoses.filter((_, index) => index % 9 !== 8),

@@ -5,7 +5,7 @@ import {parseMedicationPlan} from '../../src/features/medicationPlans/medication
 import {assemblePlan} from '../../src/features/medicationPlans/planPages';
 import {reviewPlan} from '../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../src/features/medicationPlans/planSaving';
-import {listMedications} from '../../src/features/medications/medicationRepository';
+import {listStoredMedications} from '../support/medicationBuilders';
 import {buildPlanImport} from '../support/planBuilders';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';
@@ -44,7 +44,7 @@ describe.each(SAMPLES)('$name', ({text}) => {
     await saveMedicationPlan(services, planImport);
     await saveMedicationPlan(services, planImport);
 
-    const medications = await listMedications(services.database);
+    const medications = await listStoredMedications(services);
     expect(medications).toHaveLength(plan.rows.filter(({kind}) => kind !== 'note').length);
     expect(medications.filter(({frequency}) => frequency?.kind === 'weekdays')).toHaveLength(
       countMatches(text, /\swo=/g),
@@ -70,7 +70,9 @@ it.each([
   );
 
   expect(
-    rows.filter(row => row.medication.frequency?.kind === 'daily').map(row => row.rowIndex + 1),
+    rows
+      .filter(row => row.medication.regimen.phases[0]?.kind === 'daily')
+      .map(row => row.rowIndex + 1),
   ).toEqual(expectedRowNumbers);
 });
 

@@ -12,6 +12,7 @@ import {MedicationPlanRowScreen} from '../../screens/medicationPlans/MedicationP
 import {MedicationPlanScanScreen} from '../../screens/medicationPlans/MedicationPlanScanScreen';
 import {MedicationEditScreen} from '../../screens/medications/MedicationEditScreen';
 import {RefillScreen} from '../../screens/medications/RefillScreen';
+import {RegimenEditScreen} from '../../screens/medications/RegimenEditScreen';
 import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
 import {ProductDocumentScreen} from '../../screens/products/ProductDocumentScreen';
 import {ProductPickerScreen} from '../../screens/products/ProductPickerScreen';
@@ -50,6 +51,7 @@ export const RootStack = (): ReactElement => {
             getComponent={() => NotificationSettingsScreen}
           />
           <Stack.Screen name="MedicationEdit" getComponent={() => MedicationEditScreen} />
+          <Stack.Screen name="RegimenEdit" getComponent={() => RegimenEditScreen} />
           <Stack.Screen name="Refill" getComponent={() => RefillScreen} />
           <Stack.Screen name="ProductPicker" getComponent={() => ProductPickerScreen} />
           <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />

@@ -1,9 +1,9 @@
 import type {SqlReader} from '../../shared/database/database';
-import {addDays, type LocalDate} from '../../shared/datetime/localDate';
+import {addDays} from '../../shared/datetime/localDate';
+import type {ClockReading} from '../../shared/datetime/useCurrentTime';
 import type {DiaryEntry} from '../diaries/diaryEntry';
 import {readLatestDiaryEntries} from '../diaries/diaryRepository';
 import {type DueDose, listDueDoses} from '../medications/intakes/dueDoses';
-import {getMedicationStatus} from '../medications/medication';
 import {listMedications} from '../medications/medicationRepository';
 import {isStockLow} from '../medications/stock/stock';
 import {filterOpenReminders} from '../vaccinations/reminderCompletion';
@@ -27,20 +27,23 @@ export type HealthSummary = {
 export const readHealthSummary = async (
   reader: SqlReader,
   profileId: string,
-  today: LocalDate,
+  clockReading: ClockReading,
 ): Promise<HealthSummary> => {
-  const medications = await listMedications(reader, profileId);
-  const activeMedications = medications.filter(
-    medication => getMedicationStatus(medication, today) === 'active',
-  );
+  const {today} = clockReading;
+  const medications = await listMedications(reader, {profileId}, clockReading);
+  const activeMedications = medications.filter(({status}) => status === 'active');
   const {vaccinations, reminders} = await readVaccinationRecords(reader, profileId);
   const {entries} = await readLatestDiaryEntries(reader, profileId);
   return {
-    doses: await listDueDoses(reader, {
-      profileId,
-      startDate: today,
-      endDate: addDays(today, LOOKAHEAD_DAY_COUNT),
-    }),
+    doses: await listDueDoses(
+      reader,
+      {
+        profileId,
+        startDate: today,
+        endDate: addDays(today, LOOKAHEAD_DAY_COUNT),
+      },
+      clockReading,
+    ),
     medicationCount: medications.length,
     activeMedicationCount: activeMedications.length,
     lowStockCount: activeMedications.filter(isStockLow).length,

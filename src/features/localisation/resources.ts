@@ -15,6 +15,7 @@ import deProfiles from './de/profiles.json';
 import deReminders from './de/reminders.json';
 import deReports from './de/reports.json';
 import deScanner from './de/scanner.json';
+import deStock from './de/stock.json';
 import deToday from './de/today.json';
 import deVaccinations from './de/vaccinations.json';
 import enAppLock from './en/appLock.json';
@@ -34,6 +35,7 @@ import enProfiles from './en/profiles.json';
 import enReminders from './en/reminders.json';
 import enReports from './en/reports.json';
 import enScanner from './en/scanner.json';
+import enStock from './en/stock.json';
 import enToday from './en/today.json';
 import enVaccinations from './en/vaccinations.json';
 
@@ -56,6 +58,7 @@ export const RESOURCES = {
     reminders: deReminders,
     reports: deReports,
     scanner: deScanner,
+    stock: deStock,
     today: deToday,
     vaccinations: deVaccinations,
   },
@@ -77,6 +80,7 @@ export const RESOURCES = {
     reminders: enReminders,
     reports: enReports,
     scanner: enScanner,
+    stock: enStock,
     today: enToday,
     vaccinations: enVaccinations,
   },

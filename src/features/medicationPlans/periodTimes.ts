@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {LocalTime} from '../../shared/datetime/localDate';
 import {getMinuteOfDay} from '../../shared/datetime/localDate';
 import type {Setting} from '../core/settings/settingsRepository';
-import type {IntakeTime} from '../medications/medication';
+import type {IntakeTime} from '../medications/regimen/intakeTimes';
 import {DAY_PERIODS, type DayPeriod} from './medicationPlan';
 import type {PeriodDose} from './planDosing';
 
@@ -31,7 +31,7 @@ const findNearestPeriod = (time: LocalTime, times: PeriodTimes): DayPeriod => {
   return DAY_PERIODS[distances.indexOf(Math.min(...distances))];
 };
 
-/** A stored intake time in the same period of the day keeps its clock time and reminder switch. */
+/** A stored intake time in the same period of the day keeps its clock time. */
 export const toIntakeTimes = (
   doses: PeriodDose[],
   times: PeriodTimes,
@@ -39,9 +39,9 @@ export const toIntakeTimes = (
 ): IntakeTime[] =>
   doses
     .map(({period, amount}) => ({
-      time: times[period],
-      reminderOn: true,
-      ...storedTimes.find(({time}) => findNearestPeriod(time, times) === period),
+      time:
+        storedTimes.find(({time}) => findNearestPeriod(time, times) === period)?.time ??
+        times[period],
       amount,
     }))
     .sort((first, second) => first.time.localeCompare(second.time));

@@ -1,14 +1,12 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
 import {parseAmountInput, STOCK_LIMITS} from '../medications/amountInput';
-import type {
-  DoseUnit,
-  Frequency,
-  RecurringFrequency,
-  Regimen,
-  StandardDoseUnit,
-} from '../medications/medication';
+import type {DoseUnit, StandardDoseUnit} from '../medications/medication';
 import {findPieceUnit, PIECE_UNITS} from '../medications/productPrefill';
+import {listWeekdays} from '../medications/regimen/kinds/weekdays';
+import type {Phase} from '../medications/regimen/phase';
+import {hasSchedule, type Regimen} from '../medications/regimen/regimen';
+import {namesWeeklyOnlyMedicine} from '../medications/regimen/weeklyRule';
 import {DAY_PERIODS, type DayPeriod, type PlanMedication} from './medicationPlan';
 import {hasRestrictiveWording, hasWeeklyWording} from './planRemarks';
 import {formatSubstances} from './planWording';
@@ -19,8 +17,10 @@ export type UnscheduledReason =
 
 export type PeriodDose = {period: DayPeriod; amount: number};
 
+type PlanFrequency = {kind: 'daily'} | {kind: 'weekdays'; weekdays: number[]};
+
 export type PlanDosing = {doses: PeriodDose[]} & (
-  | {frequency: RecurringFrequency; unscheduledReason?: undefined}
+  | {frequency: PlanFrequency; unscheduledReason?: undefined}
   | {frequency: null; unscheduledReason: UnscheduledReason}
 );
 
@@ -31,9 +31,6 @@ type DosingContext = {product?: ProductSummary; name?: string; noteText?: string
 const DAILY_SECTION =
   /^(dauermedikation|selbstmedikation|fertigspritze|anwendung unter die haut|intra(muskuläre|venöse) anwendung)$/i;
 const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
-
-/** Methotrexate, and whatever is timed by it, is taken weekly. Daily methotrexate can be fatal. */
-const WEEKLY_SUBSTANCE = /methotrexat|\bmtx\b|metex|lantarel/i;
 
 const PIECE_UNIT_NAME = 'Stück';
 
@@ -73,17 +70,13 @@ export const getDoseUnit = (
   return unit === 'iu' && storedUnit === 'unit' ? storedUnit : unit;
 };
 
-const isWeeklyRow = ({weekday, sectionTitle = ''}: PlanMedication): boolean =>
+export const isWeeklyRow = ({weekday, sectionTitle = ''}: PlanMedication): boolean =>
   weekday !== undefined || /wöchentlich/i.test(sectionTitle);
 
-const isEveryDay = (frequency: Frequency | null): boolean =>
-  frequency?.kind === 'daily' ||
-  (frequency?.kind === 'weekdays' && frequency.weekdays.length === 7) ||
-  (frequency?.kind === 'interval' && frequency.intervalDays === 1);
-
-export const isWeeklyRowTakenDaily = (row: PlanMedication, frequency: Frequency | null): boolean =>
-  isWeeklyRow(row) &&
-  (isEveryDay(frequency) || (frequency?.kind === 'cycle' && frequency.intakeDays > 1));
+const isEveryDay = (phase: Phase): boolean =>
+  phase.kind === 'daily' ||
+  (phase.kind === 'weekdays' && listWeekdays(phase.intakeTimes).length === 7) ||
+  (phase.kind === 'interval' && phase.intervalDays === 1);
 
 /** Returns no dose when one of the four is unreadable, since a part of a dosage is a wrong dosage. */
 const parseDoses = (row: PlanMedication): PeriodDose[] => {
@@ -114,7 +107,7 @@ const findUnscheduledReason = (
   const rowText = `${names} ${remarks}`;
   const hasWeekday = /^[1-7]$/.test(weekday ?? '');
   const mayBeWeekly =
-    isWeeklyRow(row) || WEEKLY_SUBSTANCE.test(rowText) || hasWeeklyWording(rowText);
+    isWeeklyRow(row) || namesWeeklyOnlyMedicine(rowText) || hasWeeklyWording(rowText);
 
   if (row.kind === 'recipe' || row.dosingText !== undefined) {
     return 'freeText';
@@ -146,6 +139,8 @@ export const getPlanDosing = (row: PlanMedication, context: DosingContext): Plan
 
 /** Plans before version 2.8 cannot mark a dose as weekly, so a scan never makes `stored` daily. */
 export const withholdDailyDosing = (dosing: PlanDosing, stored?: Regimen): PlanDosing =>
-  isEveryDay(dosing.frequency) && stored && !isEveryDay(stored.frequency)
+  dosing.frequency?.kind === 'daily' &&
+  stored &&
+  !(hasSchedule(stored) && stored.phases.every(isEveryDay))
     ? {doses: dosing.doses, frequency: null, unscheduledReason: 'wasNotDaily'}
     : dosing;

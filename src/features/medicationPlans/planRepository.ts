@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import type {SqlReader, Transaction} from '../../shared/database/database';
+import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Medication} from '../medications/medication';
 import {
   getScopeCondition,
@@ -33,9 +34,10 @@ export type SavedPlan = {issuedAt: string | null; patientNotes: PatientNote[]; n
 export const listSourcedMedications = async (
   reader: SqlReader,
   scope: MedicationScope,
+  now: ZonedTime,
 ): Promise<SourcedMedication[]> => {
   const condition = getScopeCondition(scope);
-  const medications = await selectMedications(reader, condition);
+  const medications = await selectMedications(reader, condition, now);
   const rows = await reader.selectRows<{id: string; json: string}>(
     `SELECT medication_id AS id, row_json AS json FROM medication_plan_rows
      WHERE medication_id IN (SELECT id FROM medications WHERE ${condition.sql})`,

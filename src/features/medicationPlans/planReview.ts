@@ -2,7 +2,7 @@ import type {ProductSummary} from '@apobell/contract/products';
 
 import type {SqlReader} from '../../shared/database/database';
 import type {LocalDate} from '../../shared/datetime/localDate';
-import {getMedicationStatus} from '../medications/medication';
+import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Profile} from '../profiles/profileRepository';
 import type {MedicationPlan} from './medicationPlan';
 import {hasOtherBirthDate, hasPatientName} from './patientMatching';
@@ -52,8 +52,9 @@ export type PlanReview = {
 export const readProfileRecords = async (
   reader: SqlReader,
   profileId: string,
+  now: ZonedTime,
 ): Promise<ProfileRecords> => ({
-  medications: await listSourcedMedications(reader, {profileId}),
+  medications: await listSourcedMedications(reader, {profileId}, now),
   savedPlan: await findSavedPlan(reader, profileId),
 });
 
@@ -81,7 +82,7 @@ export const reviewPlan = (
   const resolvedRows = plan.rows.flatMap((row, rowIndex) =>
     row.kind === 'note' ? [] : {row, rowIndex, product: products.find(({id}) => id === row.pzn)},
   );
-  const matches = matchRows(resolvedRows, medications, today);
+  const matches = matchRows(resolvedRows, medications);
   const matchedMedications = new Set(matches.values());
   return {
     rows: resolvedRows.map(resolvedRow =>
@@ -95,10 +96,7 @@ export const reviewPlan = (
       }),
     ),
     omissions: medications
-      .filter(
-        medication =>
-          !matchedMedications.has(medication) && getMedicationStatus(medication, today) !== 'ended',
-      )
+      .filter(medication => !matchedMedications.has(medication) && medication.status !== 'ended')
       .map(medication => {
         const isRemoved = medication.source?.isListed ?? false;
         return {medication, isRemoved, isContinued: continuations[medication.id] ?? !isRemoved};

@@ -1,4 +1,4 @@
-import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
+import {getCurrentLocalDateTime, readZonedTime} from '../../shared/datetime/zonedTime';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import type {Services} from '../core/services/services';
 import {writeSetting} from '../core/settings/settingsRepository';
@@ -15,8 +15,9 @@ export const saveMedicationPlan = (
 ): Promise<void> =>
   database.runTransaction(async transaction => {
     const {plan, profile, times} = planImport;
-    const records = await readProfileRecords(transaction, profile.id);
-    const {rows, omissions} = reviewPlan(planImport, records, getCurrentLocalDateTime(clock).date);
+    const records = await readProfileRecords(transaction, profile.id, readZonedTime(clock));
+    const now = getCurrentLocalDateTime(clock);
+    const {rows, omissions} = reviewPlan(planImport, records, now.date);
     const endedOmissions = omissions.filter(({isContinued}) => !isContinued);
 
     for (const {medication} of endedOmissions) {
@@ -30,8 +31,10 @@ export const saveMedicationPlan = (
     for (const {row, dosingKey, stored, medication, change} of rows) {
       const id = stored?.id ?? createRecordId();
       // A new row may replace an ended one whose earlier doses were already taken today.
-      const changeStart = stored || endedOmissions.length > 0 ? 'now' : 'today';
-      await saveMedication(transaction, {...medication, id}, clock, changeStart);
+      const startsNow =
+        !stored && endedOmissions.length > 0 && medication.regimen.startDate === now.date;
+      const regimen = startsNow ? {...medication.regimen, startTime: now.time} : medication.regimen;
+      await saveMedication(transaction, {...medication, id, regimen}, clock);
       if (stored && change === 'added') {
         await resumeMedication(transaction, id, clock);
       }

@@ -1,7 +1,5 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
-import type {LocalDate} from '../../shared/datetime/localDate';
-import {getMedicationStatus} from '../medications/medication';
 import type {PlanMedication} from './medicationPlan';
 import type {SourcedMedication} from './planRepository';
 import {findRowName} from './planWording';
@@ -40,10 +38,8 @@ const MATCHERS = [hasSameWording, hasSamePznAndSection, hasSamePzn, hasSameName]
 export const matchRows = (
   rows: ResolvedRow[],
   medications: SourcedMedication[],
-  today: LocalDate,
 ): Map<number, SourcedMedication> => {
-  const isCurrent = (medication: SourcedMedication): boolean =>
-    getMedicationStatus(medication, today) !== 'ended';
+  const isCurrent = (medication: SourcedMedication): boolean => medication.status !== 'ended';
   const matches = new Map<number, SourcedMedication>();
   const unmatched = new Set([...medications.filter(isCurrent), ...medications]);
 

@@ -1,19 +1,25 @@
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {createBlankMedication} from '../medications/blankMedication';
+import type {MedicationInput} from '../medications/medication';
+import {toMedicationInput} from '../medications/medicationState';
+import type {IntakeTime} from '../medications/regimen/intakeTimes';
+import {listWeekdays} from '../medications/regimen/kinds/weekdays';
+import type {Phase} from '../medications/regimen/phase';
 import {
-  getMedicationStatus,
-  isPastEndDate,
-  isRecurring,
-  type Medication,
-} from '../medications/medication';
-import {serialiseRegimen} from '../medications/regimenChange';
-import type {ScheduleDescription} from '../medications/scheduleFormat';
+  getLastDate,
+  hasEndedBefore,
+  hasSchedule,
+  isSameRegimen,
+  listRegimenTimes,
+  type Regimen,
+} from '../medications/regimen/regimen';
+import {exceedsOneDayInSeven} from '../medications/regimen/weeklyRule';
 import type {PlanMedication} from './medicationPlan';
 import {type PeriodTimes, toIntakeTimes} from './periodTimes';
 import {
   getDoseUnit,
   getPlanDosing,
-  isWeeklyRowTakenDaily,
+  isWeeklyRow,
   type PlanDosing,
   type UnscheduledReason,
   withholdDailyDosing,
@@ -35,8 +41,8 @@ type RowNotice =
 export type RowReview = ResolvedRow & {
   change: 'added' | 'changed' | 'unchanged';
   stored?: SourcedMedication;
-  /** The record after saving. A new one has no `id` and `createdAt` yet. */
-  medication: Medication;
+  /** What is saved. A new one has no `id` yet. */
+  medication: MedicationInput;
   dosingKey: string;
   /** Set while `medication` has no schedule. */
   unscheduledReason?: UnscheduledReason;
@@ -61,22 +67,47 @@ const getDosingKey = (row: PlanMedication, noteText: string): string => {
   return JSON.stringify(dosing.frequency ? [dosing, row.unit] : {...row, pzn: undefined});
 };
 
-const serialiseDosage = ({frequency, doseUnit, intakeTimes}: ScheduleDescription): string =>
-  JSON.stringify([frequency, doseUnit, intakeTimes.map(({amount}) => amount)]);
+const serialiseFrequency = ({phases}: Regimen): string =>
+  JSON.stringify(
+    phases.map(phase => ({
+      ...phase,
+      intakeTimes: phase.kind === 'weekdays' ? listWeekdays(phase.intakeTimes) : undefined,
+    })),
+  );
 
-const getPlanSchedule = (
+const serialiseDosage = (regimen: Regimen): string =>
+  JSON.stringify([
+    serialiseFrequency(regimen),
+    regimen.doseUnit,
+    listRegimenTimes(regimen).map(({amount}) => amount),
+  ]);
+
+const listPlanPhases = ({frequency}: PlanDosing, intakeTimes: IntakeTime[]): Phase[] => {
+  if (frequency?.kind === 'weekdays') {
+    const weekdayTimes = frequency.weekdays.flatMap(weekday =>
+      intakeTimes.map(intakeTime => ({...intakeTime, weekday})),
+    );
+    return [{dayCount: null, kind: 'weekdays', intakeTimes: weekdayTimes}];
+  }
+  return frequency ? [{dayCount: null, kind: 'daily', intakeTimes}] : [];
+};
+
+const getPlanRegimen = (
   {row, product}: ResolvedRow,
-  {frequency, doses}: PlanDosing,
+  dosing: PlanDosing,
+  base: Regimen,
   {stored, times, today}: RowContext,
-): ScheduleDescription => ({
-  frequency,
-  doseAmount: doses[0]?.amount ?? 1,
-  doseUnit: getDoseUnit(row, product, stored?.doseUnit),
-  // Without a frequency, these times only prefill the form.
-  intakeTimes: toIntakeTimes(doses, times, stored?.intakeTimes ?? []),
-  startDate: stored?.startDate ?? today,
-  endDate: stored && !isPastEndDate(stored, today) ? stored.endDate : null,
-});
+): Regimen => {
+  const storedTimes = [...listRegimenTimes(base), ...base.suggestedTimes];
+  const intakeTimes = toIntakeTimes(dosing.doses, times, storedTimes);
+  return {
+    ...base,
+    doseUnit: getDoseUnit(row, product, stored && base.doseUnit),
+    endDate: hasEndedBefore(base, today) ? null : getLastDate(base),
+    phases: listPlanPhases(dosing, intakeTimes),
+    suggestedTimes: dosing.frequency ? [] : intakeTimes,
+  };
+};
 
 /** The stored name stays unless it is the fallback or may describe another medicine. */
 const findName = ({row, product}: ResolvedRow, stored?: SourcedMedication): string | undefined => {
@@ -96,57 +127,60 @@ export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowRev
   const {row, product} = resolvedRow;
   const {stored, edit, today, noteText} = context;
   const source = stored?.source;
-  const base = stored ?? createBlankMedication(context.profileId, today);
+  const base = stored ? toMedicationInput(stored) : createBlankMedication(context.profileId, today);
   const name = edit?.name ?? findName(resolvedRow, stored);
-  const dosing = withholdDailyDosing(getPlanDosing(row, {product, name, noteText}), stored);
+  const dosing = withholdDailyDosing(
+    getPlanDosing(row, {product, name, noteText}),
+    stored && base.regimen,
+  );
   const dosingKey = getDosingKey(row, noteText);
   // A row that was saved without its name can turn out to be a weekly medicine.
   const isNewlyWeekly =
     dosing.unscheduledReason === 'weekly' &&
-    base.frequency?.kind === 'daily' &&
+    base.regimen.phases[0]?.kind === 'daily' &&
     base.name === getFallbackName(row) &&
     name !== undefined;
   const keepsSchedule =
     source?.isListed === true &&
     source.dosingKey === dosingKey &&
     !isNewlyWeekly &&
-    !isWeeklyRowTakenDaily(row, base.frequency);
-  const storedStatus = getMedicationStatus(base, today);
+    !(isWeeklyRow(row) && exceedsOneDayInSeven(base.regimen));
+  const storedStatus = stored?.status;
   const isAdded = !stored || (storedStatus === 'ended' && !keepsSchedule);
-  const planSchedule = getPlanSchedule(resolvedRow, dosing, context);
-  const schedule = edit?.schedule ?? (keepsSchedule ? base : planSchedule);
-  const clearsStock = base.stockCount !== null && schedule.doseUnit !== base.doseUnit;
+  const planRegimen = getPlanRegimen(resolvedRow, dosing, base.regimen, context);
+  const regimen = edit?.regimen ?? (keepsSchedule ? base.regimen : planRegimen);
+  const clearsStock =
+    stored !== undefined && stored.stockCount !== null && regimen.doseUnit !== stored.stockUnit;
 
-  const medication: Medication = {
+  const medication: MedicationInput = {
     ...base,
-    ...schedule,
+    regimen,
+    hasIntakeReminders: edit?.hasIntakeReminders ?? base.hasIntakeReminders,
     ...(clearsStock && {stockCount: null, refillThreshold: null, refillReminder: false}),
     name: name ?? getFallbackName(row),
     // The user may have linked the pack that the pharmacy dispensed instead.
     productId: row.pzn && row.pzn !== source?.row.pzn ? row.pzn : base.productId,
     intakeAdvice: mergeIntakeAdvice(row, source?.row, base.intakeAdvice),
-    status: isAdded ? 'active' : storedStatus,
   };
 
   const hasNewFrequency =
     !isAdded &&
-    base.frequency !== null &&
-    JSON.stringify(base.frequency) !== JSON.stringify(schedule.frequency);
+    hasSchedule(base.regimen) &&
+    serialiseFrequency(base.regimen) !== serialiseFrequency(regimen);
   const noticeConditions: [RowNotice, boolean][] = [
-    ['scheduleStopped', hasNewFrequency && schedule.frequency === null],
-    ['frequencyChanged', hasNewFrequency && isRecurring(schedule.frequency)],
+    ['scheduleStopped', hasNewFrequency && !hasSchedule(regimen)],
+    ['frequencyChanged', hasNewFrequency && listRegimenTimes(regimen).length > 0],
     [
       'differsFromPlan',
-      dosing.frequency !== null && serialiseDosage(schedule) !== serialiseDosage(planSchedule),
+      dosing.frequency !== null && serialiseDosage(regimen) !== serialiseDosage(planRegimen),
     ],
     ['stockCleared', clearsStock],
     ['unnamed', name === undefined],
-    ['paused', medication.status === 'paused'],
-    ['ended', medication.status === 'ended'],
+    ['paused', !isAdded && storedStatus === 'paused'],
+    ['ended', !isAdded && storedStatus === 'ended'],
   ];
   const isUnchanged =
-    serialiseRegimen(base) === serialiseRegimen(schedule) &&
-    (!source || hasSameWording(resolvedRow, base));
+    isSameRegimen(base.regimen, regimen) && (!source || hasSameWording(resolvedRow, stored));
   const storedChange = isUnchanged ? 'unchanged' : 'changed';
   return {
     ...resolvedRow,
@@ -154,7 +188,9 @@ export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowRev
     stored,
     medication,
     dosingKey,
-    unscheduledReason: schedule.frequency ? undefined : (dosing.unscheduledReason ?? 'wasNotDaily'),
+    unscheduledReason: hasSchedule(regimen)
+      ? undefined
+      : (dosing.unscheduledReason ?? 'wasNotDaily'),
     notices: noticeConditions.filter(([, applies]) => applies).map(([notice]) => notice),
   };
 };

@@ -2,6 +2,7 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {readZonedTime} from '../../shared/datetime/zonedTime';
 import {useServices} from '../core/services/ServicesContext';
 import {useSetting} from '../core/settings/useSetting';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
@@ -54,7 +55,7 @@ export const usePlanReview = ({
     gcTime: 0,
   });
   const recordsQuery = usePersonalQuery(['medicationPlanRecords', profile.id], reader =>
-    readProfileRecords(reader, profile.id),
+    readProfileRecords(reader, profile.id, readZonedTime(services.clock)),
   );
 
   const products = productsQuery.data?.products ?? [];

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import {useFormMutation} from '../core/forms/useFormMutation';
-import {isRecurring} from '../medications/medication';
+import {hasReminder} from '../medications/medicationState';
+import {useClockCheck} from '../medications/timeline/useClockCheck';
 import {useReminderSetup} from '../reminderSetup/useReminderSetup';
 import {listDuplicatePeriods} from './periodTimes';
 import type {PlanImport, PlanReview} from './planReview';
@@ -19,6 +20,7 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
   const showToast = useShowToast();
   const requestConfirmation = useConfirmation();
   const setUpReminders = useReminderSetup();
+  const checkClock = useClockCheck();
   const saving = useFormMutation(saveMedicationPlan);
 
   // The save button is pinned, so it can be pressed before these consequences were in view.
@@ -46,7 +48,7 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
   };
 
   const handleSuccess = async ({rows}: PlanReview): Promise<void> => {
-    if (rows.some(({medication}) => isRecurring(medication.frequency))) {
+    if (rows.some(({medication}) => hasReminder(medication))) {
       await setUpReminders();
     }
     const count = rows.filter(row => row.unscheduledReason).length;
@@ -70,7 +72,11 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
         confirmTitle: t('confirmation.confirm'),
         variant: 'primary',
       }));
-    if (isConfirmed) {
+    const storedMedications = [
+      ...review.rows.flatMap(({stored}) => stored ?? []),
+      ...review.omissions.map(({medication}) => medication),
+    ];
+    if (isConfirmed && (await checkClock(storedMedications))) {
       saving.mutate(planImport, {onSuccess: () => handleSuccess(review)});
     }
   };

@@ -1,6 +1,6 @@
 import {formatDecimal} from '../../shared/numbers/decimalFormat';
 import {parseDecimalInput} from '../../shared/numbers/decimalInput';
-import {fromThousandths, toThousandths} from './thousandths';
+import {fromThousandths, hasThirds, toThousandths} from './thousandths';
 
 export type NumberLimits = {minimum: number; maximum: number; isInteger?: boolean};
 
@@ -24,6 +24,9 @@ export const parseAmountInput = (text: string, limits: NumberLimits): number | n
 export const formatAmountInput = (amount: number | null, language: string): string => {
   if (amount === null) {
     return '';
+  }
+  if (hasThirds(toThousandths(amount))) {
+    return `${Math.floor(amount) || ''} ${Math.round((amount % 1) * 3)}/3`.trim();
   }
   const text = formatDecimal(amount, language);
   return parseDecimalInput(text) === null ? `${text}0` : text;

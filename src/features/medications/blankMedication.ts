@@ -1,25 +1,27 @@
 import type {LocalDate} from '../../shared/datetime/localDate';
-import type {Medication} from './medication';
+import type {MedicationInput} from './medication';
+import {createRegimen} from './regimen/regimen';
+import {BLANK_STOCK} from './stock/stockRecord';
 
-/** The caller must set `id`, `name` and `doseUnit` before saving the result. */
-export const createBlankMedication = (profileId: string, startDate: LocalDate): Medication => ({
+/** The caller must set `id` and `name` before saving the result. It has no schedule. */
+export const createBlankMedication = (
+  profileId: string,
+  startDate: LocalDate,
+): MedicationInput => ({
   id: '',
   profileId,
   productId: null,
   name: '',
-  doseAmount: 1,
-  doseUnit: '',
-  frequency: null,
-  intakeTimes: [],
+  substances: [],
+  compositionKey: null,
+  formCategory: null,
+  reason: null,
   intakeAdvice: null,
   notes: null,
   photoUri: null,
-  startDate,
-  endDate: null,
-  status: 'active',
-  stockCount: null,
-  refillThreshold: null,
-  refillReminder: false,
-  thresholdReachedAt: null,
-  createdAt: '',
+  hasIntakeReminders: true,
+  mutedTimes: [],
+  hasFollowUpReminders: false,
+  regimen: createRegimen('tablet', startDate),
+  ...BLANK_STOCK,
 });

@@ -1,6 +1,15 @@
-import type {SqlReader} from '../../shared/database/database';
-import type {IntakeTime, Medication} from './medication';
-import {frequencySchema} from './medication';
+import {z} from 'zod';
+
+import type {SqlReader, Transaction} from '../../shared/database/database';
+import {saveRow} from '../../shared/database/rowWriter';
+import {addDays, type LocalTime, MAX_DATE} from '../../shared/datetime/localDate';
+import {toLocalDateTime, type ZonedTime} from '../../shared/datetime/zonedTime';
+import {type Medication, type MedicationDetails} from './medication';
+import {getMedicationState} from './medicationState';
+import {localTimeSchema} from './regimen/intakeTimes';
+import {STOCK_COLUMNS, type StockRow, toStockRecord} from './stock/stockRecord';
+import {MAX_ZONE_OFFSET_DAYS} from './timeline/timeline';
+import {selectTimelines} from './timeline/timelineRepository';
 
 /** Narrows a read to one profile or one medication. An empty scope covers all profiles. */
 export type MedicationScope = {profileId?: string; medicationId?: string};
@@ -8,12 +17,19 @@ export type MedicationScope = {profileId?: string; medicationId?: string};
 /** `sql` becomes part of a statement, so it must never come from input. */
 export type SqlCondition = {sql: string; parameters: string[]};
 
-type MedicationRow = Omit<Medication, 'frequency' | 'intakeTimes' | 'refillReminder'> & {
-  frequencyJson: string | null;
-  refillReminder: number;
+type EncodedFields = {
+  substances: string;
+  mutedTimes: string;
+  hasIntakeReminders: number;
+  hasFollowUpReminders: number;
 };
 
-type IntakeTimeRow = Omit<IntakeTime, 'reminderOn'> & {medicationId: string; reminderOn: number};
+type MedicationRow = Omit<MedicationDetails, keyof EncodedFields> &
+  EncodedFields &
+  StockRow & {createdAt: string};
+
+const substancesSchema = z.array(z.string());
+const mutedTimesSchema = z.array(localTimeSchema);
 
 /** Returns the condition on the `medications` table that selects `scope`. */
 export const getScopeCondition = ({profileId, medicationId}: MedicationScope): SqlCondition => {
@@ -27,61 +43,96 @@ export const getScopeCondition = ({profileId, medicationId}: MedicationScope): S
 
 export const selectMedications = async (
   reader: SqlReader,
-  {sql, parameters}: SqlCondition,
+  condition: SqlCondition,
+  now: ZonedTime,
 ): Promise<Medication[]> => {
   const rows = await reader.selectRows<MedicationRow>(
     `SELECT id, profile_id AS profileId, product_id AS productId, name,
-       dose_thousandths / 1000.0 AS doseAmount, dose_unit AS doseUnit,
-       frequency_json AS frequencyJson, intake_advice AS intakeAdvice, notes, photo_uri AS photoUri,
-       start_date AS startDate, end_date AS endDate, status,
-       stock_thousandths / 1000.0 AS stockCount,
-       refill_threshold_thousandths / 1000.0 AS refillThreshold, refill_reminder AS refillReminder,
-       threshold_reached_at AS thresholdReachedAt, created_at AS createdAt
-     FROM medications WHERE ${sql} ORDER BY name COLLATE NOCASE, rowid`,
-    parameters,
+       substances_json AS substances, composition_key AS compositionKey,
+       form_category AS formCategory, reason, intake_advice AS intakeAdvice, notes, photo_uri AS photoUri,
+       has_intake_reminders AS hasIntakeReminders, muted_times_json AS mutedTimes,
+       has_follow_up_reminders AS hasFollowUpReminders, created_at AS createdAt, ${STOCK_COLUMNS}
+     FROM medications WHERE ${condition.sql} ORDER BY name COLLATE NOCASE, rowid`,
+    condition.parameters,
   );
-  const timeRows = await reader.selectRows<IntakeTimeRow>(
-    `SELECT medication_id AS medicationId, time, dose_thousandths / 1000.0 AS amount,
-       reminder_on AS reminderOn
-     FROM intake_times WHERE medication_id IN (SELECT id FROM medications WHERE ${sql})
-     ORDER BY time`,
-    parameters,
-  );
+  const yesterday = addDays(toLocalDateTime(now.currentTime, now.timeZone).date, -1);
+  const timelines = await selectTimelines(reader, condition, {
+    startDate: addDays(yesterday, -MAX_ZONE_OFFSET_DAYS),
+    endDate: MAX_DATE,
+  });
 
-  const medicationsById = new Map<string, Medication>();
-  for (const {frequencyJson, ...row} of rows) {
-    medicationsById.set(row.id, {
+  return rows.flatMap(row => {
+    const timeline = timelines.get(row.id);
+    // Outside a transaction, the medication may be deleted between the reads.
+    if (!timeline) {
+      return [];
+    }
+    return {
       ...row,
-      frequency: frequencyJson === null ? null : frequencySchema.parse(JSON.parse(frequencyJson)),
-      intakeTimes: [],
-      refillReminder: row.refillReminder === 1,
-    });
-  }
-  for (const {medicationId, time, amount, reminderOn} of timeRows) {
-    medicationsById
-      .get(medicationId)
-      ?.intakeTimes.push({time, amount, reminderOn: reminderOn === 1});
-  }
-  return [...medicationsById.values()];
+      substances: substancesSchema.parse(JSON.parse(row.substances)),
+      mutedTimes: mutedTimesSchema.parse(JSON.parse(row.mutedTimes)),
+      hasIntakeReminders: row.hasIntakeReminders === 1,
+      hasFollowUpReminders: row.hasFollowUpReminders === 1,
+      ...toStockRecord(row),
+      ...getMedicationState(timeline, now),
+    };
+  });
 };
 
-/** Returns medications of every status, sorted by name; of all profiles without `profileId`. */
-export const listMedications = (reader: SqlReader, profileId?: string): Promise<Medication[]> =>
-  selectMedications(reader, getScopeCondition({profileId}));
+/** Returns medications of every status, sorted by name. */
+export const listMedications = (
+  reader: SqlReader,
+  scope: MedicationScope,
+  now: ZonedTime,
+): Promise<Medication[]> => selectMedications(reader, getScopeCondition(scope), now);
 
 export const findMedication = async (
   reader: SqlReader,
   medicationId: string,
-): Promise<Medication | null> =>
-  (await selectMedications(reader, getScopeCondition({medicationId})))[0] ?? null;
+  now: ZonedTime,
+): Promise<Medication | null> => (await listMedications(reader, {medicationId}, now))[0] ?? null;
 
 export const getMedication = async (
   reader: SqlReader,
   medicationId: string,
+  now: ZonedTime,
 ): Promise<Medication> => {
-  const medication = await findMedication(reader, medicationId);
+  const medication = await findMedication(reader, medicationId, now);
   if (!medication) {
     throw new Error(`medicationId must identify a stored medication, received ${medicationId}`);
   }
   return medication;
+};
+
+export const writeMedicationDetails = (
+  transaction: Transaction,
+  details: MedicationDetails,
+  createdAt: string,
+): Promise<void> =>
+  saveRow(transaction, 'medications', {
+    id: details.id,
+    profile_id: details.profileId,
+    product_id: details.productId,
+    name: details.name,
+    substances_json: JSON.stringify(details.substances),
+    composition_key: details.compositionKey,
+    form_category: details.formCategory,
+    reason: details.reason,
+    intake_advice: details.intakeAdvice,
+    notes: details.notes,
+    photo_uri: details.photoUri,
+    has_follow_up_reminders: Number(details.hasFollowUpReminders),
+    created_at: createdAt,
+  });
+
+export const writeIntakeReminders = async (
+  transaction: Transaction,
+  medicationId: string,
+  hasIntakeReminders: boolean,
+  mutedTimes: LocalTime[],
+): Promise<void> => {
+  await transaction.executeStatement(
+    'UPDATE medications SET has_intake_reminders = ?, muted_times_json = ? WHERE id = ?',
+    [Number(hasIntakeReminders), JSON.stringify(mutedTimes), medicationId],
+  );
 };

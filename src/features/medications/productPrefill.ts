@@ -61,8 +61,7 @@ const hasAmountInName = ({name, activeIngredients}: ProductSummary): boolean =>
     .length > 0;
 
 export const getProductPrefill = (product: ProductSummary): ProductPrefill => {
-  const {strength, compositionKey, formCategory} = product;
-  const doseUnit = product.doseUnit === 'injection' ? 'unit' : product.doseUnit;
+  const {strength, doseUnit, compositionKey, formCategory} = product;
   return {
     name: getNameWithStrength(product),
     doseUnit,

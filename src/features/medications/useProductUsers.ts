@@ -2,7 +2,6 @@ import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import type {Profile} from '../profiles/profileRepository';
 import {useProfiles} from '../profiles/useProfiles';
-import {getMedicationStatus} from './medication';
 import {listMedications} from './medicationRepository';
 
 export type ProductUser = {profile: Profile; isPaused: boolean};
@@ -10,9 +9,9 @@ export type ProductUser = {profile: Profile; isPaused: boolean};
 /** Returns the profiles that have the product as an active or paused medication. */
 export const useProductUsers = (productId: string): ProductUser[] => {
   const profiles = useProfiles();
-  const {today} = useCurrentTime();
-  const {data: medications = []} = usePersonalQuery(['productUsers'], reader =>
-    listMedications(reader),
+  const clockReading = useCurrentTime();
+  const {data: medications = []} = usePersonalQuery(['productUsers', clockReading.today], reader =>
+    listMedications(reader, {}, clockReading),
   );
 
   return profiles.flatMap(profile => {
@@ -20,7 +19,7 @@ export const useProductUsers = (productId: string): ProductUser[] => {
       .filter(
         medication => medication.productId === productId && medication.profileId === profile.id,
       )
-      .map(medication => getMedicationStatus(medication, today))
+      .map(medication => medication.status)
       .filter(status => status !== 'ended');
     return statuses.length > 0 ? {profile, isPaused: !statuses.includes('active')} : [];
   });

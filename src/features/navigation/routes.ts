@@ -11,7 +11,7 @@ import type {
   MedicationPlanReviewParams,
   MedicationPlanRowParams,
 } from '../medicationPlans/medicationPlanRouteParams';
-import type {MedicationEditParams} from '../medications/medicationRouteParams';
+import type {MedicationEditParams, RegimenEditParams} from '../medications/medicationRouteParams';
 import type {PharmacyDetailParams} from '../pharmacies/pharmacyRouteParams';
 import type {
   ProductDocumentParams,
@@ -70,6 +70,7 @@ export type RootStackParams = {
   ProfileEdit: {profileId?: string};
   NotificationSettings: undefined;
   MedicationEdit: MedicationEditParams;
+  RegimenEdit: RegimenEditParams;
   Refill: {medicationId: string};
   ProductPicker: ProductPickerParams;
   Scanner: ScannerParams;

@@ -49,13 +49,10 @@ const describeItemsByPerson = (
     })
     .join('\n');
 
-const toTarget = ({kind, profileId, recordId, date, time}: ReminderItem): ReminderTarget => ({
-  kind,
-  profileId,
-  recordId,
-  date,
-  time,
-});
+const toTarget = (item: ReminderItem): ReminderTarget => {
+  const {kind, profileId, recordId, date, time, scheduledDate, scheduledTime} = item;
+  return {kind, profileId, recordId, date, time, scheduledDate, scheduledTime};
+};
 
 export const buildNotificationRequest = (
   {id, kind, dueAt, items}: PlannedReminder,

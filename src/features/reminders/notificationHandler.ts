@@ -1,13 +1,14 @@
 import type {SqlReader} from '../../shared/database/database';
+import {readZonedTime, type ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Dependencies} from '../../shared/dependencies/dependencies';
 import type {Unsubscribe} from '../../shared/dependencies/deviceServices';
 import type {NotificationContent, NotificationEvent} from '../../shared/dependencies/notifier';
 import {getServices, type Services} from '../core/services/services';
-import {type DueDose, listMedicationDoses} from '../medications/intakes/dueDoses';
+import {type DueDose, findDueDose} from '../medications/intakes/dueDoses';
 import {setDoseStates} from '../medications/intakes/intakeLogging';
 import {getAgeMs, getNotificationKind, listTargets} from './notificationContent';
 import {getMaxDeliveryDelayMs} from './obsoleteNotifications';
-import {getImmediateDate} from './reminder';
+import {getImmediateDate, getTargetKey} from './reminder';
 import {getReminderState} from './reminderState';
 import {syncReminders} from './reminderSync';
 import {snoozeDoses} from './snoozeRepository';
@@ -16,11 +17,15 @@ import {snoozeDoses} from './snoozeRepository';
 const listUnmarkedDoses = async (
   reader: SqlReader,
   notification: NotificationContent,
+  now: ZonedTime,
 ): Promise<DueDose[]> => {
   const unmarkedDoses: DueDose[] = [];
-  for (const {recordId, date, time} of listTargets(notification)) {
-    const doses = await listMedicationDoses(reader, {medicationId: recordId, date});
-    unmarkedDoses.push(...doses.filter(dose => dose.time === time && !dose.log));
+  for (const target of listTargets(notification)) {
+    const key = {medicationId: target.recordId, ...getTargetKey(target)};
+    const dose = await findDueDose(reader, key, now);
+    if (dose && !dose.log && !dose.hiddenBy) {
+      unmarkedDoses.push(dose);
+    }
   }
   return unmarkedDoses;
 };
@@ -34,7 +39,7 @@ const handleAction = async (
   const reminderState = getReminderState(services);
   try {
     await database.runTransaction(async transaction => {
-      const doses = await listUnmarkedDoses(transaction, notification);
+      const doses = await listUnmarkedDoses(transaction, notification, readZonedTime(clock));
       await (type === 'taken'
         ? setDoseStates(transaction, doses, 'taken', clock)
         : snoozeDoses(transaction, doses, clock.getCurrentTime()));

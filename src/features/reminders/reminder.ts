@@ -1,9 +1,10 @@
 import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
 import type {DiaryType} from '../diaries/diaryEntry';
-import type {Dose} from '../medications/medication';
+import type {DueDose} from '../medications/intakes/dueDoses';
+import {getScheduledAt, type ScheduledTime} from '../medications/timeline/timeline';
 
 /** One occurrence of one record's reminder. Notifications carry these in their data. */
-export type ReminderTarget = {
+export type ReminderTarget = Partial<ScheduledTime> & {
   kind: 'intake' | 'refill' | 'vaccination' | 'measurement';
   profileId: string;
   /** The id of the medication or vaccination reminder, or the diary type. */
@@ -13,7 +14,7 @@ export type ReminderTarget = {
 };
 
 export type ReminderItem = ReminderTarget & {snoozedUntil?: string} & (
-    | {kind: 'intake'; name: string; dose: Dose}
+    | {kind: 'intake'; name: string; dose: DueDose}
     | {kind: 'refill' | 'vaccination'; name: string}
     | {kind: 'measurement'; recordId: DiaryType}
   );
@@ -39,11 +40,17 @@ export const getImmediateDate = (currentTime: Date): Date =>
 export const isOneTimeKind = (kind: ReminderKind): boolean =>
   kind === 'refill' || kind === 'vaccination';
 
+/** Only an intake has a scheduled time of its own, and a notification of release 1.0.0 has none. */
+export const getTargetKey = (target: ReminderTarget): ScheduledTime => ({
+  scheduledDate: target.scheduledDate ?? target.date,
+  scheduledTime: target.scheduledTime ?? target.time,
+});
+
 /** A medication has one refill reminder, whose date depends on the time zone. */
 export const isSameTarget = (first: ReminderTarget, second: ReminderTarget): boolean =>
   first.recordId === second.recordId &&
-  (first.date === second.date || first.kind === 'refill') &&
-  first.time === second.time &&
+  (first.kind === 'refill' ||
+    getScheduledAt(getTargetKey(first)) === getScheduledAt(getTargetKey(second))) &&
   first.kind === second.kind &&
   first.profileId === second.profileId;
 

@@ -33,7 +33,8 @@ const createReminder = (kind: ReminderKind, dueAt: Date, timeZone: string): Plan
 };
 
 export const getDueTimestamp = (item: ReminderItem, timeZone: string): number => {
-  const scheduledTimestamp = toInstant(item, timeZone).getTime();
+  const dueAt = item.kind === 'intake' ? item.dose.dueAt : toInstant(item, timeZone);
+  const scheduledTimestamp = dueAt.getTime();
   return item.snoozedUntil
     ? Math.max(scheduledTimestamp, Date.parse(item.snoozedUntil))
     : scheduledTimestamp;

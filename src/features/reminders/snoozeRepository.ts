@@ -1,6 +1,6 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {MINUTE_MS} from '../../shared/datetime/localDate';
-import type {DoseKey} from '../medications/intakes/doseExpansion';
+import type {DoseKey} from '../medications/intakes/dueDoses';
 
 export const SNOOZE_MINUTES = 15;
 
@@ -8,7 +8,8 @@ type Snooze = DoseKey & {snoozedUntil: string};
 
 export const listSnoozes = (reader: SqlReader, earliestEnd: Date): Promise<Snooze[]> =>
   reader.selectRows<Snooze>(
-    `SELECT medication_id AS medicationId, date, time, snoozed_until AS snoozedUntil
+    `SELECT medication_id AS medicationId, date AS scheduledDate, time AS scheduledTime,
+       snoozed_until AS snoozedUntil
      FROM intake_snoozes WHERE snoozed_until >= ? ORDER BY date`,
     [earliestEnd.toISOString()],
   );
@@ -20,11 +21,11 @@ export const snoozeDoses = async (
 ): Promise<void> => {
   const currentMinute = Math.floor(currentTime.getTime() / MINUTE_MS);
   const snoozedUntil = new Date((currentMinute + SNOOZE_MINUTES) * MINUTE_MS).toISOString();
-  for (const {medicationId, date, time} of doseKeys) {
+  for (const {medicationId, scheduledDate, scheduledTime} of doseKeys) {
     await transaction.executeStatement(
       `INSERT OR REPLACE INTO intake_snoozes (medication_id, date, time, snoozed_until)
        VALUES (?, ?, ?, ?)`,
-      [medicationId, date, time, snoozedUntil],
+      [medicationId, scheduledDate, scheduledTime, snoozedUntil],
     );
   }
 };

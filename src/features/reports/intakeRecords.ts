@@ -23,18 +23,24 @@ export const listIntakeRecords = async (
   reader: SqlReader,
   {profile, period, clockReading}: ReportScope,
 ): Promise<IntakeRecord[]> => {
-  const medications = await listMedications(reader, profile.id);
+  const medications = await listMedications(reader, {profileId: profile.id}, clockReading);
   const namesById = Object.fromEntries(medications.map(({id, name}) => [id, name]));
   const history = await readIntakeHistory(reader, {profileId: profile.id, ...period}, clockReading);
-  const toRecord = (intake: Intake, state: IntakeRecord['state']): IntakeRecord => ({
+  const toRecord = (
+    intake: Intake,
+    medicationName: string,
+    state: IntakeRecord['state'],
+  ): IntakeRecord => ({
     ...intake,
     state,
-    medicationName: namesById[intake.medicationId],
+    medicationName,
     timestamp: toWallTimestamp(toWallClockTime(intake)),
   });
   return [
-    ...history.doses.map(dose => toRecord(dose, dose.log?.state ?? 'unrecorded')),
-    ...history.asNeededLogs.map(log => toRecord(log, 'asNeeded')),
+    ...history.doses.map(dose =>
+      toRecord(dose, dose.medication.name, dose.log?.state ?? 'unrecorded'),
+    ),
+    ...history.asNeededLogs.map(log => toRecord(log, namesById[log.medicationId], 'asNeeded')),
   ].sort((first, second) => first.timestamp - second.timestamp);
 };
 

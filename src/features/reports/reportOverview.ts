@@ -1,7 +1,12 @@
 import type {SqlReader} from '../../shared/database/database';
 import type {DateRange, LocalDate} from '../../shared/datetime/localDate';
+import type {ClockReading} from '../../shared/datetime/useCurrentTime';
+import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import {listSourcedMedications, type SourcedMedication} from '../medicationPlans/planRepository';
-import {getMedicationStatus} from '../medications/medication';
+import {listAsNeededLogs} from '../medications/intakes/asNeededIntakes';
+import {type DoseQuery, listDueDoses} from '../medications/intakes/dueDoses';
+import {getScopeCondition} from '../medications/medicationRepository';
+import {listFirstStartDates} from '../medications/timeline/timelineRepository';
 import {isDiarySection, type ReportSection} from './reportScope';
 
 export const MAX_PDF_ENTRY_COUNT = 10_000;
@@ -15,42 +20,57 @@ export type ReportOverview = {recordCounts: RecordCounts; earliestDate: LocalDat
 export const listCurrentMedications = async (
   reader: SqlReader,
   profileId: string,
-  today: LocalDate,
+  now: ZonedTime,
 ): Promise<SourcedMedication[]> =>
-  (await listSourcedMedications(reader, {profileId})).filter(
-    medication => getMedicationStatus(medication, today) !== 'ended',
-  );
+  (await listSourcedMedications(reader, {profileId}, now)).filter(({status}) => status !== 'ended');
+
+const countMedicationsWithIntakes = async (
+  reader: SqlReader,
+  query: DoseQuery,
+  now: ZonedTime,
+): Promise<number> => {
+  const intakes = [
+    ...(await listDueDoses(reader, query, now)),
+    ...(await listAsNeededLogs(reader, query)),
+  ];
+  return new Set(intakes.map(({medicationId}) => medicationId)).size;
+};
 
 export const readReportOverview = async (
   reader: SqlReader,
   profileId: string,
   {startDate, endDate}: DateRange,
-  today: LocalDate,
+  clockReading: ClockReading,
 ): Promise<ReportOverview> => {
+  const [firstCourseDate] = [
+    clockReading.today,
+    ...(await listFirstStartDates(reader, getScopeCondition({profileId}))),
+  ].sort();
   const dates = [startDate, endDate];
   const countRows = await reader.selectRows<{section: ReportSection; recordCount: number}>(
     `SELECT diary_type AS section, COUNT(*) AS recordCount FROM diary_entries
        WHERE profile_id = ? AND substr(recorded_at, 1, 10) BETWEEN ? AND ? GROUP BY diary_type
-     UNION ALL SELECT 'vaccinations', COUNT(*) FROM vaccinations WHERE profile_id = ?
-     UNION ALL SELECT 'intakes', COUNT(*) FROM medications WHERE profile_id = ? AND id IN (
-       SELECT medication_id FROM intake_schedules WHERE last_date >= ? AND first_date <= ?
-       UNION SELECT medication_id FROM intake_logs WHERE date BETWEEN ? AND ?
-       UNION SELECT medication_id FROM as_needed_logs WHERE date BETWEEN ? AND ?)`,
-    [profileId, ...dates, profileId, profileId, ...dates, ...dates, ...dates],
+     UNION ALL SELECT 'vaccinations', COUNT(*) FROM vaccinations WHERE profile_id = ?`,
+    [profileId, ...dates, profileId],
   );
   const [{earliestDate}] = await reader.selectRows<{earliestDate: LocalDate}>(
     `SELECT MIN(date) AS earliestDate FROM (
        SELECT ? AS date
        UNION ALL SELECT substr(MIN(recorded_at), 1, 10) FROM diary_entries WHERE profile_id = ?
        UNION ALL SELECT MIN(date) FROM (
-         SELECT medication_id, first_date AS date FROM intake_schedules
+         SELECT medication_id, date FROM intake_logs
          UNION ALL SELECT medication_id, date FROM as_needed_logs)
        WHERE medication_id IN (SELECT id FROM medications WHERE profile_id = ?))`,
-    [today, profileId, profileId],
+    [firstCourseDate, profileId, profileId],
   );
   const recordCounts = {
     ...Object.fromEntries(countRows.map(row => [row.section, row.recordCount])),
-    medications: (await listCurrentMedications(reader, profileId, today)).length,
+    medications: (await listCurrentMedications(reader, profileId, clockReading)).length,
+    intakes: await countMedicationsWithIntakes(
+      reader,
+      {profileId, startDate, endDate},
+      clockReading,
+    ),
   };
   return {recordCounts, earliestDate};
 };

@@ -1,22 +1,23 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
-import {isWeeklyRowTakenDaily} from '../../features/medicationPlans/planDosing';
+import {isWeeklyRow} from '../../features/medicationPlans/planDosing';
 import {getRowEdit} from '../../features/medicationPlans/rowEdit';
-import type {MedicationDraft} from '../../features/medications/form/medicationFormSchema';
-import {useMedicationForm} from '../../features/medications/form/useMedicationForm';
+import {MAX_NAME_LENGTH} from '../../features/medications/form/medicationFormSchema';
+import {useRegimenDraft} from '../../features/medications/regimen/useRegimenDraft';
+import {useWeeklyWarning} from '../../features/medications/regimen/useWeeklyWarning';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/buttons/Button';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
+import {TextField} from '../../shared/ui/fields/TextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 import {PlanWordingCard} from '../../widgets/medicationPlans/PlanWordingCard';
-import {FrequencyFields} from '../../widgets/medications/form/FrequencyFields';
-import {IntakeTimeFields} from '../../widgets/medications/form/IntakeTimeFields';
-import {NameAndDoseFields} from '../../widgets/medications/form/NameAndDoseFields';
-import {PeriodFields} from '../../widgets/medications/form/PeriodFields';
-import {ScheduleSummary} from '../../widgets/medications/form/ScheduleSummary';
+import {RegimenFields} from '../../widgets/medications/regimen/RegimenFields';
+import {RegimenSummary} from '../../widgets/medications/regimen/RegimenSummary';
 
 /** Names a row and chooses its schedule. The result returns to the review, and nothing is stored. */
 export const MedicationPlanRowScreen = ({
@@ -26,37 +27,60 @@ export const MedicationPlanRowScreen = ({
   const {t} = useTranslation('medicationPlans');
   const {row, rowIndex, medication, pageTexts, edits = {}} = route.params;
   const showToast = useShowToast();
-  const form = useMedicationForm(medication, {});
-  const {control, formState, handleSubmit, setError} = form;
-  const {releaseGuard} = useDiscardGuard(formState.isDirty);
+  const {t: tMedication} = useTranslation('medications');
+  const confirmFrequency = useWeeklyWarning();
+  const [nameText, setNameText] = useState(medication.name);
+  const [hasIntakeReminders, setHasIntakeReminders] = useState(medication.hasIntakeReminders);
+  const name = nameText.trim();
+  const draft = useRegimenDraft({
+    regimen: medication.regimen,
+    storedStartDate: medication.regimen.startDate,
+  });
+  const {releaseGuard} = useDiscardGuard(draft.isDirty || name !== medication.name);
 
-  const applyDraft = (draft: MedicationDraft): void => {
-    if (isWeeklyRowTakenDaily(row, draft.frequency)) {
-      setError('frequencyKind', {message: t('row.weeklyError')});
-      return showToast(t('row.weeklyToast'), 'danger');
+  const applyDraft = async (): Promise<void> => {
+    const regimen = draft.validateRegimen();
+    if (!regimen || !name) {
+      return showToast(t('row.invalid'), 'warning');
     }
-    const edit = {...edits[rowIndex], ...getRowEdit(medication, draft)};
-    releaseGuard();
-    navigation.popTo('MedicationPlanReview', {pageTexts, edits: {...edits, [rowIndex]: edit}});
+    if (await confirmFrequency({...medication, name, regimen}, isWeeklyRow(row))) {
+      const edit = {
+        ...edits[rowIndex],
+        ...getRowEdit(medication, {name, regimen, hasIntakeReminders}),
+      };
+      releaseGuard();
+      navigation.popTo('MedicationPlanReview', {pageTexts, edits: {...edits, [rowIndex]: edit}});
+    }
   };
-  const submitForm = handleSubmit(applyDraft, () => showToast(t('row.invalid'), 'warning'));
 
   return (
     <ScrollScreen
       title={t('row.title')}
       footer={
         <>
-          <ScheduleSummary control={control} />
-          <Button title={t('row.apply')} onPress={() => submitForm()} />
+          <RegimenSummary draft={draft} />
+          <Button title={t('row.apply')} onPress={applyDraft} />
         </>
       }>
       <PlanWordingCard row={row} />
       <Card>
-        <NameAndDoseFields form={form} />
+        <TextField
+          label={tMedication('fields.name')}
+          error={name ? undefined : tMedication('errors.name')}
+          maxLength={MAX_NAME_LENGTH}
+          autoCorrect={false}
+          value={nameText}
+          onChangeText={setNameText}
+        />
       </Card>
-      <FrequencyFields control={control} />
-      <IntakeTimeFields form={form} />
-      <PeriodFields control={control} />
+      <RegimenFields draft={draft} />
+      <RowGroup>
+        <SwitchRow
+          title={tMedication('form.intakeReminder')}
+          isOn={hasIntakeReminders}
+          onChange={setHasIntakeReminders}
+        />
+      </RowGroup>
     </ScrollScreen>
   );
 };

@@ -1,12 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {useListedPlanRow} from '../../features/medicationPlans/useListedPlanRow';
+import {getLatestRegimen} from '../../features/medications/medicationState';
+import {hasSchedule} from '../../features/medications/regimen/regimen';
 import {
   type MedicationOverview,
   useMedicationOverviews,
@@ -14,20 +15,19 @@ import {
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {SPACING} from '../../shared/theme/metrics';
-import {AppText} from '../../shared/ui/AppText';
-import {Button} from '../../shared/ui/buttons/Button';
 import {IconButton} from '../../shared/ui/buttons/IconButton';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
-import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {PlanWordingCard} from '../../widgets/medicationPlans/PlanWordingCard';
+import {CourseFigures} from '../../widgets/medications/CourseFigures';
 import {IntakeHistorySection} from '../../widgets/medications/IntakeHistorySection';
 import {MedicationFacts} from '../../widgets/medications/MedicationFacts';
 import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
 import {MedicationStatusActions} from '../../widgets/medications/MedicationStatusActions';
-import {StockFigures} from '../../widgets/medications/StockFigures';
+import {StockSection} from '../../widgets/medications/stock/StockSection';
+import {TimelineEventSection} from '../../widgets/medications/TimelineEventSection';
 
 export const MedicationDetailScreen = ({
   navigation,
@@ -56,7 +56,7 @@ export const MedicationDetailScreen = ({
       <>
         <Card style={styles.summary}>
           <MedicationHeading medication={medication} />
-          {medication.frequency === null && (
+          {!hasSchedule(getLatestRegimen(medication)) && (
             <Banner
               tone="warning"
               icon={CalendarClock}
@@ -65,26 +65,16 @@ export const MedicationDetailScreen = ({
               action={{title: t('detail.chooseSchedule'), onPress: openForm}}
             />
           )}
-          <MedicationStatusActions overview={overview} />
+          <CourseFigures medication={medication} />
+          <MedicationStatusActions medication={medication} />
         </Card>
         <MedicationFacts
           medication={medication}
           onOpenProduct={productId => navigation.navigate('ProductDetail', {productId})}
         />
         {planRow && <PlanWordingCard row={planRow} />}
-        <SectionHeading title={t('stock.title')} />
-        <Card>
-          {medication.stockCount === null && (
-            <AppText color="textSecondary">{t('stock.untracked')}</AppText>
-          )}
-          <StockFigures overview={overview} />
-          <Button
-            title={t(medication.stockCount === null ? 'stock.track' : 'stock.restock')}
-            icon={PackagePlus}
-            variant="tinted"
-            onPress={openRefill}
-          />
-        </Card>
+        <StockSection overview={overview} onOpenRefill={openRefill} />
+        <TimelineEventSection medication={medication} />
         <IntakeHistorySection
           medicationId={medicationId}
           onSelectDate={date => navigation.navigate('Today', {date, scope})}

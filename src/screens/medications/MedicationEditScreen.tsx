@@ -5,7 +5,7 @@ import {useMedication} from '../../features/medications/medicationHooks';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Screen} from '../../shared/ui/layout/Screen';
-import {MedicationEditor} from './MedicationEditor';
+import {MedicationEditor} from '../../widgets/medications/form/MedicationEditor';
 
 export const MedicationEditScreen = ({
   navigation,
@@ -28,6 +28,7 @@ export const MedicationEditScreen = ({
       initialMedication={query.data ?? null}
       params={route.params}
       onSearch={() => navigation.navigate('ProductPicker')}
+      onEditRegimen={params => navigation.navigate('RegimenEdit', params)}
       onScan={() => navigation.navigate('Scanner', {purpose: 'medication'})}
     />
   );

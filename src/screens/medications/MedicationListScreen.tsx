@@ -2,7 +2,8 @@ import Pill from 'lucide-react-native/icons/pill';
 import {Fragment, type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {hasReminder, type MedicationStatus} from '../../features/medications/medication';
+import {type MedicationStatus} from '../../features/medications/medication';
+import {hasReminder, toMedicationInput} from '../../features/medications/medicationState';
 import {
   type MedicationOverview,
   useMedicationOverviews,
@@ -62,7 +63,8 @@ export const MedicationListScreen = ({
       headerActions={<ProfileSwitcher />}
       addAction={query.data?.length ? {label: t('list.add'), onPress: openSheet} : undefined}>
       {query.data?.some(
-        ({medication, status}) => status === 'active' && hasReminder(medication),
+        ({medication}) =>
+          medication.status === 'active' && hasReminder(toMedicationInput(medication)),
       ) && <ReminderPermissionBanner />}
       <QueryContent query={query}>
         {overviews =>
@@ -77,7 +79,7 @@ export const MedicationListScreen = ({
             STATUS_ORDER.map(status =>
               renderSection(
                 status,
-                overviews.filter(overview => overview.status === status),
+                overviews.filter(({medication}) => medication.status === status),
               ),
             )
           )

@@ -9,7 +9,7 @@ import {z} from 'zod';
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {DOSE_LIMITS, parseAmountInput} from '../../features/medications/amountInput';
 import {formatQuantity, formatUnit} from '../../features/medications/doseFormat';
-import {useRestockMedication} from '../../features/medications/medicationHooks';
+import {useRestockMedication} from '../../features/medications/stock/stockHooks';
 import {
   type MedicationOverview,
   useMedicationOverviews,
@@ -26,19 +26,20 @@ import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
-import {RefillPharmacyCard} from '../../widgets/medications/RefillPharmacyCard';
-import {StockFigures} from '../../widgets/medications/StockFigures';
+import {RefillPharmacyCard} from '../../widgets/medications/stock/RefillPharmacyCard';
+import {StockFigures} from '../../widgets/medications/stock/StockFigures';
 
 const COMMON_PACK_SIZES = ['20', '30', '50', '100'];
 
 export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): ReactElement => {
-  const {t} = useTranslation('medications');
+  const {t} = useTranslation('stock');
+  const {t: tMedication} = useTranslation('medications');
   const {medicationId} = route.params;
   const query = useMedicationOverviews({medicationId});
   const amountSchema = z
     .string()
     .transform(text => parseAmountInput(text, DOSE_LIMITS))
-    .pipe(z.number(t('errors.amount')));
+    .pipe(z.number(tMedication('errors.amount')));
   const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(z.object({amount: amountSchema})),
     defaultValues: {amount: ''},
@@ -50,9 +51,9 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
   const {isBusy} = restock;
 
   const renderContent = (overview: MedicationOverview): ReactElement => {
-    const {stockCount, doseUnit: unit} = overview.medication;
+    const {stockCount, stockUnit: unit} = overview.medication;
     const addedAmount = parseAmountInput(amountField.value, DOSE_LIMITS) ?? 0;
-    const quantity = formatQuantity({amount: (stockCount ?? 0) + addedAmount, unit}, t);
+    const quantity = formatQuantity({amount: (stockCount ?? 0) + addedAmount, unit}, tMedication);
     return (
       <>
         <Card>
@@ -65,7 +66,7 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
             control={control}
             name="amount"
             label={t('refill.amount')}
-            unit={formatUnit(unit, 2, t)}
+            unit={formatUnit(unit, 2, tMedication)}
             hint={addedAmount > 0 && !isBusy ? t('refill.newStock', {quantity}) : undefined}
             keyboardType="decimal-pad"
           />
@@ -75,7 +76,7 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
                 key={size}
                 role="radio"
                 title={size}
-                label={formatQuantity({amount: Number(size), unit}, t)}
+                label={formatQuantity({amount: Number(size), unit}, tMedication)}
                 isChecked={amountField.value === size}
                 style={styles.chip}
                 onPress={() => amountField.onChange(size)}

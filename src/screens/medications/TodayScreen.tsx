@@ -29,7 +29,7 @@ import {TimeZoneNotice} from '../../widgets/reminders/TimeZoneNotice';
 
 export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): ReactElement => {
   const {t} = useTranslation('today');
-  const {currentTime, today} = useCurrentTime();
+  const {currentTime, timeZone, today} = useCurrentTime();
   const profiles = useProfiles();
   const activeProfile = useActiveProfile();
   const {date: pinnedDate, scope = 'profile'} = route.params ?? {};
@@ -38,7 +38,7 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
   const profileId = showsFamily ? undefined : activeProfile.id;
   const profileNames = Object.fromEntries(profiles.map(({id, name}) => [id, name]));
 
-  const query = useDailyOverview({date, profileId, currentTime});
+  const query = useDailyOverview({date, profileId, currentTime, timeZone});
   const markDoses = useMarkDoses();
   const setUpReminders = useReminderSetup();
   const reminderChange = useSetIntakeReminder();

@@ -33,3 +33,7 @@ export const getIsoWeekday = (date: LocalDate): number => new Date(date).getUTCD
 
 export const getMinuteOfDay = (time: LocalTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** The inverse of `getMinuteOfDay`. It wraps around at midnight. */
+export const toLocalTime = (minuteOfDay: number): LocalTime =>
+  new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);

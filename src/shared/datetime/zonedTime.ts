@@ -5,6 +5,9 @@ import {DAY_MS, type LocalDate, type LocalTime, MINUTE_MS} from './localDate';
 
 export type LocalDateTime = {date: LocalDate; time: LocalTime};
 
+/** The current instant and the phone's zone. */
+export type ZonedTime = {currentTime: Date; timeZone: string};
+
 /** Both return minutes west of UTC: `utcOffset` for an instant, `parse` for a wall-clock time. */
 type Zone = Pick<moment.MomentZone, 'utcOffset' | 'parse'>;
 
@@ -49,6 +52,11 @@ export const toInstant = ({date, time}: LocalDateTime, timeZone: string): Date =
   const offset = isNearClockChange ? zone.parse(wallTimestamp) : previousDayOffset;
   return new Date(wallTimestamp + offset * MINUTE_MS);
 };
+
+export const readZonedTime = (clock: Clock): ZonedTime => ({
+  currentTime: clock.getCurrentTime(),
+  timeZone: clock.getTimeZone(),
+});
 
 export const getCurrentLocalDateTime = (clock: Clock): LocalDateTime =>
   toLocalDateTime(clock.getCurrentTime(), clock.getTimeZone());

@@ -6,7 +6,6 @@ import type {DueDose} from '../../features/medications/intakes/dueDoses';
 import {formatDuration} from '../../features/medications/today/durationFormat';
 import {HOUR_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
-import {toInstant} from '../../shared/datetime/zonedTime';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
@@ -23,15 +22,15 @@ export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactEleme
   const {t} = useTranslation('health', {keyPrefix: 'nextDose'});
   const {t: translateToday} = useTranslation('today');
   const {colors} = useTheme();
-  const {currentTime, timeZone} = useCurrentTime();
+  const {currentTime} = useCurrentTime();
   const unmarkedDoses = doses.filter(dose => !dose.log);
   const nextDose = unmarkedDoses.find(
-    dose => toInstant(dose, timeZone).getTime() + DUE_PERIOD_MS > currentTime.getTime(),
+    dose => dose.dueAt.getTime() + DUE_PERIOD_MS > currentTime.getTime(),
   );
   if (!nextDose) {
     return null;
   }
-  const duration = formatDuration(currentTime, toInstant(nextDose, timeZone), translateToday);
+  const duration = formatDuration(currentTime, nextDose.dueAt, translateToday);
   const countdown = duration ? t('countdown', {duration}) : t('dueNow');
   const names = unmarkedDoses
     .filter(({date, time}) => date === nextDose.date && time === nextDose.time)

@@ -6,7 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {RowReview} from '../../features/medicationPlans/rowReview';
-import {formatPeriod, formatScheduleSummary} from '../../features/medications/scheduleFormat';
+import {getLatestRegimen} from '../../features/medications/medicationState';
+import {getLastDate} from '../../features/medications/regimen/regimen';
+import {formatPeriod, formatRegimen} from '../../features/medications/regimen/regimenFormat';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
@@ -22,13 +24,13 @@ export const RowSchedule = ({review, rowNumber, onPress}: RowScheduleProps): Rea
   const {t: tMedication} = useTranslation('medications');
   const {colors} = useTheme();
   const {medication, stored, change, unscheduledReason} = review;
-  const summary = formatScheduleSummary(medication, tMedication);
+  const summary = formatRegimen(medication.regimen, tMedication);
   const storedSummary =
-    stored && change === 'changed' ? formatScheduleSummary(stored, tMedication) : summary;
+    stored && change === 'changed' ? formatRegimen(getLatestRegimen(stored), tMedication) : summary;
   const title = unscheduledReason ? tMedication('detail.chooseSchedule') : summary;
   const details = [
     unscheduledReason && t(`unscheduled.${unscheduledReason}`),
-    medication.endDate && formatPeriod(medication, tMedication),
+    getLastDate(medication.regimen) && formatPeriod(medication.regimen, tMedication),
     storedSummary !== summary && t('row.before', {text: storedSummary}),
   ].filter(Boolean);
   const color = unscheduledReason ? 'warning' : 'accent';

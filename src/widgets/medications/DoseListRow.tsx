@@ -7,7 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {formatDose} from '../../features/medications/doseFormat';
-import type {TimedDose} from '../../features/medications/regimenChange';
+import type {Dose} from '../../features/medications/medication';
+import type {LocalTime} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
@@ -18,15 +19,14 @@ const STATE_STYLES = {
   taken: {icon: Check, color: 'success'},
   skipped: {icon: X, color: 'textSecondary'},
   unrecorded: {icon: CircleDashed, color: 'accent'},
-  due: {icon: CircleDashed, color: 'accent'},
 } as const;
 
-export type DoseLine = TimedDose & {state: keyof typeof STATE_STYLES};
+export type DoseLine = Dose & {time: LocalTime; state: keyof typeof STATE_STYLES};
 
-type DoseListRowProps = {title: string; lines: DoseLine[]; emptyText?: string; onPress: () => void};
+type DoseListRowProps = {title: string; lines: DoseLine[]; onPress: () => void};
 
 /** One day's doses with their states, as a single control. */
-export const DoseListRow = ({title, lines, emptyText, onPress}: DoseListRowProps): ReactElement => {
+export const DoseListRow = ({title, lines, onPress}: DoseListRowProps): ReactElement => {
   const {t} = useTranslation('medications');
   const entries = [...lines]
     .sort((first, second) => first.time.localeCompare(second.time))
@@ -38,15 +38,11 @@ export const DoseListRow = ({title, lines, emptyText, onPress}: DoseListRowProps
   const spokenText = entries.map(entry => `${entry.doseText}: ${entry.stateText}`).join(', ');
 
   return (
-    <Touchable
-      aria-label={`${title}, ${spokenText || emptyText}`}
-      onPress={onPress}
-      style={styles.row}>
+    <Touchable aria-label={`${title}, ${spokenText}`} onPress={onPress} style={styles.row}>
       <View style={styles.heading}>
         <AppText variant="rowTitle">{title}</AppText>
         <Icon icon={ChevronRight} color="iconDecorative" size={20} />
       </View>
-      {entries.length === 0 && <AppText color="textSecondary">{emptyText}</AppText>}
       {entries.map(({doseText, stateText, icon, color}, index) => (
         <WrapRow key={index} style={styles.line}>
           <AppText color="textSecondary">{doseText}</AppText>

@@ -4,17 +4,19 @@ import {Image} from 'react-native';
 import type {Medication} from '../../features/medications/medication';
 import {getPhotoPath} from '../../features/medications/medicationPhotos';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
-import {Avatar} from '../../shared/ui/Avatar';
+import {FormAvatar} from '../products/FormAvatar';
 
 type MedicationAvatarProps = {
-  medication: Pick<Medication, 'id' | 'name' | 'photoUri'>;
+  medication: Pick<Medication, 'formCategory' | 'stockUnit' | 'photoUri'>;
   size?: number;
 };
 
 export const MedicationAvatar = ({medication, size = 48}: MedicationAvatarProps): ReactElement => {
   const {fileStorage} = useDependencies();
   if (medication.photoUri === null) {
-    return <Avatar name={medication.name} recordId={medication.id} size={size} />;
+    return (
+      <FormAvatar category={medication.formCategory} doseUnit={medication.stockUnit} size={size} />
+    );
   }
   return (
     <Image

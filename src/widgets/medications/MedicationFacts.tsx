@@ -5,16 +5,20 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Medication} from '../../features/medications/medication';
 import {getPhotoPath} from '../../features/medications/medicationPhotos';
+import {findPhaseSpan} from '../../features/medications/regimen/regimen';
 import {
-  formatDosage,
-  formatFrequency,
+  describePhaseSpan,
   formatPeriod,
-} from '../../features/medications/scheduleFormat';
+  formatPhaseAt,
+} from '../../features/medications/regimen/regimenFormat';
+import {formatEffectiveTime} from '../../features/medications/timeline/timeFormat';
+import {listUpcomingSteps} from '../../features/medications/timeline/upcomingSteps';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
+import {HomeTimeRow} from './HomeTimeRow';
 import {MedicationPhoto} from './MedicationPhoto';
 
 type MedicationFactsProps = {medication: Medication; onOpenProduct: (productId: string) => void};
@@ -25,20 +29,40 @@ export const MedicationFacts = ({
 }: MedicationFactsProps): ReactElement => {
   const {t} = useTranslation('medications');
   const {fileStorage} = useDependencies();
-  const {frequency, intakeTimes, intakeAdvice, notes, photoUri, productId} = medication;
-  const dosageLines =
-    intakeTimes.length === 0
-      ? [formatDosage(medication, t)]
-      : intakeTimes.map(intakeTime => formatDosage({...medication, intakeTimes: [intakeTime]}, t));
+  const {currentRegimen, substances, reason, intakeAdvice, notes, photoUri, productId} = medication;
+  const span = findPhaseSpan(currentRegimen, medication.timelineTime);
+  const text = span && describePhaseSpan(span, currentRegimen, t);
+  const steps = medication.status === 'ended' ? [] : listUpcomingSteps(medication);
   return (
     <RowGroup>
-      {frequency !== null && (
+      {text && (
         <RowLayout
           caption={t('detail.schedule')}
-          title={[formatFrequency(frequency, t), ...dosageLines].join('\n')}
-          subtitle={formatPeriod(medication, t)}
+          title={[text.frequency, ...text.dosageLines].join('\n')}
+          subtitle={formatPeriod(currentRegimen, t)}
         />
       )}
+      {steps.map(({startsAt, regimen}) => (
+        <RowLayout
+          key={startsAt}
+          caption={t('detail.plannedFrom', {start: formatEffectiveTime(startsAt, t)})}
+          title={formatPhaseAt(regimen, startsAt, t)}
+        />
+      ))}
+      {currentRegimen.timeZone !== null && (
+        <HomeTimeRow
+          medication={medication}
+          title={t('homeTime.title')}
+          homeZone={currentRegimen.timeZone}
+        />
+      )}
+      {substances.length > 0 && (
+        <RowLayout
+          caption={t('detail.substances', {count: substances.length})}
+          title={substances.join(', ')}
+        />
+      )}
+      {reason !== null && <RowLayout caption={t('fields.reason')} title={reason} />}
       {intakeAdvice !== null && (
         <RowLayout caption={t('fields.intakeAdvice')} title={intakeAdvice} />
       )}

@@ -5,11 +5,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {formatScheduleSummary} from '../../features/medications/scheduleFormat';
+import {getCourseProgress} from '../../features/medications/regimen/courseProgress';
+import {hasSchedule} from '../../features/medications/regimen/regimen';
+import {formatPhaseAt} from '../../features/medications/regimen/regimenFormat';
 import {isStockLow} from '../../features/medications/stock/stock';
 import {formatStock} from '../../features/medications/stock/stockFormat';
+import {
+  formatUpcomingStep,
+  listUpcomingSteps,
+} from '../../features/medications/timeline/upcomingSteps';
 import type {MedicationOverview} from '../../features/medications/useMedicationOverviews';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
@@ -22,22 +29,35 @@ type MedicationRowProps = MedicationOverview & {onPress: () => void};
 
 export const MedicationRow = ({
   medication,
-  status,
   runOutDate,
   onPress,
 }: MedicationRowProps): ReactElement => {
-  const {t} = useTranslation('medications');
+  const {t, i18n} = useTranslation('medications');
   const {today} = useCurrentTime();
-  const summary = formatScheduleSummary(medication, t);
-  const isActive = status === 'active';
-  const stockText = isActive ? formatStock(medication, runOutDate, today, t) : null;
+  const summary = formatPhaseAt(medication.currentRegimen, medication.timelineTime, t);
+  const isActive = medication.status === 'active';
+  const stockText = isActive ? formatStock(medication, runOutDate, today, i18n) : null;
+  const nextStep = isActive ? listUpcomingSteps(medication).at(0) : undefined;
+  const nextStepText = nextStep && formatUpcomingStep(nextStep, t);
+  const progress =
+    isActive && getCourseProgress(medication.currentRegimen, medication.timelineTime);
+  const progressText =
+    progress && `${t(`detail.progress.${progress.part}`)}: ${t('detail.dayOfCourse', progress)}`;
   const isLow = isActive && isStockLow(medication);
 
   return (
     <Touchable
-      aria-label={[medication.name, summary, isLow && t('stock.low'), stockText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinTexts(
+        [
+          medication.name,
+          summary,
+          nextStepText,
+          progressText,
+          isLow && i18n.t('low', {ns: 'stock'}),
+          stockText,
+        ],
+        ', ',
+      )}
       onPress={onPress}
       style={styles.row}>
       <Decoration>
@@ -45,13 +65,19 @@ export const MedicationRow = ({
       </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{medication.name}</AppText>
-        {isActive && medication.frequency === null ? (
+        {isActive && !hasSchedule(medication.currentRegimen) ? (
           <Badge text={summary} icon={CalendarClock} color="warning" fill="warningTint" />
         ) : (
           <AppText variant="metadata" color="textSecondary">
             {summary}
           </AppText>
         )}
+        {nextStepText && (
+          <AppText variant="metadata" color="accent">
+            {nextStepText}
+          </AppText>
+        )}
+        {progressText && <Badge text={progressText} />}
         {stockText !== null && (
           <View style={styles.stock}>
             <Icon

@@ -1,7 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {listMedications} from '../../../src/features/medications/medicationRepository';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
+import {listStoredMedications} from '../../support/medicationBuilders';
 import {
   buildPlanXml,
   buildRow,
@@ -67,7 +67,7 @@ it("shows every row and note in the plan's wording before anything is saved", as
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  expect(await listMedications(services.database)).toEqual([]);
+  expect(await listStoredMedications(services)).toEqual([]);
   expect(findAccessibilityViolations()).toEqual([]);
 });
 
@@ -115,13 +115,14 @@ it('saves a row under a typed name while offline', async () => {
   expect(await findButton('Blutdrucktablette, Every day: 1 Stück at 08:00')).toBeOnTheScreen();
 });
 
-it('refuses a daily schedule for a weekly row and accepts a weekday', async () => {
+it('warns of a daily schedule for a weekly row and accepts a weekday', async () => {
   await openReview({sections: WEEKLY_SECTIONS});
   await pressButton(/^Edit row 1/);
 
   await pressControl('radio', 'Every day');
   await pressButton('Apply');
-  expect(await screen.findByText('The plan says weekly. Choose the weekday.')).toBeOnTheScreen();
+  expect(await screen.findByText('Really more than once a week?')).toBeOnTheScreen();
+  await pressButton('Cancel');
   expect(findAccessibilityViolations()).toEqual([]);
   await pressControl('radio', 'Chosen weekdays');
   await pressControl('checkbox', 'Friday');
@@ -137,10 +138,12 @@ it('warns when a saved weekly row is edited to daily', async () => {
   await pressButton(/^Rheumarex/);
   await pressButton('Choose a schedule');
 
+  await pressButton(/^Schedule, /);
   await pressControl('radio', 'Every day');
+  await pressButton('Apply');
   await pressButton('Save');
 
-  expect(await screen.findByText('Really every day?')).toBeOnTheScreen();
+  expect(await screen.findByText('Really more than once a week?')).toBeOnTheScreen();
 });
 
 it("selects the patient's profile and warns when another is chosen", async () => {
@@ -165,7 +168,7 @@ it('asks before a running schedule stops', async () => {
   await pressButton('Save');
 
   await waitFor(async () =>
-    expect(await listMedications(services.database)).toMatchObject([{frequency: null}]),
+    expect(await listStoredMedications(services)).toMatchObject([{frequency: null}]),
   );
 });
 

@@ -1,9 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
-import {listMedications} from '../../../src/features/medications/medicationRepository';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
-import {markDose} from '../../support/medicationBuilders';
+import {listStoredDoses, listStoredMedications, markDose} from '../../support/medicationBuilders';
 import {buildProduct} from '../../support/productBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
@@ -24,22 +22,33 @@ const openStoredForm = async (overrides = {}, options = {}) => {
   return app;
 };
 
+const openRegimenScreen = () => pressButton(/^Schedule, /);
+
+const chooseAsNeeded = async () => {
+  await openRegimenScreen();
+  await pressControl('radio', 'As needed');
+  await pressButton('Apply');
+};
+
 const waitUntilFormCloses = () =>
   waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
 
 const saveForm = async ({services}) => {
   await pressButton('Save');
   await waitUntilFormCloses();
-  return listMedications(services.database);
+  return listStoredMedications(services);
 };
 
 it('saves a dose per intake time with stock and a refill reminder for the chosen person', async () => {
   const app = await openNewForm({profiles: [ANNA, BEN]});
   await pressButton('For Anna, change person');
   await pressControl('radio', 'Ben');
+  await openRegimenScreen();
   await pressControl('radio', 'Every day');
   await pressButton('Add a time');
   await typeText('Dose 2', '1/2');
+  expect(findAccessibilityViolations()).toEqual([]);
+  await pressButton('Apply');
   await typeText('Current stock (tablets)', '10');
   await pressControl('switch', 'Repurchase reminder');
   await typeText('Remind at a stock of (tablets)', '8');
@@ -64,13 +73,14 @@ it('preselects no frequency and refuses to save without one', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Choose how often it is taken.')).toBeOnTheScreen();
-  expect(screen.getByText('Please check: How often')).toBeOnTheScreen();
-  expect(await listMedications(services.database)).toEqual([]);
+  expect(screen.getByText('Please check: Schedule')).toBeOnTheScreen();
+  expect(await listStoredMedications(services)).toEqual([]);
 });
 
 it('restates a weekly schedule before saving', async () => {
   await openNewForm();
 
+  await openRegimenScreen();
   await pressControl('radio', 'Chosen weekdays');
   await pressControl('checkbox', 'Friday');
 
@@ -83,8 +93,9 @@ it('restates a weekly schedule before saving', async () => {
 
 it('marks a repeated intake time until one of the two is removed', async () => {
   await openStoredForm({times: ['08:00', '20:00']});
+  await openRegimenScreen();
   await pickDateTime('Time 2', '08:00');
-  await pressButton('Save');
+  await pressButton('Apply');
   await screen.findByText('This time is already listed.');
 
   await pressButton('Remove time 1');
@@ -97,10 +108,11 @@ it('asks for the notification permission with the first reminder', async () => {
     settings: [],
     deviceState: {notificationPermission: 'undetermined'},
   });
-  await pressControl('radio', 'Every day');
+  await pressControl('radio', '1-0-0');
 
   await pressButton('Save');
   await pressButton('Keep private');
+  await waitUntilFormCloses();
 
   expect(await screen.findByText('Every day: 1 tablet at 08:00')).toBeOnTheScreen();
   expect(device.getState().notificationPermission).toBe('granted');
@@ -110,7 +122,7 @@ it('keeps the input and the photo after a failed save, and saves on retry', asyn
   const app = await openNewForm({
     deviceState: {pickedFile: {name: 'pack.jpg', content: Uint8Array.of(1)}},
   });
-  await pressControl('radio', 'As needed');
+  await chooseAsNeeded();
   await pressButton('Choose a photo');
   await screen.findByLabelText('Photo of the medication');
   app.sqlFaults.failWriteAfter();
@@ -140,7 +152,7 @@ it('fills the open form from a scanned pack and keeps the typed notes', async ()
   });
   const app = await openNewForm({routes: {'/products/by-barcode/12345678': [product]}});
   await typeText('Notes', 'In the fridge');
-  await pressControl('radio', 'As needed');
+  await chooseAsNeeded();
 
   await pressButton('Scan the pack');
   fireEvent(await screen.findByTestId('scanner'), 'scan', '-12345678');
@@ -160,16 +172,21 @@ it('fills the open form from a scanned pack and keeps the typed notes', async ()
 it("shows today's doses under each start before it adds a second one", async () => {
   const {services} = await openStoredForm();
   await markDose(services);
+  await openRegimenScreen();
   await pickDateTime('Time 1', '18:00');
+  await pressButton('Apply');
   await pressButton('Save');
-  await screen.findByLabelText('From tomorrow, 08:00 · 1 tablet: Taken');
+  await screen.findByLabelText(
+    /^From 12 Jan 2027, Mon 11 Jan, 08:00 · 1 tablet · Taken\sTue 12 Jan, 18:00/,
+  );
 
-  await pressButton('From today, 08:00 · 1 tablet: Taken, 18:00 · 1 tablet: Due');
+  await pressButton(/^From now, Mon 11 Jan, 08:00 · 1 tablet · Taken\sMon 11 Jan, 18:00/);
   await waitUntilFormCloses();
 
-  expect(
-    await listDueDoses(services.database, {startDate: '2027-01-11', endDate: '2027-01-11'}),
-  ).toMatchObject([{time: '08:00'}, {time: '18:00'}]);
+  expect(await listStoredDoses(services, '2027-01-11')).toMatchObject([
+    {time: '08:00'},
+    {time: '18:00'},
+  ]);
 });
 
 it('turns the reminder off and keeps a deduction made while the form is open', async () => {

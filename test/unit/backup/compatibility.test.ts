@@ -22,8 +22,8 @@ const LATER_MIGRATIONS = [
     "INSERT INTO households VALUES ('home')",
     'ALTER TABLE profiles ADD COLUMN household_id TEXT REFERENCES households (id)',
     "UPDATE profiles SET household_id = 'home'",
-    'UPDATE medications SET dose_thousandths = dose_thousandths * 10',
-    'ALTER TABLE intake_times RENAME TO dose_times',
+    'UPDATE medications SET stock_thousandths = stock_thousandths * 10',
+    'ALTER TABLE regimen_versions RENAME TO regimens',
   ],
 ];
 

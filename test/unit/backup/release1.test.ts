@@ -17,6 +17,7 @@ import {listSnoozes} from '../../../src/features/reminders/snoozeRepository';
 import {readVaccinationRecords} from '../../../src/features/vaccinations/vaccinationRepository';
 import RECORDS from '../../fixtures/release1/records.json';
 import {readPhoneState, restoreFile} from '../../support/backupPhones';
+import {toRegimenShorthand} from '../../support/medicationBuilders';
 import {createTestServices} from '../../support/testServices';
 
 const readFixture = name => new Uint8Array(readFileSync(`test/fixtures/release1/${name}`));
@@ -45,6 +46,24 @@ const readById = async (records, readValue) =>
 const describeDose = ({date, time, amount, unit, log, reminderOn}) =>
   `${date} ${time} ${amount} ${unit} ${log?.state ?? (reminderOn ? 'reminded' : 'silent')}`;
 
+/** The release read `status` as the user had set it, whatever the end date. */
+const toReleasedMedication = medication => {
+  const status = medication.timeline.pauses.at(-1)?.kind ?? 'active';
+  const fields = {...medication, ...toRegimenShorthand(medication), status};
+  const names = [...Object.keys(RECORDS.medications[0]), 'source'];
+  return Object.fromEntries(names.map(name => [name, fields[name]]));
+};
+
+/** Beside intake times, which have their own amounts, `doseAmount` affected no dose. */
+const omitUnusedDoseAmount = medication =>
+  medication.intakeTimes.length > 0 ? {...medication, doseAmount: undefined} : medication;
+
+const toReleasedSnooze = snooze => ({
+  ...snooze,
+  date: snooze.scheduledDate,
+  time: snooze.scheduledTime,
+});
+
 describe.each([
   ['database', openReleasedDatabase],
   ['backup file', restoreReleasedBackup],
@@ -60,7 +79,9 @@ describe.each([
 
   it('has the same past and future doses', async () => {
     const doses = await readById(medications, async medicationId =>
-      (await listDueDoses(database, {...range, medicationId})).map(describeDose),
+      (await listDueDoses(database, {...range, medicationId}, phone.device.getState())).map(
+        describeDose,
+      ),
     );
 
     expect(doses).toEqual(RECORDS.doses);
@@ -75,7 +96,9 @@ describe.each([
   });
 
   it('has the same medications, stock and plan rows', async () => {
-    expect(await listSourcedMedications(database, {})).toEqual(medications);
+    const stored = await listSourcedMedications(database, {}, phone.device.getState());
+
+    expect(stored.map(toReleasedMedication)).toEqual(medications.map(omitUnusedDoseAmount));
   });
 
   it('has the same diary entries', async () => {
@@ -92,7 +115,7 @@ describe.each([
     ['profiles', () => listProfiles(database)],
     ['settings', () => readStoredSettings(database)],
     ['asNeededLogs', () => listAsNeededLogs(database, range)],
-    ['snoozes', () => listSnoozes(database, new Date(0))],
+    ['snoozes', async () => (await listSnoozes(database, new Date(0))).map(toReleasedSnooze)],
     ['plans', () => readById(profiles, id => findSavedPlan(database, id))],
     ['vaccinations', () => readById(profiles, id => readVaccinationRecords(database, id))],
     ['glucoseUnits', () => readById(profiles, id => readGlucoseUnit(database, id))],

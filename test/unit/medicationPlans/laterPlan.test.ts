@@ -1,5 +1,5 @@
 import {endMedication, pauseMedication} from '../../../src/features/medications/medicationActions';
-import {markDose} from '../../support/medicationBuilders';
+import {buildRegimen, markDose} from '../../support/medicationBuilders';
 import {buildRow, buildSection, METHOTREXATE} from '../../support/planBuilders';
 import {expectAtomicAction, readAllTables} from '../../support/sqlFaults';
 import {FREE_TEXT_ROW, setUpPlanFixture, TODAY} from './planFixture';
@@ -34,12 +34,12 @@ describe('a later plan', () => {
     expect(await readAllTables(app.services.database)).toEqual(expectedTables);
   });
 
-  it("removes a daily schedule at once, today's too, when the row turns weekly", async () => {
+  it("removes a daily schedule at once, tonight's dose too, when the row turns weekly", async () => {
     await saveRow({v: 1});
 
     await saveRow({wo: 5});
 
-    expect(await describeDoses('2027-01-18')).toEqual(['15 08:00 1']);
+    expect(await describeDoses('2027-01-18')).toEqual(['11 08:00 1', '15 08:00 1']);
   });
 
   it('removes a daily schedule at once when the row turns to free text', async () => {
@@ -47,7 +47,7 @@ describe('a later plan', () => {
 
     await savePlan({rows: [FREE_TEXT_ROW]});
 
-    expect(await describeDoses('2027-01-18')).toEqual([]);
+    expect(await describeDoses('2027-01-18')).toEqual(['11 08:00 1']);
   });
 
   it('adds no second dose today when a taken dose moves to the evening', async () => {
@@ -71,15 +71,8 @@ describe('a later plan', () => {
     ['keeps', 'nach Messwert', {kind: 'asNeeded'}],
     ['stops', 'höchstens 2', null],
   ])('%s a chosen schedule when the free text reads "%s"', async (_result, t, frequency) => {
-    const schedule = {
-      frequency: {kind: 'asNeeded'},
-      doseAmount: 1,
-      doseUnit: 'tablet',
-      intakeTimes: [],
-      startDate: TODAY,
-      endDate: null,
-    };
-    await savePlan({rows: [FREE_TEXT_ROW]}, {edits: {0: {schedule}}});
+    const regimen = buildRegimen({frequency: {kind: 'asNeeded'}, startDate: TODAY});
+    await savePlan({rows: [FREE_TEXT_ROW]}, {edits: {0: {regimen}}});
 
     await saveRow({m: undefined, t});
 

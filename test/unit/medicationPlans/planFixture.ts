@@ -1,9 +1,11 @@
 import {parseMedicationPlan} from '../../../src/features/medicationPlans/medicationPlanParser';
 import {readProfileRecords, reviewPlan} from '../../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../../src/features/medicationPlans/planSaving';
-import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
-import {listMedications} from '../../../src/features/medications/medicationRepository';
-import {storeMedication} from '../../support/medicationBuilders';
+import {
+  listStoredDoses,
+  listStoredMedications,
+  storeMedication,
+} from '../../support/medicationBuilders';
 import {buildPlanImport, buildPlanXml, buildRow, RAMIPRIL} from '../../support/planBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {createTestServices} from '../../support/testServices';
@@ -25,15 +27,15 @@ export const setUpPlanFixture = () => {
 
   const savePlan = (...options) => saveMedicationPlan(app.services, buildImport(...options));
   const saveRow = attributes => savePlan({rows: [buildRow(attributes)]});
-  const readMedications = () => listMedications(app.services.database, ANNA.id);
+  const readMedications = () => listStoredMedications(app.services, {profileId: ANNA.id});
   const readReview = async (...options) =>
     reviewPlan(
       buildImport(...options),
-      await readProfileRecords(app.services.database, ANNA.id),
+      await readProfileRecords(app.services.database, ANNA.id, app.device.getState()),
       TODAY,
     );
   const describeDoses = async (endDate = TODAY) =>
-    (await listDueDoses(app.services.database, {startDate: TODAY, endDate})).map(
+    (await listStoredDoses(app.services, TODAY, endDate)).map(
       ({date, time, amount}) => `${date.slice(8)} ${time} ${amount}`,
     );
   const storeRamipril = (overrides = {}) =>

@@ -37,9 +37,11 @@ describe('a first plan', () => {
     ['two rows below', [buildRow(), buildRow(), '<X t="Mit Wasser"/><X t="Nur bei Bedarf"/>']],
     ['above', [buildRow(), buildRow(), '<X t="Nur bei Bedarf:"/>', buildRow()]],
   ])('gives the last row no schedule with a restricting note %s it', async (_position, rows) => {
-    const frequencies = (await readReview({rows})).rows.map(row => row.medication.frequency);
+    const frequencies = (await readReview({rows})).rows.map(
+      row => row.medication.regimen.phases[0]?.kind,
+    );
 
-    expect([frequencies[0], frequencies.at(-1)]).toEqual([{kind: 'daily'}, null]);
+    expect([frequencies[0], frequencies.at(-1)]).toEqual(['daily', undefined]);
   });
 
   it('lists the steps of a tapering course in printed order', async () => {
@@ -58,11 +60,13 @@ describe('a first plan', () => {
 
   it('keeps a reminder off that was switched off in the review', async () => {
     const [{medication}] = (await readReview()).rows;
-    const intakeTimes = [{time: '08:00', amount: 1, reminderOn: false}];
 
-    await savePlan({}, {edits: {0: getRowEdit(medication, {...medication, intakeTimes})}});
+    await savePlan(
+      {},
+      {edits: {0: getRowEdit(medication, {...medication, hasIntakeReminders: false})}},
+    );
 
-    expect(await readMedications()).toMatchObject([{intakeTimes}]);
+    expect(await readMedications()).toMatchObject([{hasIntakeReminders: false}]);
   });
 
   it("leaves another profile's medication with the same PZN alone", async () => {
@@ -115,7 +119,7 @@ describe('a medication entered by hand', () => {
     const {rows} = await readReview({rows: [buildRow({du: '6'})]});
 
     expect(rows).toMatchObject([
-      {medication: {doseUnit: 'drop', stockCount: null}, notices: ['stockCleared']},
+      {medication: {regimen: {doseUnit: 'drop'}, stockCount: null}, notices: ['stockCleared']},
     ]);
   });
 });

@@ -4,7 +4,7 @@ import {
   undoAsNeededDose,
 } from '../../../src/features/medications/intakes/asNeededIntakes';
 import {setDoseStates} from '../../../src/features/medications/intakes/intakeLogging';
-import {setIntakeReminder} from '../../../src/features/medications/intakes/scheduleRepository';
+import {setIntakeReminder} from '../../../src/features/medications/intakes/intakeReminders';
 import {
   endMedication,
   pauseMedication,
@@ -18,7 +18,19 @@ import {createMedicationFixture, saveDraft} from './medicationFixture';
 describe('a failed write changes nothing when', () => {
   it.each([
     ['creating', ({services}) => saveDraft(services, {id: 'new', times: ['08:00', '20:00']})],
-    ['editing', ({services}) => saveDraft(services, {times: ['18:00'], doseUnit: 'ml'}, 'today')],
+    [
+      'editing',
+      ({services}) =>
+        saveDraft(
+          services,
+          {times: ['18:00'], doseUnit: 'ml'},
+          {confirmedStart: '2027-01-12T00:00'},
+        ),
+    ],
+    [
+      'correcting the start',
+      ({services}) => saveDraft(services, {startDate: '2027-01-03'}, {correctsPast: true}),
+    ],
     ['pausing', ({runAction}) => runAction(pauseMedication, 'ramipril')],
     ['ending', ({runAction}) => runAction(endMedication, 'ramipril')],
     ['resuming', ({runAction}) => runAction(resumeMedication, 'ended')],
@@ -37,7 +49,8 @@ describe('a failed write changes nothing when', () => {
     ['undoing an as-needed dose', ({runAction, logId}) => runAction(undoAsNeededDose, logId)],
   ])('%s', async (_name, runUserAction) => {
     const fixture = await createMedicationFixture({stockCount: 10});
-    await storeMedication(fixture.services, {id: 'ended', endDate: '2027-01-02'});
+    await storeMedication(fixture.services, {id: 'ended'});
+    await fixture.runAction(endMedication, 'ended');
     await markDose(fixture.services);
     const logId = await fixture.runAction(logAsNeededDose, {medicationId: 'ramipril'});
     const doses = await fixture.listDoses('2027-01-09', '2027-01-11');

@@ -1,6 +1,7 @@
 import {listAsNeededLogs} from '../../../src/features/medications/intakes/asNeededIntakes';
 import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {readIntakeHistory} from '../../../src/features/medications/intakes/intakeHistory';
+import {readZonedTime} from '../../../src/shared/datetime/zonedTime';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {createMedicationFixture} from './medicationFixture';
 
@@ -37,24 +38,24 @@ describe('the history on 11 January at 10:00', () => {
 });
 
 it.each([{}, {profileId: 'anna'}, {medicationId: 'ramipril'}])(
-  'reads schedules and logs of scope %j only through an index range on their date',
+  'reads versions, pauses and logs of scope %j only through an index range on their date',
   async scope => {
-    const {database} = (await createMedicationFixture()).services;
+    const {clock, database} = (await createMedicationFixture()).services;
     const planSteps = [];
     const reader = {
       selectRows: async (sql, parameters) => {
         const rows = await database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters);
         planSteps.push(
-          ...rows.map(row => row.detail).filter(step => /_schedules|_logs/.test(step)),
+          ...rows.map(row => row.detail).filter(step => /_versions|_pauses|_logs/.test(step)),
         );
         return database.selectRows(sql, parameters);
       },
     };
 
-    await listDueDoses(reader, {...scope, ...RANGE});
+    await listDueDoses(reader, {...scope, ...RANGE}, readZonedTime(clock));
     await listAsNeededLogs(reader, {...scope, ...RANGE});
 
     expect(planSteps).not.toEqual([]);
-    expect(planSteps.filter(step => !/^SEARCH .*date>\?/.test(step))).toEqual([]);
+    expect(planSteps.filter(step => !/^SEARCH .*(date|_at)[<>]\?/.test(step))).toEqual([]);
   },
 );

@@ -1,7 +1,7 @@
 import {saveMedicationDraft} from '../../../src/features/medications/form/medicationEditing';
-import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {getMedication} from '../../../src/features/medications/medicationRepository';
-import {buildMedication, storeMedication} from '../../support/medicationBuilders';
+import {readZonedTime} from '../../../src/shared/datetime/zonedTime';
+import {buildMedication, listStoredDoses, storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {createTestServices} from '../../support/testServices';
 
@@ -16,8 +16,8 @@ export const createMedicationFixture = async (overrides = {}) => {
   await storeMedication(app.services, overrides);
   setTime('2027-01-11T10:00');
 
-  const listDoses = (startDate, endDate = startDate) =>
-    listDueDoses(database, {startDate, endDate});
+  const listDoses = (startDate, endDate) => listStoredDoses(app.services, startDate, endDate);
+  const readMedication = () => getMedication(database, 'ramipril', readZonedTime(clock));
   return {
     ...app,
     setTime,
@@ -25,8 +25,8 @@ export const createMedicationFixture = async (overrides = {}) => {
     /** Runs `action(transaction, ...parameters, clock)` in a transaction. */
     runAction: (action, ...parameters) =>
       database.runTransaction(transaction => action(transaction, ...parameters, clock)),
-    readMedication: () => getMedication(database, 'ramipril'),
-    readStock: async () => (await getMedication(database, 'ramipril')).stockCount,
+    readMedication,
+    readStock: async () => (await readMedication()).stockCount,
     describeDay: async date =>
       (await listDoses(date)).map(
         ({time, amount, log}) => `${time} ${amount} ${log?.state ?? 'unmarked'}`,
@@ -34,5 +34,5 @@ export const createMedicationFixture = async (overrides = {}) => {
   };
 };
 
-export const saveDraft = (services, overrides, changeStart = undefined) =>
-  saveMedicationDraft(services, {draft: buildMedication(overrides), changeStart});
+export const saveDraft = (services, overrides, answers = undefined) =>
+  saveMedicationDraft(services, {draft: buildMedication(overrides), answers});

@@ -7,7 +7,13 @@ import {setDoseStates} from '../../../src/features/medications/intakes/intakeLog
 import {pauseMedication} from '../../../src/features/medications/medicationActions';
 import {restockMedication} from '../../../src/features/medications/stock/stock';
 import {getRunOutDate} from '../../../src/features/medications/stock/stockForecast';
-import {buildIntakeTime, markDose, storeMedication} from '../../support/medicationBuilders';
+import {readClock} from '../../../src/shared/datetime/useCurrentTime';
+import {
+  buildDailyPhase,
+  buildIntakeTime,
+  markDose,
+  storeMedication,
+} from '../../support/medicationBuilders';
 import {AS_NEEDED, createMedicationFixture} from './medicationFixture';
 
 describe('stock', () => {
@@ -47,6 +53,25 @@ describe('stock', () => {
     expect(await readStock()).toBe(0);
     await markDose(services, {state: null});
     expect(await readStock()).toBe(0.5);
+  });
+
+  it('loses exactly one tablet to three doses of a third', async () => {
+    const {runAction, listDoses, readStock} = await createMedicationFixture({
+      stockCount: 10,
+      phases: [buildDailyPhase({'08:00': 0.333})],
+    });
+
+    await runAction(setDoseStates, await listDoses('2027-01-01', '2027-01-03'), 'taken');
+
+    expect(await readStock()).toBe(9);
+  });
+
+  it('is discarded by a change of unit that brings no new count', async () => {
+    const {services, readStock} = await createMedicationFixture({stockCount: 7});
+
+    await storeMedication(services, {doseUnit: 'mg'});
+
+    expect(await readStock()).toBeNull();
   });
 
   it('is kept by an edit that omits it', async () => {
@@ -164,8 +189,8 @@ describe('an as-needed dose', () => {
 });
 
 describe('the run-out date on 11 January', () => {
-  const readRunOutDate = async ({readMedication, listDoses}) =>
-    getRunOutDate(await readMedication(), await listDoses('2027-01-11'), '2027-01-11');
+  const readRunOutDate = async ({readMedication, services}) =>
+    getRunOutDate(await readMedication(), readClock(services.clock));
 
   it.each([
     [{stockCount: 3}, '2027-01-14'],

@@ -1,16 +1,14 @@
-import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {pauseMedication} from '../../../src/features/medications/medicationActions';
-import {getMedication} from '../../../src/features/medications/medicationRepository';
 import {handleNotificationEvent} from '../../../src/features/reminders/notificationHandler';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
-import {markDose} from '../../support/medicationBuilders';
+import {listStoredDoses, listStoredMedications, markDose} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 import {expectAtomicAction} from '../../support/sqlFaults';
 
 const MORNING_ID = 'intake-2027-01-11-08:00';
 
-const listStates = async ({database}) =>
-  (await listDueDoses(database, {startDate: '2027-01-11', endDate: '2027-01-12'})).map(
+const listStates = async services =>
+  (await listStoredDoses(services, '2027-01-11', '2027-01-12')).map(
     dose => dose.log?.state ?? 'unmarked',
   );
 
@@ -45,7 +43,7 @@ it('deducts the stock once when a dose is confirmed from the notification and fr
   await notifier.respondToNotification(MORNING_ID, 'taken');
   await markDose(services);
 
-  expect((await getMedication(services.database, 'ramipril')).stockCount).toBe(9);
+  expect((await listStoredMedications(services))[0].stockCount).toBe(9);
 });
 
 it('keeps a skipped dose skipped when an outdated notification is confirmed', async () => {

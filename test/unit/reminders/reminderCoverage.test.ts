@@ -10,7 +10,8 @@ import {findMedication} from '../../../src/features/medications/medicationReposi
 import {getAgeMs, listTargets} from '../../../src/features/reminders/notificationContent';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {addDays} from '../../../src/shared/datetime/localDate';
-import {getCurrentLocalDateTime} from '../../../src/shared/datetime/zonedTime';
+import {MIN_WALL_CLOCK_TIME} from '../../../src/shared/datetime/wallClockTime';
+import {getCurrentLocalDateTime, readZonedTime} from '../../../src/shared/datetime/zonedTime';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 
@@ -66,7 +67,7 @@ const stepArbitrary = fc.oneof(
   fc.record({
     type: fc.constant('saveMedication'),
     medication: medicationArbitrary,
-    changeStart: fc.constantFrom('today', 'tomorrow'),
+    confirmedStart: fc.constantFrom(MIN_WALL_CLOCK_TIME, undefined),
   }),
   fc.record({type: fc.constant('togglePause'), medicationId: idArbitrary}),
   fc.record({
@@ -88,12 +89,15 @@ const stepArbitrary = fc.oneof(
 );
 
 const STEP_RUNNERS = {
-  saveMedication: ({services}, {medication, changeStart}) =>
-    storeMedication(services, medication, changeStart),
+  saveMedication: ({services}, {medication, confirmedStart}) =>
+    storeMedication(services, medication, {confirmedStart}),
   togglePause: ({services: {database, clock}}, {medicationId}) =>
     database.runTransaction(async transaction => {
-      const isPaused = (await findMedication(transaction, medicationId))?.status === 'paused';
-      await (isPaused ? resumeMedication : pauseMedication)(transaction, medicationId, clock);
+      const medication = await findMedication(transaction, medicationId, readZonedTime(clock));
+      if (medication) {
+        const togglePause = medication.status === 'paused' ? resumeMedication : pauseMedication;
+        await togglePause(transaction, medicationId, clock);
+      }
     }),
   markDose: ({services}, step) =>
     markDose(services, {...step, date: getCurrentLocalDateTime(services.clock).date}),
@@ -116,7 +120,11 @@ const parseInstant = (text, timeZone) =>
 
 const listUpcomingDoses = async ({clock, database}) => {
   const startDate = getCurrentLocalDateTime(clock).date;
-  const doses = await listDueDoses(database, {startDate, endDate: addDays(startDate, 40)});
+  const doses = await listDueDoses(
+    database,
+    {startDate, endDate: addDays(startDate, 40)},
+    readZonedTime(clock),
+  );
   return doses
     .filter(dose => dose.reminderOn && !dose.log && dose.medication.status === 'active')
     .map(({id, date, time}) => ({

@@ -1,5 +1,5 @@
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
-import {markDose, storeMedication} from '../../support/medicationBuilders';
+import {buildRegimen, markDose, storeMedication} from '../../support/medicationBuilders';
 import {createTestServices} from '../../support/testServices';
 
 it('plans the one dose of a medication that starts on 9999-12-31', async () => {
@@ -21,8 +21,8 @@ it('rejects a stored interval of 0 days', async () => {
   const {services} = await createTestServices();
   await storeMedication(services);
   await services.database.runTransaction(transaction =>
-    transaction.executeStatement('UPDATE intake_schedules SET frequency_json = ?', [
-      '{"kind":"interval","intervalDays":0}',
+    transaction.executeStatement('UPDATE regimen_versions SET regimen_json = ?', [
+      JSON.stringify(buildRegimen({frequency: {kind: 'interval', intervalDays: 0}})),
     ]),
   );
 

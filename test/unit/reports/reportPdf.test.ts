@@ -4,6 +4,7 @@ import {wrapLines} from '../../../src/features/reports/pdf/lineWrapping';
 import {createPdfFile} from '../../../src/features/reports/reportFiles';
 import {exceedsPdfLimit, readReportOverview} from '../../../src/features/reports/reportOverview';
 import {addDays} from '../../../src/shared/datetime/localDate';
+import {readClock} from '../../../src/shared/datetime/useCurrentTime';
 import {
   buildBloodPressureEntry,
   buildWeightEntry,
@@ -158,7 +159,7 @@ it('counts the records of each section in the period', async () => {
       services.database,
       ANNA.id,
       buildReportScope(services).period,
-      '2027-01-11',
+      readClock(services.clock),
     ),
   ).toEqual({
     recordCounts: {medications: 1, intakes: 1, vaccinations: 0, weight: 1},

@@ -7,6 +7,7 @@ import {REMINDERS_MIGRATION} from './migrations/005_reminders';
 import {MEDICATION_PLANS_MIGRATION} from './migrations/006_medicationPlans';
 import {DIARY_DETAILS_MIGRATION} from './migrations/007_diaryDetails';
 import {VACCINATION_REMINDER_DATES_MIGRATION} from './migrations/008_vaccinationReminderDates';
+import {DOSE_TIMELINE_MIGRATION} from './migrations/009_doseTimeline';
 
 /** The schema version is the length of this list. Append to it; never edit a released migration. */
 export const PERSONAL_MIGRATIONS: Migration[] = [
@@ -18,4 +19,5 @@ export const PERSONAL_MIGRATIONS: Migration[] = [
   MEDICATION_PLANS_MIGRATION,
   DIARY_DETAILS_MIGRATION,
   VACCINATION_REMINDER_DATES_MIGRATION,
+  DOSE_TIMELINE_MIGRATION,
 ];

@@ -1,33 +1,60 @@
-import {getCurrentLocalDateTime} from '../../../shared/datetime/zonedTime';
+import {readZonedTime} from '../../../shared/datetime/zonedTime';
 import type {Services} from '../../core/services/services';
-import {deleteMedication, readRegimenChange, saveMedication} from '../medicationActions';
+import type {MedicationInput} from '../medication';
+import {deleteMedication, saveMedication, type SaveOptions} from '../medicationActions';
 import {deleteUnreferencedPhotos, storePhoto} from '../medicationPhotos';
-import type {ChangeStart, RegimenChange} from '../regimenChange';
+import {findMedication} from '../medicationRepository';
+import {type ChangeReview, reviewChange} from '../timeline/changeReview';
+import {findCorrectableDate} from '../timeline/dateCorrection';
 import type {MedicationDraft} from './medicationFormSchema';
 
-export type DraftSubmission = {draft: MedicationDraft; changeStart?: ChangeStart};
+/** `answers` holds what the user has replied to the earlier `DraftQuestion`s. */
+export type DraftSubmission = {
+  draft: MedicationDraft;
+  answers?: Pick<SaveOptions, 'correctsPast' | 'confirmedStart' | 'isStrengthChanged'>;
+};
 
-export type DraftResult = {kind: 'saved'} | {kind: 'needsChoice'; change: RegimenChange};
+export type DraftQuestion =
+  {kind: 'correction'; date: 'start' | 'end'} | {kind: 'changeStart'; review: ChangeReview};
 
-/** Saves the form with its photo. It writes nothing while the user must still choose a start. */
+const findQuestion = async (
+  {clock, database}: Services,
+  input: MedicationInput,
+  options: SaveOptions,
+): Promise<DraftQuestion | null> => {
+  const now = readZonedTime(clock);
+  const stored = await findMedication(database, input.id, now);
+  if (!stored || options.correctsPast || options.confirmedStart) {
+    return null;
+  }
+  const date = findCorrectableDate(stored, input.regimen);
+  if (date && options.correctsPast === undefined) {
+    return {kind: 'correction', date};
+  }
+  const review = await reviewChange(database, stored, input, now, options);
+  return review?.isPostponed ? {kind: 'changeStart', review} : null;
+};
+
+/** Saves the form with its photo and returns null, or writes nothing and returns a question. */
 export const saveMedicationDraft = async (
   services: Services,
-  {draft: {pickedPhoto, ...input}, changeStart}: DraftSubmission,
-): Promise<DraftResult> => {
+  {draft: {pickedPhoto, changeDate, ...input}, answers}: DraftSubmission,
+): Promise<DraftQuestion | null> => {
   const {clock, database, fileStorage} = services;
-  const change = await readRegimenChange(database, input, getCurrentLocalDateTime(clock));
-  if (change?.needsChoice && changeStart === undefined) {
-    return {kind: 'needsChoice', change};
+  const options = {...answers, earliestDate: changeDate};
+  const question = await findQuestion(services, input, options);
+  if (question) {
+    return question;
   }
   const saveRecord = (photoUri: string | null): Promise<void> =>
     database.runTransaction(transaction =>
-      saveMedication(transaction, {...input, photoUri}, clock, changeStart),
+      saveMedication(transaction, {...input, photoUri}, clock, options),
     );
   await (pickedPhoto
     ? storePhoto(fileStorage, pickedPhoto, saveRecord)
     : saveRecord(input.photoUri));
   await deleteUnreferencedPhotos(services);
-  return {kind: 'saved'};
+  return null;
 };
 
 export const deleteMedicationWithPhoto = async (

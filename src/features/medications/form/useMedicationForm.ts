@@ -7,15 +7,17 @@ import {getCurrentLocalDateTime} from '../../../shared/datetime/zonedTime';
 import {useDependencies} from '../../../shared/dependencies/DependenciesContext';
 import {createRecordId} from '../../../shared/identifiers/recordId';
 import {useActiveProfile} from '../../profiles/useProfiles';
+import {createBlankMedication} from '../blankMedication';
 import type {Medication} from '../medication';
 import type {MedicationEditParams} from '../medicationRouteParams';
 import {createMedicationSchema, type MedicationDraft} from './medicationFormSchema';
 import {
-  getBlankFormValues,
+  applyProduct,
+  applyRegimen,
   getPrefilledValues,
   type MedicationFormValues,
-  mergePrefilledValues,
   toFormValues,
+  toStoredFormValues,
 } from './medicationFormValues';
 
 export type MedicationForm = UseFormReturn<MedicationFormValues, unknown, MedicationDraft>;
@@ -25,20 +27,24 @@ export type MedicationControl = Control<MedicationFormValues, unknown, Medicatio
 /** The form of a stored medication, or of a new one when `medication` is null. */
 export const useMedicationForm = (
   medication: Medication | null,
-  {profileId, product}: MedicationEditParams,
+  {profileId, product, regimen}: MedicationEditParams,
 ): MedicationForm => {
-  const {t, i18n} = useTranslation('medications');
+  const {i18n} = useTranslation();
   const {language} = i18n;
   const {clock, fileStorage} = useDependencies();
   const activeProfile = useActiveProfile();
-  const [storedValues] = useState(() => medication && toFormValues(medication, language));
+  const [storedValues] = useState(() => medication && toStoredFormValues(medication, language));
   const [defaultValues] = useState(() => {
-    const identity = {id: createRecordId(), profileId: profileId ?? activeProfile.id};
-    const blankValues = getBlankFormValues(identity, getCurrentLocalDateTime(clock).date, language);
-    return storedValues ?? {...blankValues, ...getPrefilledValues(product, language)};
+    const today = getCurrentLocalDateTime(clock).date;
+    const blankMedication = createBlankMedication(profileId ?? activeProfile.id, today);
+    const values = toFormValues({...blankMedication, id: createRecordId()}, language);
+    const blankPrefill = getPrefilledValues(undefined, language);
+    return (
+      storedValues ?? (product ? applyProduct(values, product, blankPrefill, language) : values)
+    );
   });
   const form = useForm({
-    resolver: zodResolver(createMedicationSchema(storedValues, t)),
+    resolver: zodResolver(createMedicationSchema(storedValues, i18n)),
     defaultValues,
   });
   const {control, getValues, reset} = form;
@@ -49,11 +55,16 @@ export const useMedicationForm = (
       const formerPrefill = storedValues
         ? null
         : getPrefilledValues(appliedProduct.current, language);
-      const prefill = getPrefilledValues(product, language);
-      reset(mergePrefilledValues(getValues(), prefill, formerPrefill), {keepDefaultValues: true});
+      reset(applyProduct(getValues(), product, formerPrefill, language), {keepDefaultValues: true});
       appliedProduct.current = product;
     }
   }, [getValues, language, product, reset, storedValues]);
+
+  useEffect(() => {
+    if (regimen) {
+      reset(applyRegimen(getValues(), regimen), {keepDefaultValues: true});
+    }
+  }, [getValues, regimen, reset]);
 
   const pickedPath = useWatch({control, name: 'pickedPhoto'})?.path;
   useEffect(() => {

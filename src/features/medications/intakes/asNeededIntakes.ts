@@ -1,11 +1,17 @@
 import type {SqlReader, Transaction} from '../../../shared/database/database';
 import {insertRow} from '../../../shared/database/rowWriter';
 import {DAY_MS} from '../../../shared/datetime/localDate';
-import {type LocalDateTime, toLocalDateTime} from '../../../shared/datetime/zonedTime';
+import {
+  type LocalDateTime,
+  readZonedTime,
+  toLocalDateTime,
+} from '../../../shared/datetime/zonedTime';
 import type {Clock} from '../../../shared/dependencies/deviceServices';
 import {createRecordId} from '../../../shared/identifiers/recordId';
-import type {Dose} from '../medication';
+import type {Dose, Medication} from '../medication';
 import {getMedication, getScopeCondition} from '../medicationRepository';
+import {findCurrentPhase} from '../medicationState';
+import type {PhaseOf} from '../regimen/phase';
 import {adjustStock, deductDose, updateThresholdInstant} from '../stock/stock';
 import {toThousandths} from '../thousandths';
 import type {DoseQuery} from './dueDoses';
@@ -22,14 +28,22 @@ type AsNeededIntake = {medicationId: string; amount?: number; takenAt?: Date};
 const SELECT_LOGS = `SELECT id, medication_id AS medicationId, date, time,
   dose_thousandths / 1000.0 AS amount, dose_unit AS unit, taken_at AS takenAt FROM as_needed_logs`;
 
+export const findAsNeededPhase = (medication: Medication): PhaseOf<'asNeeded'> | undefined => {
+  const phase = findCurrentPhase(medication);
+  return phase?.kind === 'asNeeded' ? phase : undefined;
+};
+
 /** Returns the id of the new log. */
 export const logAsNeededDose = async (
   transaction: Transaction,
   {medicationId, amount, takenAt}: AsNeededIntake,
   clock: Clock,
 ): Promise<string> => {
-  const medication = await getMedication(transaction, medicationId);
-  const dose = {amount: amount ?? medication.doseAmount, unit: medication.doseUnit};
+  const medication = await getMedication(transaction, medicationId, readZonedTime(clock));
+  const dose = {
+    amount: amount ?? findAsNeededPhase(medication)?.amount ?? 1,
+    unit: medication.currentRegimen.doseUnit,
+  };
   const instant = takenAt ?? clock.getCurrentTime();
   const deductedThousandths = await deductDose(transaction, medicationId, dose);
   const id = createRecordId();

@@ -1,84 +1,109 @@
 import type {SqlReader} from '../../../shared/database/database';
-import {type DateRange} from '../../../shared/datetime/localDate';
-import type {Dose, Medication} from '../medication';
-import {getScopeCondition, type MedicationScope, selectMedications} from '../medicationRepository';
-import {type DoseKey, expandSchedules, getDoseId, type ScheduledDose} from './doseExpansion';
-import {selectSchedules} from './scheduleRepository';
+import {addDays, type DateRange} from '../../../shared/datetime/localDate';
+import {
+  type LocalDateTime,
+  toInstant,
+  toLocalDateTime,
+  type ZonedTime,
+} from '../../../shared/datetime/zonedTime';
+import type {Medication} from '../medication';
+import {getScopeCondition, listMedications, type MedicationScope} from '../medicationRepository';
+import {isReminderOn} from '../medicationState';
+import {MAX_ZONE_OFFSET_DAYS, type ScheduledTime, type Timeline} from '../timeline/timeline';
+import {listTimelineDoses, type TimelineDose} from '../timeline/timelineDoses';
+import {selectTimelines} from '../timeline/timelineRepository';
 
-export type IntakeState = 'taken' | 'skipped';
+/** Identifies a scheduled dose. Edits and time zone changes do not alter it. */
+export type DoseKey = ScheduledTime & {medicationId: string};
 
-type IntakeLog = {state: IntakeState; loggedAt: string};
-
-export type DueDose = ScheduledDose & {
-  /** The result of `getDoseId`. */
-  id: string;
-  profileId: string;
-  medication: Medication;
-  /** Null while the dose is unmarked. */
-  log: IntakeLog | null;
-};
-
-export type DoseQuery = DateRange & MedicationScope;
-
-type LogRow = DoseKey & Dose & IntakeLog;
-
-const compareText = (first: string, second: string): number =>
-  Number(first > second) - Number(first < second);
-
-/** Returns the scheduled doses with their logs, sorted by date, time and medication name. */
-export const listDueDoses = async (reader: SqlReader, query: DoseQuery): Promise<DueDose[]> => {
-  const scope = getScopeCondition(query);
-  const dates = [query.startDate, query.endDate];
-  const parameters = [...scope.parameters, ...dates];
-  const scopeSql = `medication_id IN (SELECT id FROM medications WHERE ${scope.sql})`;
-  const periodSql = 'last_date >= ? AND first_date <= ?';
-  const logDateSql = 'date BETWEEN ? AND ?';
-
-  const schedules = await selectSchedules(reader, {
-    sql: `${scopeSql} AND ${periodSql}`,
-    parameters,
-  });
-  const logRows = await reader.selectRows<LogRow>(
-    `SELECT medication_id AS medicationId, date, time, dose_thousandths / 1000.0 AS amount,
-       dose_unit AS unit, state, logged_at AS loggedAt
-     FROM intake_logs WHERE ${scopeSql} AND ${logDateSql}`,
-    parameters,
-  );
-  const medications = await selectMedications(reader, {
-    sql: `${scope.sql} AND (
-      EXISTS (SELECT 1 FROM intake_schedules WHERE medication_id = medications.id AND ${periodSql})
-      OR EXISTS (SELECT 1 FROM intake_logs WHERE medication_id = medications.id AND ${logDateSql}))`,
-    parameters: [...parameters, ...dates],
-  });
-  const medicationIndexes = Object.fromEntries(medications.map(({id}, index) => [id, index]));
-
-  const dosesById = new Map<string, DueDose>();
-  const setDose = (dose: ScheduledDose, log: IntakeLog | null): void => {
-    // Outside a transaction, the medication may be deleted between the reads.
-    const medication = medications[medicationIndexes[dose.medicationId]];
-    if (medication) {
-      const id = getDoseId(dose);
-      dosesById.set(id, {...dose, id, profileId: medication.profileId, medication, log});
-    }
+/** `date` and `time` are in the phone's zone. They differ from the key only under home time. */
+export type DueDose = DoseKey &
+  LocalDateTime &
+  Omit<TimelineDose, 'version'> & {
+    /** The result of `getDoseId`. */
+    id: string;
+    profileId: string;
+    /** For a dose from before a change of strength, its `name` is the former one. */
+    medication: Medication;
+    dueAt: Date;
+    reminderOn: boolean;
   };
-  for (const dose of expandSchedules(schedules, query)) {
-    setDose(dose, null);
-  }
-  // A log keeps its own dose, also when it was marked ahead and its schedule changed since.
-  for (const {state, loggedAt, ...dose} of logRows) {
-    const reminderOn = dosesById.get(getDoseId(dose))?.reminderOn ?? false;
-    setDose({...dose, reminderOn}, {state, loggedAt});
-  }
 
-  return [...dosesById.values()].sort(
-    (first, second) =>
-      compareText(first.date, second.date) ||
-      compareText(first.time, second.time) ||
-      medicationIndexes[first.medicationId] - medicationIndexes[second.medicationId],
-  );
+/** The dates are in the phone's zone. */
+export type DoseRange = DateRange & {includesHidden?: boolean};
+
+export type DoseQuery = DoseRange & MedicationScope;
+
+export const getDoseId = ({medicationId, scheduledDate, scheduledTime}: DoseKey): string =>
+  `${medicationId}/${scheduledDate}/${scheduledTime}`;
+
+export const toDueDose = (
+  {scheduledDate, scheduledTime, amount, unit, log, hiddenBy, version}: TimelineDose,
+  medication: Medication,
+  timeZone: string,
+): DueDose => {
+  const homeZone = version.regimen.timeZone;
+  const scheduled = {date: scheduledDate, time: scheduledTime};
+  const dueAt = toInstant(scheduled, homeZone ?? timeZone);
+  const {date, time} = homeZone ? toLocalDateTime(dueAt, timeZone) : scheduled;
+  return {
+    id: getDoseId({medicationId: medication.id, scheduledDate, scheduledTime}),
+    medicationId: medication.id,
+    profileId: medication.profileId,
+    medication: version.formerName ? {...medication, name: version.formerName} : medication,
+    scheduledDate,
+    scheduledTime,
+    dueAt,
+    date,
+    time,
+    amount,
+    unit,
+    log,
+    hiddenBy,
+    reminderOn: isReminderOn(medication, scheduledTime),
+  };
 };
 
+const addZoneMargin = ({startDate, endDate}: DateRange): DateRange => ({
+  startDate: addDays(startDate, -MAX_ZONE_OFFSET_DAYS),
+  endDate: addDays(endDate, MAX_ZONE_OFFSET_DAYS),
+});
+
+/** Returns one medication's doses without a read. The default `timeline` starts yesterday. */
 export const listMedicationDoses = (
+  medication: Medication,
+  range: DoseRange,
+  timeZone: string,
+  timeline: Timeline = medication.timeline,
+): DueDose[] => {
+  const hasHomeTime = timeline.versions.some(({regimen}) => regimen.timeZone);
+  return listTimelineDoses(timeline, hasHomeTime ? addZoneMargin(range) : range)
+    .filter(({hiddenBy}) => range.includesHidden || !hiddenBy)
+    .map(dose => toDueDose(dose, medication, timeZone))
+    .filter(({date}) => range.startDate <= date && date <= range.endDate);
+};
+
+/** Returns the doses of any range with their logs, sorted by time and medication name. */
+export const listDueDoses = async (
   reader: SqlReader,
-  {medicationId, date}: Omit<DoseKey, 'time'>,
-): Promise<DueDose[]> => listDueDoses(reader, {medicationId, startDate: date, endDate: date});
+  query: DoseQuery,
+  now: ZonedTime,
+): Promise<DueDose[]> => {
+  const medications = await listMedications(reader, query, now);
+  const timelines = await selectTimelines(reader, getScopeCondition(query), addZoneMargin(query));
+  return medications
+    .flatMap(item => listMedicationDoses(item, query, now.timeZone, timelines.get(item.id)))
+    .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
+};
+
+/** Also finds a dose that a pause hides. Undefined when it is neither scheduled nor logged. */
+export const findDueDose = async (
+  reader: SqlReader,
+  key: DoseKey,
+  now: ZonedTime,
+): Promise<DueDose | undefined> => {
+  const {medicationId, scheduledDate} = key;
+  const range = addZoneMargin({startDate: scheduledDate, endDate: scheduledDate});
+  const doses = await listDueDoses(reader, {medicationId, ...range, includesHidden: true}, now);
+  return doses.find(({id}) => id === getDoseId(key));
+};

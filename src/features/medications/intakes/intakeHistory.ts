@@ -1,6 +1,5 @@
 import type {SqlReader} from '../../../shared/database/database';
-import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
-import {toInstant} from '../../../shared/datetime/zonedTime';
+import {type ZonedTime} from '../../../shared/datetime/zonedTime';
 import {type AsNeededLog, listAsNeededLogs} from './asNeededIntakes';
 import {type DoseQuery, type DueDose, listDueDoses} from './dueDoses';
 
@@ -30,12 +29,12 @@ const countIntakes = (doses: DueDose[]): IntakeCounts => {
 export const readIntakeHistory = async (
   reader: SqlReader,
   query: DoseQuery,
-  {currentTime, timeZone}: Omit<ClockReading, 'today'>,
+  now: ZonedTime,
 ): Promise<IntakeHistory> => {
-  const isOverdue = (dose: DueDose): boolean => {
-    const dueTime = toInstant(dose, timeZone);
-    return new Date(dose.medication.createdAt) <= dueTime && dueTime <= currentTime;
-  };
-  const doses = (await listDueDoses(reader, query)).filter(dose => dose.log || isOverdue(dose));
+  const isOverdue = ({dueAt, medication}: DueDose): boolean =>
+    new Date(medication.createdAt) <= dueAt && dueAt <= now.currentTime;
+  const doses = (await listDueDoses(reader, query, now)).filter(
+    dose => dose.log || isOverdue(dose),
+  );
   return {...countIntakes(doses), doses, asNeededLogs: await listAsNeededLogs(reader, query)};
 };

@@ -1,15 +1,14 @@
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
 
 import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
-import {useFormMutation} from '../../core/forms/useFormMutation';
-import type {Submission} from '../../core/forms/useSubmitGuard';
 import {usePersonalMutation} from '../../core/storage/usePersonalMutation';
 import {usePersonalQuery} from '../../core/storage/usePersonalQuery';
-import {logAsNeededDose, undoAsNeededDose} from './asNeededIntakes';
-import type {DoseQuery, DueDose} from './dueDoses';
+import {undoAsNeededDose} from './asNeededIntakes';
+import type {DoseKey, DoseQuery, DueDose} from './dueDoses';
 import type {IntakeHistory} from './intakeHistory';
 import {readIntakeHistory} from './intakeHistory';
-import {setIntakeReminder} from './scheduleRepository';
+import {correctIntakeTime} from './intakeLogging';
+import {setIntakeReminder} from './intakeReminders';
 
 export const useIntakeHistory = (
   query: DoseQuery,
@@ -26,17 +25,13 @@ export const useSetIntakeReminder = (): UseMutationResult<
   Error,
   {dose: DueDose; isOn: boolean}
 > =>
-  usePersonalMutation(({database}, {dose, isOn}) =>
-    database.runTransaction(transaction => setIntakeReminder(transaction, dose, isOn)),
+  usePersonalMutation(({clock, database}, {dose, isOn}) =>
+    database.runTransaction(transaction => setIntakeReminder(transaction, dose, isOn, clock)),
   );
 
-export const useLogAsNeededDose = (
-  medicationId: string,
-): Submission<{amount: number; takenAt: Date}, string> =>
-  useFormMutation(({clock, database}, intake) =>
-    database.runTransaction(transaction =>
-      logAsNeededDose(transaction, {medicationId, ...intake}, clock),
-    ),
+export const useCorrectIntakeTime = (key: DoseKey): UseMutationResult<void, Error, Date> =>
+  usePersonalMutation(({database}, takenAt) =>
+    database.runTransaction(transaction => correctIntakeTime(transaction, key, takenAt)),
   );
 
 export const useUndoAsNeededDose = (): UseMutationResult<void, Error, string> =>

@@ -1,41 +1,35 @@
 import {addDays, type LocalDate} from '../../../shared/datetime/localDate';
-import {listRegimenTimes} from '../intakes/doseExpansion';
-import type {DueDose} from '../intakes/dueDoses';
-import {getMedicationStatus, isPastEndDate, isRecurring, type Medication} from '../medication';
-import {toThousandths} from '../thousandths';
+import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
+import {listMedicationDoses} from '../intakes/dueDoses';
+import type {Medication} from '../medication';
+import {subtractThousandths, toThousandths} from '../thousandths';
 
-const MAX_FORECAST_DAYS = 3 * 365;
-
-const sumThousandths = (doses: {amount: number}[]): number =>
-  doses.reduce((sum, dose) => sum + toThousandths(dose.amount), 0);
+const FORECAST_STEP_DAYS = 30;
+const MAX_FORECAST_DAYS = 36 * FORECAST_STEP_DAYS;
 
 /**
  * Returns the first date with a dose that the stock does not cover. Null without stock or a
- * running schedule, and when the stock lasts to the end date or for `MAX_FORECAST_DAYS`.
- * `todayDoses` may include other medications' doses.
+ * running schedule, and when the stock lasts to the end of the course or for `MAX_FORECAST_DAYS`.
  */
 export const getRunOutDate = (
   medication: Medication,
-  todayDoses: DueDose[],
-  today: LocalDate,
+  {today, timeZone}: ClockReading,
 ): LocalDate | null => {
-  const {id, stockCount, frequency, doseUnit} = medication;
-  const isRunning = isRecurring(frequency) && getMedicationStatus(medication, today) === 'active';
-  if (stockCount === null || !isRunning) {
+  const {stockCount, stockUnit, status} = medication;
+  if (stockCount === null || status !== 'active') {
     return null;
   }
-  const unmarkedDoses = todayDoses.filter(
-    dose => dose.medicationId === id && dose.unit === doseUnit && !dose.log,
-  );
-  const lastDate = addDays(today, MAX_FORECAST_DAYS);
-  let remainingThousandths = toThousandths(stockCount) - sumThousandths(unmarkedDoses);
-  let date = today;
-  while (remainingThousandths >= 0) {
-    date = addDays(date, 1);
-    if (date > lastDate || isPastEndDate(medication, date)) {
-      return null;
+  let remainingThousandths = toThousandths(stockCount);
+  for (let dayOffset = 0; dayOffset < MAX_FORECAST_DAYS; dayOffset += FORECAST_STEP_DAYS) {
+    const startDate = addDays(today, dayOffset);
+    const range = {startDate, endDate: addDays(startDate, FORECAST_STEP_DAYS - 1)};
+    const doses = listMedicationDoses(medication, range, timeZone);
+    for (const dose of doses.filter(({log, unit}) => !log && unit === stockUnit)) {
+      remainingThousandths = subtractThousandths(remainingThousandths, toThousandths(dose.amount));
+      if (remainingThousandths < 0) {
+        return dose.date;
+      }
     }
-    remainingThousandths -= sumThousandths(listRegimenTimes(medication, date));
   }
-  return date;
+  return null;
 };

@@ -1,4 +1,4 @@
-import type {TFunction} from 'i18next';
+import type {i18n} from 'i18next';
 
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../../shared/datetime/localDate';
@@ -6,32 +6,31 @@ import {formatQuantity} from '../doseFormat';
 import type {Medication} from '../medication';
 
 /** Omits the year when it is the current one. */
-export const formatRunOutDate = (
-  date: LocalDate,
-  today: LocalDate,
-  t: TFunction<'medications'>,
-): string =>
-  formatDate(
-    date,
-    date.slice(0, 4) === today.slice(0, 4) ? 'dayAndMonth' : 'medium',
-    t('languageCode'),
-  );
+export const formatRunOutDate = (date: LocalDate, today: LocalDate, language: string): string =>
+  formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayAndMonth' : 'medium', language);
 
 /** Writes `19 tablets left, runs out 30 Jan`. Null when the stock is not tracked. */
 export const formatStock = (
-  {stockCount, doseUnit}: Medication,
+  {stockCount, stockUnit}: Medication,
   runOutDate: LocalDate | null,
   today: LocalDate,
-  t: TFunction<'medications'>,
+  translator: i18n,
 ): string | null => {
+  const t = translator.getFixedT(null, 'stock');
   if (stockCount === null) {
     return null;
   }
   if (stockCount === 0) {
-    return t('stock.empty');
+    return t('empty');
   }
-  const quantity = formatQuantity({amount: stockCount, unit: doseUnit}, t);
+  const quantity = formatQuantity(
+    {amount: stockCount, unit: stockUnit},
+    translator.getFixedT(null, 'medications'),
+  );
   return runOutDate === null
-    ? t('stock.badge', {quantity})
-    : t('stock.badgeWithDate', {quantity, date: formatRunOutDate(runOutDate, today, t)});
+    ? t('badge', {quantity})
+    : t('badgeWithDate', {
+        quantity,
+        date: formatRunOutDate(runOutDate, today, translator.language),
+      });
 };

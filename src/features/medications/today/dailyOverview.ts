@@ -6,24 +6,26 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../../../shared/datetime/localDate';
+import {toLocalDateTime, type ZonedTime} from '../../../shared/datetime/zonedTime';
 import {
   type AsNeededLog,
   type AsNeededSummary,
+  findAsNeededPhase,
   listAsNeededLogs,
   readAsNeededSummary,
 } from '../intakes/asNeededIntakes';
-import {isScheduleDue} from '../intakes/doseExpansion';
 import {type DueDose, listDueDoses} from '../intakes/dueDoses';
-import {selectSchedules} from '../intakes/scheduleRepository';
-import {getMedicationStatus, type Medication} from '../medication';
-import {getScopeCondition, listMedications} from '../medicationRepository';
+import {type Medication} from '../medication';
+import {listMedications} from '../medicationRepository';
+import {getLatestRegimen, isCourseOver} from '../medicationState';
+import {hasSchedule} from '../regimen/regimen';
 
 /** The doses of one person at one time. */
 export type DoseSlot = {time: LocalTime; profileId: string; doses: DueDose[]};
 
 export type AsNeededEntry = AsNeededSummary & {medication: Medication; logs: AsNeededLog[]};
 
-export type DailyOverviewQuery = {date: LocalDate; profileId?: string; currentTime: Date};
+export type DailyOverviewQuery = ZonedTime & {date: LocalDate; profileId?: string};
 
 export type DailyOverview = {
   slots: DoseSlot[];
@@ -43,34 +45,31 @@ const groupIntoSlots = (doses: DueDose[]): DoseSlot[] =>
     doses: group,
   }));
 
-const filterDatesWithDoses = async (
-  reader: SqlReader,
-  dates: LocalDate[],
-  profileId: string | undefined,
-): Promise<LocalDate[]> => {
-  const scope = getScopeCondition({profileId});
-  const schedules = await selectSchedules(reader, {
-    sql: `medication_id IN (SELECT id FROM medications WHERE ${scope.sql}) AND last_date >= ?`,
-    parameters: [...scope.parameters, dates[0]],
-  });
-  return dates.filter(date => schedules.some(schedule => isScheduleDue(schedule, date)));
-};
-
 /** Without `profileId`, it covers the whole family. */
 export const readDailyOverview = async (
   reader: SqlReader,
-  {date, profileId, currentTime}: DailyOverviewQuery,
+  {date, profileId, ...now}: DailyOverviewQuery,
 ): Promise<DailyOverview> => {
+  const {currentTime, timeZone} = now;
+  const today = toLocalDateTime(currentTime, timeZone).date;
   const dayQuery = {profileId, startDate: date, endDate: date};
-  const medications = await listMedications(reader, profileId);
+  const weekDates = listWeekDates(date);
+  const weekQuery = {profileId, startDate: weekDates[0], endDate: weekDates[6]};
+  // A dose that a short pause hid today can still be recorded once the medication is resumed.
+  const weekDoses = (await listDueDoses(reader, {...weekQuery, includesHidden: true}, now)).filter(
+    dose => !dose.hiddenBy || (dose.date === today && dose.medication.status === 'active'),
+  );
+  const medications = await listMedications(reader, {profileId}, now);
   const isActive = (medication: Medication): boolean =>
-    medication.startDate <= date && getMedicationStatus(medication, date) === 'active';
+    medication.status === 'active' &&
+    medication.currentRegimen.startDate <= date &&
+    !isCourseOver(medication, date);
 
   const asNeededLogs = await listAsNeededLogs(reader, dayQuery);
   const asNeededEntries: AsNeededEntry[] = [];
   for (const medication of medications) {
     const logs = asNeededLogs.filter(log => log.medicationId === medication.id);
-    if (logs.length > 0 || (medication.frequency?.kind === 'asNeeded' && isActive(medication))) {
+    if (logs.length > 0 || (findAsNeededPhase(medication) && isActive(medication))) {
       asNeededEntries.push({
         medication,
         logs,
@@ -80,11 +79,11 @@ export const readDailyOverview = async (
   }
 
   return {
-    slots: groupIntoSlots(await listDueDoses(reader, dayQuery)),
+    slots: groupIntoSlots(weekDoses.filter(dose => dose.date === date)),
     asNeededEntries,
     unscheduledMedications: medications.filter(
-      medication => !medication.frequency && isActive(medication),
+      medication => !hasSchedule(getLatestRegimen(medication)) && isActive(medication),
     ),
-    datesWithDoses: await filterDatesWithDoses(reader, listWeekDates(date), profileId),
+    datesWithDoses: [...new Set(weekDoses.map(dose => dose.date))],
   };
 };

@@ -2,12 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import {HOUR_MS} from '../../../shared/datetime/localDate';
-import {getCurrentLocalDateTime, toInstant} from '../../../shared/datetime/zonedTime';
+import {getCurrentLocalDateTime} from '../../../shared/datetime/zonedTime';
 import {useDependencies} from '../../../shared/dependencies/DependenciesContext';
 import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
 import {usePersonalMutation} from '../../core/storage/usePersonalMutation';
-import type {DueDose, IntakeState} from '../intakes/dueDoses';
+import type {DueDose} from '../intakes/dueDoses';
 import {setDoseStates} from '../intakes/intakeLogging';
+import type {IntakeState} from '../timeline/timeline';
 
 /** Shortly after midnight, a dose this far ahead is easily mistaken for last evening's. */
 const MAX_UNCONFIRMED_LEAD_MS = 18 * HOUR_MS;
@@ -26,8 +27,7 @@ export const useMarkDoses = (): MarkDoses => {
   // Marking a later dose by mistake would cancel its reminder unnoticed.
   const confirmEarlyMark = async (dose: DueDose): Promise<boolean> => {
     const isLaterDate = dose.date > getCurrentLocalDateTime(clock).date;
-    const leadMs =
-      toInstant(dose, clock.getTimeZone()).getTime() - clock.getCurrentTime().getTime();
+    const leadMs = dose.dueAt.getTime() - clock.getCurrentTime().getTime();
     if (!isLaterDate && leadMs <= MAX_UNCONFIRMED_LEAD_MS) {
       return true;
     }

@@ -5,13 +5,11 @@ import {formatDate} from '../../../shared/datetime/dateFormat';
 import {joinTexts} from '../../../shared/text/joinTexts';
 import type {SourcedMedication} from '../../medicationPlans/planRepository';
 import {formatPlanDosage} from '../../medicationPlans/planWording';
-import {isRecurring, type Medication} from '../../medications/medication';
-import {
-  formatDosage,
-  formatFrequency,
-  formatPeriod,
-  formatScheduleSummary,
-} from '../../medications/scheduleFormat';
+import {type Medication} from '../../medications/medication';
+import {getLatestRegimen} from '../../medications/medicationState';
+import {findPhaseSpan, hasSchedule} from '../../medications/regimen/regimen';
+import {describePhaseSpan, formatPeriod} from '../../medications/regimen/regimenFormat';
+import {formatUpcomingStep, listUpcomingSteps} from '../../medications/timeline/upcomingSteps';
 import {formatDiseaseNames} from '../../vaccinations/diseases';
 import {listVaccinations} from '../../vaccinations/vaccinationRepository';
 import {listCurrentMedications} from '../reportOverview';
@@ -21,22 +19,24 @@ import type {TableBlock} from './reportBlocks';
 const joinLines = (...lines: (string | null)[]): string => joinTexts(lines, '\n');
 
 /** Gives each intake time a line, so that no line break separates an amount from its unit. */
-const formatSchedule = (medication: Medication, t: TFunction<'medications'>): string =>
-  isRecurring(medication.frequency)
-    ? joinLines(
-        `${formatFrequency(medication.frequency, t)}:`,
-        ...medication.intakeTimes.map(time =>
-          formatDosage({...medication, intakeTimes: [time]}, t),
-        ),
-      )
-    : formatScheduleSummary(medication, t);
+const formatSchedule = (medication: Medication, t: TFunction<'medications'>): string => {
+  const {currentRegimen, timelineTime} = medication;
+  const span = findPhaseSpan(currentRegimen, timelineTime);
+  const text = span && describePhaseSpan(span, currentRegimen, t);
+  return joinLines(
+    ...(text ? [`${text.frequency}:`, ...text.dosageLines] : [t('schedule.missing')]),
+    ...listUpcomingSteps(medication).map(step => formatUpcomingStep(step, t)),
+    formatPeriod(getLatestRegimen(medication), t),
+  );
+};
 
 /** Without a schedule, the plan's wording is all that is known about the dose. */
 const formatPlanWording = (
-  {frequency, source}: SourcedMedication,
+  medication: SourcedMedication,
   t: TFunction<'reports'>,
 ): string | null => {
-  if (frequency !== null || !source?.isListed) {
+  const {source} = medication;
+  if (hasSchedule(getLatestRegimen(medication)) || !source?.isListed) {
     return null;
   }
   const {row} = source;
@@ -53,7 +53,7 @@ export const readMedicationTables = async (
 ): Promise<TableBlock[]> => {
   const t = i18n.getFixedT(null, 'reports');
   const tMedication = i18n.getFixedT(null, 'medications');
-  const medications = await listCurrentMedications(reader, profile.id, clockReading.today);
+  const medications = await listCurrentMedications(reader, profile.id, clockReading);
   return ['active', 'paused'].map(status => ({
     kind: 'table',
     title: status === 'paused' ? tMedication('status.paused') : undefined,
@@ -66,8 +66,7 @@ export const readMedicationTables = async (
       .filter(medication => medication.status === status)
       .map(medication => {
         const schedule =
-          formatPlanWording(medication, t) ??
-          joinLines(formatSchedule(medication, tMedication), formatPeriod(medication, tMedication));
+          formatPlanWording(medication, t) ?? formatSchedule(medication, tMedication);
         // A plan's free-text heading and dosage are also stored as intake advice.
         const adviceLines = (medication.intakeAdvice ?? '')
           .split('\n')

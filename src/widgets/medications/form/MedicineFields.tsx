@@ -1,22 +1,24 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {MedicationForm} from '../../../features/medications/form/useMedicationForm';
+import type {MedicationControl} from '../../../features/medications/form/useMedicationForm';
 import {SPACING} from '../../../shared/theme/metrics';
 import {Button} from '../../../shared/ui/buttons/Button';
+import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Card} from '../../../shared/ui/layout/Card';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
-import {NameAndDoseFields} from './NameAndDoseFields';
 
-type MedicineFieldsProps = {form: MedicationForm; onSearch: () => void; onScan: () => void};
+type MedicineFieldsProps = {control: MedicationControl; onSearch: () => void; onScan: () => void};
 
-export const MedicineFields = ({form, onSearch, onScan}: MedicineFieldsProps): ReactElement => {
+export const MedicineFields = ({control, onSearch, onScan}: MedicineFieldsProps): ReactElement => {
   const {t} = useTranslation('medications');
+  const isStrengthMissing = useWatch({control, name: 'strength'}) !== null;
   return (
-    <Card>
+    <Card style={styles.card}>
       <WrapRow>
         <Button
           title={t('form.search')}
@@ -35,11 +37,31 @@ export const MedicineFields = ({form, onSearch, onScan}: MedicineFieldsProps): R
           onPress={onScan}
         />
       </WrapRow>
-      <NameAndDoseFields form={form} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoCorrect={false}
+      />
+      {isStrengthMissing && (
+        <FormTextField
+          control={control}
+          name="strength"
+          label={t('fields.strength')}
+          hint={t('form.strengthHint')}
+          placeholder={t('form.strengthPlaceholder')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={styles.strength}
+        />
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
+  card: {paddingBottom: SPACING.tight},
+  strength: {marginBottom: SPACING.gutter},
   button: {flexGrow: 1, paddingHorizontal: SPACING.card},
 });

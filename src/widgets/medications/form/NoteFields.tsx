@@ -19,6 +19,12 @@ export const NoteFields = ({control}: NoteFieldsProps): ReactElement => {
         <View>
           <FormTextField
             control={control}
+            name="reason"
+            label={t('fields.reason')}
+            placeholder={t('form.reasonPlaceholder')}
+          />
+          <FormTextField
+            control={control}
             name="intakeAdvice"
             label={t('fields.intakeAdvice')}
             placeholder={t('form.advicePlaceholder')}

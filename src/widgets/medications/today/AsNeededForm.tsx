@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useState} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {type ReactElement, useEffect, useState} from 'react';
+import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -10,14 +10,21 @@ import {
   parseAmountInput,
 } from '../../../features/medications/amountInput';
 import {formatUnit} from '../../../features/medications/doseFormat';
-import {useLogAsNeededDose} from '../../../features/medications/intakes/intakeHooks';
+import {useLogAsNeededDose} from '../../../features/medications/intakes/asNeededHooks';
+import {findAsNeededPhase} from '../../../features/medications/intakes/asNeededIntakes';
+import {
+  describeExceededLimit,
+  type ExceededLimit,
+} from '../../../features/medications/intakes/asNeededLimits';
 import type {Medication} from '../../../features/medications/medication';
 import type {LocalDate} from '../../../shared/datetime/localDate';
 import {getCurrentLocalDateTime, toInstant} from '../../../shared/datetime/zonedTime';
 import {useDependencies} from '../../../shared/dependencies/DependenciesContext';
 import {Button} from '../../../shared/ui/buttons/Button';
+import {Banner} from '../../../shared/ui/feedback/Banner';
 import {DateTimeField} from '../../../shared/ui/fields/DateTimeField';
 import {FormTextField} from '../../../shared/ui/fields/FormTextField';
+import {AsNeededFacts} from '../AsNeededFacts';
 
 type AsNeededFormProps = {medication: Medication; initialDate: LocalDate; onSaved: () => void};
 
@@ -44,20 +51,37 @@ export const AsNeededForm = ({
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      amount: formatAmountInput(medication.doseAmount, i18n.language),
+      amount: formatAmountInput(findAsNeededPhase(medication)?.amount ?? null, i18n.language),
       takenAt: getCurrentLocalDateTime(clock).time,
     },
   });
-  const logging = useLogAsNeededDose(medication.id);
+  const logging = useLogAsNeededDose(medication);
+  const [exceededLimits, setExceededLimits] = useState<ExceededLimit[]>([]);
+  const {doseUnit} = medication.currentRegimen;
+  const [amountText, timeText] = useWatch({control, name: ['amount', 'takenAt']});
+  useEffect(() => setExceededLimits([]), [amountText, timeText]);
+
+  const handleResult = (limits: ExceededLimit[]): void => {
+    if (limits.length === 0) {
+      return onSaved();
+    }
+    logging.reset();
+    setExceededLimits(limits);
+  };
+  const submitForm = (overridesLimits: boolean): Promise<void> =>
+    handleSubmit(intake =>
+      logging.mutate({...intake, overridesLimits}, {onSuccess: handleResult}),
+    )();
 
   return (
     <>
+      <AsNeededFacts medication={medication} />
       <FormTextField
         control={control}
         name="amount"
         label={t('amount')}
-        unit={formatUnit(medication.doseUnit, 2, translateMedication)}
-        keyboardType="decimal-pad"
+        unit={formatUnit(doseUnit, 2, translateMedication)}
+        keyboardType="numbers-and-punctuation"
       />
       <Controller
         control={control}
@@ -72,11 +96,23 @@ export const AsNeededForm = ({
           />
         )}
       />
-      <Button
-        title={t('log')}
-        isBusy={logging.isBusy}
-        onPress={handleSubmit(intake => logging.mutate(intake, {onSuccess: onSaved}))}
-      />
+      {/* The override is in the banner, so that a double tap on the button cannot confirm it. */}
+      {exceededLimits.length > 0 && (
+        <Banner
+          tone="danger"
+          title={translateMedication('asNeeded.limitTitle')}
+          message={exceededLimits
+            .map(limit =>
+              describeExceededLimit(limit, doseUnit, clock.getTimeZone(), translateMedication),
+            )
+            .join('\n')}
+          action={{
+            title: translateMedication('asNeeded.logAnyway'),
+            onPress: () => submitForm(true),
+          }}
+        />
+      )}
+      <Button title={t('log')} isBusy={logging.isBusy} onPress={() => submitForm(false)} />
     </>
   );
 };

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatDose} from '../../../features/medications/doseFormat';
-import type {DueDose, IntakeState} from '../../../features/medications/intakes/dueDoses';
+import type {DueDose} from '../../../features/medications/intakes/dueDoses';
+import type {IntakeState} from '../../../features/medications/timeline/timeline';
 import {AppText} from '../../../shared/ui/AppText';
 import {Button} from '../../../shared/ui/buttons/Button';
 import {SwitchRow} from '../../../shared/ui/rows/SwitchRow';

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {IntakeState} from '../../../features/medications/intakes/dueDoses';
+import type {IntakeState} from '../../../features/medications/timeline/timeline';
 import {RADIUS} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {Icon} from '../../../shared/ui/Icon';

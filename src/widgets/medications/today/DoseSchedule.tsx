@@ -5,7 +5,6 @@ import type {DoseSlot} from '../../../features/medications/today/dailyOverview';
 import type {MarkDoses} from '../../../features/medications/today/useMarkDoses';
 import {useNotificationPermission} from '../../../features/reminderSetup/useNotificationPermission';
 import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
-import {toInstant} from '../../../shared/datetime/zonedTime';
 import {Sheet} from '../../../shared/ui/overlays/Sheet';
 import {DoseActions} from './DoseActions';
 import {DoseGroup} from './DoseGroup';
@@ -27,7 +26,7 @@ export const DoseSchedule = ({
   onChangeReminder,
   onOpenMedication,
 }: DoseScheduleProps): ReactElement => {
-  const {currentTime, timeZone} = useCurrentTime();
+  const {currentTime} = useCurrentTime();
   const permission = useNotificationPermission();
   const [selection, setSelection] = useState({doseId: '', isSheetOpen: false});
   const dose = slots.flatMap(slot => slot.doses).find(({id}) => id === selection.doseId);
@@ -41,7 +40,7 @@ export const DoseSchedule = ({
           slot={slot}
           personName={profileNames[slot.profileId]}
           showsPerson={showsPerson}
-          isPastDue={toInstant(slot.doses[0], timeZone) <= currentTime}
+          isPastDue={slot.doses[0].dueAt <= currentTime}
           areNotificationsBlocked={
             permission !== undefined && permission.notifications !== 'granted'
           }

@@ -1,0 +1,54 @@
+import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
+import {addMinutes, splitWallClockTime} from '../../shared/datetime/wallClockTime';
+import type {ZonedTime} from '../../shared/datetime/zonedTime';
+import type {Medication, MedicationDetails, MedicationInput, MedicationState} from './medication';
+import type {Phase} from './regimen/phase';
+import {findPhaseSpan, hasEndedBefore, listRegimenTimes, type Regimen} from './regimen/regimen';
+import {containsTime, getTimelineTime, getVersionAt, type Timeline} from './timeline/timeline';
+
+type Regimens = Pick<MedicationState, 'currentRegimen' | 'plannedChanges'>;
+
+/** Returns the current regimen, followed by the planned ones. */
+export const listRegimens = ({currentRegimen, plannedChanges}: Regimens): Regimen[] => [
+  currentRegimen,
+  ...plannedChanges.map(({regimen}) => regimen),
+];
+
+/** Returns the regimen that was saved last, which is the one to edit. */
+export const getLatestRegimen = ({currentRegimen, plannedChanges}: Regimens): Regimen =>
+  plannedChanges.at(-1)?.regimen ?? currentRegimen;
+
+export const isCourseOver = (regimens: Regimens, date: LocalDate): boolean =>
+  listRegimens(regimens).every(regimen => hasEndedBefore(regimen, date));
+
+export const getMedicationState = (timeline: Timeline, now: ZonedTime): MedicationState => {
+  const timelineTime = getTimelineTime(timeline, now);
+  const regimens = {
+    currentRegimen: getVersionAt(timeline, timelineTime).regimen,
+    plannedChanges: timeline.versions.filter(({startsAt}) => startsAt > timelineTime),
+  };
+  const today = splitWallClockTime(addMinutes(timelineTime, -1)).date;
+  const pause = timeline.pauses.find(interval => containsTime(interval, timelineTime));
+  const status = isCourseOver(regimens, today) ? 'ended' : (pause?.kind ?? 'active');
+  return {...regimens, status, timelineTime, timeline};
+};
+
+/** Undefined until the user chooses a schedule. */
+export const findCurrentPhase = ({currentRegimen, timelineTime}: Medication): Phase | undefined =>
+  findPhaseSpan(currentRegimen, timelineTime)?.phase;
+
+/** Returns the input that saves `medication` unchanged, with its planned change and its stock. */
+export const toMedicationInput = (medication: Medication): MedicationInput => {
+  const {status, currentRegimen, plannedChanges, timelineTime, timeline, stockCount, ...input} =
+    medication;
+  return {...input, regimen: getLatestRegimen(medication)};
+};
+
+export const isReminderOn = (
+  {hasIntakeReminders, mutedTimes}: Pick<MedicationDetails, 'hasIntakeReminders' | 'mutedTimes'>,
+  scheduledTime: LocalTime,
+): boolean => hasIntakeReminders && !mutedTimes.includes(scheduledTime);
+
+export const hasReminder = (input: MedicationInput): boolean =>
+  input.refillReminder ||
+  listRegimenTimes(input.regimen).some(({time}) => isReminderOn(input, time));

@@ -1,0 +1,93 @@
+import type {Transaction} from '../../../shared/database/database';
+import {type LocalDate, MAX_DATE} from '../../../shared/datetime/localDate';
+import {
+  MAX_WALL_CLOCK_TIME,
+  splitWallClockTime,
+  type WallClockTime,
+} from '../../../shared/datetime/wallClockTime';
+import {getMinText} from '../../../shared/text/textOrder';
+import type {Medication} from '../medication';
+import {getLatestRegimen} from '../medicationState';
+import {
+  getLastDate,
+  hasSchedule,
+  isSameRegimen,
+  listPhaseSpans,
+  type Regimen,
+} from '../regimen/regimen';
+import {deleteVersionsAfter, readRegimenHistory, writeVersion} from './timelineRepository';
+
+const getToday = ({timelineTime}: Medication): LocalDate => splitWallClockTime(timelineTime).date;
+
+/** With other phases, a new start date only says from when they count. */
+const movesPastStart = (stored: Medication, regimen: Regimen): boolean => {
+  const {startDate, phases} = getLatestRegimen(stored);
+  return (
+    regimen.startDate !== startDate &&
+    getMinText(regimen.startDate, startDate) < getToday(stored) &&
+    isSameRegimen(regimen, {...regimen, phases})
+  );
+};
+
+const movesPastEnd = (stored: Medication, regimen: Regimen): boolean => {
+  const storedDate = getLastDate(getLatestRegimen(stored)) ?? MAX_DATE;
+  const lastDate = getLastDate(regimen) ?? MAX_DATE;
+  return lastDate !== storedDate && getMinText(lastDate, storedDate) < getToday(stored);
+};
+
+const getEnd = (regimen: Regimen): WallClockTime =>
+  listPhaseSpans(regimen).at(-1)?.endsAt ?? MAX_WALL_CLOCK_TIME;
+
+/** Returns which date of the edit could also be meant as a correction of past days. */
+export const findCorrectableDate = (
+  stored: Medication,
+  regimen: Regimen,
+): 'start' | 'end' | null => {
+  if (!hasSchedule(regimen) || !hasSchedule(getLatestRegimen(stored))) {
+    return null;
+  }
+  if (movesPastStart(stored, regimen)) {
+    return 'start';
+  }
+  const isSameCourse = regimen.startDate === getLatestRegimen(stored).startDate;
+  return isSameCourse && movesPastEnd(stored, regimen) ? 'end' : null;
+};
+
+/** Moves the start in every version of the course, so that each keeps its own amounts. */
+const correctStart = async (
+  transaction: Transaction,
+  stored: Medication,
+  startDate: LocalDate,
+): Promise<void> => {
+  const {versions} = await readRegimenHistory(transaction, stored.id);
+  for (const version of versions) {
+    const {regimen} = version;
+    if (regimen.startDate === getLatestRegimen(stored).startDate) {
+      const endsBeforeStart = regimen.endDate !== null && regimen.endDate < startDate;
+      await writeVersion(transaction, stored.id, {
+        ...version,
+        regimen: endsBeforeStart ? {...regimen, phases: []} : {...regimen, startDate},
+      });
+    }
+  }
+};
+
+/** Applies the start and end of `regimen` to past days. No other action changes a past dose. */
+export const correctPastDates = async (
+  transaction: Transaction,
+  stored: Medication,
+  regimen: Regimen,
+  savedAt: string,
+): Promise<void> => {
+  if (findCorrectableDate(stored, regimen) === null) {
+    return;
+  }
+  if (movesPastStart(stored, regimen)) {
+    await correctStart(transaction, stored, regimen.startDate);
+  }
+  if (movesPastEnd(stored, regimen)) {
+    const startsAt = getMinText(getEnd(getLatestRegimen(stored)), getEnd(regimen));
+    await deleteVersionsAfter(transaction, stored.id, startsAt);
+    await writeVersion(transaction, stored.id, {startsAt, regimen, savedAt, formerName: null});
+  }
+};

@@ -1,0 +1,36 @@
+import type {TFunction} from 'i18next';
+
+import {MAX_WALL_CLOCK_TIME, type WallClockTime} from '../../../shared/datetime/wallClockTime';
+import type {Medication} from '../medication';
+import {listPhaseSpans, type Regimen} from '../regimen/regimen';
+import {formatPhaseAt} from '../regimen/regimenFormat';
+import {formatEffectiveTime} from './timeFormat';
+
+/** A later phase or a planned change: from `startsAt`, the phase of `regimen` at that time applies. */
+export type UpcomingStep = {startsAt: WallClockTime; regimen: Regimen};
+
+/** Returns the steps after the current one, earliest first. */
+export const listUpcomingSteps = ({
+  currentRegimen,
+  plannedChanges,
+  timelineTime,
+}: Medication): UpcomingStep[] =>
+  [{startsAt: timelineTime, regimen: currentRegimen}, ...plannedChanges]
+    .flatMap(({startsAt, regimen}, index) => {
+      const endsAt = plannedChanges[index]?.startsAt ?? MAX_WALL_CLOCK_TIME;
+      const phaseStarts = listPhaseSpans(regimen)
+        .slice(1)
+        .map(span => span.startsAt)
+        .filter(time => startsAt < time && time < endsAt);
+      return [startsAt, ...phaseStarts].map(time => ({startsAt: time, regimen}));
+    })
+    .slice(1);
+
+export const formatUpcomingStep = (
+  {startsAt, regimen}: UpcomingStep,
+  t: TFunction<'medications'>,
+): string =>
+  t('schedule.fromDate', {
+    date: formatEffectiveTime(startsAt, t),
+    text: formatPhaseAt(regimen, startsAt, t),
+  });

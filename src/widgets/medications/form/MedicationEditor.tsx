@@ -1,0 +1,124 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {type ReactElement, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {useDiscardGuard} from '../../../features/core/forms/useDiscardGuard';
+import {isWeeklyRow} from '../../../features/medicationPlans/planDosing';
+import {useListedPlanRow} from '../../../features/medicationPlans/useListedPlanRow';
+import {listInvalidFieldLabels} from '../../../features/medications/form/medicationFormSchema';
+import {useDraftSubmission} from '../../../features/medications/form/useDraftSubmission';
+import {useMedicationForm} from '../../../features/medications/form/useMedicationForm';
+import {type Medication} from '../../../features/medications/medication';
+import {useDeleteMedication} from '../../../features/medications/medicationHooks';
+import type {
+  MedicationEditParams,
+  RegimenEditParams,
+} from '../../../features/medications/medicationRouteParams';
+import {getLatestRegimen} from '../../../features/medications/medicationState';
+import {Button} from '../../../shared/ui/buttons/Button';
+import {useShowToast} from '../../../shared/ui/feedback/ToastProvider';
+import {ScrollScreen} from '../../../shared/ui/layout/ScrollScreen';
+import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
+import {PlanWordingCard} from '../../medicationPlans/PlanWordingCard';
+import {OwnerRow} from '../../profiles/OwnerRow';
+import {StockFields} from '../stock/StockFields';
+import {DraftQuestionSheet} from './DraftQuestionSheet';
+import {MedicineFields} from './MedicineFields';
+import {NoteFields} from './NoteFields';
+import {ScheduleRows} from './ScheduleRows';
+
+type MedicationEditorProps = {
+  /** Null for a new medication. Only its value at the first render is used. */
+  initialMedication: Medication | null;
+  params: MedicationEditParams;
+  onSearch: () => void;
+  onScan: () => void;
+  onEditRegimen: (params: RegimenEditParams) => void;
+};
+
+export const MedicationEditor = ({
+  initialMedication,
+  params,
+  onSearch,
+  onScan,
+  onEditRegimen,
+}: MedicationEditorProps): ReactElement => {
+  const {t, i18n} = useTranslation(['medications', 'common']);
+  const showToast = useShowToast();
+  const requestConfirmation = useConfirmation();
+  const [medication] = useState(initialMedication);
+  const form = useMedicationForm(medication, params);
+  const {control, formState, handleSubmit} = form;
+  const {field: ownerField} = useController({control, name: 'profileId'});
+  const planRow = useListedPlanRow(medication?.id);
+  const {closeForm} = useDiscardGuard(formState.isDirty);
+  const deletion = useDeleteMedication();
+  const storedRegimen = medication && getLatestRegimen(medication);
+  const submission = useDraftSubmission({
+    medication,
+    isPrescribedWeekly: planRow !== undefined && isWeeklyRow(planRow),
+    onSaved: closeForm,
+  });
+
+  // The form is longer than the screen, so an invalid field may be out of view.
+  const submitForm = handleSubmit(submission.submitDraft, errors => {
+    const fields = listInvalidFieldLabels(errors, i18n).join(', ');
+    showToast(t('form.invalid', {fields}), 'warning');
+  });
+
+  const confirmDeletion = async ({id, name}: Medication): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: t('delete.title', {name}),
+      message: t('delete.message'),
+      confirmTitle: t('common:delete'),
+    });
+    if (isConfirmed) {
+      deletion.mutate(id, {onSuccess: closeForm});
+    }
+  };
+
+  return (
+    <ScrollScreen
+      title={t(medication ? 'form.editTitle' : 'form.newTitle')}
+      footer={
+        <Button
+          title={t('common:save')}
+          isBusy={submission.isSaving}
+          onPress={() => submitForm()}
+        />
+      }>
+      <OwnerRow
+        profileId={ownerField.value}
+        onChange={medication ? undefined : ownerField.onChange}
+      />
+      {planRow && <PlanWordingCard row={planRow} />}
+      <MedicineFields control={control} onSearch={onSearch} onScan={onScan} />
+      <ScheduleRows
+        control={control}
+        storedRegimen={storedRegimen}
+        onEditRegimen={regimen =>
+          onEditRegimen({regimen, storedStartDate: storedRegimen?.startDate})
+        }
+      />
+      <StockFields control={control} />
+      <NoteFields control={control} />
+      {medication && (
+        <Button
+          title={t('delete.action')}
+          icon={Trash}
+          variant="dangerLink"
+          onPress={() => confirmDeletion(medication)}
+        />
+      )}
+      {submission.question && (
+        <DraftQuestionSheet
+          question={submission.question}
+          isOpen={submission.isQuestionOpen}
+          onAnswer={submission.answerQuestion}
+          onClose={submission.closeQuestion}
+        />
+      )}
+    </ScrollScreen>
+  );
+};
