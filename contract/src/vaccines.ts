@@ -98,7 +98,13 @@ export const diseaseSchema = z.object({
   information: localisedTextSchema,
   recommendation: localisedTextSchema,
   /** Empty for a vaccination outside the standard calendar. */
-  calendar: z.array(calendarRowSchema),
+  calendar: z
+    .array(calendarRowSchema)
+    .refine(
+      rows =>
+        rows.some(({kind}) => kind === 'primary') || !rows.some(row => row.isWaivedByPrimaryCourse),
+      'isWaivedByPrimaryCourse requires a row of kind primary',
+    ),
 });
 
 export const recommendationSourceSchema = z.object({

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import {execFileSync} from 'node:child_process';
 
 import {chromium} from 'playwright-core';
@@ -9,9 +10,10 @@ const findChromium = () =>
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 
 /** Serves the preview against the API at `apiUrl`, and starts Chromium. */
-export const startTestBrowser = async apiUrl => {
+export const startTestBrowser = async (apiUrl: string) => {
   const server = await createServer(createPreviewConfig(apiUrl, 0));
-  await server.listen();
+  const {resolvedUrls} = await server.listen();
+  assert(resolvedUrls, 'resolvedUrls must be set after listen()');
   const browser = await chromium.launch({executablePath: findChromium()});
 
   return {
@@ -22,14 +24,14 @@ export const startTestBrowser = async apiUrl => {
         viewport: {width: 1200, height: 900},
         ...contextOptions,
       });
-      const consoleErrors = [];
+      const consoleErrors: string[] = [];
       page.on(
         'console',
         message => message.type() === 'error' && consoleErrors.push(message.text()),
       );
       page.on('pageerror', error => consoleErrors.push(error.message));
       page.setDefaultTimeout(60_000);
-      await page.goto(server.resolvedUrls.local[0]);
+      await page.goto(resolvedUrls.local[0]);
       return {
         page,
         consoleErrors,

@@ -59,7 +59,7 @@ export const formatNextDose = (
   nextDose &&
   t(status === 'open' ? 'overview.nextOpen' : 'overview.nextFrom', {
     dose: formatDoseName(nextDose, t),
-    date: formatDate(nextDose.date, 'medium', language),
+    date: formatDate(nextDose.date, 'numeric', language),
   });
 
 export const selectTranslation = (text: LocalisedText, language: string): string =>

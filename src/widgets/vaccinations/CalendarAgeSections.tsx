@@ -34,7 +34,7 @@ export const CalendarAgeSections = ({
           {entries.map(({row, diseaseCodes}) => {
             const title = formatDiseaseNames(diseaseCodes, t);
             const details = [
-              formatCalendarDose(row, t),
+              row.kind !== 'catchUp' && formatCalendarDose(row, t),
               row.note && selectTranslation(row.note, i18n.language),
             ];
             return (

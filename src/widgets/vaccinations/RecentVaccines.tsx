@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {formatVaccineName} from '../../features/vaccinations/diseases';
 import {useRecentVaccines} from '../../features/vaccinations/useVaccinationRecords';
 import type {VaccineChoice} from '../../features/vaccinations/vaccination';
 import {getVaccineKey} from '../../features/vaccinations/vaccinePick';
+import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Chip} from '../../shared/ui/buttons/Chip';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
@@ -19,7 +21,9 @@ export const RecentVaccines = ({profileId, onPick}: RecentVaccinesProps): ReactE
   }
   return (
     <>
-      <AppText color="textSecondary">{t('edit.recentVaccines')}</AppText>
+      <AppText color="textSecondary" style={styles.label}>
+        {t('edit.recentVaccines')}
+      </AppText>
       <WrapRow>
         {choices.map(choice => (
           <Chip
@@ -34,3 +38,7 @@ export const RecentVaccines = ({profileId, onPick}: RecentVaccinesProps): ReactE
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  label: {paddingTop: SPACING.chip, paddingHorizontal: SPACING.card},
+});

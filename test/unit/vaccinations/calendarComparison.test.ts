@@ -1,8 +1,11 @@
+import fc from 'fast-check';
+
 import {
   listCombinedDiseases,
   listOverviewRows,
 } from '../../../src/features/vaccinations/calendar/calendarComparison';
-import {buildVaccination, RECOMMENDATIONS} from '../../support/vaccinationBuilders';
+import {addDays} from '../../../src/shared/datetime/localDate';
+import {buildVaccination, RECOMMENDATIONS, VACCINES} from '../../support/vaccinationBuilders';
 
 const buildDoses = (vaccineCode, ...dates) => dates.map(date => ({vaccineCode, date}));
 
@@ -226,4 +229,31 @@ describe('adults', () => {
 
     expect(describeRow(listRows('1964-05-20', doses), 'polio')).toBe('4 of 4, next none');
   });
+});
+
+it('never shows a full count on an open row, whatever the entries', () => {
+  const doseArbitrary = fc.record({
+    vaccineCode: fc.constantFrom(...VACCINES.map(({code}) => code)),
+    agePercent: fc.integer({min: 0, max: 100}),
+    doseNumber: fc.constantFrom(null, 1, 2, 3, 9),
+  });
+  const ageDaysArbitrary = fc.oneof(fc.nat(800), fc.nat(7000), fc.nat(33000));
+
+  fc.assert(
+    fc.property(
+      ageDaysArbitrary,
+      fc.array(doseArbitrary, {maxLength: 40, size: 'max'}),
+      (ageDays, doses) => {
+        const birthDate = addDays('2027-01-11', -ageDays);
+        const datedDoses = doses.map(({agePercent, ...dose}) => ({
+          ...dose,
+          date: addDays(birthDate, Math.floor((ageDays * agePercent) / 100)),
+        }));
+
+        const openRows = listRows(birthDate, datedDoses).filter(({status}) => status === 'open');
+
+        expect(openRows.filter(row => row.enteredCount >= row.expectedCount)).toEqual([]);
+      },
+    ),
+  );
 });
