@@ -11,9 +11,11 @@ import {
 import {getSearchKey, getSearchWords, listSequenceKeys, removeQualifier} from './searchWords';
 
 function* generateSearchKeyRows(localities: LocalityRecord[]): Generator<object> {
-  for (const [id, {name, otherNames}] of localities.entries()) {
+  for (const [id, {name, otherNames, town}] of localities.entries()) {
     const names = [...new Set([name, ...otherNames])];
-    const wholeKeys = [...new Set([...names, ...names.map(removeQualifier)])].map(getSearchKey);
+    // `Frankfurt am Main Bornheim` without its qualifier would be a namesake of its town.
+    const baseNames = names.filter(text => !town || !text.startsWith(town)).map(removeQualifier);
+    const wholeKeys = [...new Set([...names, ...baseNames])].map(getSearchKey);
     for (const searchKey of new Set(names.map(getSearchWords).flatMap(listSequenceKeys))) {
       yield {searchKey, id, isWholeName: wholeKeys.includes(searchKey)};
     }

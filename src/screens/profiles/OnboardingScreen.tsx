@@ -1,3 +1,4 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +19,7 @@ import {BrandHero} from '../../widgets/brand/BrandHero';
 import {GradientStatusBar} from '../../widgets/brand/GradientStatusBar';
 
 export const OnboardingScreen = ({navigation}: RootScreenProps<'Onboarding'>): ReactElement => {
-  const {t} = useTranslation('profiles');
+  const {t} = useTranslation(['profiles', 'pharmacies']);
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {control, handleSubmit} = useProfileForm();
@@ -42,6 +43,12 @@ export const OnboardingScreen = ({navigation}: RootScreenProps<'Onboarding'>): R
         <AppText variant="value" color="textSecondary" isCentered>
           {t('onboarding.subtitle')}
         </AppText>
+        <Button
+          title={t('pharmacies:findNow')}
+          icon={MapPin}
+          variant="tinted"
+          onPress={() => navigation.navigate('PharmacyFinder')}
+        />
         <Banner message={t('onboarding.disclaimer')} />
         <FormTextField
           control={control}

@@ -16,7 +16,17 @@ import {
   searchPlace,
   TUESDAY_NIGHT,
 } from '../../support/pharmacyScreens';
+import {renderApp} from '../../support/renderApp';
 import {pressButton, updateDevice} from '../../support/userActions';
+
+it('finds a pharmacy from the welcome screen, without a profile', async () => {
+  await renderApp({profiles: [], routes: {'/pharmacies': buildPharmacyResponse()}});
+
+  await pressButton('Find a pharmacy now');
+  await pressButton(/^Stadt-Apotheke, /);
+
+  expect(await screen.findByRole('button', {name: 'Directions'})).toBeOnTheScreen();
+});
 
 it('links to the duty search when nothing can serve', async () => {
   const {device} = await renderPharmacies({}, {currentTime: TUESDAY_NIGHT});
