@@ -49,7 +49,7 @@ export const OnboardingScreen = ({navigation}: RootScreenProps<'Onboarding'>): R
           variant="tinted"
           onPress={() => navigation.navigate('PharmacyFinder')}
         />
-        <Banner message={t('onboarding.disclaimer')} />
+        <AppText isCentered>{t('onboarding.disclaimer')}</AppText>
         <FormTextField
           control={control}
           name="name"

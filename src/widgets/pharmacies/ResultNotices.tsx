@@ -40,7 +40,7 @@ export const ResultNotices = ({
   const positionAction = usePositionAction(positionControls);
   const dutyNotice = getDutyNotice(list.entries, dutyRosterValidUntil, statusTime);
   const needsDutyLine = dutyNotice && !list.entries.some(canServeNearby);
-  const {locality, searchText} = origin;
+  const {locality, placeName, searchText} = origin;
   const rosterLine = [
     dutyNotice && !needsDutyLine && t('dutyUnknown.title'),
     response.dutyRosterUpdatedAt &&
@@ -59,11 +59,7 @@ export const ResultNotices = ({
       {mode === 'place' && locality?.correction && (
         <Gutter>
           <Banner
-            message={t(`search.${locality.correction}`, {
-              text: searchText,
-              place: locality.name,
-              district: locality.district,
-            })}
+            message={t(`search.${locality.correction}`, {text: searchText, place: placeName})}
           />
         </Gutter>
       )}

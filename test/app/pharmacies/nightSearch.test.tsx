@@ -58,13 +58,13 @@ it('lists the pharmacies of a doubtful place after it is confirmed', async () =>
 
 it('says that a name was corrected', async () => {
   await renderPharmacies({
-    localities: [buildLocality({district: 'Berlin, Stadt', correction: 'corrected'})],
+    localities: [buildLocality({correction: 'corrected'})],
   });
 
   await searchPlace('Brelin');
 
   expect(
-    await screen.findByText('Showing Berlin (Berlin, Stadt) instead of “Brelin”.'),
+    await screen.findByText('Showing 10115 Berlin instead of “Brelin”.'),
   ).toBeOnTheScreen();
 });
 
