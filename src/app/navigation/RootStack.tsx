@@ -26,6 +26,7 @@ import {VaccinationCalendarScreen} from '../../screens/vaccinations/VaccinationC
 import {VaccinationEditScreen} from '../../screens/vaccinations/VaccinationEditScreen';
 import {VaccineInfoScreen} from '../../screens/vaccinations/VaccineInfoScreen';
 import {VaccineListScreen} from '../../screens/vaccinations/VaccineListScreen';
+import {PharmaciesStack} from './PharmaciesStack';
 import {STACK_OPTIONS} from './stackOptions';
 import {Tabs} from './Tabs';
 
@@ -74,7 +75,10 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="BackupCreate" getComponent={() => BackupCreateScreen} />
         </>
       ) : (
-        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+        <>
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+          <Stack.Screen name="PharmacyFinder" getComponent={() => PharmaciesStack} />
+        </>
       )}
       <Stack.Screen
         name="BackupRestore"

@@ -66,6 +66,8 @@ export type TabParams = {
 
 export type RootStackParams = {
   Onboarding: undefined;
+  /** The pharmacy search before the first profile exists. */
+  PharmacyFinder: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ProfileEdit: {profileId?: string};
   NotificationSettings: undefined;

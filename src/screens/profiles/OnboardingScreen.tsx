@@ -12,7 +12,6 @@ import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
-import {Banner} from '../../shared/ui/feedback/Banner';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {KEYBOARD_CLEARANCE} from '../../shared/ui/layout/ScrollScreen';
 import {BrandHero} from '../../widgets/brand/BrandHero';

@@ -40,7 +40,9 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
     .join(' · ');
   const address = street ? `${street}, ${town}` : town;
   const distance =
-    distanceKm === undefined || entry.isSearched ? undefined : formatDistance(pharmacy, distanceKm, context);
+    distanceKm === undefined || entry.isSearched
+      ? undefined
+      : formatDistance(pharmacy, distanceKm, context);
   // The list's own notice covers the rows of its response.
   const isDutyKnown =
     !snapshot || isRosterValidAt(snapshot.dutyRosterValidUntil, laterTime ?? context.currentTime);

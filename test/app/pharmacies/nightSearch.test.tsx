@@ -63,9 +63,7 @@ it('says that a name was corrected', async () => {
 
   await searchPlace('Brelin');
 
-  expect(
-    await screen.findByText('Showing 10115 Berlin instead of “Brelin”.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Showing 10115 Berlin instead of “Brelin”.')).toBeOnTheScreen();
 });
 
 it('loads the duty of a distant favourite by its rounded position', async () => {
