@@ -50,6 +50,7 @@ describe('the strength', () => {
       'the weight of an enzyme powder',
       {name: 'MUSTER 20000', substances: ['Pankreatin'], register: '300 mg'},
     ],
+    ['the weight of a carrier oil', {substances: ['Ölige Lösung von Musterol'], register: '20 mg'}],
     ['the tablets of a starter pack', {register: '15 mg + 20 mg'}],
     [
       'amounts whose order the name may reverse',
@@ -73,6 +74,7 @@ describe('the strength', () => {
     ['50 mg', {name: 'MUSTER 50 1A PHARMA', register: '46,5 mg'}],
     ['75 µg', {name: 'MUSTER 75', register: '0,075 mg'}],
     ['5 mg', {register: '5 mg'}],
+    ['10 mg', {register: '0,01 g'}],
     ['20 mg/ml', {form: SYRUP, register: '2 g', publisher: '20mg / ml'}],
     [
       '5 mg + 10 mg',

@@ -15,9 +15,9 @@ const MIN_AGREEMENT_SHARE = 0.95;
 const STATED_UNIT_WEIGHT = 1000;
 /** The digits of small strengths that makers choose. A converted amount rarely has them. */
 const ROUND_DIGITS = /^([1-8]|12|15|16|24|25|32|75|125|375|625)$/;
-/** Their packs state another measure: the element, the base of a heavy salt, or enzyme units. */
+/** Their packs state another measure: the element, the base, enzyme units or the dissolved part. */
 const OTHER_MEASURE_SUBSTANCE =
-  /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$).|embonat$|^pankrea|lipase/i;
+  /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$).|embonat$|^pankrea|lipase|lösung|konzentrat/i;
 const UNRELATED_STRENGTH = '';
 
 type Tally = Map<string, Map<string, number>>;
@@ -80,7 +80,8 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
     strengths?.forEach((strength, index) => {
       const substance = product.labelSubstances[index];
       if (substance && isMassUnit(strength.unit)) {
-        addVote(unitsByMagnitude, getMagnitudeKey(strength, substance), strength.unit, weight);
+        const unit = strength.unit === 'g' && strength.value < 1 ? 'mg' : strength.unit;
+        addVote(unitsByMagnitude, getMagnitudeKey(strength, substance), unit, weight);
       }
     });
 
