@@ -14,6 +14,7 @@ import type {
 import type {MedicationEditParams, RegimenEditParams} from '../medications/medicationRouteParams';
 import type {PharmacyDetailParams} from '../pharmacies/pharmacyRouteParams';
 import type {
+  ProductDetailParams,
   ProductDocumentParams,
   ProductPickerParams,
   ProductVideoParams,
@@ -76,7 +77,7 @@ export type RootStackParams = {
   Refill: {medicationId: string};
   ProductPicker: ProductPickerParams;
   Scanner: ScannerParams;
-  ProductDetail: {productId: string};
+  ProductDetail: ProductDetailParams;
   ProductDocument: ProductDocumentParams;
   ProductVideo: ProductVideoParams;
   VaccinationEdit: VaccinationEditParams;

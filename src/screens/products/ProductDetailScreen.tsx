@@ -13,6 +13,7 @@ import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {DopingCard} from '../../widgets/products/DopingCard';
 import {EquivalentProducts} from '../../widgets/products/EquivalentProducts';
+import {PackExpiryBanner} from '../../widgets/products/PackExpiryBanner';
 import {ProductFacts} from '../../widgets/products/ProductFacts';
 import {ProductOverviewCard} from '../../widgets/products/ProductOverviewCard';
 import {ProductSubstances} from '../../widgets/products/ProductSubstances';
@@ -31,7 +32,7 @@ export const ProductDetailScreen = ({
   route,
 }: RootScreenProps<'ProductDetail'>): ReactElement => {
   const {t} = useTranslation('products');
-  const {productId} = route.params;
+  const {productId, expiryDate} = route.params;
   const {openWebsite} = useExternalLinks();
   const query = useProduct(productId);
   const profiles = useProfiles();
@@ -65,6 +66,7 @@ export const ProductDetailScreen = ({
         {product => (
           <>
             <ProductOverviewCard product={product} />
+            {expiryDate && <PackExpiryBanner expiryDate={expiryDate} />}
             {product.shortage && <ShortageBanner shortage={product.shortage} />}
             {product.activeIngredients.length > 0 && <ProductSubstances product={product} />}
             {users.length > 0 && <ProductUsersCard users={users} />}

@@ -45,14 +45,13 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
       );
     }
     void cacheProduct(services, product);
+    if (purpose === 'product') {
+      return navigation.replace('ProductDetail', {productId: product.id, expiryDate});
+    }
     if (expiryDate && expiryDate < getCurrentLocalDateTime(services.clock).date) {
       showToast(t('expired', {date: formatDate(expiryDate, 'medium', i18n.language)}), 'warning');
     }
-    if (purpose === 'medication') {
-      navigation.popTo('MedicationEdit', {product}, {merge: true});
-    } else {
-      navigation.replace('ProductDetail', {productId: product.id});
-    }
+    navigation.popTo('MedicationEdit', {product}, {merge: true});
   };
 
   const openNameSearch = (): void => {

@@ -108,6 +108,7 @@ it('opens the product that is chosen among several with one code', async () => {
 
 it.each([
   ['261200', 'This pack expired on 31 Dec 2026.'],
+  ['280300', 'Unopened, this pack can be used until 31 Mar 2028.'],
 ])('shows the expiry date %s on the product page', async (expiryDigits, expectedText) => {
   await openScanner();
 
