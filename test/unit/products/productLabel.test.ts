@@ -73,6 +73,8 @@ describe('the strength', () => {
     ['1000 mg', {name: 'MUSTER AL 1.000MG', register: '780 mg'}],
     ['50 mg', {name: 'MUSTER 50 1A PHARMA', register: '46,5 mg'}],
     ['75 µg', {name: 'MUSTER 75', register: '0,075 mg'}],
+    ['500.000 I.E.', {name: 'MUSTER 500 000 I.E.'}],
+    ['5600 I.E.', {name: "Muster 5'600 IE"}],
     ['5 mg', {register: '5 mg'}],
     ['10 mg', {register: '0,01 g'}],
     ['20 mg/ml', {form: SYRUP, register: '2 g', publisher: '20mg / ml'}],

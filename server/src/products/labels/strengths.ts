@@ -36,6 +36,9 @@ const EXPRESSION = new RegExp(
   'gu',
 );
 
+/** As in `500 000` and the Swiss `5'600`. Other numbers after a space stand alone. */
+const THOUSANDS_SEPARATOR = /(?<=\d)( (?=000(?!\d))|['’](?=\d\d0(?!\d)))/g;
+
 const NUMBER_FORMAT = new Intl.NumberFormat('de-DE', {
   maximumFractionDigits: 6,
   useGrouping: 'min2',
@@ -46,7 +49,7 @@ export const normaliseUnits = (text: string): string =>
   UNIT_SPELLINGS.reduce(
     (result, {unit, pattern}) =>
       result.replace(pattern, (_match, digit?: string) => (digit ? `${digit} ` : '/') + unit),
-    text.replace(/ ?\/ ?| pro (?=Hub|Sprühstoß|Dosis|ml)/g, '/'),
+    text.replace(THOUSANDS_SEPARATOR, '.').replace(/ ?\/ ?| pro (?=Hub|Sprühstoß|Dosis|ml)/g, '/'),
   );
 
 const parseExpression = ([, amountsText, referenceValue, referenceUnit]: string[]): Strength[] => {
