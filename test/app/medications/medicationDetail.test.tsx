@@ -6,7 +6,7 @@ import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {markDose} from '../../support/medicationBuilders';
 import {buildPharmacy} from '../../support/pharmacyBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
-import {pressButton, pressTab, typeText} from '../../support/userActions';
+import {pickDateTime, pressButton, pressTab, typeText} from '../../support/userActions';
 import {openMedicationDetail, openMedicationList} from './medicationScreens';
 
 it("lists the active profile's current, paused and ended medications in that order", async () => {
@@ -86,4 +86,15 @@ it('calls the favourite pharmacy from the restock screen', async () => {
 
   expect(device.getState().openedUrls).toEqual(['tel:+493023125001']);
   expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('asks about the end when a finished course is resumed', async () => {
+  await openMedicationDetail({endDate: '2027-01-04'});
+
+  await pressButton('Resume');
+  expect(await screen.findByText('This course ended on 4 January 2027.')).toBeOnTheScreen();
+  await pickDateTime('Or continue until', '2027-01-21');
+
+  expect(await screen.findByLabelText('Course: Day 11 of 21')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Next: 1 tablet: Tomorrow, 08:00')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {writeSetting} from '../../../src/features/core/settings/settingsRepository';
 import {MEDICINE_NAMES_SETTING} from '../../../src/features/reminderSetup/reminderSettings';
@@ -28,6 +28,11 @@ export const openMedicationList = async ({
   await pressButton(/^Medication/);
   return app;
 };
+
+export const openRegimenScreen = () => pressButton(/^Schedule, /);
+
+export const waitUntilFormCloses = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Save').length).toBe(0));
 
 export const openMedicationDetail = async (overrides = {}, options = {}) => {
   const app = await openMedicationList({...options, medications: [overrides]});

@@ -60,7 +60,9 @@ const addScannedMedication = async () => {
   await pressButton('Add medication');
   await pressButton(/^Scan the pack/);
   await scanPack('04150170000273');
+  await pressButton(/^Schedule, /);
   await pressControl('radio', 'Every day');
+  await pressButton('Apply');
   await typeText('Notes', PERSONAL_VALUES.note);
   await pressButton('Save');
   await pressButton('Keep private');

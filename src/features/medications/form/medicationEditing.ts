@@ -32,7 +32,7 @@ const findQuestion = async (
     return {kind: 'correction', date};
   }
   const review = await reviewChange(database, stored, input, now, options);
-  return review?.isPostponed ? {kind: 'changeStart', review} : null;
+  return review?.isPostponed || review?.isDayReduced ? {kind: 'changeStart', review} : null;
 };
 
 /** Saves the form with its photo and returns null, or writes nothing and returns a question. */

@@ -6,8 +6,8 @@ import {listPhaseSpans, type Regimen} from './regimen';
 
 /** Substances and trade names. The two bisphosphonates are weekly only in these strengths. */
 const WEEKLY_ONLY_PATTERNS = [
-  /methotrexat|\bmtx\b|metex|lantarel|nordimet|jylamvo|trexject/i,
-  /(alendron|fosamax)\D*70\b|fosavance|(risedron|actonel)\D*35\b/i,
+  /meth?oth?rexat|\bmtx|metex|lantarel|nordimet|jylamvo|trexject/i,
+  /(alendron|fosamax)(.*\D)?70(?!\d)|fosavance|(risedron|actonel)(.*\D)?35(?!\d)/i,
   /ozempic|wegovy|dulaglutid|trulicity|tirzepatid|mounjaro/i,
 ];
 

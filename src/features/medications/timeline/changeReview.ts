@@ -16,6 +16,7 @@ import {
   applyChange,
   chooseChangeStart,
   getChangeRadiusDays,
+  reducesStartDay,
   type RegimenChange,
 } from './changeStart';
 import {MAX_ZONE_OFFSET_DAYS, type Timeline} from './timeline';
@@ -36,6 +37,8 @@ export type ChangeReview = {
   proposal: StartOption;
   /** True when the proposal is later than requested. The screen then shows the next doses. */
   isPostponed: boolean;
+  /** True when the proposal leaves its day with less than both regimens, which is shown too. */
+  isDayReduced: boolean;
   /** Other starts, with other doses, that the user may confirm instead. */
   alternatives: StartOption[];
 };
@@ -131,5 +134,10 @@ export const reviewChange = async (
   const [proposal, ...alternatives] = startOptions.filter(
     (option, index) => startOptions.map(serialiseDoses).indexOf(serialiseDoses(option)) === index,
   );
-  return {proposal, isPostponed: proposedStart > requestedStart, alternatives};
+  return {
+    proposal,
+    isPostponed: proposedStart > requestedStart,
+    isDayReduced: reducesStartDay(timeline, change, proposedStart),
+    alternatives,
+  };
 };

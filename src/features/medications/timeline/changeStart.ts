@@ -1,4 +1,9 @@
-import {addDays, countDaysBetween, type LocalDate} from '../../../shared/datetime/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  type LocalDate,
+} from '../../../shared/datetime/localDate';
 import {
   addMinutes,
   getDayStart,
@@ -58,12 +63,19 @@ const compareDay = (
   };
 };
 
-const keepsDayTotal = ({former, next, combined}: DayComparison, change: RegimenChange): boolean => {
-  const areAmountsComparable =
-    !change.isStrengthChanged &&
-    former.every(dose => dose.unit === change.regimen.doseUnit && !dose.version.formerName);
-  const getTotal = (doses: ScheduledDose[]): number =>
-    areAmountsComparable ? sumThousandths(doses) : doses.length;
+/** Returns how to total this day's doses: by amount, or by number across a unit or strength. */
+const selectTotal = (
+  {former}: DayComparison,
+  {regimen, isStrengthChanged}: RegimenChange,
+): ((doses: ScheduledDose[]) => number) =>
+  isStrengthChanged ||
+  former.some(dose => dose.unit !== regimen.doseUnit || dose.version.formerName)
+    ? doses => doses.length
+    : sumThousandths;
+
+const keepsDayTotal = (day: DayComparison, change: RegimenChange): boolean => {
+  const {former, next, combined} = day;
+  const getTotal = selectTotal(day, change);
   const isEmptied = combined.length === 0 && former.length > 0 && next.length > 0;
   return (
     !isEmptied &&
@@ -71,22 +83,51 @@ const keepsDayTotal = ({former, next, combined}: DayComparison, change: RegimenC
   );
 };
 
-const getShortestGapDays = (dose: TimelineDose): number => {
-  const phase = findPhaseSpan(dose.version.regimen, getScheduledAt(dose))?.phase;
-  return phase ? getPhaseKind(phase.kind).getShortestGapDays(phase) : 1;
+/** True when the day of `startsAt` gets less than under either regimen. */
+export const reducesStartDay = (
+  timeline: Timeline,
+  change: RegimenChange,
+  startsAt: WallClockTime,
+): boolean => {
+  const day = compareDay(timeline, change, startsAt, splitWallClockTime(startsAt).date);
+  const getTotal = selectTotal(day, change);
+  return getTotal(day.combined) < Math.min(getTotal(day.former), getTotal(day.next));
 };
 
-/** Checks each pair of consecutive intakes of which only one comes from the change. */
-const keepsIntakeGaps = (doses: TimelineDose[], startsAt: WallClockTime): boolean => {
+/**
+ * Returns the shortest gap of the phase that scheduled `dose`. For a dose that was marked ahead,
+ * that can be in an earlier version than the one in force, or no longer be stored.
+ */
+const getShortestGapDays = ({versions}: Timeline, dose: TimelineDose): number => {
+  const time = getScheduledAt(dose);
+  const day = {startDate: dose.scheduledDate, endDate: dose.scheduledDate};
+  const version = versions
+    .filter(({startsAt}) => startsAt <= time)
+    .filter(({regimen}) => listRegimenDoses(regimen, day).map(getScheduledAt).includes(time))
+    .at(-1);
+  const phase = version && findPhaseSpan(version.regimen, time)?.phase;
+  return phase ? getPhaseKind(phase.kind).getShortestGapDays(phase) : Infinity;
+};
+
+/** Checks each pair of consecutive intakes in `range` of which only one comes from the change. */
+const keepsIntakeGaps = (
+  timeline: Timeline,
+  change: RegimenChange,
+  startsAt: WallClockTime,
+  range: DateRange,
+): boolean => {
+  const changedTimeline = applyChange(timeline, change, startsAt);
   const isAdded = (dose: TimelineDose): boolean => !dose.log && getScheduledAt(dose) >= startsAt;
-  const intakes = doses.filter(countsAsTaken);
+  const getMinGapDays = (dose: TimelineDose): number =>
+    getShortestGapDays(isAdded(dose) ? changedTimeline : timeline, dose);
+  const intakes = listTimelineDoses(changedTimeline, range).filter(countsAsTaken);
   return intakes.slice(1).every((dose, index) => {
     const previousDose = intakes[index];
     if (isAdded(dose) === isAdded(previousDose)) {
       return true;
     }
     const gapDays = countDaysBetween(previousDose.scheduledDate, dose.scheduledDate);
-    return gapDays === 0 || gapDays >= Math.min(...[previousDose, dose].map(getShortestGapDays));
+    return gapDays === 0 || gapDays >= Math.min(getMinGapDays(previousDose), getMinGapDays(dose));
   });
 };
 
@@ -141,13 +182,13 @@ export const chooseChangeStart = (
   const isSafeStart = (startsAt: WallClockTime): boolean => {
     const {date} = splitWallClockTime(startsAt);
     const dates = [date, ...markedDates.filter(markedDate => markedDate > date)];
-    const nearbyDoses = listTimelineDoses(applyChange(timeline, change, startsAt), {
+    const nearbyDates = {
       startDate: addDays(date, -radiusDays),
       endDate: addDays(dates[dates.length - 1], radiusDays),
-    });
+    };
     return (
       dates.every(day => keepsDayTotal(compareDay(timeline, change, startsAt, day), change)) &&
-      keepsIntakeGaps(nearbyDoses, startsAt)
+      keepsIntakeGaps(timeline, change, startsAt, nearbyDates)
     );
   };
 

@@ -1,13 +1,14 @@
 import type {Transaction} from '../../../shared/database/database';
-import {type LocalDate, MAX_DATE} from '../../../shared/datetime/localDate';
+import {addDays, type LocalDate, MAX_DATE} from '../../../shared/datetime/localDate';
 import {
   MAX_WALL_CLOCK_TIME,
   splitWallClockTime,
   type WallClockTime,
 } from '../../../shared/datetime/wallClockTime';
-import {getMinText} from '../../../shared/text/textOrder';
+import {getMaxText, getMinText} from '../../../shared/text/textOrder';
 import type {Medication} from '../medication';
 import {getLatestRegimen} from '../medicationState';
+import {MAX_GAP_DAYS} from '../regimen/phaseKind';
 import {
   getLastDate,
   hasSchedule,
@@ -15,17 +16,35 @@ import {
   listPhaseSpans,
   type Regimen,
 } from '../regimen/regimen';
+import {listRegimenDoses} from './timelineDoses';
 import {deleteVersionsAfter, readRegimenHistory, writeVersion} from './timelineRepository';
 
 const getToday = ({timelineTime}: Medication): LocalDate => splitWallClockTime(timelineTime).date;
 
-/** With other phases, a new start date only says from when they count. */
+/** True when `regimen` has an intake day, within both courses, that `former` does not have. */
+const shiftsIntakeDays = (former: Regimen, regimen: Regimen): boolean => {
+  const startDate = addDays(getMaxText(former.startDate, regimen.startDate), 1);
+  const endDate = getMinText(
+    addDays(startDate, MAX_GAP_DAYS),
+    addDays(getLastDate(former) ?? MAX_DATE, -1),
+  );
+  const [formerDates, dates] = [former, regimen].map(item =>
+    listRegimenDoses(item, {startDate, endDate}).map(dose => dose.scheduledDate),
+  );
+  return dates.some(date => !formerDates.includes(date));
+};
+
+/**
+ * A start date that comes with other phases or intake days only says from when they count. That is
+ * a change, so `chooseChangeStart` must keep it away from the last dose.
+ */
 const movesPastStart = (stored: Medication, regimen: Regimen): boolean => {
-  const {startDate, phases} = getLatestRegimen(stored);
+  const former = getLatestRegimen(stored);
   return (
-    regimen.startDate !== startDate &&
-    getMinText(regimen.startDate, startDate) < getToday(stored) &&
-    isSameRegimen(regimen, {...regimen, phases})
+    regimen.startDate !== former.startDate &&
+    getMinText(regimen.startDate, former.startDate) < getToday(stored) &&
+    isSameRegimen(regimen, {...regimen, phases: former.phases}) &&
+    !shiftsIntakeDays(former, regimen)
   );
 };
 

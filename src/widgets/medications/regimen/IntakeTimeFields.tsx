@@ -13,6 +13,7 @@ import type {PhaseFieldsProps} from './phaseFieldsProps';
 /** The times and amounts of a phase whose intake days are all alike. */
 export const IntakeTimeFields = <KindPhase extends {intakeTimes: IntakeTime[]}>({
   phase,
+  unit,
   getError,
   onChange,
 }: PhaseFieldsProps<KindPhase>): ReactElement => {
@@ -29,6 +30,7 @@ export const IntakeTimeFields = <KindPhase extends {intakeTimes: IntakeTime[]}>(
         <IntakeTimeRow
           key={index}
           intakeTime={row}
+          unit={unit}
           index={index}
           rowName={String(index + 1)}
           getError={getError}

@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {formatDose} from '../../../features/medications/doseFormat';
+import type {DoseUnit} from '../../../features/medications/medication';
 import type {IntakeTime} from '../../../features/medications/regimen/intakeTimes';
 import type {LocalTime} from '../../../shared/datetime/localDate';
 import {SPACING} from '../../../shared/theme/metrics';
@@ -14,6 +16,7 @@ import {AmountField} from './AmountField';
 
 type IntakeTimeRowProps = {
   intakeTime: IntakeTime;
+  unit: DoseUnit;
   index: number;
   /** Tells the row's fields from those of other rows: its number or weekday. */
   rowName: string;
@@ -25,6 +28,7 @@ type IntakeTimeRowProps = {
 
 export const IntakeTimeRow = ({
   intakeTime,
+  unit,
   index,
   rowName,
   getError,
@@ -32,7 +36,7 @@ export const IntakeTimeRow = ({
   onChangeAmount,
   onRemove,
 }: IntakeTimeRowProps): ReactElement => {
-  const {t} = useTranslation('medications', {keyPrefix: 'regimen'});
+  const {t} = useTranslation('medications');
   const {fontScale} = useWindowDimensions();
   const labelHeight = TYPOGRAPHY.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
@@ -41,14 +45,17 @@ export const IntakeTimeRow = ({
         <FieldRow minFieldWidth={104}>
           <DateTimeField
             mode="time"
-            label={t('time', {rowName})}
+            label={t('regimen.time', {rowName})}
             error={getError(`intakeTimes.${index}.time`)}
             value={intakeTime.time}
             onChange={onChangeTime}
           />
           <AmountField
-            label={t('timeDose', {rowName})}
+            label={t('regimen.timeDose', {rowName})}
             error={getError(`intakeTimes.${index}.amount`)}
+            hint={
+              intakeTime.amount > 0 ? formatDose({amount: intakeTime.amount, unit}, t) : undefined
+            }
             value={intakeTime.amount}
             onChange={onChangeAmount}
           />
@@ -57,7 +64,7 @@ export const IntakeTimeRow = ({
       {onRemove && (
         <IconButton
           icon={X}
-          label={t('removeTime', {rowName})}
+          label={t('regimen.removeTime', {rowName})}
           style={[styles.remove, {top: labelHeight}]}
           onPress={onRemove}
         />

@@ -29,6 +29,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const WeekdaysFields = ({
   phase,
+  unit,
   getError,
   onChange,
 }: PhaseFieldsProps<PhaseOf<'weekdays'>>): ReactElement => {
@@ -94,6 +95,7 @@ export const WeekdaysFields = ({
             <IntakeTimeRow
               key={index}
               intakeTime={row}
+              unit={unit}
               index={index}
               rowName={getRowName(row)}
               getError={getError}
