@@ -12,6 +12,7 @@ const ROWS = [
   ['Dermacort', 'Hydrocortison', '5 mg/g', 'Creme'],
   ['Rhinocor', 'Mometasonfuroat', '50 µg', 'Nasenspray'],
   ['Rhinofrei', 'Xylometazolin', '1 mg/ml', 'Nasenspray'],
+  ['Laryngin', 'Benzydamin', '3 mg', 'Lutschtablette'],
   ['Lindavit', 'Lindenblüten', '', 'Arzneitee'],
   ['Postinella', 'Levonorgestrel', '1,5 mg', 'Tablette'],
   ['Minigest', 'Levonorgestrel', '0,03 mg', 'Tablette'],
@@ -44,8 +45,10 @@ describe('everyday words', () => {
     ['a compound with a substance', 'ibuprofensaft', 'Dolomin junior'],
     ['a compound with a lay word', 'Fieberzäpfchen', 'Febrex Kinder'],
     ['a compound with a group', 'Kortisonsalbe', 'Dermacort'],
+    ['the plural of an official form', 'Halsschmerztabletten', 'Laryngin'],
     ['a compound with a linking s', 'Erkältungstee', 'Lindavit'],
     ['a compound of three parts', 'Kinderfieberzäpfchen', 'Febrex Kinder'],
+    ['a compound with a stop word', 'Schnupfenbeschwerden', 'Rhinofrei'],
     ['a phrase with stop words', 'Mittel gegen Schnupfen', 'Rhinofrei'],
   ])('finds a product by %s', async (_description, query, name) => {
     const results = await api.searchProducts(query);
@@ -99,6 +102,10 @@ describe('a word that prevents all results', () => {
 
     expect(results).toHaveLength(3);
     expect(results[0]).toMatchObject({correctedQuery: 'ibuprofen', ignoredWords: [word]});
+  });
+
+  it('is an age, which is not taken for a strength', async () => {
+    expect(await searchNames('ibuprofen 4 Jahre')).toHaveLength(3);
   });
 
   it('is kept when only a form would remain', async () => {

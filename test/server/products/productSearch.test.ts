@@ -108,6 +108,10 @@ it('ranks the exact strength before a longer number', async () => {
   expect(await searchNames('ibuprofen 40')).toEqual(['Dolomin', 'Ibuprofen Auwald']);
 });
 
+it('completes a single digit when no product has it as a whole number', async () => {
+  expect(await searchNames('ramipril 2')).toEqual(['Tensomin mite']);
+});
+
 it('ranks a single substance before a combination', async () => {
   expect(await searchNames('paracetamol')).toEqual(['Febrex', 'Akutgrippal']);
 });

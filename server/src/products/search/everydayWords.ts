@@ -6,7 +6,8 @@ const createTermSet = (text: string): Set<string> => new Set(text.split(/\s+/));
 /** Terms that say nothing about a product. A query loses them without a notice. */
 export const STOP_TERMS = createTermSet(`fuer fur gegen bei mit und oder von vom zu zum zur im in
   an am auf der die das den dem ein eine einer einen etwas was hilft mein meine mittel medikament
-  medikamente arznei arzneimittel medizin praeparat praeparate wirkstoff for against with and or of
+  medikamente arznei arzneimittel medizin praeparat praeparate wirkstoff beschwerden probleme behandlung
+  typ type for against with and or of
   the to my that medicine medicines medication remedy relief substance`);
 
 /** Terms that narrow a search but name no medicine. They are never corrected or searched alone. */
@@ -20,7 +21,7 @@ export const NEGATION_TERMS = createTermSet('ohne kein keine nicht without');
 /** Words for a dosage form that its official name may lack. */
 export const FORM_WORDS: Record<FormCategory, string> = {
   tablet: 'tablette pillen tablet tablets pills',
-  capsule: 'kapsel kapseln capsule capsules',
+  capsule: 'kapsel capsule capsules',
   liquid: 'saft sirup flüssig syrup liquid',
   drops: 'tropfen drops',
   powder: 'pulver granulat beutel powder granules sachets',
@@ -47,6 +48,7 @@ type CompositionWords = {
 
 /** Words that fit a substance in some products only: most levonorgestrel is no `Pille danach`. */
 const COMPOSITION_WORDS: CompositionWords[] = [
+  {words: 'pille antibabypille pill', substances: /Ethinylestradiol|Estetrol/, forms: ['tablet']},
   {
     words: 'pille minipille antibabypille pill',
     substances: /^(Desogestrel|Drospirenon)$/,
@@ -65,12 +67,32 @@ const COMPOSITION_WORDS: CompositionWords[] = [
     amounts: ['30'],
   },
   {words: 'spirale hormonspirale', substances: /^Levonorgestrel$/, forms: ['other']},
+  {
+    words: 'bindehautentzündung gerstenkorn conjunctivitis',
+    substances: /^(\w*floxacin|\w+m[iy]cin)$/i,
+    forms: ['eye'],
+  },
+  {words: 'bluterguss blaue flecken prellung bruises', substances: /^Heparin$/, forms: ['topical']},
+  {words: 'sonnenbrand sunburn', substances: /^(Dimetinden|Hydrocortison)$/, forms: ['topical']},
+  {
+    words: 'dreimonatsspritze verhütung',
+    substances: /^(Medroxyprogesteron|Norethisteron)$/,
+    forms: ['injection'],
+    amounts: ['104', '150', '200'],
+  },
+  {words: 'verhütungsring', substances: /Etonogestrel/, forms: ['vaginal']},
+  {words: 'mundspülung', substances: /^(Chlorhexidin|Hexetidin)/, forms: ['mouth']},
   {words: 'haarausfall hair loss', substances: /^Minoxidil$/, forms: ['topical']},
   {words: 'läuse kopfläuse head lice', substances: /^Dimeticon$/, forms: ['topical']},
   {
     words: 'allergie heuschnupfen allergy hayfever',
     substances: /Mometason|Fluticason|Beclometason|Budesonid/,
     forms: ['nasal'],
+  },
+  {
+    words: 'asthma',
+    substances: /Budesonid|Beclometason|Fluticason|Ciclesonid|Mometason/,
+    forms: ['inhaler'],
   },
   {
     words: 'ekzem neurodermitis ausschlag hautausschlag eczema rash',
@@ -89,10 +111,10 @@ const COMPOSITION_WORDS: CompositionWords[] = [
 export const findCompositionWords = (
   {baseSubstances, formCategory}: ProductSummary,
   amounts: string[],
-): CompositionWords[] =>
+): (CompositionWords & {ruleIndex: number})[] =>
   COMPOSITION_WORDS.filter(
     rule =>
       rule.forms.includes(formCategory) &&
       rule.substances.test(baseSubstances.join(' + ')) &&
       (rule.amounts?.includes(amounts[0]) ?? true),
-  );
+  ).map(rule => ({ruleIndex: COMPOSITION_WORDS.indexOf(rule), ...rule}));

@@ -1,3 +1,4 @@
+import {getBarcodeKey} from '@apobell/contract/productCodes';
 import {PRODUCT_PAGE_SIZE} from '@apobell/contract/products';
 import type {
   ProductFilterOptions,
@@ -5,12 +6,12 @@ import type {
   ProductSearchResult,
 } from '@apobell/contract/productSearch';
 
-import {getBarcodeKey} from '../barcodeKey';
+import {type ProductSelection, rankSelection, selectProducts} from './productSelection';
 import {type QueryWord, resolveQueryWords} from './queryWords';
-import {applyFilters, countFilterOptions} from './searchFilters';
+import {countFilterOptions, resolveFilters} from './searchFilters';
 import type {SearchIndex} from './searchIndex';
 import {replaceWords, type SearchWord, tokeniseText} from './searchTerms';
-import {findTextMatches} from './textMatching';
+import {selectByWords} from './textMatching';
 import {selectByPrefix} from './vocabulary';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
@@ -18,24 +19,23 @@ const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
 
 type QueryChanges = Pick<ProductSearchResult, 'correctedQuery' | 'ignoredWords'>;
 
-type Matches = {productIndexes: number[]; queryChanges?: QueryChanges; groupFlags?: Uint8Array};
-
-/** Returns the products that have the code `digits`, then those whose id starts with it. */
-const findCodeMatches = (
-  {ids, productIndexesInIdOrder, productIndexesByBarcode}: SearchIndex,
-  digits: string,
-): number[] => {
-  const selectByIdPrefix = (prefix: string): number[] =>
-    selectByPrefix(productIndexesInIdOrder, productIndex => ids[productIndex], prefix);
+/** Selects the products that have the code `digits`, then those whose id starts with it. */
+const selectByCode = (index: SearchIndex, digits: string): ProductSelection => {
+  const getId = (productIndex: number): string => index.ids[productIndex];
   const key = getBarcodeKey(digits);
-  const idMatches = selectByIdPrefix(key)
-    .slice(0, 1)
-    .filter(productIndex => ids[productIndex] === key);
-  const exactMatches = new Set([...idMatches, ...(productIndexesByBarcode.get(key) ?? [])]);
-  const prefixMatches = selectByIdPrefix(digits);
-  return exactMatches.size === 0
-    ? prefixMatches
-    : [...exactMatches, ...prefixMatches.filter(productIndex => !exactMatches.has(productIndex))];
+  const idMatches = selectByPrefix(index.productIndexesInIdOrder, getId, key).slice(0, 1);
+  const productIndexesByCost = [
+    idMatches.filter(productIndex => getId(productIndex) === key),
+    index.productIndexesByBarcode.get(key) ?? [],
+    selectByPrefix(index.productIndexesInIdOrder, getId, digits),
+  ];
+  return selectProducts(
+    index,
+    productIndexesByCost.map((tier, cost) => ({
+      list: {field: 'name', tiers: [tier], rank: 0},
+      cost,
+    })),
+  );
 };
 
 const describeQueryChanges = (
@@ -64,35 +64,52 @@ const describeQueryChanges = (
   };
 };
 
-const findMatches = (index: SearchIndex, query: string): Matches => {
+const selectByQuery = (
+  index: SearchIndex,
+  query: string,
+): {selection: ProductSelection; queryChanges?: QueryChanges} => {
   if (CODE_QUERY.test(query)) {
-    return {productIndexes: findCodeMatches(index, query.replace(/\D/g, ''))};
+    return {selection: selectByCode(index, query.replace(/\D/g, ''))};
   }
   const {words, numbers} = tokeniseText(query);
   const queryWords = resolveQueryWords(index.vocabulary, words);
-  const {productIndexes, ignoredWords} = findTextMatches(index, queryWords, numbers);
-  return {
-    productIndexes,
-    queryChanges: describeQueryChanges(query, words, queryWords, ignoredWords),
-    groupFlags: index.matchTable.groupFlags,
-  };
+  const match = selectByWords(index, queryWords, numbers);
+  return match
+    ? {
+        selection: match.selection,
+        queryChanges: describeQueryChanges(query, words, queryWords, match.ignoredWords),
+      }
+    : {selection: selectProducts(index, [])};
 };
 
+/** Returns the end of a JSON object that has `fields` as its last members. */
+const serialiseLastFields = (fields: Partial<ProductSearchResult>): string =>
+  Object.keys(fields).length > 0 ? `,${JSON.stringify(fields).slice(1)}` : '}';
+
+/**
+ * Returns a page of `ProductSearchResult` as JSON. Parsing and serialising the stored summaries
+ * again would take longer than the search does.
+ */
 export const searchProducts = (
   index: SearchIndex,
   query: ProductQuery & {offset: number},
-): ProductSearchResult[] => {
-  const {productIndexes, queryChanges, groupFlags} = findMatches(index, query.q);
-  return applyFilters(index, productIndexes, query)
-    .slice(query.offset, query.offset + PRODUCT_PAGE_SIZE)
-    .map(productIndex =>
-      Object.assign(
-        JSON.parse(index.summaryJsons[productIndex]),
-        queryChanges,
-        groupFlags?.[productIndex] ? {isGroupMatch: true} : undefined,
-      ),
+): string => {
+  const {selection, queryChanges = {}} = selectByQuery(index, query.q);
+  const ending = serialiseLastFields(queryChanges);
+  const groupMatchEnding = serialiseLastFields({isGroupMatch: true, ...queryChanges});
+  const results = rankSelection(
+    selection,
+    resolveFilters(index, query),
+    query.offset + PRODUCT_PAGE_SIZE,
+  )
+    .slice(query.offset)
+    .map(
+      productIndex =>
+        index.summaryJsons[productIndex].slice(0, -1) +
+        (index.matchTable.groupFlags[productIndex] ? groupMatchEnding : ending),
     );
+  return `[${results.join(',')}]`;
 };
 
 export const findFilterOptions = (index: SearchIndex, query: ProductQuery): ProductFilterOptions =>
-  countFilterOptions(index, findMatches(index, query.q).productIndexes, query);
+  countFilterOptions(selectByQuery(index, query.q).selection, resolveFilters(index, query));

@@ -1,5 +1,5 @@
 import {NEGATION_TERMS, QUALIFIER_TERMS, STOP_TERMS} from './everydayWords';
-import {createSearchWord, removeLinkingS, type SearchWord, splitFormCompound} from './searchTerms';
+import {createSearchWord, type SearchWord, splitFormCompound} from './searchTerms';
 import {findCompletions, findCorrection, type Vocabulary, type VocabularyEntry} from './vocabulary';
 
 /** Bounds the time of a query. Further unknown words are ignored and reported. */
@@ -39,7 +39,14 @@ const splitAtEverydayWord = (
       while (createSearchWord(head).term.length > headLength) {
         head = head.slice(0, -1);
       }
-      return [head, spelling.slice(head.length)].map(createSearchWord);
+      const tail = spelling.slice(head.length);
+      // The s of `wechseljahresbeschwerden` only links the parts.
+      const unlinkedParts = [head.replace(/s$/, ''), tail.replace(/^s/, '')].map(createSearchWord);
+      return [head, tail].map((part, index) =>
+        isEverydayTerm(vocabulary, unlinkedParts[index].term)
+          ? unlinkedParts[index]
+          : createSearchWord(part),
+      );
     }
   }
   return [];
@@ -66,13 +73,16 @@ const createWordResolver = (vocabulary: Vocabulary): ((word: SearchWord) => Word
     ) {
       return [{entries, ...word}];
     }
+    // Two everyday words are a likelier reading than a misspelling: `darmschmerzen` is no `zahnschmerzen`.
+    const otherParts = parts.length > 0 ? parts : splitAtEverydayWord(vocabulary, word);
+    if (otherParts.length > 0 && otherParts.every(({term}) => isEverydayTerm(vocabulary, term))) {
+      return otherParts.flatMap(resolveWord);
+    }
     correctionCount += 1;
     const correction = findCorrection(vocabulary, word.term);
     if (correction) {
       return [{entries: findCompletions(vocabulary, correction.term), correction, ...word}];
     }
-    const otherParts =
-      parts.length > 0 ? parts : splitAtEverydayWord(vocabulary, removeLinkingS(word));
     return otherParts.length > 0 ? otherParts.flatMap(resolveWord) : [{entries, ...word}];
   };
   return resolveWord;

@@ -14,6 +14,9 @@ export const NAME_TIERS = {
   elsewhere: 4,
 };
 
+/** Above the rank of every listed substance. */
+const FIRST_COMPOSITION_RANK = 1_000_000;
+
 /** Everyday words that all products with the same `key` share. */
 export type SynonymSet = {key: string; field: 'group' | 'form'; rank: number; words: SearchWord[]};
 
@@ -39,9 +42,11 @@ const listWords = (text: string): SearchWord[] => {
   return [...words, ...words.flatMap(splitFormCompound), ...convertToWords(numbers)];
 };
 
-/** Adds `schilddrüsen` to `schilddrüse`: it is the plural, and the form that compounds use. */
+/** Adds the forms that start compounds: `schilddrüsen` to `schilddrüse`, `schmerz` to `schmerzen`. */
 const listEverydayWords = (text: string): SearchWord[] => {
-  const {words, numbers} = tokeniseText(text.replace(/\p{L}{3,}e(?!\p{L})/gu, '$& $&n'));
+  const {words, numbers} = tokeniseText(
+    text.replace(/(\p{L}{4,})en(?!\p{L})/gu, '$& $1').replace(/\p{L}{3,}e(?!\p{L})/gu, '$& $&n'),
+  );
   return [...words.filter(({term}) => !STOP_TERMS.has(term)), ...convertToWords(numbers)];
 };
 
@@ -84,13 +89,13 @@ export const createDocumentBuilder = (): ((product: SearchableProduct) => Search
       synonymSets: [
         ...summary.activeIngredients.flatMap(getGroupSynonyms),
         ...findCompositionWords(summary, amounts).map((rule): SynonymSet => ({
-          key: `${rule.substances} ${rule.words}`,
+          key: `composition ${rule.ruleIndex}`,
           field: 'group',
-          rank: Number.MAX_SAFE_INTEGER,
+          rank: FIRST_COMPOSITION_RANK + rule.ruleIndex,
           words: getEverydayWords(rule.words),
         })),
         {
-          key: summary.formCategory,
+          key: `form ${summary.formCategory}`,
           field: 'form',
           rank: 0,
           words: getEverydayWords(FORM_WORDS[summary.formCategory]),

@@ -1,6 +1,7 @@
 import {FORM_CATEGORIES} from '@apobell/contract/dosageForms';
 import type {ProductFilterOptions, ProductFilters} from '@apobell/contract/productSearch';
 
+import {type ColumnFilters, passesFilter, type ProductSelection} from './productSelection';
 import type {SearchIndex} from './searchIndex';
 import {tokeniseText} from './searchTerms';
 
@@ -8,40 +9,23 @@ const MAX_STRENGTH_OPTION_COUNT = 30;
 
 type FilterOption<Value> = {value: Value; productCount: number};
 
-const filterByColumn = (
-  productIndexes: number[],
-  column: ArrayLike<number>,
-  valueIndex: number,
-): number[] => productIndexes.filter(productIndex => column[productIndex] === valueIndex);
-
-export const applyFilters = (
-  {formIndexes, strengthIndexes, strengths}: SearchIndex,
-  productIndexes: number[],
+export const resolveFilters = (
+  {strengths}: SearchIndex,
   {form, strength}: ProductFilters,
-): number[] => {
-  const withStrength = strength
-    ? filterByColumn(productIndexes, strengthIndexes, strengths.indexOf(strength))
-    : productIndexes;
-  return form
-    ? filterByColumn(withStrength, formIndexes, FORM_CATEGORIES.indexOf(form))
-    : withStrength;
-};
+): ColumnFilters => ({
+  formIndex: form && FORM_CATEGORIES.indexOf(form),
+  strengthIndex: strength === undefined ? undefined : strengths.indexOf(strength),
+});
 
 /** Returns the values that occur, the most frequent first. */
-const countValues = <Value>(
-  productIndexes: number[],
-  column: ArrayLike<number>,
+const listOptions = <Value extends string>(
   values: readonly Value[],
-): FilterOption<Value>[] => {
-  const productCounts = new Uint32Array(values.length);
-  for (const productIndex of productIndexes) {
-    productCounts[column[productIndex]] += 1;
-  }
-  return values
+  productCounts: Uint32Array,
+): FilterOption<Value>[] =>
+  values
     .map((value, valueIndex) => ({value, productCount: productCounts[valueIndex]}))
-    .filter(({productCount}) => productCount > 0)
+    .filter(({value, productCount}) => value !== '' && productCount > 0)
     .sort((first, second) => second.productCount - first.productCount);
-};
 
 /** Orders by unit, with single substances first, and then by amount. */
 const sortStrengths = (options: FilterOption<string>[]): FilterOption<string>[] =>
@@ -61,23 +45,29 @@ const sortStrengths = (options: FilterOption<string>[]): FilterOption<string>[] 
 
 /** Counts the options of each filter under the other one, so that no option gives an empty list. */
 export const countFilterOptions = (
-  index: SearchIndex,
-  productIndexes: number[],
-  {form, strength}: ProductFilters,
+  {index, wordCount}: ProductSelection,
+  {formIndex, strengthIndex}: ColumnFilters,
 ): ProductFilterOptions => {
-  const strengths = countValues(
-    applyFilters(index, productIndexes, {form}),
-    index.strengthIndexes,
-    index.strengths,
-  );
+  const {
+    formIndexes,
+    strengthIndexes,
+    strengths,
+    matchTable: {wordCounts},
+  } = index;
+  const formCounts = new Uint32Array(FORM_CATEGORIES.length);
+  const strengthCounts = new Uint32Array(strengths.length);
+  for (let productIndex = 0; productIndex < wordCounts.length; productIndex++) {
+    if (wordCounts[productIndex] === wordCount) {
+      const form = formIndexes[productIndex];
+      const strength = strengthIndexes[productIndex];
+      formCounts[form] += passesFilter(strength, strengthIndex) ? 1 : 0;
+      strengthCounts[strength] += passesFilter(form, formIndex) ? 1 : 0;
+    }
+  }
   return {
-    forms: countValues(
-      applyFilters(index, productIndexes, {strength}),
-      index.formIndexes,
-      FORM_CATEGORIES,
-    ),
+    forms: listOptions(FORM_CATEGORIES, formCounts),
     strengths: sortStrengths(
-      strengths.filter(({value}) => value !== '').slice(0, MAX_STRENGTH_OPTION_COUNT),
+      listOptions(strengths, strengthCounts).slice(0, MAX_STRENGTH_OPTION_COUNT),
     ),
   };
 };

@@ -30,7 +30,7 @@ export const startSearchIndexProvider = async (
   const shutdown = new AbortController();
   let current: {version: string; index: SearchIndex} | undefined;
   let refreshQueue: Promise<unknown> = Promise.resolve();
-  let pollTimer: NodeJS.Timeout | undefined;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
 
   const rebuildIfStale = async (): Promise<void> => {
     // The version is read first, so an import that commits during the build causes another one.
@@ -47,7 +47,7 @@ export const startSearchIndexProvider = async (
   };
 
   const schedulePoll = (delayMs: number): void => {
-    pollTimer = shutdown.signal.aborted ? undefined : setTimeout(pollCatalogue, delayMs).unref();
+    pollTimer = shutdown.signal.aborted ? undefined : setTimeout(pollCatalogue, delayMs);
   };
 
   const pollCatalogue = async (): Promise<void> => {

@@ -10,7 +10,9 @@ export const createSearchRoutes = (getIndex: () => SearchIndex): Hono =>
   new Hono()
     .get('/', compress(), context => {
       const query = parseQuery(context, productSearchParameterSchema);
-      return context.json(searchProducts(getIndex(), query));
+      return context.body(searchProducts(getIndex(), query), 200, {
+        'Content-Type': 'application/json',
+      });
     })
     .get('/search/filters', compress(), context => {
       const query = parseQuery(context, productQuerySchema);

@@ -6,6 +6,9 @@ const MAX_TERM_LENGTH = 60;
 const PIECE_COUNT = /(\d+ ?x ?)?\d+ ?(stück|stk|st)(?!\p{L})/gu;
 // Prescriptions give the pack as a size class (`N3`), or as a count after the strength.
 const PACK_SIZE = /\bn[123]\b|(?<=\d ?m?g,? )\d+ ?(?=(film)?tabletten|kapseln)/gu;
+// Neither a child's age nor a type of diabetes is a strength.
+const AGE_OR_TYPE_NUMBER =
+  /\d+(?=[ -]?j[aä]hr)|(?<=diabetes,? type? ?)[12]|(?<=type?[ -]?)[12](?=[ -]diabetes)/gu;
 // The maker `1 A Pharma` would otherwise match a strength of 1 in each of its products.
 const NUMERIC_MAKER_NAME = /(?<![\d.,])1 ?a(?!\p{L})/gu;
 // Units are dropped because trade names omit them or spell them differently.
@@ -16,8 +19,9 @@ const NUMBER = /\d+([.,]\d+)*/g;
 // `20.000` has a thousands separator, whereas `3.125` is a decimal.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})*\.\d\d0$/;
 
+const FORM_PLURAL = /(tablette|kapsel)n$/;
 const FORM_COMPOUND =
-  /^(.{3,}?)(tabletten?|kapseln?|tropfen|spray|salbe|creme|gel|lösung|saft|sirup|tee|z(?:ä|ae)pfchen|pflaster|spritzen?|hexal)$/;
+  /^(.{3,}?)(tabletten?|kapseln?|tropfen|spray|salbe|creme|gel|lösung|saft|sirup|tee|z(?:ä|ae)pfchen|pflaster|spritzen?|lack|bad|ring|schaum|pulver|granulat|spülung|hexal)$/;
 
 export type SearchWord = {
   /** Lower-case ASCII letters, with umlauts spelled out. */
@@ -31,7 +35,7 @@ const convertToLowerCase = (text: string): string => text.normalize('NFKC').toLo
 const normaliseWord = (spelling: string): string => {
   const isAscii = /^[a-z]*$/.test(spelling);
   const term = isAscii ? spelling : transliterateUmlauts(spelling).replace(/[^a-z]/g, '');
-  return term.slice(0, MAX_TERM_LENGTH);
+  return term.replace(FORM_PLURAL, '$1').slice(0, MAX_TERM_LENGTH);
 };
 
 export const createSearchWord = (spelling: string): SearchWord => ({
@@ -49,6 +53,7 @@ export const tokeniseText = (text: string): {words: SearchWord[]; numbers: strin
   const content = convertToLowerCase(text.replaceAll('™', ' '))
     .replace(PIECE_COUNT, ' ')
     .replace(PACK_SIZE, ' ')
+    .replace(AGE_OR_TYPE_NUMBER, ' ')
     .replace(NUMERIC_MAKER_NAME, ' einsa ')
     .replace(UNIT_AFTER_NUMBER, ' ');
   return {
@@ -58,7 +63,7 @@ export const tokeniseText = (text: string): {words: SearchWord[]; numbers: strin
 };
 
 /** Removes the s that only links the parts of a compound such as `Erkältungstee`. */
-export const removeLinkingS = ({spelling}: SearchWord): SearchWord =>
+const removeLinkingS = ({spelling}: SearchWord): SearchWord =>
   createSearchWord(spelling.replace(/(?<=ung|ion)s/, ''));
 
 /** Splits `hustensaft` into `husten` and `saft`. Returns no parts for any other kind of word. */

@@ -29,21 +29,29 @@ export const listBigrams = (text: string): string[] => [
 
 /** Returns the edit distance of `source` to each prefix of `target`. A transposition is one edit. */
 const computePrefixDistances = (source: string, target: string): number[] => {
-  const rows = [Array.from({length: target.length + 1}, (_, column) => column)];
+  const createRow = (): number[] => new Array<number>(target.length + 1).fill(0);
+  let rows = [createRow(), createRow(), createRow().map((_, column) => column)];
   for (let row = 1; row <= source.length; row++) {
-    rows.push([row]);
+    const [current, beforePrevious, previous] = rows;
+    current[0] = row;
     for (let column = 1; column <= target.length; column++) {
-      const isTransposed =
-        row > 1 && source[row - 1] === target[column - 2] && source[row - 2] === target[column - 1];
-      rows[row][column] = Math.min(
-        rows[row - 1][column] + 1,
-        rows[row][column - 1] + 1,
-        rows[row - 1][column - 1] + Number(source[row - 1] !== target[column - 1]),
-        isTransposed ? rows[row - 2][column - 2] + 1 : Infinity,
+      current[column] = Math.min(
+        previous[column] + 1,
+        current[column - 1] + 1,
+        previous[column - 1] + (source[row - 1] === target[column - 1] ? 0 : 1),
       );
+      if (
+        row > 1 &&
+        column > 1 &&
+        source[row - 1] === target[column - 2] &&
+        source[row - 2] === target[column - 1]
+      ) {
+        current[column] = Math.min(current[column], beforePrevious[column - 2] + 1);
+      }
     }
+    rows = [beforePrevious, previous, current];
   }
-  return rows[source.length];
+  return rows[2];
 };
 
 /** Returns Infinity when `typed` is too far from `target` to be a misspelling of it. */

@@ -1,4 +1,10 @@
 import {QUALIFIER_TERMS} from './everydayWords';
+import {
+  type ListMatch,
+  narrowSelection,
+  type ProductSelection,
+  selectProducts,
+} from './productSelection';
 import type {QueryWord} from './queryWords';
 import {NAME_TIERS} from './searchDocument';
 import type {SearchIndex} from './searchIndex';
@@ -19,9 +25,11 @@ const MIN_DESCRIPTIVE_PREFIX_LENGTH = 3;
 /** The order in which words narrow a search. An `attribute` alone identifies no medicine. */
 const PRIORITIES = {exact: 0, approximate: 1, attribute: 2};
 
-type ListMatch = {list: PostingList; cost: number};
-
-export type TextMatches = {productIndexes: number[]; ignoredWords: QueryWord[]};
+/** Gives every field but `group` the same cost. */
+const equaliseFieldCost = ({list, cost}: ListMatch): ListMatch => ({
+  list,
+  cost: (list.field === 'group' ? 0 : 1) + (cost < PREFIX_COST ? 0 : PREFIX_COST),
+});
 
 /** Returns each posting list of `entries` once, the most relevant first. */
 const listMatches = (term: string, entries: VocabularyEntry[]): ListMatch[] => {
@@ -60,72 +68,26 @@ const getPriority = (word: QueryWord, matches: ListMatch[]): number => {
   return isExact ? PRIORITIES.exact : PRIORITIES.approximate;
 };
 
-/**
- * Counts one more word for the products of `matches` that have all `wordCount` earlier words.
- * Returns false, having changed nothing, when there is none.
- */
-const intersectMatches = (
-  {matchTable: {wordCounts, costs, groupFlags}}: SearchIndex,
-  matches: ListMatch[],
-  wordCount: number,
-): boolean => {
-  let hasMatch = false;
-  for (const {list, cost} of matches) {
-    const groupFlag = Number(list.field === 'group');
-    for (const tier of list.tiers) {
-      for (const productIndex of tier) {
-        if (wordCounts[productIndex] === wordCount) {
-          wordCounts[productIndex] += 1;
-          costs[productIndex] += cost;
-          groupFlags[productIndex] |= groupFlag;
-          hasMatch = true;
-        }
-      }
-    }
-  }
-  return hasMatch;
+/** A single digit starts too many numbers, so it is completed only when no product has it whole. */
+const narrowByNumber = (selection: ProductSelection, term: string): boolean => {
+  const entries = findCompletions(selection.index.vocabulary, term);
+  const isWholeDigit = term.length === 1 && entries.at(0)?.term === term;
+  return (
+    (isWholeDigit && narrowSelection(selection, listMatches(term, entries.slice(0, 1)))) ||
+    narrowSelection(selection, listMatches(term, entries))
+  );
 };
 
 /**
- * A bucket sort of the products that have all `wordCount` words. The best product of each completion
- * or substance precedes the others of its cost, so that a common medicine does not hide a rare one.
+ * Selects the products that have the most specific word and every number. Each other word narrows
+ * the selection, unless it would empty it. A number is never ignored: it is a strength.
+ * Returns undefined when no product matches.
  */
-const rankProducts = (
-  {matchTable: {wordCounts, costs}, duplicateFlags, pznProductCount}: SearchIndex,
-  leadMatches: ListMatch[],
-  wordCount: number,
-): number[] => {
-  const pznBuckets: number[][] = [];
-  const foreignBuckets: number[][] = [];
-  for (const {list, cost} of leadMatches) {
-    let isPromoted = cost > 0;
-    for (const tier of list.tiers) {
-      for (const productIndex of tier) {
-        if (wordCounts[productIndex] === wordCount) {
-          // Each cost has three buckets: promoted products, the others, and duplicates.
-          const bucketIndex =
-            3 * costs[productIndex] + (isPromoted ? 0 : 1 + duplicateFlags[productIndex]);
-          const buckets = productIndex < pznProductCount ? pznBuckets : foreignBuckets;
-          (buckets[bucketIndex] ??= []).push(productIndex);
-          wordCounts[productIndex] = 0;
-          isPromoted = false;
-        }
-      }
-    }
-  }
-  return new Array<number>().concat(...[...pznBuckets, ...foreignBuckets].filter(Boolean));
-};
-
-/**
- * Ranks the products that have the most specific word and every number. Each other word narrows the
- * result, unless it would empty it. A number is never ignored: it is a strength.
- */
-export const findTextMatches = (
+export const selectByWords = (
   index: SearchIndex,
   words: QueryWord[],
   numbers: string[],
-): TextMatches => {
-  const noMatches = {productIndexes: [], ignoredWords: []};
+): {selection: ProductSelection; ignoredWords: QueryWord[]} | undefined => {
   const [lead, ...others] = words
     .slice(0, MAX_WORD_COUNT)
     .map(word => {
@@ -133,23 +95,24 @@ export const findTextMatches = (
       return {word, matches, priority: getPriority(word, matches)};
     })
     .sort((first, second) => first.priority - second.priority);
+  if (!lead) {
+    return undefined;
+  }
+  const selection = selectProducts(index, lead.matches);
+  const hasEveryNumber = [...new Set(numbers)].every(term => narrowByNumber(selection, term));
+  if (!hasEveryNumber) {
+    return undefined;
+  }
 
-  Object.values(index.matchTable).forEach(column => column.fill(0));
-  let wordCount = 0;
-  const narrowMatches = (matches: ListMatch[]): boolean => {
-    const hasMatch = intersectMatches(index, matches, wordCount);
-    wordCount += Number(hasMatch);
-    return hasMatch;
-  };
-  const narrowByNumber = (term: string): boolean =>
-    narrowMatches(listMatches(term, findCompletions(index.vocabulary, term)));
-  if (!lead || !narrowMatches(lead.matches) || ![...new Set(numbers)].every(narrowByNumber)) {
-    return noMatches;
+  // In `Blutdrucktabletten`, the order of the substances counts, and not whether a name has the form.
+  const isGroupSearch = lead.matches.some(({cost}) => cost === FIELD_COSTS.group);
+  const usedTerms = [lead.word.term];
+  for (const {word, matches} of others) {
+    if (narrowSelection(selection, isGroupSearch ? matches.map(equaliseFieldCost) : matches)) {
+      usedTerms.push(word.term);
+    }
   }
-  const usedWords = [lead, ...others.filter(({matches}) => narrowMatches(matches))];
-  const ignoredWords = words.filter(({term}) => !usedWords.some(({word}) => word.term === term));
-  if (ignoredWords.length > 0 && lead.priority === PRIORITIES.attribute) {
-    return noMatches;
-  }
-  return {productIndexes: rankProducts(index, lead.matches, wordCount), ignoredWords};
+  const ignoredWords = words.filter(({term}) => !usedTerms.includes(term));
+  const isTooVague = ignoredWords.length > 0 && lead.priority === PRIORITIES.attribute;
+  return isTooVague ? undefined : {selection, ignoredWords};
 };

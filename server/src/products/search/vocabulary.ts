@@ -1,7 +1,12 @@
 import type {SearchWord} from './searchTerms';
 import {getPhoneticKey, listBigrams, selectCorrection} from './spelling';
 
-const MAX_CANDIDATE_COUNT = 12;
+const MAX_CANDIDATE_COUNT = 10;
+/** The rarest bigrams identify a long word, and have the shortest lists. */
+const MAX_BIGRAM_COUNT = 10;
+/** An edit changes two bigrams, and a transposition three. */
+const MAX_MISSING_BIGRAM_COUNT = 5;
+const MAX_SHARED_COUNT_DEFICIT = 2;
 /** A completion is much longer than the typed word, so length differences count only this far. */
 const MAX_LENGTH_PENALTY = 3;
 
@@ -70,19 +75,28 @@ export const findCorrection = (
   term: string,
 ): VocabularyEntry | undefined => {
   const phoneticKey = getPhoneticKey(term);
-  const bigrams = listBigrams(phoneticKey);
-  const minSharedCount = Math.max(2, Math.floor(bigrams.length / 2));
+  const bigramLists = listBigrams(phoneticKey)
+    .map(bigram => entryIndexesByBigram.get(bigram) ?? [])
+    .sort((first, second) => first.length - second.length)
+    .slice(0, MAX_BIGRAM_COUNT);
+  const minSharedCount = Math.max(2, bigramLists.length - MAX_MISSING_BIGRAM_COUNT);
   const sharedCounts = new Uint8Array(sortedEntries.length);
   const entryIndexes: number[] = [];
-  for (const bigram of bigrams) {
-    for (const entryIndex of entryIndexesByBigram.get(bigram) ?? []) {
+  for (const bigramList of bigramLists) {
+    for (let position = 0; position < bigramList.length; position++) {
+      const entryIndex = bigramList[position];
       sharedCounts[entryIndex] += 1;
       if (sharedCounts[entryIndex] === minSharedCount) {
         entryIndexes.push(entryIndex);
       }
     }
   }
+  const maxSharedCount = entryIndexes.reduce(
+    (count, entryIndex) => Math.max(count, sharedCounts[entryIndex]),
+    0,
+  );
   const candidates = entryIndexes
+    .filter(entryIndex => sharedCounts[entryIndex] >= maxSharedCount - MAX_SHARED_COUNT_DEFICIT)
     .map(entryIndex => {
       const entry = sortedEntries[entryIndex];
       const lengthDifference = Math.abs(entry.phoneticKey.length - phoneticKey.length);

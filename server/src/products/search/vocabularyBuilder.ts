@@ -24,19 +24,34 @@ const addPosting = ({tiers}: PostingList, productIndex: number, tierIndex = 0): 
   }
 };
 
+/** Ranks a group before names that merely contain its word: diuretics before `Ethanol-Wasser`. */
+const demoteIncidentalMatches = ({postingLists}: VocabularyEntry): void => {
+  const nameList = postingLists.find(({field}) => field === 'name');
+  if (nameList && postingLists.some(({field}) => field === 'group')) {
+    postingLists.push({
+      field: 'detail',
+      tiers: nameList.tiers.splice(NAME_TIERS.elsewhere),
+      rank: 0,
+    });
+  }
+};
+
 const indexEntries = async (entriesByTerm: Map<string, VocabularyEntry>): Promise<Vocabulary> => {
   const sortedEntries = [...entriesByTerm.values()].sort((first, second) =>
     first.term < second.term ? -1 : 1,
   );
   const entryIndexesByBigram = new Map<string, number[]>();
   for (const [entryIndex, entry] of sortedEntries.entries()) {
+    const isNumber = /^\d/.test(entry.term);
+    if (!isNumber) {
+      demoteIncidentalMatches(entry);
+    }
     for (const list of entry.postingLists) {
       entry.productCount += countPostings(list);
       if (list.field === 'name' || list.field === 'detail') {
         list.rank = -countPostings(list);
       }
     }
-    const isNumber = /^\d/.test(entry.term);
     for (const bigram of isNumber ? [] : listBigrams(entry.phoneticKey)) {
       const entryIndexes = entryIndexesByBigram.get(bigram) ?? [];
       entryIndexes.push(entryIndex);

@@ -1,1 +1,0 @@
-export {getBarcodeKey} from '@apobell/contract/productCodes';
