@@ -148,6 +148,6 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
 };
 
 const styles = StyleSheet.create({
-  viewSwitch: {flex: 1, maxWidth: 160},
+  viewSwitch: {flex: 1, maxWidth: 160, marginVertical: 5},
   content: {flex: 1},
 });
