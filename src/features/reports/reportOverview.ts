@@ -1,5 +1,5 @@
 import type {SqlReader} from '../../shared/database/database';
-import type {DateRange, LocalDate} from '../../shared/datetime/localDate';
+import type {LocalDate} from '../../shared/datetime/localDate';
 import type {ClockReading} from '../../shared/datetime/useCurrentTime';
 import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import {listSourcedMedications, type SourcedMedication} from '../medicationPlans/planRepository';
@@ -7,6 +7,7 @@ import {listAsNeededLogs} from '../medications/intakes/asNeededIntakes';
 import {type DoseQuery, listDueDoses} from '../medications/intakes/dueDoses';
 import {getScopeCondition} from '../medications/medicationRepository';
 import {listFirstStartDates} from '../medications/timeline/timelineRepository';
+import {type PeriodChoice, resolveReportPeriod} from './reportPeriod';
 import {isDiarySection, type ReportSection} from './reportScope';
 
 export const MAX_PDF_ENTRY_COUNT = 10_000;
@@ -39,20 +40,13 @@ const countMedicationsWithIntakes = async (
 export const readReportOverview = async (
   reader: SqlReader,
   profileId: string,
-  {startDate, endDate}: DateRange,
+  periodChoice: PeriodChoice,
   clockReading: ClockReading,
 ): Promise<ReportOverview> => {
   const [firstCourseDate] = [
     clockReading.today,
     ...(await listFirstStartDates(reader, getScopeCondition({profileId}))),
   ].sort();
-  const dates = [startDate, endDate];
-  const countRows = await reader.selectRows<{section: ReportSection; recordCount: number}>(
-    `SELECT diary_type AS section, COUNT(*) AS recordCount FROM diary_entries
-       WHERE profile_id = ? AND substr(recorded_at, 1, 10) BETWEEN ? AND ? GROUP BY diary_type
-     UNION ALL SELECT 'vaccinations', COUNT(*) FROM vaccinations WHERE profile_id = ?`,
-    [profileId, ...dates, profileId],
-  );
   const [{earliestDate}] = await reader.selectRows<{earliestDate: LocalDate}>(
     `SELECT MIN(date) AS earliestDate FROM (
        SELECT ? AS date
@@ -62,6 +56,14 @@ export const readReportOverview = async (
          UNION ALL SELECT medication_id, date FROM as_needed_logs)
        WHERE medication_id IN (SELECT id FROM medications WHERE profile_id = ?))`,
     [firstCourseDate, profileId, profileId],
+  );
+  const {startDate, endDate} = resolveReportPeriod(periodChoice, earliestDate, clockReading.today);
+  const dates = [startDate, endDate];
+  const countRows = await reader.selectRows<{section: ReportSection; recordCount: number}>(
+    `SELECT diary_type AS section, COUNT(*) AS recordCount FROM diary_entries
+       WHERE profile_id = ? AND substr(recorded_at, 1, 10) BETWEEN ? AND ? GROUP BY diary_type
+     UNION ALL SELECT 'vaccinations', COUNT(*) FROM vaccinations WHERE profile_id = ?`,
+    [profileId, ...dates, profileId],
   );
   const recordCounts = {
     ...Object.fromEntries(countRows.map(row => [row.section, row.recordCount])),

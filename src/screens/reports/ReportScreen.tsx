@@ -3,10 +3,10 @@ import Share from 'lucide-react-native/icons/share';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createPeriod} from '../../features/diaries/diaryPeriod';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {createCsvFile, createPdfFile} from '../../features/reports/reportFiles';
 import {exceedsPdfLimit, MAX_PDF_ENTRY_COUNT} from '../../features/reports/reportOverview';
+import {type PeriodChoice, resolveReportPeriod} from '../../features/reports/reportPeriod';
 import {
   isCsvSection,
   REPORT_SECTIONS,
@@ -36,9 +36,10 @@ export const ReportScreen = (): ReactElement => {
   const {today} = clockReading;
   const showToast = useShowToast();
   const fileShare = useFileShare();
-  const [period, setPeriod] = useState(createPeriod(today, DEFAULT_DAY_COUNT));
+  const [periodChoice, setPeriodChoice] = useState<PeriodChoice>(DEFAULT_DAY_COUNT);
   const [excludedSections, setExcludedSections] = useState<ReportSection[]>([]);
-  const overview = useReportOverview(profile.id, period, today);
+  const overview = useReportOverview(profile.id, periodChoice, today);
+  const period = resolveReportPeriod(periodChoice, overview.data?.earliestDate ?? today, today);
   const recordCounts = overview.data?.recordCounts ?? {};
   const sections = REPORT_SECTIONS.filter(section => recordCounts[section]);
   const csvSections = sections.filter(isCsvSection);
@@ -71,13 +72,13 @@ export const ReportScreen = (): ReactElement => {
         )
       }>
       <QueryContent query={overview}>
-        {({earliestDate}) => (
+        {() => (
           <>
             <PeriodCard
               period={period}
-              earliestDate={earliestDate}
+              choice={periodChoice}
               today={today}
-              onChange={setPeriod}
+              onChange={setPeriodChoice}
             />
             {sections.length === 0 ? (
               <EmptyState

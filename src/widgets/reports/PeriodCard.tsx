@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {createPeriod} from '../../features/diaries/diaryPeriod';
+import type {PeriodChoice} from '../../features/reports/reportPeriod';
 import type {DateRange, LocalDate} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {REGULAR_WIDTH, useScaledWidth} from '../../shared/theme/useScaledWidth';
@@ -14,29 +14,21 @@ import {WrapRow} from '../../shared/ui/layout/WrapRow';
 
 type PeriodCardProps = {
   period: DateRange;
-  earliestDate: LocalDate;
+  choice: PeriodChoice;
   today: LocalDate;
-  onChange: (period: DateRange) => void;
+  onChange: (choice: PeriodChoice) => void;
 };
 
-export const PeriodCard = ({
-  period,
-  earliestDate,
-  today,
-  onChange,
-}: PeriodCardProps): ReactElement => {
+export const PeriodCard = ({period, choice, today, onChange}: PeriodCardProps): ReactElement => {
   const {t} = useTranslation(['reports', 'diaries']);
   const isNarrow = useScaledWidth() < REGULAR_WIDTH;
   const {startDate, endDate} = period;
   const presets = [
-    {title: t('diaries:values.days', {count: 30}), period: createPeriod(today, 30)},
-    {title: t('diaries:values.days', {count: 90}), period: createPeriod(today, 90)},
-    {title: t('diaries:chart.year'), period: createPeriod(today, 365)},
-    {title: t('period.all'), period: {startDate: earliestDate, endDate: today}},
-  ];
-  const selectedPreset = presets.find(
-    preset => preset.period.startDate === startDate && preset.period.endDate === endDate,
-  );
+    {title: t('diaries:values.days', {count: 30}), value: 30},
+    {title: t('diaries:values.days', {count: 90}), value: 90},
+    {title: t('diaries:chart.year'), value: 365},
+    {title: t('period.all'), value: 'all'},
+  ] as const;
 
   return (
     <Card style={styles.card}>
@@ -46,9 +38,9 @@ export const PeriodCard = ({
             key={preset.title}
             role="radio"
             title={preset.title}
-            isChecked={preset === selectedPreset}
+            isChecked={preset.value === choice}
             style={[styles.preset, isNarrow && styles.widePreset]}
-            onPress={() => onChange(preset.period)}
+            onPress={() => onChange(preset.value)}
           />
         ))}
       </WrapRow>
