@@ -1,7 +1,5 @@
 import type {Services} from '../../src/features/core/services/services';
 import {writeSetting} from '../../src/features/core/settings/settingsRepository';
-import type {DiaryEntryContent} from '../../src/features/diaries/diaryEntry';
-import {saveDiaryEntry} from '../../src/features/diaries/diaryRepository';
 import {createBlankMedication} from '../../src/features/medications/blankMedication';
 import {logAsNeededDose} from '../../src/features/medications/intakes/asNeededIntakes';
 import {listDueDoses} from '../../src/features/medications/intakes/dueDoses';
@@ -18,6 +16,7 @@ import {addDays, HOUR_MS, type LocalDate} from '../../src/shared/datetime/localD
 import {getCurrentLocalDateTime, readZonedTime} from '../../src/shared/datetime/zonedTime';
 import type {Clock} from '../../src/shared/dependencies/deviceServices';
 import {createRecordId} from '../../src/shared/identifiers/recordId';
+import {addSampleDiaries} from './sampleDiaries';
 
 const PARENT = {
   id: 'sample-parent',
@@ -189,54 +188,6 @@ const addVaccinations = async (transaction: Transaction, today: LocalDate): Prom
   }
 };
 
-const buildDiaryEntries = (date: LocalDate, ageDays: number): DiaryEntryContent[] => {
-  const variation = Math.round(4 * Math.sin(ageDays * 1.7) + ageDays / 8);
-  const morning = {recordedAt: `${date}T07:30`, note: null};
-  const evening = {recordedAt: `${date}T19:30`, note: null};
-  const entries: (DiaryEntryContent | false)[] = [
-    {
-      ...morning,
-      type: 'bloodPressure',
-      systolic: 128 + variation,
-      diastolic: 81 + (ageDays % 5),
-      pulse: 66 + (ageDays % 7),
-    },
-    {
-      ...evening,
-      type: 'bloodPressure',
-      systolic: 124 + variation,
-      diastolic: 79 + (ageDays % 4),
-      pulse: null,
-    },
-    ageDays % 3 === 0 && {
-      ...morning,
-      type: 'weight',
-      weightKg: (712 + Math.round(ageDays / 4) + variation) / 10,
-    },
-    ageDays % 4 === 0 && {
-      ...morning,
-      type: 'bloodSugar',
-      glucoseMgPerDl: 90 + variation,
-      context: 'fasting',
-    },
-    ageDays % 11 === 5 && {
-      ...evening,
-      type: 'migraine',
-      intensity: 4 + (ageDays % 4),
-      durationMinutes: 180,
-      medicationTaken: 'Paracetamol',
-    },
-    ageDays % 28 > 23 && {
-      ...morning,
-      type: 'menstrual',
-      flow: 2,
-      pain: (ageDays % 28) - 22,
-      symptoms: ['cramps'],
-    },
-  ];
-  return entries.filter(entry => entry !== false);
-};
-
 /** Adds three fictional profiles with records up to yesterday. Loading again resets them. */
 export const loadSampleFamily = ({clock, database}: Services): Promise<void> =>
   database.runTransaction(async transaction => {
@@ -248,9 +199,5 @@ export const loadSampleFamily = ({clock, database}: Services): Promise<void> =>
     await writeSetting(transaction, ACTIVE_PROFILE_SETTING, PARENT.id);
     await addMedications(transaction, today, clock);
     await addVaccinations(transaction, today);
-    for (let ageDays = 1; ageDays <= 90; ageDays++) {
-      for (const content of buildDiaryEntries(addDays(today, -ageDays), ageDays)) {
-        await saveDiaryEntry(transaction, {...content, id: createRecordId(), profileId: PARENT.id});
-      }
-    }
+    await addSampleDiaries(transaction, {parentId: PARENT.id, childId: CHILD.id}, today);
   });

@@ -31,7 +31,7 @@ it('embeds Inter in a PDF without the globals that Hermes lacks', async () => {
 });
 
 it('reads a CSV file without the globals that Hermes lacks', async () => {
-  const {previewImport} = require('../support/reportBuilders');
+  const {previewImport} = require('../support/diaryImports');
 
   const {accepted} = await previewImport(phone, 'weight', 'Datum;kg;Notiz\n5.1.2027;70;müde');
 

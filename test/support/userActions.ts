@@ -18,3 +18,10 @@ export const pickDateTime = async (label, value) => {
 };
 
 export const updateDevice = (device, changes) => act(async () => device.updateState(changes));
+
+export const pickOption = async (label, value) => {
+  await pressButton(new RegExp(`^${label},`));
+  // The sheet has the same label as the picker inside it.
+  fireEvent((await screen.findAllByLabelText(label)).at(-1), 'valueChange', value);
+  await pressButton('Done');
+};

@@ -7,8 +7,6 @@ export type CsvLayout<Column extends string> = {
   /** The header spellings of each column, in addition to its own name. */
   columns: Record<Column, string[]>;
   requiredColumns: NoInfer<Column>[];
-  /** Sets `hasExtraCells` for a shifted row that has no content past the last column. */
-  isRowShifted?: (cells: string[], header: CsvHeader<string>) => boolean;
 };
 
 export type CsvRow<Column extends string> = {
@@ -32,75 +30,21 @@ export type CsvErrorReason = 'missingHeader' | 'duplicateColumn' | 'unclosedQuot
 
 export class CsvFormatError extends Error {
   readonly reason: CsvErrorReason;
-  /** The header text or row number at fault, for a translated message. */
-  readonly location: string | number | undefined;
+  /** The row at fault, for a translated message. */
+  readonly rowNumber: number | undefined;
 
-  constructor(reason: CsvErrorReason, message: string, location?: string | number) {
+  constructor(reason: CsvErrorReason, message: string, rowNumber?: number) {
     super(message);
     this.reason = reason;
-    this.location = location;
+    this.rowNumber = rowNumber;
   }
 }
 
-type CsvHeader<Column> = {
-  delimiter: string;
-  rowIndex: number;
-  cells: string[];
-  columns: (Column | undefined)[];
-};
-
-const normaliseHeader = (text: string): string =>
+export const normaliseHeader = (text: string): string =>
   text
     .normalize('NFC')
     .toLowerCase()
     .replace(/[^a-z0-9äöüß]/g, '');
-
-const findHeader = <Column extends string>(
-  text: string,
-  layout: CsvLayout<Column>,
-): CsvHeader<Column> => {
-  const columnsBySpelling = new Map(
-    (Object.keys(layout.columns) as Column[]).flatMap(column =>
-      [column, ...layout.columns[column]].map(
-        spelling => [normaliseHeader(spelling), column] as const,
-      ),
-    ),
-  );
-  const candidates = DELIMITERS.flatMap(delimiter =>
-    Papa.parse<string[]>(text, {delimiter, preview: HEADER_SEARCH_ROW_COUNT}).data.map(
-      (cells, rowIndex) => ({
-        delimiter,
-        rowIndex,
-        cells,
-        columns: cells.map(cell => columnsBySpelling.get(normaliseHeader(cell))),
-      }),
-    ),
-  );
-  const [header] = candidates
-    .filter(({columns}) => columns.some(Boolean))
-    .filter(({columns}) => layout.requiredColumns.every(column => columns.includes(column)))
-    .sort(
-      (first, second) =>
-        second.columns.filter(Boolean).length - first.columns.filter(Boolean).length,
-    );
-  if (!header) {
-    throw new CsvFormatError(
-      'missingHeader',
-      `No header row has the required columns: ${layout.requiredColumns.join(', ')}`,
-    );
-  }
-  const duplicate = header.columns.find(
-    (column, index) => column && header.columns.indexOf(column) < index,
-  );
-  if (duplicate) {
-    throw new CsvFormatError(
-      'duplicateColumn',
-      `The header has the column ${duplicate} twice`,
-      header.cells[header.columns.lastIndexOf(duplicate)].trim(),
-    );
-  }
-  return header;
-};
 
 const hasContent = (cells: string[]): boolean => cells.some(cell => cell.trim() !== '');
 
@@ -123,35 +67,88 @@ const removeQuotePadding = (text: string, headerCells: string[]): string =>
     ? text.replace(/(^|[;,\t|]) *((?:"[^"]*")+)/gm, '$1$2')
     : text;
 
+/**
+ * Splits `fileText` at the delimiter under which one of the first rows gets the highest score.
+ * `expectedColumns` completes the error message for a file in which every row scores 0.
+ */
+export const readCsvRows = (
+  fileText: string,
+  scoreRow: (cells: string[]) => number,
+  expectedColumns: string,
+): {delimiter: string; rows: string[][]; bestRowIndex: number} => {
+  // Papa Parse accepts only one kind of line ending per file.
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const [bestRow] = DELIMITERS.flatMap(delimiter =>
+    Papa.parse<string[]>(text, {delimiter, preview: HEADER_SEARCH_ROW_COUNT}).data.map(
+      (cells, index) => ({delimiter, index, cells, score: scoreRow(cells)}),
+    ),
+  )
+    .filter(({score}) => score > 0)
+    .sort((first, second) => second.score - first.score);
+  if (!bestRow) {
+    throw new CsvFormatError(
+      'missingHeader',
+      `No header row has the required columns: ${expectedColumns}`,
+    );
+  }
+  const {delimiter, index, cells} = bestRow;
+  const {data, errors} = Papa.parse<string[]>(removeQuotePadding(text, cells), {delimiter});
+  if (errors.length > 0) {
+    const rowNumber = (errors[0].row ?? 0) + 1;
+    throw new CsvFormatError('unclosedQuote', `Row ${rowNumber}: ${errors[0].message}`, rowNumber);
+  }
+  return {delimiter, rows: data, bestRowIndex: index};
+};
+
+export const assertLastRowComplete = (rows: string[][], columnCount: number): void => {
+  const lastCells = rows[rows.length - 1];
+  if (hasContent(lastCells) && lastCells.length < columnCount) {
+    throw new CsvFormatError(
+      'truncated',
+      `The file is truncated: row ${rows.length} ends after ${lastCells.length} of ${columnCount} cells`,
+      rows.length,
+    );
+  }
+};
+
 /** Reads CSV with any common delimiter, header case, column order, title rows and empty rows. */
 export const parseCsvTable = <Column extends string>(
   fileText: string,
   layout: CsvLayout<Column>,
 ): CsvTable<Column> => {
-  // Papa Parse accepts only one kind of line ending per file.
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeader(text, layout);
-  const {delimiter, rowIndex, cells: headerCells, columns} = header;
-  const {data, errors} = Papa.parse<string[]>(removeQuotePadding(text, headerCells), {delimiter});
-  if (errors.length > 0) {
-    const rowNumber = (errors[0].row ?? 0) + 1;
-    throw new CsvFormatError('unclosedQuote', `Row ${rowNumber}: ${errors[0].message}`, rowNumber);
+  const columnsBySpelling = new Map(
+    (Object.keys(layout.columns) as Column[]).flatMap(column =>
+      [column, ...layout.columns[column]].map(
+        spelling => [normaliseHeader(spelling), column] as const,
+      ),
+    ),
+  );
+  const findColumn = (cell: string): Column | undefined =>
+    columnsBySpelling.get(normaliseHeader(cell));
+  const scoreHeader = (cells: string[]): number => {
+    const knownColumns = cells.map(findColumn).filter(Boolean);
+    const isComplete = layout.requiredColumns.every(column => knownColumns.includes(column));
+    return isComplete ? knownColumns.length : 0;
+  };
+  const {rows, bestRowIndex} = readCsvRows(
+    fileText,
+    scoreHeader,
+    layout.requiredColumns.join(', '),
+  );
+  const headerCells = rows[bestRowIndex];
+  const columns = headerCells.map(findColumn);
+  const duplicate = columns.find((column, index) => column && columns.indexOf(column) < index);
+  if (duplicate) {
+    throw new CsvFormatError('duplicateColumn', `The header has the column ${duplicate} twice`);
   }
-  const lastCells = data[data.length - 1];
-  if (hasContent(lastCells) && lastCells.length < columns.length) {
-    throw new CsvFormatError(
-      'truncated',
-      `The file is truncated: row ${data.length} ends after ${lastCells.length} of ${columns.length} cells`,
-      data.length,
-    );
-  }
-  const records = data
+  assertLastRowComplete(rows, columns.length);
+  const records = rows
     .map((cells, index) => ({cells, rowNumber: index + 1}))
-    .slice(rowIndex + 1)
+    .slice(bestRowIndex + 1)
     .filter(({cells}) => hasContent(cells));
   return {
-    headers: mapCells(data[rowIndex], columns),
-    ignoredHeaders: data[rowIndex].flatMap((cell, index) =>
+    headers: mapCells(headerCells, columns),
+    ignoredHeaders: headerCells.flatMap((cell, index) =>
       !columns[index] && records.some(({cells}) => cells[index]?.trim())
         ? cell.trim() || String(index + 1)
         : [],
@@ -159,8 +156,7 @@ export const parseCsvTable = <Column extends string>(
     rows: records.map(({cells, rowNumber}) => ({
       rowNumber,
       values: mapCells(cells, columns),
-      hasExtraCells:
-        hasContent(cells.slice(columns.length)) || (layout.isRowShifted?.(cells, header) ?? false),
+      hasExtraCells: hasContent(cells.slice(columns.length)),
     })),
   };
 };

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** German and English. The index is the month. */
@@ -68,6 +68,10 @@ export const parseDateCell = (text: string, order?: DateOrder): string | null =>
   );
   return readings.size === 1 ? [...readings][0] : null;
 };
+
+/** True for a date such as `01/02/2027`, which is valid in both orders and differs between them. */
+export const isDateCellAmbiguous = (text: string): boolean =>
+  AMBIGUOUS_DATE.test(text) && !parseDateCell(text) && parseDateCell(text, 'dayFirst') !== null;
 
 /** Returns the order that a column proves, as `25/01/2027` does, unless another cell contradicts it. */
 export const inferDateOrder = (texts: string[]): DateOrder | undefined => {

@@ -6,6 +6,7 @@ import {useProfiles} from '../../features/profiles/useProfiles';
 import {BackupCreateScreen} from '../../screens/backup/BackupCreateScreen';
 import {BackupRestoreScreen} from '../../screens/backup/BackupRestoreScreen';
 import {DiaryEntryScreen} from '../../screens/diaries/DiaryEntryScreen';
+import {DiaryTargetScreen} from '../../screens/diaries/DiaryTargetScreen';
 import {DiaryImportScreen} from '../../screens/diaryImport/DiaryImportScreen';
 import {MedicationPlanReviewScreen} from '../../screens/medicationPlans/MedicationPlanReviewScreen';
 import {MedicationPlanRowScreen} from '../../screens/medicationPlans/MedicationPlanRowScreen';
@@ -64,6 +65,7 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="VaccineList" getComponent={() => VaccineListScreen} />
           <Stack.Screen name="VaccineInfo" getComponent={() => VaccineInfoScreen} />
           <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />
+          <Stack.Screen name="DiaryTarget" getComponent={() => DiaryTargetScreen} />
           <Stack.Screen name="DiaryImport" getComponent={() => DiaryImportScreen} />
           <Stack.Screen name="Report" getComponent={() => ReportScreen} />
           <Stack.Screen name="MedicationPlanRow" getComponent={() => MedicationPlanRowScreen} />

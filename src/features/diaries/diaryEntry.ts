@@ -1,54 +1,44 @@
-import type {WallClockTime} from './wallClockTime';
+import type {WallClockTime} from '../../shared/datetime/wallClockTime';
+import type {BloodPressureValues} from './definitions/bloodPressure';
+import type {BloodSugarValues} from './definitions/bloodSugar';
+import type {MenstrualValues} from './definitions/menstrual';
+import type {MigraineValues} from './definitions/migraine';
+import type {TemperatureValues} from './definitions/temperature';
+import type {WeightValues} from './definitions/weight';
 
-export const DIARY_TYPES = [
-  'bloodPressure',
-  'bloodSugar',
-  'weight',
-  'migraine',
-  'menstrual',
-] as const;
-export type DiaryType = (typeof DIARY_TYPES)[number];
+type MeasurementValues = {
+  bloodPressure: BloodPressureValues;
+  bloodSugar: BloodSugarValues;
+  weight: WeightValues;
+  temperature: TemperatureValues;
+};
+
+export type DiaryValues = MeasurementValues & {
+  migraine: MigraineValues;
+  menstrual: MenstrualValues;
+};
+
+export type DiaryType = keyof DiaryValues;
 
 /** The diaries whose values come from a measuring device. */
-export type MeasurementType = Extract<DiaryType, 'bloodPressure' | 'bloodSugar' | 'weight'>;
+export type MeasurementType = keyof MeasurementValues;
 
-export const GLUCOSE_CONTEXTS = ['fasting', 'beforeMeal', 'afterMeal', 'bedtime'] as const;
-export type GlucoseContext = (typeof GLUCOSE_CONTEXTS)[number];
+export type FieldName<Type extends DiaryType = DiaryType> = {
+  [Key in Type]: keyof DiaryValues[Key];
+}[Type];
 
-/** The index is the stored `flow`. */
-export const FLOW_LEVELS = ['none', 'light', 'medium', 'heavy'] as const;
+/** The values of any diary, for code that iterates over its fields. */
+export type ValuesByField = Partial<Record<FieldName, unknown>>;
 
-export const MENSTRUAL_SYMPTOMS = [
-  'cramps',
-  'headache',
-  'backPain',
-  'nausea',
-  'breastTenderness',
-  'bloating',
-  'fatigue',
-  'poorSleep',
-  'moodSwings',
-] as const;
-type MenstrualSymptom = (typeof MENSTRUAL_SYMPTOMS)[number];
+/** What the user enters. `recordedAt` has no zone, so a morning reading stays one after travel. */
+export type DiaryEntryContent<Type extends DiaryType = DiaryType> = {
+  [Key in Type]: {type: Key; recordedAt: WallClockTime; note: string | null} & DiaryValues[Key];
+}[Type];
 
-/** What the user enters. */
-export type DiaryEntryContent = {recordedAt: WallClockTime; note: string | null} & (
-  | {type: 'bloodPressure'; systolic: number; diastolic: number; pulse: number | null}
-  | {type: 'bloodSugar'; glucoseMgPerDl: number; context: GlucoseContext}
-  | {type: 'weight'; weightKg: number}
-  | {
-      type: 'migraine';
-      intensity: number;
-      durationMinutes: number | null;
-      medicationTaken: string | null;
-    }
-  | {type: 'menstrual'; flow: number; pain: number; symptoms: MenstrualSymptom[]}
-);
-
-export type DiaryEntry<Type extends DiaryType = DiaryType> = Extract<
-  DiaryEntryContent & {id: string; profileId: string},
-  {type: Type}
->;
+export type DiaryEntry<Type extends DiaryType = DiaryType> = DiaryEntryContent<Type> & {
+  id: string;
+  profileId: string;
+};
 
 /** Identifies one diary of one profile. */
 export type Diary<Type extends DiaryType = DiaryType> = {profileId: string; type: Type};

@@ -1,14 +1,18 @@
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
 
-import type {DateRange} from '../../shared/datetime/localDate';
+import type {LocalDate} from '../../shared/datetime/localDate';
+import {getWallDate, type WallClockTime} from '../../shared/datetime/wallClockTime';
 import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
+import {useServices} from '../core/services/ServicesContext';
 import {usePersonalMutation} from '../core/storage/usePersonalMutation';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
-import type {DiaryAnalysis} from './diaryAnalysis';
-import {readDiaryAnalysis} from './diaryAnalysis';
+import {type AttackMedications, type AttackScope, readAttackMedications} from './attackIntakes';
 import type {Diary, DiaryEntry} from './diaryEntry';
+import type {DiaryPeriod} from './diaryPeriod';
+import {type DiaryRecords, readDiaryRecords} from './diaryRecords';
 import {
   findDiaryEntry,
+  listOngoingAttacks,
   readGlucoseUnit,
   readLatestDiaryEntries,
   saveGlucoseUnit,
@@ -19,6 +23,8 @@ import {
   type ReminderSchedule,
   saveReminderSchedule,
 } from './measurementReminderRepository';
+import {readSymptomMonth, type SymptomMonth} from './symptomCalendar';
+import {type DiaryTarget, readDiaryTarget} from './target/targetRepository';
 
 export const useLatestDiaryEntries = (
   profileId: string,
@@ -38,16 +44,48 @@ export const useDiaryEntry = (
 
 export const useDiaryOverview = (
   diary: Diary,
-  period: DateRange,
-): UseQueryResult<{analysis: DiaryAnalysis; schedule: ReminderSchedule}> =>
+  period: DiaryPeriod,
+  currentTime: WallClockTime,
+): UseQueryResult<{records: DiaryRecords; schedule: ReminderSchedule}> =>
   usePersonalQuery(
-    ['diaryOverview', diary, period],
+    // Of the current time, only the date affects the result.
+    ['diaryOverview', diary, period, getWallDate(currentTime)],
     async reader => ({
-      analysis: await readDiaryAnalysis(reader, diary, period),
+      records: await readDiaryRecords(reader, diary, period, currentTime),
       schedule: await readReminderSchedule(reader, diary),
     }),
     {keepsPreviousData: true},
   );
+
+export const useDiaryTarget = (
+  diary: Diary,
+): UseQueryResult<{target: DiaryTarget; glucoseUnit: GlucoseUnit}> =>
+  usePersonalQuery(['diaryTarget', diary], async reader => ({
+    target: await readDiaryTarget(reader, diary),
+    glucoseUnit: await readGlucoseUnit(reader, diary.profileId),
+  }));
+
+export const useSymptomMonth = (
+  profileId: string,
+  monthStart: LocalDate,
+): UseQueryResult<SymptomMonth> =>
+  usePersonalQuery(
+    ['symptomMonth', profileId, monthStart],
+    reader => readSymptomMonth(reader, profileId, monthStart),
+    {keepsPreviousData: true},
+  );
+
+export const useOngoingAttacks = (profileId: string): UseQueryResult<DiaryEntry<'migraine'>[]> =>
+  usePersonalQuery(['ongoingAttacks', profileId], reader => listOngoingAttacks(reader, profileId));
+
+export const useAttackMedications = (attack: AttackScope): UseQueryResult<AttackMedications> => {
+  const {clock} = useServices();
+  return usePersonalQuery(
+    ['attackMedications', attack],
+    reader => readAttackMedications(reader, attack, clock),
+    {keepsPreviousData: true},
+  );
+};
 
 export const useGlucoseUnit = (profileId: string): UseQueryResult<GlucoseUnit> =>
   usePersonalQuery(['glucoseUnit', profileId], reader => readGlucoseUnit(reader, profileId));

@@ -1,42 +1,18 @@
-import {z} from 'zod';
-
 import type {SqlReader, Transaction} from '../../shared/database/database';
-import {insertRows, saveRow} from '../../shared/database/rowWriter';
-import type {DateRange} from '../../shared/datetime/localDate';
+import {saveRow} from '../../shared/database/rowWriter';
+import type {LocalDate} from '../../shared/datetime/localDate';
+import {getWallDate, toWallTimestamp} from '../../shared/datetime/wallClockTime';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
-import {MENSTRUAL_SYMPTOMS} from './diaryEntry';
-import {type Diary, DIARY_TYPES, type DiaryEntry, type DiaryType} from './diaryEntry';
+import {DIARY_TYPES, listFields} from './diaryDefinitions';
+import type {Diary, DiaryEntry, DiaryType, ValuesByField} from './diaryEntry';
+import {type DiaryPeriod, getPeriodLimits} from './diaryPeriod';
 import type {GlucoseUnit} from './glucoseUnit';
-import {toWallTimestamp} from './wallClockTime';
 
-const VALUE_COLUMNS: Record<DiaryType, string> = {
-  bloodPressure: 'systolic, diastolic, pulse',
-  bloodSugar: 'glucose_mg_per_dl AS glucoseMgPerDl, context',
-  weight: 'weight_kg AS weightKg',
-  migraine: 'intensity, duration_minutes AS durationMinutes, medication_taken AS medicationTaken',
-  menstrual: 'flow, pain, symptoms_json AS symptoms',
-};
-
-const toValueColumns = (entry: DiaryEntry): Record<string, SqlValue> => {
-  switch (entry.type) {
-    case 'bloodPressure':
-      return {systolic: entry.systolic, diastolic: entry.diastolic, pulse: entry.pulse};
-    case 'bloodSugar':
-      return {glucose_mg_per_dl: entry.glucoseMgPerDl, context: entry.context};
-    case 'weight':
-      return {weight_kg: entry.weightKg};
-    case 'migraine':
-      return {
-        intensity: entry.intensity,
-        duration_minutes: entry.durationMinutes,
-        medication_taken: entry.medicationTaken,
-      };
-    case 'menstrual':
-      return {flow: entry.flow, pain: entry.pain, symptoms_json: JSON.stringify(entry.symptoms)};
-  }
-};
-
-const symptomsSchema = z.array(z.enum(MENSTRUAL_SYMPTOMS));
+/** Returns the SQL that selects each field of `type` under its name. */
+export const formatFieldColumns = (type: DiaryType): string =>
+  listFields(type)
+    .map(({column, name}) => `${column} AS ${name}`)
+    .join(', ');
 
 const selectEntries = async <Type extends DiaryType>(
   reader: SqlReader,
@@ -44,27 +20,34 @@ const selectEntries = async <Type extends DiaryType>(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<DiaryEntry<Type>[]> => {
-  const rows = await reader.selectRows<{symptoms?: string}>(
+  const rows = await reader.selectRows<DiaryEntry<Type> & ValuesByField>(
     `SELECT id, profile_id AS profileId, diary_type AS type, recorded_at AS recordedAt, note,
-       ${VALUE_COLUMNS[type]}
+       ${formatFieldColumns(type)}
      FROM diary_entries WHERE profile_id = ? AND diary_type = ? ${clauses}`,
     [profileId, type, ...parameters],
   );
-  return rows.map(row =>
-    row.symptoms ? {...row, symptoms: symptomsSchema.parse(JSON.parse(row.symptoms))} : row,
-  ) as DiaryEntry<Type>[];
+  for (const {name, codec} of listFields(type)) {
+    if (codec) {
+      rows.forEach((row: ValuesByField) => {
+        row[name] = codec.decode(row[name]);
+      });
+    }
+  }
+  return rows;
 };
 
 /** Oldest first. */
 export const listEntriesInPeriod = <Type extends DiaryType>(
   reader: SqlReader,
   diary: Diary<Type>,
-  {startDate, endDate}: DateRange,
+  period: DiaryPeriod,
 ): Promise<DiaryEntry<Type>[]> =>
-  selectEntries(reader, diary, 'AND recorded_at BETWEEN ? AND ? ORDER BY recorded_at, rowid', [
-    `${startDate}T00:00`,
-    `${endDate}T23:59`,
-  ]);
+  selectEntries(
+    reader,
+    diary,
+    'AND recorded_at BETWEEN ? AND ? ORDER BY recorded_at, rowid',
+    getPeriodLimits(period),
+  );
 
 /** Newest first, from `endDate` backwards. */
 export const listEntryPage = (
@@ -79,42 +62,58 @@ export const listEntryPage = (
     [`${endDate}T23:59`, limit, offset],
   );
 
-export const findOldestEntry = async (
-  reader: SqlReader,
-  diary: Diary,
-): Promise<DiaryEntry | null> =>
-  (await selectEntries(reader, diary, 'ORDER BY recorded_at LIMIT 1', []))[0] ?? null;
+export const findFirstDate = async (reader: SqlReader, diary: Diary): Promise<LocalDate | null> => {
+  const [entry] = await selectEntries(reader, diary, 'ORDER BY recorded_at LIMIT 1', []);
+  return entry ? getWallDate(entry.recordedAt) : null;
+};
 
-export const findDiaryEntry = async (
+export const listOngoingAttacks = (
   reader: SqlReader,
-  diary: Diary,
+  profileId: string,
+): Promise<DiaryEntry<'migraine'>[]> =>
+  selectEntries(
+    reader,
+    {profileId, type: 'migraine'},
+    'AND is_ongoing = 1 ORDER BY recorded_at',
+    [],
+  );
+
+export const findDiaryEntry = async <Type extends DiaryType>(
+  reader: SqlReader,
+  diary: Diary<Type>,
   entryId: string,
-): Promise<DiaryEntry | null> =>
+): Promise<DiaryEntry<Type> | null> =>
   (await selectEntries(reader, diary, 'AND id = ?', [entryId]))[0] ?? null;
 
-const toEntryRow = (entry: DiaryEntry): Record<string, SqlValue> & {id: string} => ({
+export const toEntryRow = (
+  entry: DiaryEntry & ValuesByField,
+  fields = listFields(entry.type),
+): Record<string, SqlValue> & {id: string} => ({
   id: entry.id,
   profile_id: entry.profileId,
   diary_type: entry.type,
   recorded_at: entry.recordedAt,
   note: entry.note,
-  ...toValueColumns(entry),
+  ...Object.fromEntries(
+    fields.map(({name, column, codec}) => [
+      column,
+      codec ? codec.encode(entry[name]) : entry[name],
+    ]),
+  ),
 });
 
 export const saveDiaryEntry = (transaction: Transaction, entry: DiaryEntry): Promise<void> =>
   saveRow(transaction, 'diary_entries', toEntryRow(entry));
-
-/** All `entries` must be new and of one type. */
-export const insertDiaryEntries = (
-  transaction: Transaction,
-  entries: DiaryEntry[],
-): Promise<void> => insertRows(transaction, 'diary_entries', entries.map(toEntryRow));
 
 export const deleteDiaryEntry = async (
   transaction: Transaction,
   entryId: string,
 ): Promise<void> => {
   await transaction.executeStatement('DELETE FROM diary_entries WHERE id = ?', [entryId]);
+  await transaction.executeStatement(
+    `DELETE FROM diary_imports
+     WHERE NOT EXISTS (SELECT 1 FROM diary_entries WHERE import_id = diary_imports.id)`,
+  );
 };
 
 export const readGlucoseUnit = async (

@@ -7,6 +7,12 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../../shared/datetime/localDate';
+import {
+  splitWallClockTime,
+  toWallClockTime,
+  toWallTimestamp,
+} from '../../shared/datetime/wallClockTime';
+import {getDiaryDefinition} from './diaryDefinitions';
 import type {DiaryEntry, DiaryType} from './diaryEntry';
 import {listEntriesInPeriod} from './diaryRepository';
 import {
@@ -14,7 +20,6 @@ import {
   listMeasurementReminders,
   type MeasurementReminder,
 } from './measurementReminderRepository';
-import {splitWallClockTime, toWallClockTime, toWallTimestamp} from './wallClockTime';
 
 const MAX_LEAD_MINUTES = 180;
 
@@ -41,9 +46,11 @@ const matchEntries = (
   date: LocalDate,
   entries: DiaryEntry[],
 ): DueMeasurement[] => {
+  const {countsWholeDay} = getDiaryDefinition(reminders[0].diaryType).reminder;
+  const maxLeadMinutes = countsWholeDay ? Infinity : MAX_LEAD_MINUTES;
   const dueMinutes = reminders.map(({time}) => getMinuteOfDay(time));
   const windowStarts = dueMinutes.map((minute, index) =>
-    Math.max(minute - MAX_LEAD_MINUTES, index === 0 ? 0 : (dueMinutes[index - 1] + minute) / 2),
+    Math.max(minute - maxLeadMinutes, index === 0 ? 0 : (dueMinutes[index - 1] + minute) / 2),
   );
   return reminders.flatMap((reminder, index) => {
     const {profileId, diaryType, time} = reminder;

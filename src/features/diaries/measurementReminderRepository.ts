@@ -1,9 +1,9 @@
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRows} from '../../shared/database/rowWriter';
 import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
+import {toWallClockTime, type WallClockTime} from '../../shared/datetime/wallClockTime';
 import type {LocalDateTime} from '../../shared/datetime/zonedTime';
 import type {Diary, DiaryType} from './diaryEntry';
-import {toWallClockTime, type WallClockTime} from './wallClockTime';
 
 /** One time of a diary's reminder, due every day from `startsAt` to `endDate`. */
 export type MeasurementReminder = {

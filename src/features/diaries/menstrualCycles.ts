@@ -1,6 +1,6 @@
 import {countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
+import {listEntryDates} from './aggregation';
 import type {DiaryEntry} from './diaryEntry';
-import {listEntryDates} from './symptomDays';
 
 /** Long enough that unrecorded days within one menstruation do not start a new cycle. */
 const MIN_DAYS_SINCE_BLEEDING = 10;

@@ -1,13 +1,14 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {DiaryTextOptions} from './diaryText';
 import type {GlucoseUnit} from './glucoseUnit';
+import type {DiaryTextOptions} from './valueText';
 
-export const useDiaryTextOptions = (glucoseUnit: GlucoseUnit): DiaryTextOptions => {
+/** `glucoseUnit` is required wherever a blood sugar is shown. */
+export const useDiaryTextOptions = (glucoseUnit: GlucoseUnit = 'mgPerDl'): DiaryTextOptions => {
   const {t, i18n} = useTranslation('diaries');
   return useMemo(
-    () => ({t, language: i18n.language, glucoseUnit}),
-    [t, i18n.language, glucoseUnit],
+    () => ({t, translator: i18n, language: i18n.language, glucoseUnit}),
+    [t, i18n, glucoseUnit],
   );
 };

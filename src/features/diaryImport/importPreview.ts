@@ -1,105 +1,138 @@
 import {groupItems} from '../../shared/collections/groupItems';
-import type {Database, SqlReader} from '../../shared/database/database';
-import {createRecordId} from '../../shared/identifiers/recordId';
-import type {Diary, DiaryEntryContent, GlucoseContext} from '../diaries/diaryEntry';
-import {insertDiaryEntries, listEntriesInPeriod} from '../diaries/diaryRepository';
-import {convertFromMgPerDl, type GlucoseUnit} from '../diaries/glucoseUnit';
-import {splitWallClockTime} from '../diaries/wallClockTime';
-import type {ImportFile} from './importFile';
-import {findCoarsestGlucoseUnit, readCell} from './readingCells';
-import {type ImportOptions, type RefusedRow, validateRows, type ValidRow} from './rowValidation';
+import type {SqlReader} from '../../shared/database/database';
+import type {Diary, MeasurementType} from '../diaries/diaryEntry';
+import {type ColumnRoles, hasRequiredColumns} from './columnRoles';
+import {separateDuplicates, type ValidRowGroups} from './duplicateRows';
+import type {ImportFile, ImportSection} from './importFile';
+import {
+  type ImportDefaults,
+  needsUnit,
+  type RefusedRow,
+  validateReadings,
+  type ValidationOptions,
+} from './readingValidation';
+import {findDateOrder, hasTime, isDateAmbiguous} from './recordedAtCells';
+import {isRowShifted, listSourceReadings, type SourceReading} from './sourceReadings';
+import type {TableRow} from './tableSections';
 
 export const ROW_GROUPS = ['accepted', 'duplicate', 'refused'] as const;
 
-type ValidRowGroups = {accepted: ValidRow[]; duplicate: ValidRow[]};
-
-/** Blood sugar is compared in `fileUnit`: an export in mmol/L is coarser than the stored value. */
-type ImportTarget = {diary: Diary; fileUnit: GlucoseUnit};
-
-export type ImportPreview = ValidRowGroups &
-  ImportTarget & {
-    id: string;
-    refused: RefusedRow[];
-    file: ImportFile;
-    needsDefaultContext: boolean;
-    defaultContext: GlucoseContext | null;
-  };
-
-/** Leaves out the note and the context, which the user may have edited since an earlier import. */
-const getReadingKey = (entry: DiaryEntryContent, fileUnit: GlucoseUnit): string => {
-  switch (entry.type) {
-    case 'bloodPressure':
-      return `${entry.recordedAt} ${entry.systolic} ${entry.diastolic} ${entry.pulse}`;
-    case 'bloodSugar':
-      return `${entry.recordedAt} ${convertFromMgPerDl(entry.glucoseMgPerDl, fileUnit).toFixed(1)}`;
-    case 'weight':
-      return `${entry.recordedAt} ${entry.weightKg}`;
-    case 'menstrual':
-    case 'migraine':
-      throw new Error(`entry.type must be a measurement type, received ${entry.type}`);
-  }
+/** A file with the user's choices. `diary` is the one from which the import was opened. */
+export type ImportRequest = {
+  diary: Diary<MeasurementType>;
+  file: ImportFile;
+  defaults: ImportDefaults;
+  includedTypes: Partial<Record<MeasurementType, boolean>>;
 };
 
-/** Each stored entry accounts for one row, so two equal readings with different notes both import. */
-const separateDuplicates = async (
-  reader: SqlReader,
-  {diary, fileUnit}: ImportTarget,
-  rows: ValidRow[],
-): Promise<ValidRowGroups> => {
-  const groups: ValidRowGroups = {accepted: [], duplicate: []};
-  if (rows.length === 0) {
-    return groups;
-  }
-  const dates = rows.map(row => splitWallClockTime(row.entry.recordedAt).date).sort();
-  const period = {startDate: dates[0], endDate: dates[dates.length - 1]};
-  const unmatchedEntries = groupItems(await listEntriesInPeriod(reader, diary, period), entry =>
-    getReadingKey(entry, fileUnit),
+export type ImportDiary = {
+  type: MeasurementType;
+  readingCount: number;
+  isIncluded: boolean;
+  needsUnit: boolean;
+};
+
+export type ImportPreview = ValidRowGroups & {
+  request: ImportRequest;
+  refused: RefusedRow[];
+  diaries: ImportDiary[];
+  /** Rows that hold something else, such as insulin or cholesterol. */
+  otherRowCount: number;
+  needsDateOrder: boolean;
+  lacksContext: boolean;
+  lacksTime: boolean;
+};
+
+type SectionContent = {
+  readings: SourceReading[];
+  shiftedRows: TableRow[];
+  otherRowCount: number;
+  defaultTypes: MeasurementType[];
+};
+
+export const createImportRequest = (
+  diary: Diary<MeasurementType>,
+  file: ImportFile,
+): ImportRequest => {
+  const headers = file.sections.flatMap(section => section.headers.map(text => text.toLowerCase()));
+  const defaults: ImportDefaults = {
+    // The export format of the app "Blood pressure monitor" defines its weight as kilograms.
+    unitNames: headers.includes('timestampunixms') ? {weight: 'kg'} : {},
+    // The German LibreView export writes the day first.
+    dateOrder: headers.includes('gerätezeitstempel') ? 'dayFirst' : undefined,
+    context: null,
+  };
+  return {diary, file, defaults, includedTypes: {}};
+};
+
+export const assignRoles = (
+  request: ImportRequest,
+  sectionIndex: number,
+  roles: ColumnRoles,
+): ImportRequest => {
+  const sections = request.file.sections.map((section, index) =>
+    index === sectionIndex ? {...section, roles} : section,
   );
-  const rowKeys = new Set<string>();
-  for (const row of rows) {
-    const readingKey = getReadingKey(row.entry, fileUnit);
-    const rowKey = JSON.stringify(row.entry);
-    const isDuplicate =
-      rowKeys.has(rowKey) || unmatchedEntries.get(readingKey)?.pop() !== undefined;
-    rowKeys.add(rowKey);
-    groups[isDuplicate ? 'duplicate' : 'accepted'].push(row);
-  }
-  return groups;
+  return {...request, file: {...request.file, sections}};
+};
+
+/**
+ * By default, a section with readings for the opened diary, or with any kind of record in each row,
+ * feeds only that diary. Any other section feeds its own.
+ */
+const readSection = (section: ImportSection, {diary, file}: ImportRequest): SectionContent => {
+  const rowsByShift = groupItems(section.rows, row => isRowShifted(row, section, file.delimiter));
+  const rows = rowsByShift.get(false) ?? [];
+  const readings = listSourceReadings({...section, rows});
+  const types = [...new Set(readings.map(reading => reading.type))];
+  return {
+    readings,
+    shiftedRows: rowsByShift.get(true) ?? [],
+    otherRowCount: rows.length - new Set(readings.flatMap(reading => reading.rowNumbers)).size,
+    defaultTypes:
+      types.includes(diary.type) || section.roles.includes('value') ? [diary.type] : types,
+  };
 };
 
 export const createImportPreview = async (
   reader: SqlReader,
-  profileId: string,
-  file: ImportFile,
-  options: ImportOptions,
+  request: ImportRequest,
+  options: Omit<ValidationOptions, 'defaults'>,
 ): Promise<ImportPreview> => {
-  const {type, defaultContext} = options;
-  const target = {diary: {profileId, type}, fileUnit: findCoarsestGlucoseUnit(file.table)};
-  const rows = validateRows(file.table, options);
+  const contents = request.file.sections
+    .filter(section => hasRequiredColumns(section.roles))
+    .map(section => readSection(section, request));
+  const defaultTypes = contents.flatMap(content => content.defaultTypes);
+  const isIncluded = (type: MeasurementType): boolean =>
+    request.includedTypes[type] ?? defaultTypes.includes(type);
+  const allReadings = contents.flatMap(content => content.readings);
+  const readings = allReadings.filter(reading => isIncluded(reading.type));
+  const readingsByType = [...groupItems(allReadings, reading => reading.type)];
+  const provenOrder = findDateOrder(allReadings.map(reading => reading.dateText));
+  const defaults = {...request.defaults, dateOrder: provenOrder ?? request.defaults.dateOrder};
+  const rows = readingsByType.flatMap(([type, typeReadings]) =>
+    isIncluded(type) ? validateReadings(type, typeReadings, {...options, defaults}) : [],
+  );
+  const message = options.i18n.t('rowErrors.extraCells', {ns: 'diaryImport'});
+  const shiftedRows = contents
+    .flatMap(content => content.shiftedRows)
+    .map(({rowNumber}) => ({rowNumber, field: null, value: '', message}));
   const validRows = rows.filter(row => 'entry' in row);
   return {
-    ...(await separateDuplicates(reader, target, validRows)),
-    id: createRecordId(),
-    refused: rows.filter(row => 'message' in row),
-    file,
-    ...target,
-    needsDefaultContext:
-      type === 'bloodSugar' && file.table.rows.some(row => !readCell(row.values.context)),
-    defaultContext,
+    ...(await separateDuplicates(reader, request.diary.profileId, validRows)),
+    request,
+    refused: [...rows.filter(row => 'message' in row), ...shiftedRows].sort(
+      (first, second) => first.rowNumber - second.rowNumber,
+    ),
+    diaries: readingsByType.map(([type, typeReadings]) => ({
+      type,
+      readingCount: typeReadings.length,
+      isIncluded: isIncluded(type),
+      needsUnit: isIncluded(type) && typeReadings.some(needsUnit),
+    })),
+    otherRowCount: contents.reduce((sum, content) => sum + content.otherRowCount, 0),
+    needsDateOrder: !provenOrder && readings.some(({dateText}) => isDateAmbiguous(dateText)),
+    lacksContext: readings.some(({type, context}) => type === 'bloodSugar' && context === null),
+    lacksTime: readings.some(({dateText}) => dateText !== '' && !hasTime(dateText)),
   };
 };
-
-/** Returns the number of added entries. It checks for duplicates again, so a repeat adds nothing. */
-export const saveImport = (database: Database, preview: ImportPreview): Promise<number> =>
-  database.runTransaction(async transaction => {
-    const {diary} = preview;
-    const {accepted} = await separateDuplicates(transaction, preview, [
-      ...preview.duplicate,
-      ...preview.accepted,
-    ]);
-    await insertDiaryEntries(
-      transaction,
-      accepted.map(({entry}) => ({...entry, id: createRecordId(), profileId: diary.profileId})),
-    );
-    return accepted.length;
-  });

@@ -4,40 +4,61 @@ import {useTranslation} from 'react-i18next';
 
 import {readClock} from '../../shared/datetime/useCurrentTime';
 import {useServices} from '../core/services/ServicesContext';
-import type {Diary, GlucoseContext, MeasurementType} from '../diaries/diaryEntry';
-import {formatFileError, type ImportFile, pickImportFile} from './importFile';
-import {createImportPreview, type ImportPreview} from './importPreview';
-
-/** Without `file`, the user picks one. */
-type PreviewRequest = {file?: ImportFile; defaultContext: GlucoseContext | null};
+import type {Diary, MeasurementType} from '../diaries/diaryEntry';
+import {formatFileError, pickImportFile} from './importFile';
+import {
+  createImportPreview,
+  createImportRequest,
+  type ImportPreview,
+  type ImportRequest,
+} from './importPreview';
 
 type ImportPreviewState = {
+  /** While `isLoading`, its `request` is already the new one and its rows are not. */
   preview: ImportPreview | null;
+  /** Counts the chosen files. */
+  fileNumber: number;
   errorMessage: string | null;
   isLoading: boolean;
   chooseFile: () => void;
-  chooseDefaultContext: (context: GlucoseContext) => void;
+  changeRequest: (request: ImportRequest) => void;
 };
 
-export const useImportPreview = ({profileId, type}: Diary<MeasurementType>): ImportPreviewState => {
-  const {t, i18n} = useTranslation('reports');
+export const useImportPreview = (diary: Diary<MeasurementType>): ImportPreviewState => {
+  const {t, i18n} = useTranslation('diaryImport');
   const services = useServices();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [fileNumber, setFileNumber] = useState(0);
   const {mutate, error, isPending} = useMutation({
-    mutationFn: async ({file, defaultContext}: PreviewRequest) => {
-      const importFile = file ?? (await pickImportFile(services, type));
-      if (importFile) {
-        const options = {type, defaultContext, i18n, clockReading: readClock(services.clock)};
-        setPreview(await createImportPreview(services.database, profileId, importFile, options));
-      }
+    // Without `request`, the user picks a file.
+    mutationFn: async (request: ImportRequest | null) => {
+      const file = request?.file ?? (await pickImportFile(services, diary.type));
+      const options = {i18n, clockReading: readClock(services.clock)};
+      return (
+        file &&
+        createImportPreview(services.database, request ?? createImportRequest(diary, file), options)
+      );
     },
     onError: () => setPreview(null),
+    gcTime: 0,
   });
   return {
     preview,
+    fileNumber,
     errorMessage: error && formatFileError(error, t),
     isLoading: isPending,
-    chooseFile: () => mutate({defaultContext: null}),
-    chooseDefaultContext: defaultContext => mutate({file: preview?.file, defaultContext}),
+    chooseFile: () =>
+      mutate(null, {
+        onSuccess: result => {
+          if (result) {
+            setPreview(result);
+            setFileNumber(fileNumber + 1);
+          }
+        },
+      }),
+    changeRequest: request => {
+      setPreview(preview && {...preview, request});
+      mutate(request, {onSuccess: result => setPreview(result)});
+    },
   };
 };

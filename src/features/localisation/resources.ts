@@ -2,6 +2,7 @@ import deAppLock from './de/appLock.json';
 import deBackup from './de/backup.json';
 import deCommon from './de/common.json';
 import deDiaries from './de/diaries.json';
+import deDiaryImport from './de/diaryImport.json';
 import deHealth from './de/health.json';
 import deLegal from './de/legal.json';
 import deMedicationPlans from './de/medicationPlans.json';
@@ -22,6 +23,7 @@ import enAppLock from './en/appLock.json';
 import enBackup from './en/backup.json';
 import enCommon from './en/common.json';
 import enDiaries from './en/diaries.json';
+import enDiaryImport from './en/diaryImport.json';
 import enHealth from './en/health.json';
 import enLegal from './en/legal.json';
 import enMedicationPlans from './en/medicationPlans.json';
@@ -45,6 +47,7 @@ export const RESOURCES = {
     backup: deBackup,
     common: deCommon,
     diaries: deDiaries,
+    diaryImport: deDiaryImport,
     health: deHealth,
     legal: deLegal,
     medications: deMedications,
@@ -67,6 +70,7 @@ export const RESOURCES = {
     backup: enBackup,
     common: enCommon,
     diaries: enDiaries,
+    diaryImport: enDiaryImport,
     health: enHealth,
     legal: enLegal,
     medications: enMedications,

@@ -6,6 +6,7 @@ import type {
   DiaryChartParams,
   DiaryEntryParams,
   DiaryImportParams,
+  DiaryTargetParams,
 } from '../diaries/diaryRouteParams';
 import type {
   MedicationPlanReviewParams,
@@ -86,6 +87,7 @@ export type RootStackParams = {
   VaccineInfo: VaccineInfoParams;
   DiaryEntry: DiaryEntryParams;
   DiaryImport: DiaryImportParams;
+  DiaryTarget: DiaryTargetParams;
   Report: undefined;
   MedicationPlanScan: undefined;
   MedicationPlanReview: MedicationPlanReviewParams;

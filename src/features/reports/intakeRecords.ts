@@ -1,8 +1,8 @@
 import type {TFunction} from 'i18next';
 
 import type {SqlReader} from '../../shared/database/database';
+import {toWallClockTime, toWallTimestamp} from '../../shared/datetime/wallClockTime';
 import type {LocalDateTime} from '../../shared/datetime/zonedTime';
-import {toWallClockTime, toWallTimestamp} from '../diaries/wallClockTime';
 import {readIntakeHistory} from '../medications/intakes/intakeHistory';
 import type {Dose} from '../medications/medication';
 import {listMedications} from '../medications/medicationRepository';

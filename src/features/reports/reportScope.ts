@@ -2,7 +2,8 @@ import type {i18n} from 'i18next';
 
 import type {DateRange} from '../../shared/datetime/localDate';
 import type {ClockReading} from '../../shared/datetime/useCurrentTime';
-import {DIARY_TYPES, type DiaryType} from '../diaries/diaryEntry';
+import {DIARY_TYPES} from '../diaries/diaryDefinitions';
+import type {DiaryType} from '../diaries/diaryEntry';
 import type {Profile} from '../profiles/profileRepository';
 
 export const REPORT_SECTIONS = ['medications', 'intakes', 'vaccinations', ...DIARY_TYPES] as const;

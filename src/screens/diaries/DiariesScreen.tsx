@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DIARY_TYPES} from '../../features/diaries/diaryEntry';
+import {DIARY_TYPES} from '../../features/diaries/diaryDefinitions';
 import {useLatestDiaryEntries} from '../../features/diaries/diaryHooks';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
@@ -9,6 +9,7 @@ import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {DiaryCard} from '../../widgets/diaries/DiaryCard';
+import {OngoingAttackBanners} from '../../widgets/diaries/OngoingAttackBanners';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 
 export const DiariesScreen = ({navigation}: TabScreenProps<'Diaries'>): ReactElement => {
@@ -19,6 +20,10 @@ export const DiariesScreen = ({navigation}: TabScreenProps<'Diaries'>): ReactEle
 
   return (
     <ScrollScreen title={t('title')} headerActions={<ProfileSwitcher />}>
+      <OngoingAttackBanners
+        profileId={profile.id}
+        onOpenEntry={params => navigation.navigate('DiaryEntry', params)}
+      />
       <QueryContent query={query}>
         {({entries, glucoseUnit}) =>
           DIARY_TYPES.map(type => (

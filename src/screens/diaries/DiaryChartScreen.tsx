@@ -4,13 +4,17 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {isMeasurementType} from '../../features/diaries/diaryDefinitions';
+import type {DiaryEntryParams} from '../../features/diaries/diaryRouteParams';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
-import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
+import {Gutter} from '../../shared/ui/layout/Gutter';
 import {Screen} from '../../shared/ui/layout/Screen';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {DiaryContent} from '../../widgets/diaries/DiaryContent';
+import {OngoingAttackBanners} from '../../widgets/diaries/OngoingAttackBanners';
+import {SavedImportBanner} from '../../widgets/diaryImport/SavedImportBanner';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 
 export const DiaryChartScreen = ({
@@ -19,35 +23,56 @@ export const DiaryChartScreen = ({
 }: TabScreenProps<'DiaryChart'>): ReactElement => {
   const {type} = route.params;
   const {t} = useTranslation('diaries');
-  const profile = useActiveProfile();
-  const isImportable = type !== 'migraine' && type !== 'menstrual';
+  const profileId = useActiveProfile().id;
+  const savedImport =
+    route.params.savedImport?.profileId === profileId ? route.params.savedImport : undefined;
+  const isMeasurement = isMeasurementType(type);
+  const openEntry = (params: DiaryEntryParams): void => navigation.navigate('DiaryEntry', params);
 
   return (
     <Screen title={t(`types.${type}`)} headerActions={<ProfileSwitcher />}>
       <DiaryContent
         // The key keeps one profile's readings from showing while another's are loading.
-        key={`${profile.id}:${type}`}
-        diary={{profileId: profile.id, type}}
-        onOpenEntry={entryId => navigation.navigate('DiaryEntry', {type, entryId})}
-        actions={
-          <WrapRow style={styles.actions}>
-            <Button
-              variant="tinted"
-              icon={FileText}
-              title={t('report')}
-              style={styles.action}
-              onPress={() => navigation.navigate('Report')}
-            />
-            {isImportable && (
-              <Button
-                variant="tinted"
-                icon={FileInput}
-                title={t('import')}
-                style={styles.action}
-                onPress={() => navigation.navigate('DiaryImport', {type})}
+        key={`${profileId}:${type}:${savedImport?.id}`}
+        diary={{profileId, type}}
+        initialDates={savedImport?.dates}
+        onOpenEntry={openEntry}
+        onEditTarget={isMeasurement ? () => navigation.navigate('DiaryTarget', {type}) : undefined}
+        banners={
+          <>
+            {savedImport && (
+              <SavedImportBanner
+                profileId={profileId}
+                importId={savedImport.id}
+                onUndone={() => navigation.setParams({savedImport: undefined})}
               />
             )}
-          </WrapRow>
+            {type === 'migraine' && (
+              <OngoingAttackBanners profileId={profileId} onOpenEntry={openEntry} />
+            )}
+          </>
+        }
+        actions={
+          <Gutter>
+            <WrapRow>
+              <Button
+                variant="tinted"
+                icon={FileText}
+                title={t('report')}
+                style={styles.action}
+                onPress={() => navigation.navigate('Report')}
+              />
+              {isMeasurement && (
+                <Button
+                  variant="tinted"
+                  icon={FileInput}
+                  title={t('import')}
+                  style={styles.action}
+                  onPress={() => navigation.navigate('DiaryImport', {type})}
+                />
+              )}
+            </WrapRow>
+          </Gutter>
         }
       />
     </Screen>
@@ -55,6 +80,5 @@ export const DiaryChartScreen = ({
 };
 
 const styles = StyleSheet.create({
-  actions: {paddingHorizontal: SPACING.gutter},
   action: {flexGrow: 1, minWidth: '48%'},
 });

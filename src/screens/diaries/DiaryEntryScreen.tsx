@@ -6,14 +6,15 @@ import type {RootScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Screen} from '../../shared/ui/layout/Screen';
-import {DiaryEntryForm} from './DiaryEntryForm';
+import {DiaryEntryForm} from '../../widgets/diaries/form/DiaryEntryForm';
 
 export const DiaryEntryScreen = ({route}: RootScreenProps<'DiaryEntry'>): ReactElement => {
-  const {type, entryId} = route.params;
+  const {type, entryId, profileId, recordedAt} = route.params;
   const {t} = useTranslation('diaries');
   // A notification can change the active profile while the form is open.
-  const [profile] = useState(useActiveProfile());
-  const query = useDiaryEntry({profileId: profile.id, type}, entryId);
+  const [initialProfile] = useState(useActiveProfile());
+  const diary = {profileId: profileId ?? initialProfile.id, type};
+  const query = useDiaryEntry(diary, entryId);
 
   if (query.data === undefined) {
     return (
@@ -22,5 +23,7 @@ export const DiaryEntryScreen = ({route}: RootScreenProps<'DiaryEntry'>): ReactE
       </Screen>
     );
   }
-  return <DiaryEntryForm key={entryId ?? type} profile={profile} type={type} {...query.data} />;
+  return (
+    <DiaryEntryForm key={entryId ?? type} diary={diary} recordedAt={recordedAt} {...query.data} />
+  );
 };

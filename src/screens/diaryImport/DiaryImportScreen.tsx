@@ -1,103 +1,93 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useGlucoseUnit} from '../../features/diaries/diaryHooks';
+import {IMPORT_LIMITS} from '../../features/diaryImport/importFile';
+import {useSaveImport} from '../../features/diaryImport/importHooks';
+import type {ImportResult} from '../../features/diaryImport/importRepository';
 import {useImportPreview} from '../../features/diaryImport/useImportPreview';
-import {useSaveImport} from '../../features/diaryImport/useSaveImport';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
+import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
-import {QueryContent} from '../../shared/ui/feedback/QueryContent';
-import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
-import {Footnote} from '../../shared/ui/layout/Footnote';
+import {Card} from '../../shared/ui/layout/Card';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
 import {DiaryAvatar} from '../../widgets/diaries/DiaryAvatar';
-import {DefaultContextCard} from '../../widgets/diaryImport/DefaultContextCard';
-import {ImportExample} from '../../widgets/diaryImport/ImportExample';
-import {PreviewList} from '../../widgets/diaryImport/PreviewList';
+import {ImportHistory} from '../../widgets/diaryImport/ImportHistory';
+import {ImportReview} from '../../widgets/diaryImport/ImportReview';
 
 export const DiaryImportScreen = ({
   navigation,
   route,
 }: RootScreenProps<'DiaryImport'>): ReactElement => {
   const {type} = route.params;
-  const {t} = useTranslation(['reports', 'diaries']);
-  const profile = useActiveProfile();
-  const showToast = useShowToast();
-  const unitQuery = useGlucoseUnit(profile.id);
-  const {preview, errorMessage, isLoading, chooseFile, chooseDefaultContext} = useImportPreview({
-    profileId: profile.id,
-    type,
-  });
-  const saveMutation = useSaveImport();
+  const {t} = useTranslation(['diaryImport', 'diaries']);
+  // A notification can change the active profile while the screen is open.
+  const [profile] = useState(useActiveProfile());
+  const {preview, fileNumber, errorMessage, isLoading, chooseFile, changeRequest} =
+    useImportPreview({profileId: profile.id, type});
+  const saving = useSaveImport();
 
-  const finishImport = (count: number): void => {
-    showToast(t('import.saved', {count}));
-    navigation.goBack();
-  };
+  const showResult = (result: ImportResult | null): void =>
+    navigation.popTo('Tabs', {
+      screen: 'HealthTab',
+      params: {screen: 'DiaryChart', params: result ?? {type}, pop: true},
+    });
 
-  const ignoredHeaders = preview?.file.table.ignoredHeaders ?? [];
   const mainAction = preview?.accepted.length
     ? {
-        title: t('import.submit', {count: preview.accepted.length}),
-        onPress: () => saveMutation.mutate(preview, {onSuccess: finishImport}),
+        title: t('submit', {count: preview.accepted.length}),
+        onPress: () => saving.mutate(preview, {onSuccess: showResult}),
       }
-    : {title: t('import.chooseFile'), onPress: chooseFile};
+    : {
+        title: t(preview ? 'nothingNew' : 'chooseFile'),
+        isDisabled: preview !== null,
+        onPress: chooseFile,
+      };
 
   return (
     <ScrollScreen
-      title={t('import.title')}
-      footer={<Button {...mainAction} isBusy={isLoading || saveMutation.isPending} />}>
+      title={t('title')}
+      footer={<Button {...mainAction} isBusy={isLoading || saving.isBusy} />}>
       <RowGroup>
         <RowLayout
           leading={<DiaryAvatar type={type} />}
           title={t(`diaries:types.${type}`)}
-          subtitle={t('import.owner', {name: profile.name})}
+          subtitle={t('owner', {name: profile.name})}
         />
         {preview && (
           <ActionRow
             icon={FileSpreadsheet}
-            title={preview.file.name}
-            subtitle={t('import.chooseOtherFile')}
+            title={preview.request.file.name}
+            subtitle={t('chooseOtherFile')}
             onPress={chooseFile}
           />
         )}
       </RowGroup>
       {errorMessage !== null && (
         <Gutter>
-          <Banner tone="danger" title={t('import.fileErrorTitle')} message={errorMessage} />
+          <Banner tone="danger" title={t('fileErrorTitle')} message={errorMessage} />
         </Gutter>
       )}
-      {!preview && errorMessage === null && <Footnote text={t('import.introduction')} />}
-      {ignoredHeaders.length > 0 && (
-        <Gutter>
-          <Banner
-            tone="warning"
-            message={t('import.ignoredColumns', {
-              count: ignoredHeaders.length,
-              names: ignoredHeaders.join(', '),
-            })}
-          />
-        </Gutter>
+      {preview ? (
+        <ImportReview key={fileNumber} preview={preview} onChange={changeRequest} />
+      ) : (
+        <>
+          <Card>
+            <AppText variant="rowTitle">{t('introduction.title')}</AppText>
+            <AppText>{t('introduction.message')}</AppText>
+            <AppText variant="metadata" color="textSecondary">
+              {t('introduction.limit', IMPORT_LIMITS)}
+            </AppText>
+          </Card>
+          <ImportHistory profileId={profile.id} />
+        </>
       )}
-      {preview?.needsDefaultContext && (
-        <DefaultContextCard value={preview.defaultContext} onChange={chooseDefaultContext} />
-      )}
-      <QueryContent query={unitQuery}>
-        {glucoseUnit =>
-          preview ? (
-            <PreviewList key={preview.id} preview={preview} glucoseUnit={glucoseUnit} />
-          ) : (
-            <ImportExample type={type} glucoseUnit={glucoseUnit} />
-          )
-        }
-      </QueryContent>
     </ScrollScreen>
   );
 };

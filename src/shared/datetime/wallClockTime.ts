@@ -16,5 +16,11 @@ export const splitWallClockTime = (wallClockTime: WallClockTime): LocalDateTime 
 
 export const getDayStart = (date: LocalDate): WallClockTime => `${date}T00:00`;
 
+export const getWallDate = (wallClockTime: WallClockTime): LocalDate => wallClockTime.slice(0, 10);
+
+/** Returns milliseconds on the same scale as `Date.parse(localDate)`. */
+export const toWallTimestamp = (wallClockTime: WallClockTime): number =>
+  Date.parse(`${wallClockTime}:00Z`);
+
 export const addMinutes = (wallClockTime: WallClockTime, minuteCount: number): WallClockTime =>
-  new Date(Date.parse(`${wallClockTime}:00Z`) + minuteCount * MINUTE_MS).toISOString().slice(0, 16);
+  new Date(toWallTimestamp(wallClockTime) + minuteCount * MINUTE_MS).toISOString().slice(0, 16);

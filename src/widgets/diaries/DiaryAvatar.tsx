@@ -2,6 +2,7 @@ import Brain from 'lucide-react-native/icons/brain';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Flower from 'lucide-react-native/icons/flower';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Weight from 'lucide-react-native/icons/weight';
 import type {ReactElement} from 'react';
 
@@ -12,6 +13,7 @@ export const DIARY_AVATARS = {
   bloodPressure: {icon: HeartPulse, hue: 'red', shape: 'clover'},
   bloodSugar: {icon: Droplet, hue: 'orange', shape: 'drop'},
   weight: {icon: Weight, hue: 'teal', shape: 'square'},
+  temperature: {icon: Thermometer, hue: 'yellow', shape: 'circle'},
   migraine: {icon: Brain, hue: 'indigo', shape: 'hexagon'},
   menstrual: {icon: Flower, hue: 'magenta', shape: 'leaf'},
 } as const;

@@ -1,49 +1,60 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {getDiaryDefinition} from '../../features/diaries/diaryDefinitions';
 import type {Diary} from '../../features/diaries/diaryEntry';
 import {useDiaryOverview} from '../../features/diaries/diaryHooks';
-import {createPeriod} from '../../features/diaries/diaryPeriod';
+import {createPeriod, fitChartRange, resolveChartRange} from '../../features/diaries/diaryPeriod';
+import type {DiaryEntryParams} from '../../features/diaries/diaryRouteParams';
 import {useDiaryHistory} from '../../features/diaries/useDiaryHistory';
+import {useDiaryTextOptions} from '../../features/diaries/useDiaryTextOptions';
+import {useWallClockTime} from '../../features/diaries/useWallClockTime';
 import {formatDate} from '../../shared/datetime/dateFormat';
-import {addDays} from '../../shared/datetime/localDate';
-import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import type {DateRange} from '../../shared/datetime/localDate';
+import {getWallDate} from '../../shared/datetime/wallClockTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {ADD_BUTTON_CLEARANCE, AddButton} from '../../shared/ui/buttons/AddButton';
-import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {ErrorState} from '../../shared/ui/feedback/ErrorState';
 import {SkeletonList} from '../../shared/ui/feedback/SkeletonList';
-import {Gutter} from '../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {DiaryAnalysisView} from './chart/DiaryAnalysisView';
 import {DIARY_AVATARS} from './DiaryAvatar';
 import {DiarySettings} from './DiarySettings';
 import {HistoryRow} from './HistoryRow';
-
-const YEAR_DAY_COUNT = 365;
-const DAY_COUNTS = [7, 30, 90, YEAR_DAY_COUNT];
-const DEFAULT_DAY_COUNT = 30;
+import {SymptomCalendar} from './SymptomCalendar';
 
 type DiaryContentProps = {
   diary: Diary;
+  /** The chart opens on these dates, or else on today. */
+  initialDates?: DateRange;
+  banners: ReactNode;
   actions: ReactNode;
-  /** Without `entryId` it adds an entry. */
-  onOpenEntry: (entryId?: string) => void;
+  onOpenEntry: (params: DiaryEntryParams) => void;
+  onEditTarget?: () => void;
 };
 
 /** The chart, statistics and settings of a diary, as the header of its history list. */
-export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): ReactElement => {
-  const {t, i18n} = useTranslation('diaries');
-  const {today} = useCurrentTime();
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
-  const [dayOffset, setDayOffset] = useState(0);
-  const period = createPeriod(addDays(today, dayOffset), dayCount);
-  const isLatestPeriod = dayOffset === 0;
-  const history = useDiaryHistory(diary, isLatestPeriod ? undefined : period.endDate);
-  const overview = useDiaryOverview(diary, period);
+export const DiaryContent = ({
+  diary,
+  initialDates,
+  banners,
+  actions,
+  onOpenEntry,
+  onEditTarget,
+}: DiaryContentProps): ReactElement => {
+  const {type} = diary;
+  const {kind, chartRanges} = getDiaryDefinition(type);
+  const currentTime = useWallClockTime();
+  const today = getWallDate(currentTime);
+  const [range, setRange] = useState(() =>
+    fitChartRange(initialDates ?? createPeriod(today, 1), chartRanges, today),
+  );
+  const history = useDiaryHistory(diary, range.endDate ?? undefined);
+  const overview = useDiaryOverview(diary, resolveChartRange(range, currentTime), currentTime);
+  const options = useDiaryTextOptions(overview.data?.records.glucoseUnit);
+  const {t, language} = options;
 
   if (overview.isError || history.isError) {
     return <ErrorState onRetry={() => Promise.all([overview.refetch(), history.refetch()])} />;
@@ -51,46 +62,45 @@ export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): 
   if (!overview.data || !history.data) {
     return <SkeletonList />;
   }
-  const {analysis, schedule} = overview.data;
+  const {records, schedule} = overview.data;
   const entries = history.data;
-  const isEmpty = entries.length === 0 && isLatestPeriod && !history.isPlaceholderData;
+  const isEmpty = entries.length === 0 && range.endDate === null && !history.isPlaceholderData;
+  const addEntry = (): void => onOpenEntry({type});
 
   const header = (
     <View style={styles.header}>
+      {banners}
       {isEmpty ? (
         <EmptyState
-          icon={DIARY_AVATARS[diary.type].icon}
+          icon={DIARY_AVATARS[type].icon}
           title={t('chart.notEnoughData')}
-          message={t(`emptyMessages.${diary.type}`)}
-          action={{title: t('addEntry'), onPress: onOpenEntry}}
+          message={t(`emptyMessages.${type}`)}
+          action={{title: t('addEntry'), onPress: addEntry}}
         />
       ) : (
-        <>
-          <Gutter>
-            <SegmentedTabs
-              options={DAY_COUNTS.map(count => ({
-                value: count,
-                title: count === YEAR_DAY_COUNT ? t('chart.year') : t('values.days', {count}),
-              }))}
-              value={dayCount}
-              onChange={setDayCount}
-            />
-          </Gutter>
-          <DiaryAnalysisView
-            analysis={analysis}
-            isLatestPeriod={isLatestPeriod}
-            onShiftPeriod={shift => setDayOffset(Math.min(dayOffset + shift, 0))}
-          />
-        </>
+        <DiaryAnalysisView
+          records={records}
+          latestEntries={entries}
+          range={range}
+          onChangeRange={setRange}
+        />
+      )}
+      {kind === 'symptom' && !isEmpty && (
+        <SymptomCalendar diary={diary} onOpenEntry={onOpenEntry} />
       )}
       {actions}
-      <DiarySettings diary={diary} schedule={schedule} glucoseUnit={analysis.glucoseUnit} />
+      <DiarySettings
+        diary={diary}
+        records={records}
+        schedule={schedule}
+        onEditTarget={onEditTarget}
+      />
       {entries.length > 0 && (
         <SectionHeading
           title={
-            isLatestPeriod
+            range.endDate === null
               ? t('history.title')
-              : t('history.titleUntil', {date: formatDate(period.endDate, 'long', i18n.language)})
+              : t('history.titleUntil', {date: formatDate(range.endDate, 'long', language)})
           }
         />
       )}
@@ -111,15 +121,15 @@ export const DiaryContent = ({diary, actions, onOpenEntry}: DiaryContentProps): 
         renderItem={({item, index}) => (
           <HistoryRow
             entry={item}
-            glucoseUnit={analysis.glucoseUnit}
+            options={options}
             today={today}
             isFirst={index === 0}
             isLast={index === entries.length - 1}
-            onPress={() => onOpenEntry(item.id)}
+            onPress={() => onOpenEntry({type, entryId: item.id})}
           />
         )}
       />
-      {!isEmpty && <AddButton label={t('addEntry')} onPress={onOpenEntry} />}
+      {!isEmpty && <AddButton label={t('addEntry')} onPress={addEntry} />}
     </>
   );
 };

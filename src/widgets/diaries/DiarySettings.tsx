@@ -1,34 +1,49 @@
+import Target from 'lucide-react-native/icons/target';
 import type {ReactElement} from 'react';
 
-import type {Diary, DiaryType} from '../../features/diaries/diaryEntry';
-import type {GlucoseUnit} from '../../features/diaries/glucoseUnit';
+import type {Diary} from '../../features/diaries/diaryEntry';
+import {useSaveGlucoseUnit} from '../../features/diaries/diaryHooks';
+import type {DiaryRecords} from '../../features/diaries/diaryRecords';
 import type {ReminderSchedule} from '../../features/diaries/measurementReminderRepository';
-import type {LocalTime} from '../../shared/datetime/localDate';
-import {Card} from '../../shared/ui/layout/Card';
-import {GlucoseUnitField} from './GlucoseUnitField';
+import {describeTarget} from '../../features/diaries/target/targetText';
+import {useDiaryTextOptions} from '../../features/diaries/useDiaryTextOptions';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {GlucoseUnitCard} from './GlucoseUnitCard';
 import {ReminderSettings} from './ReminderSettings';
 
-const DEFAULT_REMINDER_TIMES: Record<DiaryType, LocalTime> = {
-  bloodPressure: '08:00',
-  bloodSugar: '08:00',
-  weight: '08:00',
-  migraine: '20:00',
-  menstrual: '20:00',
+type DiarySettingsProps = {
+  diary: Diary;
+  records: DiaryRecords;
+  schedule: ReminderSchedule;
+  onEditTarget?: () => void;
 };
 
-type DiarySettingsProps = {diary: Diary; schedule: ReminderSchedule; glucoseUnit: GlucoseUnit};
-
-export const DiarySettings = ({diary, schedule, glucoseUnit}: DiarySettingsProps): ReactElement => (
-  <>
-    <ReminderSettings
-      diary={diary}
-      schedule={schedule}
-      defaultTime={DEFAULT_REMINDER_TIMES[diary.type]}
-    />
-    {diary.type === 'bloodSugar' && (
-      <Card>
-        <GlucoseUnitField profileId={diary.profileId} glucoseUnit={glucoseUnit} />
-      </Card>
-    )}
-  </>
-);
+export const DiarySettings = ({
+  diary,
+  records,
+  schedule,
+  onEditTarget,
+}: DiarySettingsProps): ReactElement => {
+  const options = useDiaryTextOptions(records.glucoseUnit);
+  const {t} = options;
+  const {mutate: saveUnit} = useSaveGlucoseUnit(diary.profileId);
+  return (
+    <>
+      {onEditTarget && (
+        <RowGroup>
+          <ActionRow
+            icon={Target}
+            title={t('target.title')}
+            subtitle={describeTarget(records, options).join('\n') || t('target.notSet')}
+            onPress={onEditTarget}
+          />
+        </RowGroup>
+      )}
+      <ReminderSettings diary={diary} schedule={schedule} />
+      {diary.type === 'bloodSugar' && (
+        <GlucoseUnitCard value={records.glucoseUnit} onChange={saveUnit} />
+      )}
+    </>
+  );
+};

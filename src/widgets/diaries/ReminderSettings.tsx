@@ -3,6 +3,7 @@ import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {getDiaryDefinition} from '../../features/diaries/diaryDefinitions';
 import type {Diary} from '../../features/diaries/diaryEntry';
 import {useSaveReminderSchedule} from '../../features/diaries/diaryHooks';
 import {
@@ -22,17 +23,14 @@ import {ReminderPermissionBanner} from '../reminders/ReminderPermissionBanner';
 
 const MAX_TIME_COUNT = 8;
 
-type ReminderSettingsProps = {diary: Diary; schedule: ReminderSchedule; defaultTime: LocalTime};
+type ReminderSettingsProps = {diary: Diary; schedule: ReminderSchedule};
 
-export const ReminderSettings = ({
-  diary,
-  schedule,
-  defaultTime,
-}: ReminderSettingsProps): ReactElement => {
+export const ReminderSettings = ({diary, schedule}: ReminderSettingsProps): ReactElement => {
   const {t, i18n} = useTranslation(['diaries', 'common']);
   const {today} = useCurrentTime();
   const setUpReminders = useReminderSetup();
   const {mutate: saveSchedule} = useSaveReminderSchedule(diary);
+  const {defaultTime} = getDiaryDefinition(diary.type).reminder;
   const {times, endDate} = schedule;
   const hasEnded = hasReminderEnded(schedule, today);
   const isOn = times.length > 0 && !hasEnded;

@@ -14,20 +14,29 @@ import {PreviewRow} from './PreviewRow';
 
 const PAGE_SIZE = 25;
 
+type RowGroupName = (typeof ROW_GROUPS)[number];
+
 type PreviewListProps = {preview: ImportPreview; glucoseUnit: GlucoseUnit};
 
-export const PreviewList = ({preview, glucoseUnit}: PreviewListProps): ReactElement => {
-  const {t} = useTranslation('reports');
+export const PreviewList = ({preview, glucoseUnit}: PreviewListProps): ReactElement | null => {
+  const {t} = useTranslation('diaryImport');
   const {today} = useCurrentTime();
   const groups = ROW_GROUPS.filter(name => preview[name].length > 0);
-  const [selection, setSelection] = useState({group: groups[0], rowCount: PAGE_SIZE});
-  const {group, rowCount} = selection;
-  const rows = preview[group];
+  const [selection, setSelection] = useState<{group: RowGroupName; rowCount: number}>({
+    group: 'accepted',
+    rowCount: PAGE_SIZE,
+  });
+  const {rowCount} = selection;
+  const group = groups.find(name => name === selection.group) ?? groups.at(0);
   const tabs = groups.map(name => ({
     value: name,
-    title: t(`import.groups.${name}`, {rowCount: preview[name].length}),
+    title: t(`groups.${name}`, {rowCount: preview[name].length}),
   }));
   useAnnouncement(tabs.map(tab => tab.title).join(', '));
+  if (!group) {
+    return null;
+  }
+  const rows = preview[group];
 
   return (
     <>
@@ -38,16 +47,16 @@ export const PreviewList = ({preview, glucoseUnit}: PreviewListProps): ReactElem
           onChange={name => setSelection({group: name, rowCount: PAGE_SIZE})}
         />
       </Gutter>
-      <Footnote text={t(`import.hints.${group}`)} />
+      <Footnote text={t(`hints.${group}`)} />
       <RowGroup>
-        {rows.slice(0, rowCount).map(row => (
-          <PreviewRow key={row.rowNumber} row={row} glucoseUnit={glucoseUnit} today={today} />
+        {rows.slice(0, rowCount).map((row, index) => (
+          <PreviewRow key={index} row={row} glucoseUnit={glucoseUnit} today={today} />
         ))}
       </RowGroup>
       {rows.length > rowCount && (
         <Button
           variant="link"
-          title={t('import.showMore')}
+          title={t('showMore')}
           onPress={() => setSelection({group, rowCount: rowCount + PAGE_SIZE})}
         />
       )}

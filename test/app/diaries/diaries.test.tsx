@@ -5,14 +5,18 @@ import {Bar, Curve} from 'victory-native';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {
   buildBloodSugarEntry,
+  buildMenstrualEntry,
   buildMigraineEntry,
   buildWeightEntry,
+  listEntryContents,
   seedDiaryEntries,
 } from '../../support/diaryBuilders';
+import {storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {renderApp} from '../../support/renderApp';
 import {
   pickDateTime,
+  pickOption,
   pressButton,
   pressControl,
   pressTab,
@@ -42,13 +46,6 @@ const openForm = async name => {
   await pressButton(`Add entry: ${name}`);
   await screen.findByLabelText('Save');
   return app;
-};
-
-const pickOption = async (label, value) => {
-  await pressButton(new RegExp(`^${label},`));
-  // The sheet has the same label as the picker inside it.
-  fireEvent((await screen.findAllByLabelText(label)).at(-1), 'valueChange', value);
-  await pressButton('Done');
 };
 
 const saveBloodPressure = async (systolic, diastolic) => {
@@ -90,14 +87,91 @@ describe('entry form', () => {
     ).toHaveTextContent(/5.4 mmol\/L/);
   });
 
-  it('adds the duration to an attack that was logged at its start', async () => {
-    await openChart('Migraine', [buildMigraineEntry({recordedAt: '2027-01-11T07:30'})]);
+  it('ends an attack that is still going on', async () => {
+    await openChart('Migraine', [
+      buildMigraineEntry({recordedAt: '2027-01-11T07:30', isOngoing: true}),
+    ]);
 
-    await pressButton(/No duration yet/);
+    await pressButton(/^End or update/);
     await pressButton('Ended just now');
     await pressButton('Save');
 
     expect(await screen.findByText('Today, 07:30 · 2 h 30 min')).toBeOnTheScreen();
+  });
+
+  it('keeps the unit when an entry is discarded after changing it', async () => {
+    await openForm('Blood sugar');
+    await pickOption('Unit', 'mmolPerL');
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await pressButton('Add entry: Blood sugar');
+
+    expect(await screen.findByLabelText('Blood sugar (mg/dl)')).toBeOnTheScreen();
+  });
+
+  it('saves a second blood pressure reading from the same form', async () => {
+    const {services} = await openForm('Blood pressure');
+
+    await pressButton('Add another reading');
+    await typeText('2. Systolic (mmHg)', '126');
+    await typeText('2. Diastolic (mmHg)', '81');
+    await saveBloodPressure('134', '86');
+
+    await screen.findByText('Entry saved');
+    expect(await listEntryContents(services, 'bloodPressure')).toMatchObject([
+      {systolic: 134, diastolic: 86},
+      {systolic: 126, diastolic: 81},
+    ]);
+  });
+
+  it('records an attack with aura, a symptom, a trigger and a medicine that helped', async () => {
+    const {services} = await openChart('Migraine');
+    await storeMedication(services, {
+      name: 'Sumatriptan',
+      frequency: {kind: 'asNeeded'},
+      times: [],
+    });
+
+    await pressButton('Add entry');
+    await pressControl('radio', 'Intensity 7 of 10');
+    await pressControl('switch', 'Still going on');
+    await pressButton('Add a dose of Sumatriptan');
+    await pressControl('radio', 'Did it help? Yes');
+    await pressControl('switch', 'With aura');
+    await pressControl('checkbox', 'Nausea');
+    await pressControl('checkbox', 'Stress');
+    expect(findAccessibilityViolations()).toEqual([]);
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(
+        'Today, 10:00 · Still going on · With aura · Nausea · Triggers: Stress · Sumatriptan (helped)',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("asks before an attack's medicine passes the user's limit", async () => {
+    const {services} = await openForm('Migraine');
+    const phase = {
+      kind: 'asNeeded',
+      dayCount: null,
+      amount: 1,
+      minIntervalHours: null,
+      maxAmountPer24Hours: 1,
+    };
+    await storeMedication(services, {name: 'Sumatriptan', phases: [phase]});
+    await pressControl('radio', 'Intensity 7 of 10');
+    await pressButton('Add a dose of Sumatriptan');
+    await pressButton('Add a dose of Sumatriptan');
+
+    await pressButton('Save');
+    await pressButton('Cancel');
+    expect(await listEntryContents(services, 'migraine')).toEqual([]);
+    await pressButton('Save');
+    await pressButton('Record anyway');
+
+    expect(await screen.findByText('Entry saved')).toBeOnTheScreen();
   });
 
   it('records flow, pain and symptoms', async () => {
@@ -161,7 +235,25 @@ describe('chart screen', () => {
     await pressButton(/^Blood pressure,/);
 
     expect(await screen.findByLabelText(/^Average: 130 over 85/)).toHaveTextContent(/130\/85 mmHg/);
-    expect(screen.UNSAFE_getAllByType(Curve)).toHaveLength(2);
+    // A curved line could overshoot its points.
+    expect(screen.UNSAFE_getAllByType(Curve).map(({props}) => props.interpolation)).toEqual([
+      'linear',
+      'linear',
+    ]);
+  });
+
+  it('shows the reading nearest to a tap', async () => {
+    await openChart('Weight', [
+      buildWeightEntry({recordedAt: '2026-12-14T08:00', weightKg: 72}),
+      buildWeightEntry({recordedAt: '2027-01-10T08:00', weightKg: 70}),
+    ]);
+
+    fireEvent(screen.getByLabelText(/^Line chart/), 'responderRelease', {
+      nativeEvent: {locationX: 50, locationY: 100},
+    });
+
+    // Once in the history and once in the tooltip.
+    expect(screen.getAllByText('14 Dec 2026, 08:00')).toHaveLength(2);
   });
 
   it('draws one bar for each day with migraine', async () => {
@@ -171,6 +263,19 @@ describe('chart screen', () => {
     ]);
 
     expect(screen.UNSAFE_getAllByType(Bar)).toHaveLength(3);
+  });
+
+  it('marks migraine and bleeding in one calendar, and adds an entry to a chosen day', async () => {
+    await openChart('Period', [
+      buildMigraineEntry({recordedAt: '2026-12-29T22:00', durationMinutes: 600}),
+      buildMenstrualEntry({recordedAt: '2026-12-30T08:00'}),
+    ]);
+
+    await pressButton('Previous month');
+    await pressControl('radio', /30 December, Migraine, Bleeding$/);
+    await pressButton('Add an entry for 30 Dec');
+
+    expect(await screen.findByLabelText('Date, 30 Dec 2026')).toBeOnTheScreen();
   });
 
   it('shows "Not enough data" for a range with one entry', async () => {
@@ -247,7 +352,14 @@ it('gives every control of the diary screens a role and a distinct name', async 
   await openDiaries([90, 100].map(glucoseMgPerDl => buildBloodSugarEntry({glucoseMgPerDl})));
   expect(findAccessibilityViolations()).toEqual([]);
 
-  for (const name of ['Blood pressure', 'Blood sugar', 'Weight', 'Migraine', 'Period']) {
+  for (const name of [
+    'Blood pressure',
+    'Blood sugar',
+    'Weight',
+    'Temperature',
+    'Migraine',
+    'Period',
+  ]) {
     await pressButton(`Add entry: ${name}`);
     await screen.findByLabelText('Save');
     expect(findAccessibilityViolations()).toEqual([]);

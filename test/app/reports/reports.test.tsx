@@ -1,16 +1,19 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {addDays} from '../../../src/shared/datetime/localDate';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {buildMigraineEntry, buildWeightEntry, seedDiaryEntries} from '../../support/diaryBuilders';
 import {readPdfPages} from '../../support/pdfText';
+import {ANNA, BEN} from '../../support/profileBuilders';
 import {renderApp} from '../../support/renderApp';
-import {buildCsvFile, listEntryContents, listTemporaryPaths} from '../../support/reportBuilders';
+import {listTemporaryPaths} from '../../support/reportBuilders';
 import {pressButton, pressControl, pressTab} from '../../support/userActions';
 
 describe('Report', () => {
-  const openReport = async (entries = [buildWeightEntry(), buildMigraineEntry()]) => {
-    const app = await renderApp({seedRecords: services => seedDiaryEntries(services, entries)});
+  const openReport = async (entries = [buildWeightEntry(), buildMigraineEntry()], options = {}) => {
+    const app = await renderApp({
+      seedRecords: services => seedDiaryEntries(services, entries),
+      ...options,
+    });
     await pressTab('My Health');
     await pressButton(/^Report for the doctor/);
     await screen.findByLabelText('90 days');
@@ -80,71 +83,24 @@ describe('Report', () => {
 
     expect(await screen.findByText('1 entry')).toBeOnTheScreen();
   });
-});
 
-describe('Import', () => {
-  const MIXED_ROWS = 'Date;kg\n5.1.2027;70\n5.1.2027;70\n6.1.2027;700';
+  it('keeps all dates chosen when the person is switched', async () => {
+    const entries = [buildWeightEntry({profileId: BEN.id, recordedAt: '2020-05-01T08:00'})];
+    await openReport(entries, {profiles: [ANNA, BEN]});
+    await pressControl('radio', 'All');
 
-  const chooseFile = async (text, diaryName = 'Weight') => {
-    const app = await renderApp({deviceState: {pickedFile: buildCsvFile(text)}});
-    await pressTab('My Health');
-    await pressButton(/^Diaries/);
-    await pressButton(new RegExp(`^${diaryName},`));
-    await pressButton('Import');
-    await pressButton('Choose file');
-    return app;
-  };
+    await pressButton(/^Switch profile/);
+    await pressControl('radio', /^Ben/);
 
-  it('names a column that is not imported', async () => {
-    await chooseFile('Date;kg;Mood\n5.1.2027;70;good\n6.1.2027;700;');
-
-    expect(await screen.findByText('This column is not imported: Mood')).toBeOnTheScreen();
-    expect(findAccessibilityViolations()).toEqual([]);
+    expect(await screen.findByText('1 entry')).toBeOnTheScreen();
   });
 
-  it('names the row and value of a refused reading', async () => {
-    await chooseFile(MIXED_ROWS);
+  it('extends all dates to the new day after midnight', async () => {
+    const {device} = await openReport();
+    await pressControl('radio', 'All');
 
-    await pressTab('Refused: 1');
+    await act(async () => device.updateState({currentTime: new Date('2027-01-12T00:05:00+01:00')}));
 
-    expect(
-      await screen.findByLabelText(/^Row 4: Weight “700”, Enter 1 to 400 kg/),
-    ).toBeOnTheScreen();
-  });
-
-  it('saves blood sugar rows with the context that the user chooses', async () => {
-    const {services} = await chooseFile('Date;mg/dl\n5.1.2027;95', 'Blood sugar');
-
-    await pressControl('radio', 'At bedtime');
-    await pressButton('Import 1 entry');
-
-    await screen.findByText('1 entry imported');
-    expect(await listEntryContents(services, 'bloodSugar')).toMatchObject([{context: 'bedtime'}]);
-  });
-
-  it('keeps the preview when saving fails', async () => {
-    const {sqlFaults} = await chooseFile(MIXED_ROWS);
-    await screen.findByText('New: 1');
-    sqlFaults.failWriteAfter(0);
-
-    await pressButton('Import 1 entry');
-
-    await screen.findByText(/could not be saved/);
-    expect(screen.getByText('New: 1')).toBeOnTheScreen();
-  });
-
-  it('renders 25 of 1,000 rows', async () => {
-    const rows = Array.from({length: 1000}, (_, index) => `${addDays('2027-01-11', -index)};70`);
-
-    await chooseFile(['Date;kg', ...rows].join('\n'));
-
-    await screen.findByText('Import 1,000 entries');
-    expect(screen.getAllByText('70.0 kg')).toHaveLength(25);
-  });
-
-  it('explains a file without the required columns', async () => {
-    await chooseFile('Name;Town\nAnna;Berlin');
-
-    expect(await screen.findByText(/Name the columns as in the example/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/, 12 Jan 2027$/)).toBeOnTheScreen();
   });
 });

@@ -2,7 +2,7 @@
 import {readFileSync} from 'node:fs';
 
 import {readStoredSettings} from '../../../src/features/core/settings/settingsRepository';
-import {DIARY_TYPES} from '../../../src/features/diaries/diaryEntry';
+import {DIARY_TYPES} from '../../../src/features/diaries/diaryDefinitions';
 import {listEntriesInPeriod, readGlucoseUnit} from '../../../src/features/diaries/diaryRepository';
 import {listMeasurementReminders} from '../../../src/features/diaries/measurementReminderRepository';
 import {

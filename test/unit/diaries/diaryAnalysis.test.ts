@@ -1,45 +1,31 @@
-import {describeStatistics} from '../../../src/features/diaries/analysisText';
-import {createTimeAxis, createValueAxis} from '../../../src/features/diaries/chartAxes';
-import {MAX_POINT_COUNT} from '../../../src/features/diaries/chartSeries';
-import {readDiaryAnalysis} from '../../../src/features/diaries/diaryAnalysis';
-import {createPeriod, listPeriodDates} from '../../../src/features/diaries/diaryPeriod';
-import {createI18n} from '../../../src/features/localisation/i18n';
-import {DAY_MS} from '../../../src/shared/datetime/localDate';
+import {createPeriod} from '../../../src/features/diaries/diaryPeriod';
 import {
   buildBloodPressureEntry,
   buildBloodSugarEntry,
   buildMenstrualEntry,
   buildMigraineEntry,
   buildWeightEntry,
+  readAnalysis,
   seedDiaryEntries,
 } from '../../support/diaryBuilders';
 import {createTestServices} from '../../support/testServices';
 
-const TEXT_OPTIONS = {
-  t: createI18n('en').getFixedT('en', 'diaries'),
-  language: 'en',
-  glucoseUnit: 'mgPerDl',
-};
 const YEAR = createPeriod('2027-01-31', 365);
 const WEEK = {startDate: '2027-01-11', endDate: '2027-01-17'};
 
-const analyseEntries = async (entries, period = createPeriod('2027-01-31', 90)) => {
+const analyseEntries = async (entries, period = createPeriod('2027-01-31', 90), currentTime) => {
   const {services} = await createTestServices();
   await seedDiaryEntries(services, entries);
-  return readDiaryAnalysis(services.database, {profileId: 'anna', type: entries[0].type}, period);
+  return readAnalysis(services, entries[0].type, period, currentTime);
 };
 
-const readStatistics = async (...parameters) =>
-  Object.fromEntries(
-    describeStatistics(await analyseEntries(...parameters), TEXT_OPTIONS).map(({label, value}) => [
-      label,
-      value,
-    ]),
-  );
+const readStatistics = async (...parameters) => (await analyseEntries(...parameters)).statistics;
 
 describe('period', () => {
   it('has no statistics or chart with one entry', async () => {
-    expect((await analyseEntries([buildWeightEntry()])).trend).toBeNull();
+    const {charts, statistics} = await analyseEntries([buildWeightEntry()]);
+
+    expect([charts, statistics]).toEqual([[], {}]);
   });
 
   it('includes its first and last minute only', async () => {
@@ -58,18 +44,16 @@ describe('blood pressure', () => {
   const readingsWithoutPulse = [120, 130, 140].map(systolic => buildBloodPressureEntry({systolic}));
 
   it('draws a systolic and a diastolic line', async () => {
-    const {trend} = await analyseEntries(readingsWithoutPulse);
+    const {charts} = await analyseEntries(readingsWithoutPulse);
 
-    expect(trend.chart.series.map(points => points.map(point => point.mean))).toEqual([
+    expect(charts[0].series.map(({points}) => points.map(point => point.mean))).toEqual([
       [120, 130, 140],
       [80, 80, 80],
     ]);
   });
 
   it('gives no mean pulse for readings without pulse', async () => {
-    const {trend} = await analyseEntries(readingsWithoutPulse);
-
-    expect(trend.statistics.meanPulse).toBeNull();
+    expect(await readStatistics(readingsWithoutPulse)).not.toHaveProperty('Average pulse');
   });
 
   it('leaves a missing pulse out of the mean', async () => {
@@ -133,6 +117,46 @@ it('gives the weight change from the earliest to the latest reading', async () =
 });
 
 describe('migraine', () => {
+  it('counts 3 attacks with a mean of 6.3 among two pain-free days', async () => {
+    const statistics = await readStatistics(
+      [8, 0, 4, 0, 7].map((intensity, index) =>
+        buildMigraineEntry({recordedAt: `2027-01-0${index + 1}T08:00`, intensity}),
+      ),
+    );
+
+    expect(statistics).toMatchObject({
+      Attacks: '3',
+      'Days with symptoms': '3',
+      'Average intensity': '6.3 of 10',
+      Minimum: '4 of 10',
+    });
+  });
+
+  it('counts an aura without pain as an attack that has no intensity', async () => {
+    const statistics = await readStatistics(
+      [true, false].map(hasAura => buildMigraineEntry({intensity: 0, hasAura})),
+    );
+
+    expect(statistics).toEqual({
+      Attacks: '1',
+      'Days with symptoms': '1',
+      'Days with medication': '0',
+    });
+  });
+
+  it.each([
+    ['2027-01-13T09:00', '3 days'],
+    ['2027-01-30T09:00', '1 day'],
+  ])('at %s, counts an attack ongoing since 11 January as %s', async (currentTime, expected) => {
+    const {table} = await analyseEntries(
+      [buildMigraineEntry({isOngoing: true})],
+      WEEK,
+      currentTime,
+    );
+
+    expect(table.rows[0][1]).toBe(expected);
+  });
+
   it('counts 2 attacks and 3 days with symptoms when the attacks share a day', async () => {
     const statistics = await readStatistics([
       buildMigraineEntry({recordedAt: '2027-01-11T22:00', durationMinutes: 30 * 60}),
@@ -143,11 +167,11 @@ describe('migraine', () => {
   });
 
   it('does not count the next day for an attack that ends at midnight', async () => {
-    const {migraineMonths} = await analyseEntries([
+    const {table} = await analyseEntries([
       buildMigraineEntry({recordedAt: '2027-01-11T22:00', durationMinutes: 120}),
     ]);
 
-    expect(migraineMonths[0].symptomDayCount).toBe(1);
+    expect(table.rows).toEqual([['January 2027', '1 day', '0 days']]);
   });
 
   it('leaves an attack without a duration out of the mean duration', async () => {
@@ -159,7 +183,7 @@ describe('migraine', () => {
   });
 
   it('counts the whole calendar month, with an attack that began in the month before', async () => {
-    const {migraineMonths} = await analyseEntries(
+    const {table} = await analyseEntries(
       [
         buildMigraineEntry({recordedAt: '2026-12-31T20:00', durationMinutes: 600}),
         buildMigraineEntry({recordedAt: '2027-01-31T08:00', medicationTaken: 'Ibuprofen'}),
@@ -168,24 +192,22 @@ describe('migraine', () => {
       WEEK,
     );
 
-    expect(migraineMonths).toEqual([
-      {monthStart: '2027-01-01', symptomDayCount: 2, medicationDayCount: 1},
-    ]);
+    expect(table.rows).toEqual([['January 2027', '2 days', '1 day']]);
   });
 
   it('lists a month without attacks only after the diary began', async () => {
-    const {migraineMonths} = await analyseEntries(
+    const {table} = await analyseEntries(
       [buildMigraineEntry({recordedAt: '2026-12-20T08:00'})],
       YEAR,
     );
 
-    expect(migraineMonths.map(month => month.monthStart)).toEqual(['2027-01-01', '2026-12-01']);
+    expect(table.rows.map(([month]) => month)).toEqual(['January 2027', 'December 2026']);
   });
 
   it('draws one bar with the mean intensity for two attacks on one day', async () => {
-    const {trend} = await analyseEntries([4, 8].map(intensity => buildMigraineEntry({intensity})));
+    const {charts} = await analyseEntries([4, 8].map(intensity => buildMigraineEntry({intensity})));
 
-    expect(trend.chart).toMatchObject({kind: 'bar', series: [[{max: 6}]]});
+    expect(charts[0]).toMatchObject({kind: 'bar', series: [{points: [{max: 6}]}]});
   });
 });
 
@@ -204,76 +226,29 @@ describe('menstrual', () => {
       '2026-12-30': 2,
     });
 
-    expect((await analyseEntries(entries, WEEK)).cycles).toEqual([
-      {startDate: '2026-11-29', dayCount: 31},
-      {startDate: '2026-11-01', dayCount: 28},
+    expect((await analyseEntries(entries, WEEK)).table.rows).toEqual([
+      ['29 November 2026', '31 days'],
+      ['1 November 2026', '28 days'],
     ]);
+  });
+
+  it('leaves pain-free entries out of the mean pain', async () => {
+    const statistics = await readStatistics([6, 4, 0, 0].map(pain => buildMenstrualEntry({pain})));
+
+    expect(statistics['Average pain']).toBe('5 of 10');
+  });
+
+  it('draws the flow of each day with bleeding', async () => {
+    const {charts} = await analyseEntries(
+      buildEntries({'2027-01-04': 3, '2027-01-05': 1, '2027-01-06': 0}),
+    );
+
+    expect(charts[0].series).toMatchObject([{name: 'Flow', points: [{max: 3}, {max: 1}]}]);
   });
 
   it('does not count a day without flow, pain or symptoms', async () => {
     const statistics = await readStatistics(buildEntries({'2027-01-04': 1, '2027-01-05': 0}));
 
     expect(statistics['Days with symptoms']).toBe('1');
-  });
-});
-
-describe('chart', () => {
-  it('orders points and spaces them by time across the turn of the year', async () => {
-    const dates = ['2027-01-02', '2026-12-01', '2026-12-31'];
-
-    const {trend} = await analyseEntries(
-      dates.map(date => buildWeightEntry({recordedAt: `${date}T00:00`})),
-    );
-
-    expect(
-      trend.chart.series[0].map(point => (point.timestamp - Date.parse('2026-12-01')) / DAY_MS),
-    ).toEqual([0, 30, 32]);
-  });
-
-  it('bounds the points of one year and keeps adjacent extremes', async () => {
-    const entries = listPeriodDates(YEAR).flatMap(date =>
-      ['07:00', '12:00', '19:00'].map(time =>
-        buildBloodSugarEntry({recordedAt: `${date}T${time}`}),
-      ),
-    );
-    entries[500].glucoseMgPerDl = 31;
-    entries[501].glucoseMgPerDl = 580;
-
-    const [points] = (await analyseEntries(entries, YEAR)).trend.chart.series;
-
-    expect(points.length).toBeLessThanOrEqual(MAX_POINT_COUNT.line);
-    expect(points).toContainEqual(expect.objectContaining({min: 31, max: 580}));
-  });
-
-  it('bounds the bars of one year and keeps the worst day', async () => {
-    const entries = listPeriodDates(YEAR).map(date =>
-      buildMigraineEntry({recordedAt: `${date}T07:00`}),
-    );
-    entries[200].intensity = 10;
-
-    const [points] = (await analyseEntries(entries, YEAR)).trend.chart.series;
-
-    expect(points.length).toBeLessThanOrEqual(MAX_POINT_COUNT.bar);
-    expect(points).toContainEqual(expect.objectContaining({max: 10}));
-  });
-
-  it('gives the value axis a height when all readings are equal', async () => {
-    const {trend} = await analyseEntries([70, 70].map(weightKg => buildWeightEntry({weightKg})));
-
-    expect(createValueAxis(trend.chart, 'de').ticks.map(tick => tick.label)).toEqual([
-      '69,5',
-      '70,0',
-      '70,5',
-    ]);
-  });
-
-  it.each([
-    [WEEK, 'Mon Tue Wed Thu Fri Sat Sun'],
-    [YEAR, 'Feb Apr Jun Aug Oct Dec'],
-    [{startDate: '2024-06-01', endDate: '2027-06-01'}, '2025 2026 2027'],
-  ])('labels the time axis of %o with %s', (period, expectedLabels) => {
-    expect(createTimeAxis(period, 'en').ticks.map(tick => tick.label)).toEqual(
-      expectedLabels.split(' '),
-    );
   });
 });

@@ -1,11 +1,11 @@
-import {createDiaryEntrySchema} from '../../../src/features/diaries/diaryEntrySchema';
-import {
-  createEmptyFormValues,
-  getElapsedDuration,
-  keepUneditedGlucose,
-  toFormValues,
-} from '../../../src/features/diaries/diaryFormValues';
 import {describeDiaryEntry} from '../../../src/features/diaries/diaryText';
+import {createDiaryFormSchema} from '../../../src/features/diaries/form/diaryEntrySchema';
+import {
+  createEmptyInputs,
+  pickUneditedValues,
+  toInputs,
+} from '../../../src/features/diaries/form/diaryFormValues';
+import {getElapsedMinutes} from '../../../src/features/diaries/migraineAttacks';
 import {createI18n} from '../../../src/features/localisation/i18n';
 
 const CURRENT_TIME = '2027-01-11T10:00';
@@ -17,27 +17,43 @@ const MG_OPTIONS = {
 const MMOL_OPTIONS = {...MG_OPTIONS, glucoseUnit: 'mmolPerL'};
 const VALID_VALUES = {
   bloodPressure: {systolic: '200', diastolic: '40'},
-  bloodSugar: {glucose: '25', context: 'fasting'},
+  bloodSugar: {glucoseMgPerDl: '25', context: 'fasting'},
   weight: {weightKg: '70'},
   migraine: {intensity: '5'},
   menstrual: {flow: '1', pain: '2'},
 };
 
-const SCHEMAS = {
-  mgPerDl: createDiaryEntrySchema(MG_OPTIONS, CURRENT_TIME),
-  mmolPerL: createDiaryEntrySchema(MMOL_OPTIONS, CURRENT_TIME),
-};
-
-const parseValues = (type, values, options = MG_OPTIONS) =>
-  SCHEMAS[options.glucoseUnit].safeParse({
-    ...createEmptyFormValues(type, CURRENT_TIME),
-    ...VALID_VALUES[type],
-    ...values,
+const parseValues = (
+  type,
+  {recordedAt = CURRENT_TIME, note = '', hours = '', minutes = '', ...inputs},
+  options = MG_OPTIONS,
+  fixedValues = {},
+) =>
+  createDiaryFormSchema(type, {...options, latestTime: CURRENT_TIME}, fixedValues).safeParse({
+    recordedAt,
+    note,
+    glucoseUnit: options.glucoseUnit,
+    readings: [
+      {
+        ...createEmptyInputs(type),
+        ...VALID_VALUES[type],
+        durationMinutes: {hours, minutes},
+        ...inputs,
+      },
+    ],
   });
+
+const parseReading = (type, ...parameters) => ({
+  type,
+  ...parseValues(type, ...parameters).data.readings[0],
+});
 
 const getErrors = (...parameters) =>
   Object.fromEntries(
-    (parseValues(...parameters).error?.issues ?? []).map(issue => [issue.path[0], issue.message]),
+    (parseValues(...parameters).error?.issues ?? []).map(issue => [
+      issue.path.at(-1),
+      issue.message,
+    ]),
   );
 
 describe.each([
@@ -53,7 +69,7 @@ describe.each([
   ['bloodPressure', 'pulse', ['20', '250', ''], ['19', '251'], '20 to 250', MG_OPTIONS],
   [
     'bloodSugar',
-    'glucose',
+    'glucoseMgPerDl',
     ['20', '600'],
     ['19', '601', '25,5', ''],
     '20 to 600 mg/dl',
@@ -61,7 +77,7 @@ describe.each([
   ],
   [
     'bloodSugar',
-    'glucose',
+    'glucoseMgPerDl',
     ['1,1', '33.3'],
     ['1,0', '33.4', '5.55'],
     '1.1 to 33.3 mmol/L',
@@ -73,6 +89,14 @@ describe.each([
     ['1', '400', ' 72,50 '],
     ['0,9', '400,1', '72,35', '1.000', '-70', ''],
     '1 to 400 kg',
+    MG_OPTIONS,
+  ],
+  [
+    'temperature',
+    'temperatureCelsius',
+    ['30', '38,5', '45'],
+    ['29,9', '385', '38,55', ''],
+    '30 to 45 °C',
     MG_OPTIONS,
   ],
   ['migraine', 'intensity', ['0', '10'], ['-1', '11', ''], '0 to 10', MG_OPTIONS],
@@ -129,11 +153,11 @@ it.each([
 });
 
 it('reads the weight "7,4" as 7.4 kg', () => {
-  expect(parseValues('weight', {weightKg: '7,4'}).data.weightKg).toBe(7.4);
+  expect(parseReading('weight', {weightKg: '7,4'}).weightKg).toBe(7.4);
 });
 
 it('stores 25 mmol/L as 450 mg/dl and reads it back as 25.0 mmol/L', () => {
-  const entry = parseValues('bloodSugar', {glucose: '25'}, MMOL_OPTIONS).data;
+  const entry = parseReading('bloodSugar', {glucoseMgPerDl: '25'}, MMOL_OPTIONS);
 
   expect(entry.glucoseMgPerDl).toBe(450);
   expect(describeDiaryEntry(entry, MMOL_OPTIONS)).toMatchObject({
@@ -145,19 +169,28 @@ it('stores 25 mmol/L as 450 mg/dl and reads it back as 25.0 mmol/L', () => {
 it.each([
   ['5.6', 100],
   ['5.7', 103],
-])('saves a stored 100 mg/dl that is submitted as %s mmol/L as %i mg/dl', (glucose, expected) => {
-  const storedEntry = {type: 'bloodSugar', glucoseMgPerDl: 100};
-  const content = parseValues('bloodSugar', {glucose}, MMOL_OPTIONS).data;
+])(
+  'saves a stored 100 mg/dl that is submitted as %s mmol/L as %i mg/dl',
+  (glucoseMgPerDl, expected) => {
+    const inputs = {glucoseMgPerDl, context: ''};
+    const storedEntry = {type: 'bloodSugar', glucoseMgPerDl: 100, context: null};
+    const fixedValues = pickUneditedValues(storedEntry, inputs, MMOL_OPTIONS);
 
-  expect(keepUneditedGlucose(content, storedEntry, MMOL_OPTIONS).glucoseMgPerDl).toBe(expected);
-});
+    expect(parseReading('bloodSugar', inputs, MMOL_OPTIONS, fixedValues)).toEqual({
+      ...storedEntry,
+      glucoseMgPerDl: expected,
+    });
+  },
+);
 
 it('reads every accepted mmol/L value back as typed', () => {
   const texts = Array.from({length: 323}, (_, index) => ((index + 11) / 10).toFixed(1));
 
-  const entries = texts.map(glucose => parseValues('bloodSugar', {glucose}, MMOL_OPTIONS).data);
+  const entries = texts.map(glucoseMgPerDl =>
+    parseReading('bloodSugar', {glucoseMgPerDl}, MMOL_OPTIONS),
+  );
 
-  expect(entries.map(entry => toFormValues(entry, MMOL_OPTIONS).glucose)).toEqual(texts);
+  expect(entries.map(entry => toInputs(entry, MMOL_OPTIONS).glucoseMgPerDl)).toEqual(texts);
 });
 
 it.each([
@@ -166,14 +199,11 @@ it.each([
   ['', '45', 45],
   ['30', '15', 1815],
 ])('reads "%s" hours and "%s" minutes as the duration %s', (hours, minutes, expected) => {
-  expect(parseValues('migraine', {hours, minutes}).data.durationMinutes).toBe(expected);
+  expect(parseReading('migraine', {hours, minutes}).durationMinutes).toBe(expected);
 });
 
 it('leaves the hour skipped by a clock change out of an elapsed duration', () => {
   const currentTime = new Date('2027-03-28T06:15:00+02:00');
 
-  expect(getElapsedDuration('2027-03-27T22:00', currentTime, 'Europe/Berlin')).toEqual({
-    hours: '7',
-    minutes: '15',
-  });
+  expect(getElapsedMinutes('2027-03-27T22:00', currentTime, 'Europe/Berlin')).toBe(7 * 60 + 15);
 });

@@ -1,7 +1,11 @@
 import {listDueMeasurements} from '../../../src/features/diaries/dueMeasurements';
 import {saveReminderSchedule} from '../../../src/features/diaries/measurementReminderRepository';
-import {splitWallClockTime} from '../../../src/features/diaries/wallClockTime';
-import {buildBloodPressureEntry, seedDiaryEntries} from '../../support/diaryBuilders';
+import {splitWallClockTime} from '../../../src/shared/datetime/wallClockTime';
+import {
+  buildBloodPressureEntry,
+  buildMigraineEntry,
+  seedDiaryEntries,
+} from '../../support/diaryBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {createTestServices} from '../../support/testServices';
 
@@ -73,6 +77,13 @@ it.each([
     expect(measurements.map(({isLogged}) => isLogged)).toEqual(expected);
   },
 );
+
+it('counts a migraine entry of the morning for the evening', async () => {
+  await saveSchedule({times: ['20:00'], diary: {...DIARY, type: 'migraine'}});
+  await seedDiaryEntries({database}, [buildMigraineEntry({recordedAt: '2027-01-11T07:30'})]);
+
+  expect(await listDueMeasurements(database, MONDAY)).toMatchObject([{isLogged: true}]);
+});
 
 it('does not count the reading of another profile', async () => {
   await saveSchedule({times: ['08:00']});

@@ -1,9 +1,10 @@
 import {formatFileError} from '../../../src/features/diaryImport/importFile';
-import {saveImport} from '../../../src/features/diaryImport/importPreview';
+import {saveImport} from '../../../src/features/diaryImport/importRepository';
 import {createI18n} from '../../../src/features/localisation/i18n';
 import {addDays} from '../../../src/shared/datetime/localDate';
-import {buildWeightEntry, seedDiaryEntries} from '../../support/diaryBuilders';
-import {listEntryContents, listTemporaryPaths, previewImport} from '../../support/reportBuilders';
+import {listEntryContents} from '../../support/diaryBuilders';
+import {importFile, previewImport} from '../../support/diaryImports';
+import {listTemporaryPaths} from '../../support/reportBuilders';
 import {expectAtomicAction} from '../../support/sqlFaults';
 import {createTestServices} from '../../support/testServices';
 
@@ -15,9 +16,6 @@ beforeEach(async () => {
 
 const listAcceptedEntries = async (type, text, options) =>
   (await previewImport(phone, type, text, options)).accepted.map(row => row.entry);
-
-const importText = async (type, text) =>
-  saveImport(phone.services.database, await previewImport(phone, type, text));
 
 const buildWeightCsv = rowCount =>
   [
@@ -37,6 +35,17 @@ it.each([
   ['11.01.2027', '2027-01-11T00:00'],
 ])('reads the date %s as %s', async (text, recordedAt) => {
   expect(await listAcceptedEntries('weight', `Datum;kg\n${text};70`)).toMatchObject([{recordedAt}]);
+});
+
+it('reads an ambiguous date in the order that the user chooses', async () => {
+  const preview = await previewImport(phone, 'weight', 'Date,kg\n01/02/2026,70', {
+    dateOrder: 'dayFirst',
+  });
+
+  expect(preview).toMatchObject({
+    needsDateOrder: true,
+    accepted: [{entry: {recordedAt: '2026-02-01T00:00'}}],
+  });
 });
 
 it('takes the order of day and month from another row', async () => {
@@ -62,6 +71,20 @@ it.each([
   ['weight', 'Date,kg,BMI\n5.1.2027,70,24', {weightKg: 70}],
   ['weight', 'Date;Time;kg\n5.1.2027;-;70', {recordedAt: '2027-01-05T00:00'}],
   ['weight', 'Date,Weight (lbs)\n2027-01-05,160', {weightKg: 72.6}],
+  ['weight', 'Date;kg;lb\n5.1.2027;70;154', {weightKg: 70}],
+  ['weight', 'Date;kg\n5.1.2027;72.350', {weightKg: 72.4}],
+  ['weight', 'Date;kg;Note\n5.1.2027;70;-', {note: null}],
+  ['weight', 'Date;Time;kg\n5.1.2027 00:00;19:14;70', {recordedAt: '2027-01-05T19:14'}],
+  ['bloodPressure', 'Date;Sys;Dia;Pulse\n5.1.2027;120;80;0', {systolic: 120, pulse: null}],
+  ['bloodPressure', 'Date;Sys;Dia\n-;mmHg;mmHg\n5.1.2027;120;80', {systolic: 120}],
+  ['bloodSugar', 'Date;mg/dl;Meal\n5.1.2027;95;not fasting', {context: null, note: 'not fasting'}],
+  ['bloodSugar', 'Datum;BZ nüchtern (mg/dl)\n5.1.2027;95', {context: 'fasting'}],
+  [
+    'temperature',
+    'Datum;Fieber;Messort\n5.1.2027;38,5;Ohr',
+    {temperatureCelsius: 38.5, site: 'ear'},
+  ],
+  ['temperature', 'Date;Temperature (°F)\n5.1.2027;101.3', {temperatureCelsius: 38.5}],
 ])('reads %s from %j', async (type, text, expectedEntry) => {
   expect(await listAcceptedEntries(type, text)).toMatchObject([expectedEntry]);
 });
@@ -70,10 +93,9 @@ it.each([
   ['bloodPressure', 'Date;Sys;Dia\n5.1.2027;312;80', 'systolic', /60 to 260/],
   ['bloodPressure', 'Date;Sys;Dia\n5.1.2027;120;130', 'systolic', /greater than the diastolic/],
   ['bloodPressure', 'Date;Sys;Dia\n5.1.2027;120;null', 'diastolic', /value is missing/],
-  ['bloodSugar', 'Date;Glucose;Meal\n5.1.2027;25;Fasting', 'glucose', /mg\/dl or mmol\/L/],
-  ['bloodSugar', 'Date;mg/dl;Unit;Meal\n5.1.2027;25;mmol/L;Fasting', 'glucose', /unclear/],
-  ['bloodSugar', 'Date;mg/dl;Meal\n5.1.2027;95;Brunch', 'context', /Use one of: Fasting/],
-  ['bloodSugar', 'Date;mg/dl\n5.1.2027;95', 'context', /value is missing/],
+  ['bloodSugar', 'Date;Glucose;Meal\n5.1.2027;25;Fasting', 'glucoseMgPerDl', /mg\/dl or mmol\/L/],
+  ['bloodSugar', 'Date;mg/dl;Unit;Meal\n5.1.2027;25;mmol/L;Fasting', 'glucoseMgPerDl', /unclear/],
+  ['bloodSugar', 'Date;mg/dl\n5.1.2027;HI', 'glucoseMgPerDl', /20 to 600/],
   ['weight', 'Date;Weight\n5.1.2027;160', 'weightKg', /kg or lb/],
   ['weight', 'Date;kg\n01/02/2026;70', 'date', /could be swapped/],
   ['weight', 'Date;kg\n31.02.2026;70', 'date', /Write the date and time/],
@@ -88,14 +110,9 @@ it.each([
 });
 
 it.each([
-  ['no content', '', /column for the date or the reading/],
-  [
-    'the columns of another diary',
-    'Date;Sys;Dia\n5.1.2027;120;80',
-    /column for the date or the reading/,
-  ],
+  ['no content', '', /no table with dates and readings/],
   ['only a header', 'Date;kg\n', /no readings/],
-  ['two weight columns', 'Date;kg;lb\n5.1.2027;70;154', /“lb” occurs twice/],
+  ['more than 20 tables', 'Date;Steps\n5.1.2027;70\n'.repeat(21), /more than 20 tables/],
   ['an unclosed quote', 'Date;kg;Note\n5.1.2027;70;"open\n', /Row 2 .* quotation mark/],
   ['a cut-off row', 'Date;kg;Note\n5.1.2027;7', /middle of row 2/],
   ['Latin-1 text', Uint8Array.of(0x6d, 0xfc, 0x64), /CSV UTF-8/],
@@ -104,17 +121,11 @@ it.each([
 ])('names the cause for a file with %s', async (_description, content, message) => {
   const error = await previewImport(phone, 'weight', content).catch(reason => reason);
 
-  expect(formatFileError(error, createI18n('en').getFixedT(null, 'reports'))).toMatch(message);
-});
-
-it('names the unknown columns that have content', async () => {
-  const {file} = await previewImport(phone, 'weight', 'Date;kg;Mood;Fat;\n5.1.2027;70;good;;x');
-
-  expect(file.table.ignoredHeaders).toEqual(['Mood', '5']);
+  expect(formatFileError(error, createI18n('en').getFixedT(null, 'diaryImport'))).toMatch(message);
 });
 
 it('stores the text after a NUL character in a note', async () => {
-  await importText('weight', 'Date;kg;Note\n5.1.2027;70;before \0after');
+  await importFile(phone, 'weight', 'Date;kg;Note\n5.1.2027;70;before \0after');
 
   expect(await listEntryContents(phone.services, 'weight')).toMatchObject([{note: 'before after'}]);
 });
@@ -123,52 +134,23 @@ it('applies the chosen context only to rows without one', async () => {
   const entries = await listAcceptedEntries(
     'bloodSugar',
     'Date;mg/dl;Meal\n5.1.2027;95;\n6.1.2027;150;After meal',
-    {defaultContext: 'fasting'},
+    {context: 'fasting'},
   );
 
   expect(entries.map(entry => entry.context)).toEqual(['fasting', 'afterMeal']);
 });
 
 it('adds nothing on a second import', async () => {
-  await importText('weight', buildWeightCsv(400));
-  await importText('weight', buildWeightCsv(400));
+  await importFile(phone, 'weight', buildWeightCsv(400));
+  await importFile(phone, 'weight', buildWeightCsv(400));
 
   expect(await listEntryContents(phone.services, 'weight')).toHaveLength(400);
-});
-
-it('adds nothing when one preview is saved again', async () => {
-  const preview = await previewImport(phone, 'weight', buildWeightCsv(2));
-  await saveImport(phone.services.database, preview);
-
-  expect(await saveImport(phone.services.database, preview)).toBe(0);
-});
-
-it('imports a different reading in the minute of a stored one', async () => {
-  await importText('bloodSugar', 'Date;mg/dl;Meal\n5.1.2027 07:30:10;91;Fasting');
-
-  expect(await importText('bloodSugar', 'Date;mg/dl;Meal\n5.1.2027 07:30:50;92;Fasting')).toBe(1);
-});
-
-it('imports two different readings of one minute', async () => {
-  expect(
-    await importText('bloodPressure', 'Date;RR\n5.1.2027 07:30;120/80\n5.1.2027 07:30;124/80'),
-  ).toBe(2);
-});
-
-it('imports a repeated row once', async () => {
-  expect(await importText('weight', 'Date;kg\n5.1.2027;70\n5.1.2027;70,0')).toBe(1);
-});
-
-it('recognises a stored reading whose note was edited', async () => {
-  await seedDiaryEntries(phone.services, [buildWeightEntry({note: 'Edited'})]);
-
-  expect(await importText('weight', 'Date;kg;Note\n11.01.2027 07:30;70;Original')).toBe(0);
 });
 
 it('saves all batches of a large file or none', async () => {
   const preview = await previewImport(phone, 'weight', buildWeightCsv(400));
 
-  await expectAtomicAction(phone, () => saveImport(phone.services.database, preview));
+  await expectAtomicAction(phone, () => saveImport(phone.services, preview));
 });
 
 it('deletes the copy of a refused file', async () => {

@@ -1,6 +1,7 @@
-import {GLUCOSE_CONTEXTS} from '../../../src/features/diaries/diaryEntry';
+import {GLUCOSE_CONTEXTS} from '../../../src/features/diaries/definitions/bloodSugar';
+import {TEMPERATURE_SITES} from '../../../src/features/diaries/definitions/temperature';
 import {saveGlucoseUnit} from '../../../src/features/diaries/diaryRepository';
-import {saveImport} from '../../../src/features/diaryImport/importPreview';
+import {saveImport} from '../../../src/features/diaryImport/importRepository';
 import {logAsNeededDose} from '../../../src/features/medications/intakes/asNeededIntakes';
 import {createCsvExport} from '../../../src/features/reports/csvExport';
 import {
@@ -8,12 +9,15 @@ import {
   buildBloodSugarEntry,
   buildMenstrualEntry,
   buildMigraineEntry,
+  buildTemperatureEntry,
   buildWeightEntry,
+  listEntryContents,
   seedDiaryEntries,
 } from '../../support/diaryBuilders';
+import {previewImport} from '../../support/diaryImports';
 import {markDose, storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
-import {buildReportScope, listEntryContents, previewImport} from '../../support/reportBuilders';
+import {buildReportScope} from '../../support/reportBuilders';
 import {createTestServices} from '../../support/testServices';
 
 let phone;
@@ -46,8 +50,13 @@ it.each(['=1+1', '+49 30', '-2 kg', '@home'])('keeps the note %s as text', async
 it.each([
   [
     'migraine',
-    buildMigraineEntry({durationMinutes: 90, medicationTaken: 'Sumatriptan'}),
-    '5;90;Sumatriptan;',
+    buildMigraineEntry({
+      durationMinutes: 90,
+      medicationTaken: 'Sumatriptan',
+      hasAura: true,
+      triggers: ['stress'],
+    }),
+    '5;90;Sumatriptan;;;;Yes;;Stress',
   ],
   ['menstrual', buildMenstrualEntry({symptoms: ['cramps', 'nausea']}), 'Medium;3;Cramps, Nausea;'],
 ])('exports the values of a %s entry', async (type, entry, expectedCells) => {
@@ -96,12 +105,13 @@ describe.each(['de', 'en'])('an export in %s', language => {
   it.each([
     ['bloodPressure', [buildBloodPressureEntry(), buildBloodPressureEntry({pulse: 61})]],
     ['bloodSugar', GLUCOSE_CONTEXTS.map(context => buildBloodSugarEntry({context}))],
+    ['temperature', [...TEMPERATURE_SITES, null].map(site => buildTemperatureEntry({site}))],
     ['weight', notes.map(note => buildWeightEntry({weightKg: 7.4, note}))],
   ])('imports as the same %s entries', async (type, entries) => {
     await seedDiaryEntries(services, entries);
 
     await saveImport(
-      services.database,
+      services,
       await previewImport(phone, type, await exportCsv(type, language), {profileId: BEN.id}),
     );
 

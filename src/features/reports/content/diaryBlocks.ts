@@ -1,77 +1,66 @@
 import type {TFunction} from 'i18next';
 
 import type {SqlReader} from '../../../shared/database/database';
-import {describeChart, describeStatistics, describeTable} from '../../diaries/analysisText';
-import {createTimeAxis, createValueAxis} from '../../diaries/chartAxes';
-import {type DiaryAnalysis, readDiaryAnalysis} from '../../diaries/diaryAnalysis';
-import type {DiaryType} from '../../diaries/diaryEntry';
-import {
-  createDiaryTextOptions,
-  describeDiaryEntry,
-  type DiaryTextOptions,
-} from '../../diaries/diaryText';
-import {splitWallClockTime} from '../../diaries/wallClockTime';
+import {splitWallClockTime, toWallClockTime} from '../../../shared/datetime/wallClockTime';
+import {toLocalDateTime} from '../../../shared/datetime/zonedTime';
+import {analyseDiary} from '../../diaries/diaryAnalysis';
+import type {DiaryEntry, DiaryType} from '../../diaries/diaryEntry';
+import {readDiaryRecords} from '../../diaries/diaryRecords';
+import {createDiaryTextOptions, describeDiaryEntry} from '../../diaries/diaryText';
+import type {DiaryTextOptions} from '../../diaries/valueText';
 import type {ReportScope} from '../reportScope';
 import {createDateColumns, formatDateColumns} from './dateColumns';
 import type {ReportBlock, TableBlock} from './reportBlocks';
 
-const DETAIL_WEIGHTS: Record<DiaryType, number> = {
-  bloodPressure: 12,
-  bloodSugar: 19,
-  weight: 0,
-  migraine: 32,
-  menstrual: 34,
-};
+/** The details and the note share `total`. One character of the details needs about 1.2. */
+const DETAIL_WEIGHT = {perCharacter: 1.2, min: 12, max: 36, total: 58};
 
 const createEntryTable = (
-  {type, entries}: DiaryAnalysis,
+  entries: DiaryEntry[],
   options: DiaryTextOptions,
   t: TFunction<'reports'>,
 ): TableBlock => {
-  const detailWeight = DETAIL_WEIGHTS[type];
-  const hasDetails = detailWeight > 0;
+  const texts = entries.map(entry => describeDiaryEntry(entry, options));
+  const details = texts.map(text => text.details.join(', '));
+  const maxLength = details.reduce((length, text) => Math.max(length, text.length), 0);
+  const hasDetails = maxLength > 0;
+  const {perCharacter, min, max, total} = DETAIL_WEIGHT;
+  const detailWeight = hasDetails ? Math.min(Math.max(maxLength * perCharacter, min), max) : 0;
   return {
     kind: 'table',
     columns: [
       ...createDateColumns(t),
       {title: t('columns.value'), weight: 19, isEmphasised: true},
       ...(hasDetails ? [{title: t('columns.details'), weight: detailWeight}] : []),
-      {title: t('columns.note'), weight: 58 - detailWeight},
+      {title: t('columns.note'), weight: total - detailWeight},
     ],
-    rows: entries.map(entry => {
-      const {value, details} = describeDiaryEntry(entry, options);
-      return [
-        ...formatDateColumns(splitWallClockTime(entry.recordedAt), options.language),
-        value,
-        ...(hasDetails ? [details.join(', ')] : []),
-        entry.note ?? '',
-      ];
-    }),
+    rows: entries.map((entry, index) => [
+      ...formatDateColumns(splitWallClockTime(entry.recordedAt), options.language),
+      texts[index].value,
+      ...(hasDetails ? [details[index]] : []),
+      entry.note ?? '',
+    ]),
   };
 };
 
 export const readDiaryBlocks = async (
   reader: SqlReader,
-  {profile, period, i18n}: ReportScope,
+  {profile, period, clockReading: {currentTime, timeZone}, i18n}: ReportScope,
   type: DiaryType,
 ): Promise<ReportBlock[]> => {
-  const analysis = await readDiaryAnalysis(reader, {profileId: profile.id, type}, period);
-  const options = createDiaryTextOptions(i18n, analysis.glucoseUnit);
-  const blocks: ReportBlock[] = [];
-  if (analysis.trend) {
-    const {chart} = analysis.trend;
-    blocks.push(
-      {
-        kind: 'chart',
-        chart,
-        timeAxis: createTimeAxis(period, options.language),
-        valueAxis: createValueAxis(chart, options.language),
-        ...describeChart(type, chart, options),
-      },
-      {kind: 'statistics', statistics: describeStatistics(analysis, options)},
-    );
+  const wallClockTime = toWallClockTime(toLocalDateTime(currentTime, timeZone));
+  const records = await readDiaryRecords(
+    reader,
+    {profileId: profile.id, type},
+    period,
+    wallClockTime,
+  );
+  const options = createDiaryTextOptions(i18n, records.glucoseUnit);
+  const {charts, statistics, table} = analyseDiary(records, options);
+  const blocks = charts.map((chart): ReportBlock => ({kind: 'chart', chart}));
+  if (statistics.length > 0) {
+    blocks.push({kind: 'statistics', statistics});
   }
-  const table = describeTable(analysis, options);
   if (table) {
     blocks.push({
       kind: 'table',
@@ -79,6 +68,6 @@ export const readDiaryBlocks = async (
       columns: table.columns.map(title => ({title, weight: 1})),
     });
   }
-  const entryTable = createEntryTable(analysis, options, i18n.getFixedT(null, 'reports'));
+  const entryTable = createEntryTable(records.entries, options, i18n.getFixedT(null, 'reports'));
   return [...blocks, {...entryTable, title: table ? options.t('history.title') : undefined}];
 };

@@ -1,5 +1,4 @@
-import type {ChartAxis} from '../../diaries/chartAxes';
-import type {ChartData} from '../../diaries/chartSeries';
+import type {ChartData} from '../../diaries/chart/chartSeries';
 
 /** `weight` is the column's share of the table's width, relative to the other columns. */
 export type TableColumn = {
@@ -13,14 +12,7 @@ export type TableBlock = {kind: 'table'; title?: string; columns: TableColumn[];
 
 export type StatisticsBlock = {kind: 'statistics'; statistics: {label: string; value: string}[]};
 
-export type ChartBlock = {
-  kind: 'chart';
-  chart: ChartData;
-  timeAxis: ChartAxis;
-  valueAxis: ChartAxis;
-  seriesNames: string[];
-  caption: string | null;
-};
+export type ChartBlock = {kind: 'chart'; chart: ChartData};
 
 export type ReportBlock =
   TableBlock | StatisticsBlock | ChartBlock | {kind: 'footnote'; text: string};

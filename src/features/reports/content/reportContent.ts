@@ -1,7 +1,12 @@
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../../shared/datetime/localDate';
-import {formatSectionTitle, type ReportScope, type ReportSection} from '../reportScope';
+import {
+  formatSectionTitle,
+  isDiarySection,
+  type ReportScope,
+  type ReportSection,
+} from '../reportScope';
 import {readDiaryBlocks} from './diaryBlocks';
 import {readIntakeBlocks} from './intakeBlocks';
 import {readMedicationTables, readVaccinationTable} from './recordTables';
@@ -12,6 +17,9 @@ const readSectionBlocks = async (
   scope: ReportScope,
   section: ReportSection,
 ): Promise<ReportBlock[]> => {
+  if (isDiarySection(section)) {
+    return readDiaryBlocks(reader, scope, section);
+  }
   switch (section) {
     case 'medications':
       return readMedicationTables(reader, scope);
@@ -19,12 +27,6 @@ const readSectionBlocks = async (
       return [await readVaccinationTable(reader, scope)];
     case 'intakes':
       return readIntakeBlocks(reader, scope);
-    case 'bloodPressure':
-    case 'bloodSugar':
-    case 'menstrual':
-    case 'migraine':
-    case 'weight':
-      return readDiaryBlocks(reader, scope, section);
   }
 };
 

@@ -1,15 +1,13 @@
 import {LineJoinStyle, setLineJoin} from '@cantoo/pdf-lib';
 
-import {DAY_MS} from '../../../shared/datetime/localDate';
-import type {ColorToken} from '../../../shared/theme/colors';
-import type {ChartAxis} from '../../diaries/chartAxes';
-import type {ChartPoint} from '../../diaries/chartSeries';
-import {getBarValue, getBarWidth, SERIES_COLORS} from '../../diaries/chartStyle';
+import {getAxisFraction} from '../../diaries/chart/chartAxes';
+import type {ChartData, ChartSeries, DoseMarker} from '../../diaries/chart/chartSeries';
+import {getBarValue, getBarWidth, TARGET_BAND_OPACITY} from '../../diaries/chart/chartStyle';
 import type {ChartBlock} from '../content/reportBlocks';
 import {BLOCK_GAP, CONTENT, getColor} from './pageStyle';
 import type {PageWriter} from './pageWriter';
 
-const AXIS_WIDTH = 28;
+const AXIS_WIDTH = 36;
 const PLOT = {
   left: CONTENT.left + AXIS_WIDTH,
   width: CONTENT.width - AXIS_WIDTH,
@@ -17,26 +15,24 @@ const PLOT = {
   topMargin: 6,
 };
 const LEGEND_OFFSET = 24;
+const CAPTION_LINE_HEIGHT = 12;
 
 export const CHART_HEIGHT = PLOT.topMargin + PLOT.height + LEGEND_OFFSET + 10;
 
 type Plot = {
   writer: PageWriter;
-  block: ChartBlock;
+  chart: ChartData;
   toX: (timestamp: number) => number;
   toY: (value: number) => number;
 };
 
-const getAxisFraction = (value: number, {min, max}: ChartAxis): number =>
-  (value - min) / (max - min);
-
-const drawAxes = ({writer, block, toX, toY}: Plot): void => {
-  for (const {value, label} of block.valueAxis.ticks) {
+const drawAxes = ({writer, chart, toX, toY}: Plot): void => {
+  for (const {value, label} of chart.valueAxis.ticks) {
     writer.drawRule(toY(value), PLOT.left);
     writer.drawText(label, 'caption', {x: PLOT.left - 6, y: toY(value) - 5, align: 'right'});
   }
-  const bottomY = toY(block.valueAxis.min);
-  for (const {value, label} of block.timeAxis.ticks) {
+  const bottomY = toY(chart.valueAxis.min);
+  for (const {value, label} of chart.timeAxis.ticks) {
     writer.drawPath(`M${toX(value)} ${bottomY}v3`, {
       borderColor: getColor('controlBorder'),
       borderWidth: 0.5,
@@ -45,12 +41,8 @@ const drawAxes = ({writer, block, toX, toY}: Plot): void => {
   }
 };
 
-const drawBars = (
-  {writer, block, toX, toY}: Plot,
-  points: ChartPoint[],
-  color: ColorToken,
-): void => {
-  const width = getBarWidth(PLOT.width, (block.timeAxis.max - block.timeAxis.min) / DAY_MS);
+const drawBars = ({writer, chart, toX, toY}: Plot, {points, color}: ChartSeries): void => {
+  const width = getBarWidth(PLOT.width, chart.timeAxis);
   for (const point of points) {
     const y = toY(getBarValue(point));
     writer.drawBox(
@@ -60,14 +52,10 @@ const drawBars = (
   }
 };
 
-const drawLine = (
-  {writer, block, toX, toY}: Plot,
-  points: ChartPoint[],
-  color: ColorToken,
-): void => {
+const drawLine = ({writer, chart, toX, toY}: Plot, {points, color}: ChartSeries): void => {
   const listVertices = (key: 'min' | 'max' | 'mean'): string[] =>
     points.map(point => `${toX(point.timestamp)} ${toY(point[key])}`);
-  if (block.chart.bucketDayCount !== null) {
+  if (chart.isMerged) {
     const outline = [...listVertices('max'), ...listVertices('min').reverse()];
     // The range of a single point has no area, so only its border shows the extremes.
     writer.drawPath(`M${outline.join('L')}Z`, {
@@ -87,34 +75,60 @@ const drawLine = (
   }
 };
 
-const drawLegend = ({writer, block}: Plot, y: number): void => {
-  let x = PLOT.left;
-  block.seriesNames.forEach((name, index) => {
-    writer.drawDot(x + 3, y + 5, 3, SERIES_COLORS[index]);
-    writer.drawText(name, 'caption', {x: x + 10, y});
-    x += writer.measureText(name, 'caption') + 22;
+const drawDashedPath = (writer: PageWriter, path: string, color: ChartSeries['color']): void =>
+  writer.drawPath(path, {borderColor: getColor(color), borderWidth: 0.6, borderDashArray: [3, 2]});
+
+const drawTargetBand = ({writer, chart, toY}: Plot, {target, color}: ChartSeries): void => {
+  if (!target) {
+    return;
+  }
+  const upperY = toY(target.max ?? chart.valueAxis.max);
+  const lowerY = toY(target.min ?? chart.valueAxis.min);
+  writer.drawPath(`M${PLOT.left} ${upperY}h${PLOT.width}V${lowerY}H${PLOT.left}Z`, {
+    color: getColor(color),
+    opacity: TARGET_BAND_OPACITY,
   });
-  if (block.caption) {
-    writer.drawText(block.caption.replace('\n', ' '), 'caption', {
-      x: CONTENT.right,
-      y,
-      align: 'right',
-    });
+  for (const limit of [target.min, target.max].filter(value => value !== null)) {
+    drawDashedPath(writer, `M${PLOT.left} ${toY(limit)}h${PLOT.width}`, color);
   }
 };
 
-export const drawChart = (writer: PageWriter, block: ChartBlock): void => {
-  writer.ensureSpace(CHART_HEIGHT);
+const drawDoseMarker = ({writer, chart, toX, toY}: Plot, {timestamp, letter}: DoseMarker): void => {
+  const topY = toY(chart.valueAxis.max);
+  drawDashedPath(writer, `M${toX(timestamp)} ${topY}v${PLOT.height}`, 'chartSecondary');
+  writer.drawText(letter, 'caption', {x: toX(timestamp), y: topY - 10, align: 'center'});
+};
+
+const drawLegend = ({writer, chart}: Plot, y: number): void => {
+  let x = PLOT.left;
+  for (const {name, color} of chart.series) {
+    writer.drawDot(x + 3, y + 5, 3, color);
+    writer.drawText(name, 'caption', {x: x + 10, y});
+    x += writer.measureText(name, 'caption') + 22;
+  }
+};
+
+export const drawChart = (writer: PageWriter, {chart}: ChartBlock): void => {
+  const caption = chart.captions.join(' ').replaceAll('\n', ' ');
+  const captionLines = caption ? writer.wrapText(caption, 'caption', PLOT.width) : [];
+  const height = CHART_HEIGHT + captionLines.length * CAPTION_LINE_HEIGHT;
+  writer.ensureSpace(height);
   const bottomY = writer.cursorY + PLOT.topMargin + PLOT.height;
   const plot: Plot = {
     writer,
-    block,
-    toX: timestamp => PLOT.left + PLOT.width * getAxisFraction(timestamp, block.timeAxis),
-    toY: value => bottomY - PLOT.height * getAxisFraction(value, block.valueAxis),
+    chart,
+    toX: timestamp => PLOT.left + PLOT.width * getAxisFraction(timestamp, chart.timeAxis),
+    toY: value => bottomY - PLOT.height * getAxisFraction(value, chart.valueAxis),
   };
-  const drawSeries = block.chart.kind === 'bar' ? drawBars : drawLine;
+  const drawSeries = chart.kind === 'bar' ? drawBars : drawLine;
   drawAxes(plot);
-  block.chart.series.forEach((points, index) => drawSeries(plot, points, SERIES_COLORS[index]));
+  chart.series.forEach(series => drawTargetBand(plot, series));
+  chart.doseMarkers.forEach(marker => drawDoseMarker(plot, marker));
+  chart.series.forEach(series => drawSeries(plot, series));
   drawLegend(plot, bottomY + LEGEND_OFFSET);
-  writer.cursorY += CHART_HEIGHT + BLOCK_GAP;
+  captionLines.forEach((line, index) => {
+    const y = bottomY + LEGEND_OFFSET + (index + 1) * CAPTION_LINE_HEIGHT;
+    writer.drawText(line, 'caption', {x: PLOT.left, y});
+  });
+  writer.cursorY += height + BLOCK_GAP;
 };

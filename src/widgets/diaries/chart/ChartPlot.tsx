@@ -1,5 +1,4 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {G, Svg} from 'react-native-svg';
 import {
   VictoryArea,
@@ -10,34 +9,30 @@ import {
   VictoryScatter,
 } from 'victory-native';
 
-import {createTimeAxis, createValueAxis} from '../../../features/diaries/chartAxes';
-import type {ChartData, ChartPoint} from '../../../features/diaries/chartSeries';
-import {getBarValue, getBarWidth, SERIES_COLORS} from '../../../features/diaries/chartStyle';
-import {countPeriodDays} from '../../../features/diaries/diaryPeriod';
-import type {DateRange} from '../../../shared/datetime/localDate';
+import type {ChartData, ChartPoint} from '../../../features/diaries/chart/chartSeries';
+import {getBarValue, getBarWidth} from '../../../features/diaries/chart/chartStyle';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {TYPOGRAPHY} from '../../../shared/theme/typography';
+import {ChartAnnotations} from './ChartAnnotations';
+import type {PlotArea} from './plotArea';
 
-const HEIGHT = 220;
 const SINGLE_RANGE_WIDTH = 10;
-const PADDING = {top: 12, right: 8, bottom: 28, left: 40};
 const MIN_MARKER_SPACING = 8;
 
-type ChartPlotProps = {chart: ChartData; period: DateRange; width: number};
+type ChartPlotProps = {chart: ChartData; area: PlotArea};
 
 // This is the only module that imports victory-native, which is slow to evaluate.
-export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactElement => {
-  const {i18n} = useTranslation();
+export const ChartPlot = memo(({chart, area}: ChartPlotProps): ReactElement => {
   const {colors} = useTheme();
-  const timeAxis = createTimeAxis(period, i18n.language);
-  const valueAxis = createValueAxis(chart, i18n.language);
-  const plotWidth = width - PADDING.left - PADDING.right;
+  const {timeAxis, valueAxis} = chart;
+  const {width, height, left, right, top, bottom} = area;
+  const plotWidth = right - left;
   const {fontFamily, fontSize} = TYPOGRAPHY.caption;
   const tickLabels = {fontFamily, fontSize, fill: colors.textSecondary, padding: 8};
 
   // Victory reads the props of its direct children, so a series cannot be a component of its own.
   const renderBars = (points: ChartPoint[], color: string): ReactNode => {
-    const barWidth = getBarWidth(plotWidth, countPeriodDays(period));
+    const barWidth = getBarWidth(plotWidth, timeAxis);
     return (
       <VictoryBar
         key={color}
@@ -58,25 +53,18 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
     return points.length === 1 ? (
       <VictoryBar key={key} data={data} barWidth={SINGLE_RANGE_WIDTH} style={style} />
     ) : (
-      <VictoryArea
-        key={key}
-        groupComponent={<G />}
-        data={data}
-        interpolation="monotoneX"
-        style={style}
-      />
+      <VictoryArea key={key} groupComponent={<G />} data={data} style={style} />
     );
   };
 
   const renderLine = (points: ChartPoint[], color: string): ReactNode => {
     const means = points.map(point => ({x: point.timestamp, y: point.mean}));
     return [
-      chart.bucketDayCount !== null && renderRange(points, color),
+      chart.isMerged && renderRange(points, color),
       <VictoryLine
         key={`line${color}`}
         groupComponent={<G />}
         data={means}
-        interpolation="monotoneX"
         style={{
           data: {stroke: color, strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round'},
         }}
@@ -96,12 +84,13 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
 
   // Victory's own container would claim the touches that scroll the list.
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width} height={height}>
+      <ChartAnnotations chart={chart} area={area} />
       <VictoryChart
         standalone={false}
         width={width}
-        height={HEIGHT}
-        padding={PADDING}
+        height={height}
+        padding={{top, left, right: width - right, bottom: height - bottom}}
         domain={{x: [timeAxis.min, timeAxis.max], y: [valueAxis.min, valueAxis.max]}}>
         <VictoryAxis
           tickValues={timeAxis.ticks.map(tick => tick.value)}
@@ -119,7 +108,9 @@ export const ChartPlot = memo(({chart, period, width}: ChartPlotProps): ReactEle
           tickFormat={valueAxis.ticks.map(tick => tick.label)}
           style={{axis: {stroke: 'none'}, grid: {stroke: colors.surfaceStrong}, tickLabels}}
         />
-        {chart.series.map((points, index) => renderSeries(points, colors[SERIES_COLORS[index]]))}
+        {chart.series.map(
+          ({points, color}) => points.length > 0 && renderSeries(points, colors[color]),
+        )}
       </VictoryChart>
     </Svg>
   );

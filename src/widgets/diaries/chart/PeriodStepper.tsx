@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {countPeriodDays} from '../../../features/diaries/diaryPeriod';
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {DateRange} from '../../../shared/datetime/localDate';
 import {SPACING} from '../../../shared/theme/metrics';
@@ -14,13 +13,12 @@ import {IconButton} from '../../../shared/ui/buttons/IconButton';
 type PeriodStepperProps = {
   period: DateRange;
   isLatest: boolean;
-  onShift: (dayCount: number) => void;
+  onShift: (direction: -1 | 1) => void;
 };
 
 export const PeriodStepper = ({period, isLatest, onShift}: PeriodStepperProps): ReactElement => {
   const {t, i18n} = useTranslation('diaries');
   const {startDate, endDate} = period;
-  const dayCount = countPeriodDays(period);
   const startStyle = startDate.slice(0, 4) === endDate.slice(0, 4) ? 'dayAndMonth' : 'medium';
   return (
     <View style={styles.row}>
@@ -28,7 +26,7 @@ export const PeriodStepper = ({period, isLatest, onShift}: PeriodStepperProps): 
         icon={ChevronLeft}
         color="accent"
         label={t('chart.earlier')}
-        onPress={() => onShift(-dayCount)}
+        onPress={() => onShift(-1)}
       />
       <AppText role="heading" variant="button" isCentered>
         {formatDate(startDate, startStyle, i18n.language)} –{' '}
@@ -39,7 +37,7 @@ export const PeriodStepper = ({period, isLatest, onShift}: PeriodStepperProps): 
         color={isLatest ? 'iconDecorative' : 'accent'}
         label={t('chart.later')}
         isDisabled={isLatest}
-        onPress={() => onShift(dayCount)}
+        onPress={() => onShift(1)}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {StatisticText} from '../../../features/diaries/analysisText';
+import type {StatisticText} from '../../../features/diaries/valueText';
 import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {AppText} from '../../../shared/ui/AppText';

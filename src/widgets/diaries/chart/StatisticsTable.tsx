@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import type {TableText} from '../../../features/diaries/analysisText';
+import type {TableText} from '../../../features/diaries/valueText';
 import type {ColorToken} from '../../../shared/theme/colors';
 import {SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
@@ -44,7 +44,7 @@ export const StatisticsTable = ({
         )}
         {rows.map((cells, rowIndex) => (
           <View
-            key={cells[0]}
+            key={rowIndex}
             accessible
             aria-label={labelCells(cells).join(', ')}
             style={[

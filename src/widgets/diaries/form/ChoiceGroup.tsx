@@ -2,7 +2,6 @@ import type {ReactElement, ReactNode} from 'react';
 
 import {AppText} from '../../../shared/ui/AppText';
 import {useAnnouncement} from '../../../shared/ui/feedback/useAnnouncement';
-import {Card} from '../../../shared/ui/layout/Card';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 
 type ChoiceGroupProps = {
@@ -22,7 +21,7 @@ export const ChoiceGroup = ({
 }: ChoiceGroupProps): ReactElement => {
   useAnnouncement(error);
   return (
-    <Card>
+    <>
       <AppText role="heading" variant="rowTitle">
         {label}
       </AppText>
@@ -32,6 +31,6 @@ export const ChoiceGroup = ({
           {error ?? hint}
         </AppText>
       )}
-    </Card>
+    </>
   );
 };

@@ -1,0 +1,52 @@
+import {BLOOD_PRESSURE_DIARY} from './definitions/bloodPressure';
+import {BLOOD_SUGAR_DIARY} from './definitions/bloodSugar';
+import type {DiaryDefinition} from './definitions/diaryDefinition';
+import type {DiaryField} from './definitions/diaryField';
+import {MENSTRUAL_DIARY} from './definitions/menstrual';
+import {MIGRAINE_DIARY} from './definitions/migraine';
+import {TEMPERATURE_DIARY} from './definitions/temperature';
+import {WEIGHT_DIARY} from './definitions/weight';
+import type {DiaryType, FieldName, MeasurementType} from './diaryEntry';
+import type {GlucoseUnit} from './glucoseUnit';
+import type {MeasurementRange} from './measurementRange';
+
+/** In the order of display. */
+const DIARY_DEFINITIONS: {[Type in DiaryType]: DiaryDefinition<Type>} = {
+  bloodPressure: BLOOD_PRESSURE_DIARY,
+  bloodSugar: BLOOD_SUGAR_DIARY,
+  weight: WEIGHT_DIARY,
+  temperature: TEMPERATURE_DIARY,
+  migraine: MIGRAINE_DIARY,
+  menstrual: MENSTRUAL_DIARY,
+};
+
+export const DIARY_TYPES = Object.keys(DIARY_DEFINITIONS) as DiaryType[];
+
+export type NamedField = DiaryField & {name: FieldName};
+
+export type NumberField = {name: FieldName; range: MeasurementRange};
+
+export const getDiaryDefinition = <Type extends DiaryType>(type: Type): DiaryDefinition<Type> =>
+  DIARY_DEFINITIONS[type];
+
+export const isMeasurementType = (type: DiaryType): type is MeasurementType =>
+  DIARY_DEFINITIONS[type].kind === 'measurement';
+
+export const listFields = (type: DiaryType): NamedField[] =>
+  Object.entries<DiaryField>(DIARY_DEFINITIONS[type].fields).map(([name, field]) => ({
+    ...field,
+    name: name as FieldName,
+  }));
+
+export const listNumberFields = (type: DiaryType, glucoseUnit: GlucoseUnit): NumberField[] =>
+  listFields(type).flatMap(({name, control}) =>
+    control.kind === 'number' ? [{name, range: control.getRange(glucoseUnit)}] : [],
+  );
+
+/** Lists the fields that are drawn as lines and can have a target range. */
+export const listSeriesFields = (type: DiaryType, glucoseUnit: GlucoseUnit): NumberField[] => {
+  const definition = getDiaryDefinition(type);
+  return listNumberFields(type, glucoseUnit).filter(
+    ({name}) => definition.kind === 'measurement' && definition.seriesNames.includes(name),
+  );
+};

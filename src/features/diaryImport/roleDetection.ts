@@ -1,0 +1,52 @@
+import type {MeasurementType} from '../diaries/diaryEntry';
+import {
+  type ColumnRole,
+  type ColumnRoles,
+  isValueRole,
+  parseLabel,
+  READING_ROLES,
+  VALUE_ROLE_TYPES,
+} from './columnRoles';
+import {findUnit} from './importUnits';
+import type {TableSection} from './tableSections';
+
+/** A column such as `Value` takes its diary from the section's title, or else is `defaultType`'s. */
+const resolveValueColumn = (
+  title: string,
+  defaultType: MeasurementType | null,
+): ColumnRole | null => {
+  const {role} = parseLabel(title);
+  if (isValueRole(role)) {
+    return role;
+  }
+  return defaultType && READING_ROLES[defaultType];
+};
+
+/** `lb` after `kg` repeats the same reading, whereas a second `kg` is another one. */
+const isConvertedCopy = (roles: ColumnRoles, headers: string[], index: number): boolean => {
+  const role = roles[index];
+  return (
+    isValueRole(role) &&
+    findUnit(VALUE_ROLE_TYPES[role], headers[index]) !==
+      findUnit(VALUE_ROLE_TYPES[role], headers[roles.indexOf(role)])
+  );
+};
+
+export const detectRoles = (
+  {title, headers}: TableSection,
+  defaultType: MeasurementType | null,
+): ColumnRoles => {
+  const roles = headers.map(header => parseLabel(header).role);
+  if (roles.includes('value') && roles.includes('measurementName')) {
+    return roles;
+  }
+  const hasReadingColumn = roles.some(role => isValueRole(role) && role !== 'pulse');
+  return roles.map((role, index) => {
+    if (role === 'value') {
+      return hasReadingColumn ? null : resolveValueColumn(title, defaultType);
+    }
+    const isUnused =
+      role === 'measurementName' || role === 'status' || isConvertedCopy(roles, headers, index);
+    return isUnused ? null : role;
+  });
+};
