@@ -84,7 +84,7 @@ export const dutyImporter: Importer = {
       ...new Set([...file.pharmaciesOfUnreadableRows, ...file.duties.map(duty => duty.pharmacy)]),
     ]);
     const sourceName = options.source ?? format.defaultSourceName;
-    const {rejectedDuties, isPartial} = await saveRoster(context, {
+    const {rejectedDuties, isExcerpt} = await saveRoster(context, {
       duties: file.duties.map(({rowNumber, pharmacy, start, end, kind}) => ({
         rowNumber,
         pharmacyId: getPharmacyId(pharmacy),
@@ -102,7 +102,7 @@ export const dutyImporter: Importer = {
     await deleteUnusedRosterSources(client);
     return {
       importedRowCount: file.duties.length - rejectedDuties.length,
-      isIncomplete: isPartial || file.unreadableRowCount > 0,
+      isIncomplete: isExcerpt || file.unreadableRowCount > 0,
       source: {name: sourceName, date: file.date},
     };
   },

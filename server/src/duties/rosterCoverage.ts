@@ -19,7 +19,7 @@ export type RosterCoverage = {
   /** The chamber area with the most duties, or null for a roster without night duties. */
   mainArea: string | null;
   /** True when the roster covers only some districts of an area, or nothing. */
-  isPartial: boolean;
+  isExcerpt: boolean;
   districtDays: (DistrictDay & {isOwnChamber: boolean})[];
 };
 
@@ -87,7 +87,7 @@ export const inferCoverage = (counts: DutyCount[], districts: District[]): Roste
   })).sort((first, second) => sumDuties(second.counts) - sumDuties(first.counts));
   const [mainArea] = areas;
   if (!mainArea) {
-    return {mainArea: null, isPartial: true, districtDays: []};
+    return {mainArea: null, isExcerpt: true, districtDays: []};
   }
   const coveredAreas = areas.filter(
     area => getDensity(area) >= MIN_AREA_DENSITY_SHARE * getDensity(mainArea),
@@ -95,7 +95,7 @@ export const inferCoverage = (counts: DutyCount[], districts: District[]): Roste
   const isNational = coveredAreas.length >= MIN_NATIONAL_AREA_COUNT;
   return {
     mainArea: mainArea.chamberArea,
-    isPartial: !coveredAreas.every(isWholeArea),
+    isExcerpt: !coveredAreas.every(isWholeArea),
     districtDays: coveredAreas.flatMap(area =>
       listDistrictDays(area).map(districtDay => ({
         ...districtDay,

@@ -90,7 +90,7 @@ const deleteCoveredDuties = async (client: Client, retainedIds: string[]): Promi
 /** Deletes what earlier rosters of `mainArea` listed across its border on the covered days. */
 const deleteCrossBorderDuties = async (
   client: Client,
-  mainArea: string | null,
+  mainArea: string,
   retainedIds: string[],
 ): Promise<number> => {
   const {rowCount} = await client.query(
@@ -103,6 +103,19 @@ const deleteCrossBorderDuties = async (
          WHERE (chamber_area, district, day) = (located.chamber_area, located.district,
            lower(get_roster_days(duties.starts_at, duties.ends_at))))`,
     [mainArea, retainedIds],
+  );
+  return rowCount ?? 0;
+};
+
+/** Deletes the source's duties that end before midnight, in the staged duties' areas and days. */
+const deletePartialDuties = async (client: Client, sourceName: string): Promise<number> => {
+  const {rowCount} = await client.query(
+    `DELETE FROM duties USING pharmacy_districts located
+     WHERE located.pharmacy_id = duties.pharmacy_id AND source_name = $1
+       AND (chamber_area, get_roster_days(starts_at, ends_at))
+         IN (SELECT chamber_area, days FROM staged_duties)
+       AND NOT EXISTS (SELECT FROM list_duty_nights(duties.starts_at, duties.ends_at))`,
+    [sourceName],
   );
   return rowCount ?? 0;
 };
@@ -148,8 +161,8 @@ const describeCoverage = async (client: Client): Promise<string[]> => {
 export const saveRoster = async (
   {client, reportProgress}: WriteContext,
   roster: Roster,
-): Promise<{rejectedDuties: RejectedDuty[]; isPartial: boolean}> => {
-  const {mainArea, isPartial} = await stageRoster(client, roster.duties);
+): Promise<{rejectedDuties: RejectedDuty[]; isExcerpt: boolean}> => {
+  const {mainArea, isExcerpt} = await stageRoster(client, roster.duties);
   const misdatedDuties = await rejectMisdatedDuties(client);
   const outrankedDuties = await rejectOutrankedDuties(client, roster);
   (await describeCoverage(client)).forEach(description => reportProgress(description));
@@ -158,13 +171,15 @@ export const saveRoster = async (
     ...roster.retainedPharmacyIds,
     ...misdatedDuties.map(duty => duty.pharmacyId),
   ];
-  const coveredCount = await deleteCoveredDuties(client, retainedIds);
-  const crossBorderCount = isPartial
-    ? 0
-    : await deleteCrossBorderDuties(client, mainArea, retainedIds);
-  reportProgress(`Replacing ${coveredCount + crossBorderCount} duties`);
+  let deletedCount = mainArea
+    ? await deleteCoveredDuties(client, retainedIds)
+    : await deletePartialDuties(client, roster.sourceName);
+  if (mainArea && !isExcerpt) {
+    deletedCount += await deleteCrossBorderDuties(client, mainArea, retainedIds);
+  }
+  reportProgress(`Replacing ${deletedCount} duties`);
   await insertStagedRoster(client, roster, mainArea);
-  return {rejectedDuties: [...misdatedDuties, ...outrankedDuties], isPartial};
+  return {rejectedDuties: [...misdatedDuties, ...outrankedDuties], isExcerpt};
 };
 
 /** Deletes the duties and the coverage of a source, and returns the number of duties. */

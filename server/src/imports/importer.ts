@@ -33,7 +33,7 @@ export type Importer = {
    * `label` identifies a record to the operator; `scope` names the group, such as a state, in which
    * the deletion guard counts losses.
    */
-  deletableRecordsSql?: string | null;
+  deletableRecordsSql: string | null;
   /** Throws for a truncated or wrong-format file, which rolls the import back. */
   importFile: (context: ImportContext) => Promise<ImportResult>;
 };

@@ -4,17 +4,16 @@ import type {Pool} from 'pg';
 import {type Queryable, queryRows} from '../database/servingPool';
 import type {Position} from '../geography/position';
 
-export type PharmacyRow = Omit<Pharmacy, 'duties' | 'nearest'> & {distanceKm: number};
+type PharmacyRow = Omit<Pharmacy, 'duties' | 'nearest'>;
 
-/** $1 and $2 are the position that `distanceKm` is measured from. */
+/** $1 and $2 are the position whose distance orders the rows. */
 const buildPharmacyQuery = (condition: string): string =>
   `SELECT id, coalesce(name, roster_name, 'Apotheke') AS name,
      coalesce(street, roster_street) AS street, postcode, town, state_code AS "stateCode", lat, lon,
      is_position_approximate AS "isPositionApproximate", coalesce(phone, roster_phone) AS phone,
      email, web, opening_hours AS "openingHours", holiday_hours AS "holidayHours",
-     reduced_hours AS "reducedHours", opening_hours_note AS "openingHoursNote",
-     get_distance_km($1, $2, lat, lon) AS "distanceKm"
-   FROM pharmacies WHERE ${condition} ORDER BY "distanceKm", id`;
+     reduced_hours AS "reducedHours", opening_hours_note AS "openingHoursNote"
+   FROM pharmacies WHERE ${condition} ORDER BY get_distance_km($1, $2, lat, lon), id`;
 
 export const findWithinRadius = (
   pool: Pool,

@@ -1,7 +1,7 @@
 import type {PharmacySearchResponse} from '@apobell/contract/pharmacies';
 import type {Pool} from 'pg';
 
-import type {Position} from '../geography/position';
+import {estimateDistanceKm, type Position} from '../geography/position';
 import {assertClientConnected} from '../http/concurrencyLimit';
 import {findDuties, findNearestOnDutyIds, getRosterValidity} from './dutyRepository';
 import {findByIds, findNearest, findWithinRadius} from './pharmacyRepository';
@@ -36,11 +36,10 @@ export const searchPharmacies = async (
     distantIds.length > 0 ? findByIds(pool, query, distantIds) : [],
     findDuties(pool, [...nearbyIds, ...distantIds], query.currentTime),
   ]);
-  const records = [...nearbyRows, ...distantRows].map(({distanceKm, ...pharmacy}) => ({
-    ...pharmacy,
-    duties: dutiesById.get(pharmacy.id) ?? [],
-  }));
-  const pharmacies = rowsInRadius.some(row => row.distanceKm <= LOCAL_RADIUS_KM)
+  const records = [...nearbyRows, ...distantRows].map(row =>
+    Object.assign(row, {duties: dutiesById.get(row.id) ?? []}),
+  );
+  const pharmacies = rowsInRadius.some(row => estimateDistanceKm(query, row) <= LOCAL_RADIUS_KM)
     ? records.slice(0, nearbyRows.length)
     : records.slice(0, 1).map(pharmacy => ({...pharmacy, nearest: true}));
   return {pharmacies, alternativePharmacies: records.slice(pharmacies.length), ...rosterValidity};

@@ -252,6 +252,16 @@ describe('a file of duties from 20:00 to 22:00', () => {
     expect(await countDuties('Hamburg')).toBe(6);
   });
 
+  it("replaces its source's earlier evening duty", async () => {
+    await api.importRoster([
+      {...buildDuty('Hamburg', 28, 0), start: eveningDuty.start, end: eveningDuty.end},
+    ]);
+
+    await api.importRoster([eveningDuty]);
+
+    expect(await listNamesOnDuty('Hamburg')).toEqual(['Hamburg 29']);
+  });
+
   it('is no roster for the night', async () => {
     await api.importRoster([eveningDuty]);
 
