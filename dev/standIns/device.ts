@@ -21,10 +21,18 @@ export type DeviceState = {
   isLocationAllowed: boolean;
   isCameraAllowed: boolean;
   notificationPermission: NotificationPermissionStatus['notifications'];
+  /** What the user answers to the permission prompt. */
+  notificationPromptResult: 'granted' | 'denied';
   areExactAlarmsAllowed: boolean;
   isBatteryOptimised: boolean;
   notificationCapacity: number;
+  /** False on iOS, which runs no app code on a delivery. */
+  reportsDeliveries: boolean;
+  /** False on Android 7 to 11, where a response carries the payload of the latest notification. */
+  canIdentifyResponses: boolean;
   pendingNotifications: NotificationRequest[];
+  /** The pending notifications whose alarms a force stop removed. They stay listed and never fire. */
+  lostAlarmIds: string[];
   displayedNotifications: NotificationContent[];
   authenticationAvailability: AuthenticationAvailability;
   authenticationResult: 'succeeded' | 'cancelled' | 'failed';
@@ -47,10 +55,14 @@ const DEFAULT_STATE: DeviceState = {
   isLocationAllowed: true,
   isCameraAllowed: true,
   notificationPermission: 'granted',
+  notificationPromptResult: 'granted',
   areExactAlarmsAllowed: true,
   isBatteryOptimised: false,
   notificationCapacity: 64,
+  reportsDeliveries: true,
+  canIdentifyResponses: true,
   pendingNotifications: [],
+  lostAlarmIds: [],
   displayedNotifications: [],
   authenticationAvailability: 'available',
   authenticationResult: 'succeeded',

@@ -1,4 +1,5 @@
 import type {
+  NotificationContent,
   NotificationEvent,
   NotificationRequest,
   Notifier,
@@ -10,6 +11,8 @@ export type StandInNotifier = Notifier & {
   advanceClock: (targetTime: Date) => Promise<void>;
   respondToNotification: (id: string, type: 'press' | 'taken' | 'snooze') => Promise<void>;
   setLaunchEvent: (event: NotificationEvent) => void;
+  /** Removes the alarms and the displayed notifications and keeps the pending list, as Android does. */
+  simulateForceStop: () => void;
 };
 
 const removeByIds = <Item extends {id: string}>(items: Item[], ids: string[]): Item[] =>
@@ -24,22 +27,29 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
 
   const findNextDue = (latestTime: Date): NotificationRequest | undefined =>
     getState()
-      .pendingNotifications.filter(({date}) => date <= latestTime)
+      .pendingNotifications.filter(
+        ({id, date}) => date <= latestTime && !getState().lostAlarmIds.includes(id),
+      )
       .sort((first, second) => first.date.getTime() - second.date.getTime())[0];
 
+  const showNotification = (content: NotificationContent): void => {
+    const {displayedNotifications, notificationPermission} = getState();
+    if (notificationPermission === 'granted') {
+      updateState({
+        displayedNotifications: [...removeByIds(displayedNotifications, [content.id]), content],
+      });
+    }
+  };
+
   const deliverNotification = async (notification: NotificationRequest): Promise<void> => {
-    const {currentTime, pendingNotifications, displayedNotifications} = getState();
+    const {currentTime, pendingNotifications, reportsDeliveries} = getState();
     updateState({
       currentTime: notification.date > currentTime ? notification.date : currentTime,
       pendingNotifications: removeByIds(pendingNotifications, [notification.id]),
     });
-    if (getState().notificationPermission === 'granted') {
-      updateState({
-        displayedNotifications: [
-          ...removeByIds(displayedNotifications, [notification.id]),
-          notification,
-        ],
-      });
+    showNotification(notification);
+    // notifee reports the delivery on Android even when the system suppresses the notification.
+    if (reportsDeliveries) {
       await eventHandler?.({type: 'delivered', notification});
     }
   };
@@ -48,9 +58,12 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
     get capacity() {
       return getState().notificationCapacity;
     },
+    get canIdentifyResponses() {
+      return getState().canIdentifyResponses;
+    },
     configureLabels: async () => {},
     scheduleNotification: async request => {
-      const {currentTime, pendingNotifications, notificationCapacity} = getState();
+      const {currentTime, pendingNotifications, notificationCapacity, lostAlarmIds} = getState();
       if (request.date <= currentTime) {
         throw new Error(`date must be in the future, received ${request.date.toISOString()}`);
       }
@@ -59,8 +72,10 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
         pendingNotifications: [...removeByIds(pendingNotifications, [request.id]), request].slice(
           -notificationCapacity,
         ),
+        lostAlarmIds: lostAlarmIds.filter(id => id !== request.id),
       });
     },
+    displayNotification: async content => showNotification(content),
     cancelNotifications: async ids =>
       updateState({
         pendingNotifications: removeByIds(getState().pendingNotifications, ids),
@@ -104,14 +119,23 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
       updateState({currentTime: targetTime});
     },
     respondToNotification: async (id, type) => {
-      const {displayedNotifications} = getState();
+      const {displayedNotifications, canIdentifyResponses} = getState();
       const notification = displayedNotifications.find(candidate => candidate.id === id);
       if (!notification) {
         throw new Error(`id must name a displayed notification, received ${id}`);
       }
       removeDisplayed([id]);
-      await eventHandler?.({type, notification});
+      const [latestNotification] = displayedNotifications.slice(-1);
+      await eventHandler?.({
+        type,
+        notification: canIdentifyResponses ? notification : latestNotification,
+      });
     },
+    simulateForceStop: () =>
+      updateState({
+        lostAlarmIds: getState().pendingNotifications.map(({id}) => id),
+        displayedNotifications: [],
+      }),
     setLaunchEvent: event => {
       removeDisplayed([event.notification.id]);
       launchEvent = event;

@@ -7,6 +7,8 @@ import {RESOURCES} from './resources';
 
 export type Language = keyof typeof RESOURCES;
 
+export const LANGUAGES = Object.keys(RESOURCES) as Language[];
+
 export const resolveLanguage = (preference: Language | 'system', locale: Locale): Language => {
   if (preference !== 'system') {
     return preference;

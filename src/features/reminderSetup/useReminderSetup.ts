@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import {useSaveSetting, useSetting} from '../core/settings/useSetting';
 import {MEDICINE_NAMES_SETTING} from './reminderSettings';
@@ -11,6 +12,7 @@ import {useRequestNotificationPermission} from './useNotificationPermission';
  */
 export const useReminderSetup = (): (() => Promise<void>) => {
   const {t} = useTranslation('reminders');
+  const {notifier} = useDependencies();
   const requestPermission = useRequestNotificationPermission();
   const requestConfirmation = useConfirmation();
   const showsMedicineNames = useSetting(MEDICINE_NAMES_SETTING);
@@ -22,7 +24,9 @@ export const useReminderSetup = (): (() => Promise<void>) => {
       saveShowsMedicineNames(
         await requestConfirmation({
           title: t('namesChoice.title'),
-          message: t('namesChoice.message'),
+          message: notifier.canIdentifyResponses
+            ? `${t('namesChoice.message')}\n\n${t('namesChoice.takenNote')}`
+            : t('namesChoice.message'),
           confirmTitle: t('namesChoice.show'),
           cancelTitle: t('namesChoice.hide'),
           variant: 'primary',

@@ -1,16 +1,18 @@
 import type {i18n} from 'i18next';
 
-import type {
-  NotificationContent,
-  NotificationLabels,
-  NotificationRequest,
-} from '../../shared/dependencies/notifier';
-import {formatDose} from '../medications/doseFormat';
+import type {NotificationContent, NotificationLabels} from '../../shared/dependencies/notifier';
+import type {Language} from '../localisation/i18n';
 import type {Profile} from '../profiles/profileRepository';
-import type {PlannedReminder, ReminderItem, ReminderKind, ReminderTarget} from './reminder';
-import {SNOOZE_MINUTES} from './snoozeRepository';
+import {serialisePayload} from './notificationPayload';
+import {type Notice, type Reminder, type ReminderItem, SNOOZE_MINUTES} from './reminder';
 
-type ContentOptions = {translator: i18n; profiles: Profile[]; showsNames: boolean};
+export type ContentOptions = {
+  language: Language;
+  translator: i18n;
+  profiles: Profile[];
+  showsNames: boolean;
+  offersActions: boolean;
+};
 
 export const buildNotificationLabels = (translator: i18n): NotificationLabels => {
   const t = translator.getFixedT(null, 'reminders');
@@ -22,70 +24,49 @@ export const buildNotificationLabels = (translator: i18n): NotificationLabels =>
   };
 };
 
-const describeItem = (item: ReminderItem, translator: i18n): string => {
-  switch (item.kind) {
-    case 'intake':
-      return `${item.name} (${formatDose(item.dose, translator.getFixedT(null, 'medications'))})`;
-    case 'measurement':
-      return translator.t(`types.${item.recordId}`, {ns: 'diaries'});
-    case 'refill':
-    case 'vaccination':
-      return item.name;
+const describeItems = (items: ReminderItem[], people: Profile[], translator: i18n): string => {
+  const joinLabels = (labelledItems: ReminderItem[]): string =>
+    labelledItems.map(item => item.getLabel(translator)).join(', ');
+  if (people.length <= 1) {
+    return joinLabels(items);
   }
+  return people
+    .map(({id, name}) => `${name}: ${joinLabels(items.filter(item => item.profileId === id))}`)
+    .join('\n');
 };
 
-const describeItemsByPerson = (
+const chooseActions = (
   items: ReminderItem[],
   people: Profile[],
-  translator: i18n,
-): string =>
-  people
-    .map(person => {
-      const text = items
-        .filter(item => item.profileId === person.id)
-        .map(item => describeItem(item, translator))
-        .join(', ');
-      return people.length > 1 ? `${person.name}: ${text}` : text;
-    })
-    .join('\n');
-
-const toTarget = (item: ReminderItem): ReminderTarget => {
-  const {kind, profileId, recordId, date, time, scheduledDate, scheduledTime} = item;
-  return {kind, profileId, recordId, date, time, scheduledDate, scheduledTime};
+  {showsNames, offersActions}: ContentOptions,
+): NotificationContent['actions'] => {
+  if (!offersActions || !items.some(item => item.dose)) {
+    return 'none';
+  }
+  // Taken confirms every dose at once, so it needs their names, and all must be one person's.
+  return showsNames && people.length === 1 ? 'takenAndSnooze' : 'snooze';
 };
 
-export const buildNotificationRequest = (
-  {id, kind, dueAt, items}: PlannedReminder,
-  {translator, profiles, showsNames}: ContentOptions,
-): NotificationRequest => {
+export const buildNotificationContent = (
+  {id, kind, dueAt, items}: Reminder | Notice,
+  options: ContentOptions,
+): NotificationContent => {
+  const {language, translator, profiles, showsNames} = options;
   const t = translator.getFixedT(null, 'reminders');
   const people = profiles.filter(profile => items.some(item => item.profileId === profile.id));
   const textValues = {
     people: people.map(person => person.name).join(', '),
-    time: [...new Set(items.map(item => item.time))].join(', '),
+    time: [...new Set(items.map(item => item.time))].sort().join(', '),
     count: items.length,
   };
-  // Taken confirms every dose at once, so it needs their names, and all must be one person's.
-  const intakeActions = showsNames && people.length === 1 ? 'takenAndSnooze' : 'snooze';
   return {
     id,
-    date: dueAt,
     title: t(`notifications.${kind}.title`, textValues),
     body:
-      showsNames && items.length > 0 && kind !== 'actionFailure'
-        ? describeItemsByPerson(items, people, translator)
+      showsNames && items.length > 0
+        ? describeItems(items, people, translator)
         : t(`notifications.${kind}.body`, textValues),
-    actions: kind === 'intake' ? intakeActions : 'none',
-    data: {kind, dueAt: dueAt.toISOString(), targets: JSON.stringify(items.map(toTarget))},
+    actions: chooseActions(items, people, options),
+    data: serialisePayload({kind, dueAt, targets: items, language}),
   };
 };
-
-export const getNotificationKind = (notification: NotificationContent): ReminderKind =>
-  notification.data.kind as ReminderKind;
-
-export const listTargets = (notification: NotificationContent): ReminderTarget[] =>
-  JSON.parse(notification.data.targets);
-
-/** Negative while the notification is not yet due. */
-export const getAgeMs = (notification: NotificationContent, currentTime: Date): number =>
-  currentTime.getTime() - Date.parse(notification.data.dueAt);

@@ -1,34 +1,25 @@
-import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
-import type {DiaryType} from '../diaries/diaryEntry';
-import type {DueDose} from '../medications/intakes/dueDoses';
-import {getScheduledAt, type ScheduledTime} from '../medications/timeline/timeline';
+import {MINUTE_MS} from '../../shared/datetime/localDate';
+import {toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
+import type {ReminderOccurrence} from './kinds/reminderKind';
+import type {ReminderKind} from './kinds/reminderKinds';
 
-/** One occurrence of one record's reminder. Notifications carry these in their data. */
-export type ReminderTarget = Partial<ScheduledTime> & {
-  kind: 'intake' | 'refill' | 'vaccination' | 'measurement';
-  profileId: string;
-  /** The id of the medication or vaccination reminder, or the diary type. */
-  recordId: string;
-  date: LocalDate;
-  time: LocalTime;
-};
+export type ReminderItem = ReminderOccurrence & {kind: ReminderKind; dueAt: Date};
 
-export type ReminderItem = ReminderTarget & {snoozedUntil?: string} & (
-    | {kind: 'intake'; name: string; dose: DueDose}
-    | {kind: 'refill' | 'vaccination'; name: string}
-    | {kind: 'measurement'; recordId: DiaryType}
-  );
+/** One notification about records. */
+export type Reminder = {id: string; kind: ReminderKind; dueAt: Date; items: ReminderItem[]};
 
 /**
- * `coverageEnd` asks the user to open the app, and has no items, like `test`. `actionFailure`
- * reports a Taken or Snooze action that could not be saved.
+ * `coverageEnd` and `overflow` ask the user to open the app, for recurring and one-time reminders
+ * that have no slot. `actionFailure` reports a Taken or Snooze action that was not saved.
  */
-export type ReminderKind = ReminderTarget['kind'] | 'coverageEnd' | 'test' | 'actionFailure';
+export const NOTICE_KINDS = ['coverageEnd', 'overflow', 'test', 'actionFailure'] as const;
 
-/** One notification. */
-export type PlannedReminder = {id: string; kind: ReminderKind; dueAt: Date; items: ReminderItem[]};
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
-export type ActionFailure = {noticeAt: Date; targets: ReminderTarget[]};
+/** One notification about the reminders themselves. */
+export type Notice = {id: string; kind: NoticeKind; dueAt: Date; items: []};
+
+export const SNOOZE_MINUTES = 15;
 
 /** The notifier accepts only future dates, so a notification for "now" is scheduled this far ahead. */
 export const IMMEDIATE_DELAY_SECONDS = 10;
@@ -36,25 +27,30 @@ export const IMMEDIATE_DELAY_SECONDS = 10;
 export const getImmediateDate = (currentTime: Date): Date =>
   new Date(currentTime.getTime() + IMMEDIATE_DELAY_SECONDS * 1000);
 
-/** No later reminder replaces these, so they stay valid for as long as their record is open. */
-export const isOneTimeKind = (kind: ReminderKind): boolean =>
-  kind === 'refill' || kind === 'vaccination';
+/** The id has the local time, so that a change of zone overwrites a notification by its id. */
+export const getNotificationId = (
+  kind: ReminderKind | NoticeKind,
+  dueAt: Date,
+  timeZone: string,
+): string => {
+  const localTime = toLocalDateTime(dueAt, timeZone);
+  const isRepeatedHour = dueAt.getTime() - toInstant(localTime, timeZone).getTime() >= MINUTE_MS;
+  return `${kind}-${localTime.date}-${localTime.time}${isRepeatedHour ? '-repeated' : ''}`;
+};
 
-/** Only an intake has a scheduled time of its own, and a notification of release 1.0.0 has none. */
-export const getTargetKey = (target: ReminderTarget): ScheduledTime => ({
-  scheduledDate: target.scheduledDate ?? target.date,
-  scheduledTime: target.scheduledTime ?? target.time,
+export const createNotice = (kind: NoticeKind, dueAt: Date, timeZone: string): Notice => ({
+  id: getNotificationId(kind, dueAt, timeZone),
+  kind,
+  dueAt,
+  items: [],
 });
 
-/** A medication has one refill reminder, whose date depends on the time zone. */
-export const isSameTarget = (first: ReminderTarget, second: ReminderTarget): boolean =>
-  first.recordId === second.recordId &&
-  (first.kind === 'refill' ||
-    getScheduledAt(getTargetKey(first)) === getScheduledAt(getTargetKey(second))) &&
-  first.kind === second.kind &&
-  first.profileId === second.profileId;
+export const listIds = (entries: {id: string}[]): string[] => entries.map(({id}) => id);
 
-export const filterItemsByTargets = (
-  items: ReminderItem[],
-  targets: ReminderTarget[],
-): ReminderItem[] => items.filter(item => targets.some(target => isSameTarget(item, target)));
+export const excludeIds = <Entry extends {id: string}>(
+  entries: Entry[],
+  ids: string[],
+): Entry[] => {
+  const excludedIds = new Set(ids);
+  return entries.filter(({id}) => !excludedIds.has(id));
+};

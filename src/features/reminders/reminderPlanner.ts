@@ -1,98 +1,118 @@
 import {addDays, MINUTE_MS} from '../../shared/datetime/localDate';
-import {toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
+import {toInstant, toLocalDateTime, type ZonedTime} from '../../shared/datetime/zonedTime';
+import {PLANNED_DAY_COUNT, type ReminderCategory} from './kinds/reminderKind';
+import {getCategory, REMINDER_KIND_NAMES} from './kinds/reminderKinds';
 import {
-  type ActionFailure,
-  filterItemsByTargets,
-  isOneTimeKind,
-  type PlannedReminder,
+  createNotice,
+  excludeIds,
+  getNotificationId,
+  listIds,
+  type Notice,
+  type Reminder,
   type ReminderItem,
-  type ReminderKind,
 } from './reminder';
 
-export const PLANNED_DAY_COUNT = 14;
+const MAX_FOLLOW_UP_SHARE = 1 / 4;
+const RESERVED_ONE_TIME_SHARE = 1 / 4;
 
-/** Slots for the nearest refill and vaccination reminders, however distant they are. */
-const ONE_TIME_SLOT_COUNT = 6;
-
-type PlanInput = {
-  items: ReminderItem[];
-  testReminderAt: string | null;
-  actionFailure: ActionFailure | null;
-  currentTime: Date;
-  timeZone: string;
-  capacity: number;
+export type ReminderPlan = {
+  /** Earliest first. */
+  notifications: (Reminder | Notice)[];
+  /** The time of the last planned recurring reminder. */
+  coveredUntil: Date | null;
 };
 
-const isRecurringReminder = ({kind}: PlannedReminder): boolean =>
-  kind === 'intake' || kind === 'measurement';
+const sortByDueTime = <Entry extends {dueAt: Date}>(entries: Entry[]): Entry[] =>
+  entries.sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
 
-// The id has the local time, so that a change of zone overwrites a notification by its id.
-const createReminder = (kind: ReminderKind, dueAt: Date, timeZone: string): PlannedReminder => {
-  const {date, time} = toLocalDateTime(dueAt, timeZone);
-  return {id: `${kind}-${date}-${time}`, kind, dueAt, items: []};
-};
-
-export const getDueTimestamp = (item: ReminderItem, timeZone: string): number => {
-  const dueAt = item.kind === 'intake' ? item.dose.dueAt : toInstant(item, timeZone);
-  const scheduledTimestamp = dueAt.getTime();
-  return item.snoozedUntil
-    ? Math.max(scheduledTimestamp, Date.parse(item.snoozedUntil))
-    : scheduledTimestamp;
-};
-
-const sortByDueTime = (reminders: PlannedReminder[]): PlannedReminder[] =>
-  reminders.sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
+const filterByCategory = (reminders: Reminder[], category: ReminderCategory): Reminder[] =>
+  reminders.filter(reminder => getCategory(reminder) === category);
 
 /** Returns one reminder per kind and future minute, across profiles, earliest first. */
-const groupUpcomingItems = ({items, currentTime, timeZone}: PlanInput): PlannedReminder[] => {
-  const reminders = new Map<string, PlannedReminder>();
-  for (const item of items) {
-    const timestamp = getDueTimestamp(item, timeZone);
-    if (timestamp > currentTime.getTime()) {
-      const key = `${item.kind} ${timestamp}`;
-      const reminder =
-        reminders.get(key) ?? createReminder(item.kind, new Date(timestamp), timeZone);
-      reminder.items.push(item);
-      reminders.set(key, reminder);
-    }
+export const groupUpcomingItems = (
+  items: ReminderItem[],
+  {currentTime, timeZone}: ZonedTime,
+): Reminder[] => {
+  const reminders = new Map<string, Reminder>();
+  for (const item of items.filter(({dueAt}) => dueAt.getTime() > currentTime.getTime())) {
+    const {kind, dueAt} = item;
+    const key = `${kind} ${dueAt.getTime()}`;
+    const reminder = reminders.get(key) ?? {
+      id: getNotificationId(kind, dueAt, timeZone),
+      kind,
+      dueAt,
+      items: [],
+    };
+    reminder.items.push(item);
+    reminders.set(key, reminder);
   }
   return sortByDueTime([...reminders.values()]);
 };
 
-/** Returns the notifications that should be pending, earliest first, and at most `capacity`. */
-export const planReminders = (input: PlanInput): PlannedReminder[] => {
-  const {items, testReminderAt, actionFailure, currentTime, timeZone, capacity} = input;
-  const upcomingReminders = groupUpcomingItems(input);
-  const plan = upcomingReminders
-    .filter(({kind}) => isOneTimeKind(kind))
-    .slice(0, ONE_TIME_SLOT_COUNT);
-  if (testReminderAt && new Date(testReminderAt) > currentTime) {
-    plan.push(createReminder('test', new Date(testReminderAt), timeZone));
-  }
-  if (actionFailure && actionFailure.noticeAt > currentTime) {
-    const notice = createReminder('actionFailure', actionFailure.noticeAt, timeZone);
-    plan.push({...notice, items: filterItemsByTargets(items, actionFailure.targets)});
-  }
+/** Orders the nearest of each kind first, so that many refills cannot displace a vaccination. */
+const interleaveKinds = (reminders: Reminder[]): Reminder[] =>
+  REMINDER_KIND_NAMES.flatMap(kind =>
+    reminders
+      .filter(reminder => reminder.kind === kind)
+      .map((reminder, rank) => ({reminder, rank})),
+  )
+    .sort((first, second) => first.rank - second.rank)
+    .map(({reminder}) => reminder);
 
-  const now = toLocalDateTime(currentTime, timeZone);
-  const horizon = toInstant({date: addDays(now.date, PLANNED_DAY_COUNT), time: now.time}, timeZone);
-  const recurringReminders = upcomingReminders.filter(isRecurringReminder);
-  const nearReminders = recurringReminders.filter(reminder => reminder.dueAt <= horizon);
+/** Returns the recurring reminders and follow-ups that may take a slot. */
+const listRepeatingCandidates = (
+  upcoming: Reminder[],
+  capacity: number,
+  now: ZonedTime,
+): Reminder[] => {
+  const {date, time} = toLocalDateTime(now.currentTime, now.timeZone);
+  const horizon = toInstant({date: addDays(date, PLANNED_DAY_COUNT), time}, now.timeZone);
+  const near = upcoming.filter(({dueAt}) => dueAt <= horizon);
   // A medicine taken every few months must not depend on the app being opened in between.
-  const candidates = nearReminders.length > 0 ? nearReminders : recurringReminders;
-  // One slot stays free for `coverageEnd`.
-  const coveredReminders = candidates.slice(0, capacity - plan.length - 1);
-  plan.push(...coveredReminders);
-
-  const lastReminder = coveredReminders.at(-1);
-  if (lastReminder && coveredReminders.length < recurringReminders.length) {
-    plan.push(
-      createReminder('coverageEnd', new Date(lastReminder.dueAt.getTime() + MINUTE_MS), timeZone),
-    );
-  }
-  return sortByDueTime(plan);
+  const candidates = filterByCategory(near, 'recurring').length > 0 ? near : upcoming;
+  return [
+    ...filterByCategory(candidates, 'recurring'),
+    ...filterByCategory(candidates, 'followUp').slice(
+      0,
+      Math.floor(capacity * MAX_FOLLOW_UP_SHARE),
+    ),
+  ];
 };
 
-/** Returns the time of the last planned intake or measurement reminder. */
-export const getCoverageEnd = (plan: PlannedReminder[]): Date | null =>
-  plan.filter(isRecurringReminder).at(-1)?.dueAt ?? null;
+const selectReminders = (upcoming: Reminder[], capacity: number, now: ZonedTime): Reminder[] => {
+  const oneTime = interleaveKinds(filterByCategory(upcoming, 'oneTime'));
+  const reserved = oneTime.slice(0, Math.floor(capacity * RESERVED_ONE_TIME_SHARE));
+  const unreserved = oneTime.slice(reserved.length);
+  // One slot stays free for `coverageEnd`, and one for `overflow` if it can be needed.
+  const noticeSlotCount = unreserved.length > 0 ? 2 : 1;
+  const candidates = sortByDueTime([
+    ...listRepeatingCandidates(upcoming, capacity, now),
+    ...unreserved,
+  ]);
+  return [...reserved, ...candidates.slice(0, capacity - reserved.length - noticeSlotCount)];
+};
+
+/** Chooses at most `capacity` notifications for `upcoming`, which is sorted by due time. */
+export const planReminders = (
+  upcoming: Reminder[],
+  capacity: number,
+  now: ZonedTime,
+): ReminderPlan => {
+  const selected = selectReminders(upcoming, capacity, now);
+  const omitted = excludeIds(upcoming, listIds(selected));
+  const coveredUntil = filterByCategory(selected, 'recurring').at(-1)?.dueAt ?? null;
+
+  const notices: Notice[] = [];
+  const [omittedRecurring] = filterByCategory(omitted, 'recurring');
+  if (omittedRecurring) {
+    const dueAt = coveredUntil
+      ? new Date(coveredUntil.getTime() + MINUTE_MS)
+      : omittedRecurring.dueAt;
+    notices.push(createNotice('coverageEnd', dueAt, now.timeZone));
+  }
+  const [omittedOneTime] = filterByCategory(omitted, 'oneTime');
+  if (omittedOneTime) {
+    notices.push(createNotice('overflow', omittedOneTime.dueAt, now.timeZone));
+  }
+  return {notifications: sortByDueTime([...selected, ...notices]), coveredUntil};
+};

@@ -1,79 +1,124 @@
+import {readZonedTime, type ZonedTime} from '../../shared/datetime/zonedTime';
 import type {NotificationRequest} from '../../shared/dependencies/notifier';
 import type {Services} from '../core/services/services';
 import {LANGUAGE_SETTING} from '../core/settings/appearanceSettings';
-import {parseSetting, readStoredSettings, type Setting} from '../core/settings/settingsRepository';
+import {
+  parseSetting,
+  readStoredSettings,
+  type Setting,
+  writeSetting,
+} from '../core/settings/settingsRepository';
 import {createI18n, resolveLanguage} from '../localisation/i18n';
 import {listProfiles} from '../profiles/profileRepository';
 import {MEDICINE_NAMES_SETTING, TEST_REMINDER_SETTING} from '../reminderSetup/reminderSettings';
-import {listLateReminders} from './lateReminders';
-import {buildNotificationLabels, buildNotificationRequest} from './notificationContent';
-import {listObsoleteIds} from './obsoleteNotifications';
-import {getImmediateDate, type PlannedReminder} from './reminder';
+import {
+  applyDeliveryLog,
+  DELIVERY_LOG_SETTING,
+  type DeliveryEntry,
+  updateDeliveryLog,
+} from './deliveryLog';
+import {isCurrentNotice, listDisplayedReminders, listLateReminders} from './dueNotifications';
+import {
+  buildNotificationContent,
+  buildNotificationLabels,
+  type ContentOptions,
+} from './notificationContent';
+import {type NotifierContents, updateNotifier} from './notifierUpdate';
+import {
+  createNotice,
+  excludeIds,
+  getImmediateDate,
+  listIds,
+  type Notice,
+  type Reminder,
+  type ReminderItem,
+} from './reminder';
 import {listReminderItems} from './reminderItems';
-import {getCoverageEnd, planReminders} from './reminderPlanner';
-import type {ReminderStatus} from './reminderState';
-import {getReminderState} from './reminderState';
+import {groupUpcomingItems, planReminders} from './reminderPlanner';
+import {getReminderState, type ReminderStatus} from './reminderState';
 
-const serialiseRequest = ({id, title, body, actions, data}: NotificationRequest): string =>
-  JSON.stringify([id, title, body, actions, data.dueAt, data.targets]);
-
-const listIds = (entries: {id: string}[]): string[] => entries.map(({id}) => id);
-
-const filterChangedRequests = (
-  requests: NotificationRequest[],
-  pending: NotificationRequest[],
-): NotificationRequest[] => {
-  const pendingKeys = new Set(pending.map(serialiseRequest));
-  return requests.filter(request => !pendingKeys.has(serialiseRequest(request)));
+type StoredInput = {
+  items: ReminderItem[];
+  deliveryLog: DeliveryEntry[];
+  testReminderAt: string | null;
+  contentOptions: ContentOptions;
 };
 
-/** Attempts every request in order, and then rejects if the notifier refused any. */
-const scheduleRequests = async (
-  {clock, notifier}: Services,
-  requests: NotificationRequest[],
-): Promise<void> => {
-  const failedIds: string[] = [];
-  for (const request of requests) {
-    await notifier.scheduleNotification(request).catch(() => {
-      // A request that fell due during this run is refused as past, which is not a failure.
-      if (request.date > clock.getCurrentTime()) {
-        failedIds.push(request.id);
-      }
-    });
-  }
-  if (failedIds.length > 0) {
-    throw new Error(`scheduleNotification failed for ids ${failedIds.join(', ')}`);
-  }
+const readStoredInput = async (
+  {database, locale, notifier}: Services,
+  now: ZonedTime,
+): Promise<StoredInput> => {
+  const storedSettings = await readStoredSettings(database);
+  const getSetting = <Value>(setting: Setting<Value>): Value =>
+    parseSetting(setting, storedSettings[setting.name]);
+  const language = resolveLanguage(getSetting(LANGUAGE_SETTING), locale);
+  return {
+    items: await listReminderItems(database, now),
+    deliveryLog: getSetting(DELIVERY_LOG_SETTING),
+    testReminderAt: getSetting(TEST_REMINDER_SETTING),
+    contentOptions: {
+      language,
+      translator: createI18n(language),
+      profiles: await listProfiles(database),
+      showsNames: getSetting(MEDICINE_NAMES_SETTING) === true,
+      offersActions: notifier.canIdentifyResponses,
+    },
+  };
+};
+
+type ExpectedState = NotifierContents & {
+  scheduled: (Reminder | Notice)[];
+  coveredUntil: Date | null;
+};
+
+/** Derives what the notifier should hold from the records and from what has fallen due in it. */
+const buildExpectedState = (
+  {items, testReminderAt, contentOptions}: StoredInput,
+  {pending, displayed}: NotifierContents,
+  capacity: number,
+  now: ZonedTime,
+): ExpectedState => {
+  const {currentTime, timeZone} = now;
+  const records = {items, profileIds: listIds(contentOptions.profiles), currentTime};
+  const buildRequest = (notification: Reminder | Notice): NotificationRequest => ({
+    ...buildNotificationContent(notification, contentOptions),
+    date: notification.dueAt,
+  });
+
+  const upcoming = groupUpcomingItems(items, now);
+  const undelivered = excludeIds(pending, listIds([...upcoming, ...displayed]));
+  const lateReminders = listLateReminders(undelivered, records);
+  const lateRequests = [
+    ...lateReminders.map(buildRequest),
+    ...undelivered.filter(request => isCurrentNotice(request, records)),
+  ].map(request => ({...request, date: getImmediateDate(currentTime)}));
+  const testNotices =
+    testReminderAt && new Date(testReminderAt) > currentTime
+      ? [createNotice('test', new Date(testReminderAt), timeZone)]
+      : [];
+  const plan = planReminders(upcoming, capacity - lateRequests.length - testNotices.length, now);
+
+  return {
+    pending: [...lateRequests, ...[...testNotices, ...plan.notifications].map(buildRequest)],
+    displayed: [
+      ...listDisplayedReminders(displayed, records).map(reminder =>
+        buildNotificationContent(reminder, contentOptions),
+      ),
+      ...displayed.filter(content => isCurrentNotice(content, records)),
+    ],
+    scheduled: [...lateReminders, ...plan.notifications],
+    coveredUntil: plan.coveredUntil,
+  };
 };
 
 const reconcileNotifier = async (
   services: Services,
   dismissedIds: string[],
 ): Promise<ReminderStatus> => {
-  const {clock, database, locale, notifier} = services;
+  const {clock, database, notifier} = services;
   const reminderState = getReminderState(services);
-  const currentTime = clock.getCurrentTime();
-  const timeZone = clock.getTimeZone();
-  const storedSettings = await readStoredSettings(database);
-  const getSetting = <Value>(setting: Setting<Value>): Value =>
-    parseSetting(setting, storedSettings[setting.name]);
-  const items = await listReminderItems(database, currentTime, timeZone);
-  const plan = planReminders({
-    items,
-    testReminderAt: getSetting(TEST_REMINDER_SETTING),
-    actionFailure: reminderState.actionFailure,
-    currentTime,
-    timeZone,
-    capacity: notifier.capacity,
-  });
-  const plannedIds = listIds(plan);
-
-  const profiles = await listProfiles(database);
-  const language = resolveLanguage(getSetting(LANGUAGE_SETTING), locale);
-  const translator = createI18n(language);
-  const showsNames = getSetting(MEDICINE_NAMES_SETTING) === true;
-  const buildRequest = (reminder: PlannedReminder): NotificationRequest =>
-    buildNotificationRequest(reminder, {translator, profiles, showsNames});
+  const input = await readStoredInput(services, readZonedTime(clock));
+  const {language, translator, profiles} = input.contentOptions;
 
   // Android keeps listing triggers whose alarms a force stop or a revoked permission removed, so
   // its list is trusted only after this process has scheduled everything in this environment.
@@ -87,41 +132,40 @@ const reconcileNotifier = async (
 
   const pending = await notifier.listPendingNotifications();
   const displayed = await notifier.listDisplayedNotifications();
-  const displayedIds = listIds(displayed);
-  const lateReminders = listLateReminders(
-    pending.filter(({id}) => !plannedIds.includes(id) && !displayedIds.includes(id)),
-    {items, currentTime, timeZone},
+  // Read after the lists, so that a notification delivered during this run does not appear early.
+  const now = readZonedTime(clock);
+  const context = {
+    ...now,
+    isPermitted: notifications === 'granted',
+    pendingIds: listIds(pending),
+    displayedIds: listIds(displayed),
+  };
+  const items = applyDeliveryLog(input.items, input.deliveryLog, context);
+  const expected = buildExpectedState(
+    {...input, items},
+    {pending: excludeIds(pending, dismissedIds), displayed: excludeIds(displayed, dismissedIds)},
+    notifier.capacity,
+    now,
   );
-  const cancelledIds = dismissedIds.concat(
-    listObsoleteIds({
-      pending,
-      displayed,
-      plannedIds: [...plannedIds, ...listIds(lateReminders)],
-      openTargets: items,
-      profileIds: listIds(profiles),
-      currentTime,
-    }),
-  );
-  if (cancelledIds.length > 0) {
-    await notifier.cancelNotifications(cancelledIds);
-  }
-  // After travel to the west, Android delivers by the old zone what is still ahead in the new one.
-  const prematureIds = displayedIds.filter(id => plannedIds.includes(id));
-  if (prematureIds.length > 0) {
-    await notifier.dismissNotifications(prematureIds);
-  }
+  const refusedIds = await updateNotifier(services, {
+    actual: {pending, displayed},
+    expected,
+    isPendingListTrusted,
+  });
 
-  const lateRequests = lateReminders.map(reminder => ({
-    ...buildRequest(reminder),
-    date: getImmediateDate(clock.getCurrentTime()),
-  }));
-  await scheduleRequests(services, [
-    // Scheduling an unchanged late request again would delay it further.
-    ...filterChangedRequests(lateRequests, pending),
-    ...filterChangedRequests(plan.map(buildRequest), isPendingListTrusted ? pending : []),
-  ]);
+  const scheduledItems = excludeIds(expected.scheduled, refusedIds).flatMap(entry => entry.items);
+  const outcome = {items, scheduledItems, profileIds: listIds(profiles)};
+  const deliveryLog = updateDeliveryLog(input.deliveryLog, outcome, context);
+  if (JSON.stringify(deliveryLog) !== JSON.stringify(input.deliveryLog)) {
+    await database.runTransaction(transaction =>
+      writeSetting(transaction, DELIVERY_LOG_SETTING, deliveryLog),
+    );
+  }
+  if (refusedIds.length > 0) {
+    throw new Error(`The notifier refused the notifications with ids ${refusedIds.join(', ')}`);
+  }
   reminderState.synchronisedEnvironment = environment;
-  return {plannedCount: plan.length, coveredUntil: getCoverageEnd(plan)};
+  return {plannedCount: expected.pending.length, coveredUntil: expected.coveredUntil};
 };
 
 /**

@@ -1,36 +1,32 @@
 import {
+  CommonActions,
+  type NavigationAction,
   type NavigationProp,
-  type NavigatorScreenParams,
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
+import type {NotificationContent} from '../../shared/dependencies/notifier';
 import {useServices} from '../core/services/ServicesContext';
 import {useSaveSetting} from '../core/settings/useSetting';
-import type {HealthStackParams, RootStackParams} from '../navigation/routes';
+import type {RootStackParams} from '../navigation/routes';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
 import {useProfiles} from '../profiles/useProfiles';
-import {listTargets} from './notificationContent';
+import type {ReminderRoute} from './kinds/reminderKind';
+import {REMINDER_KINDS} from './kinds/reminderKinds';
 import {handleNotificationEvent} from './notificationHandler';
-import type {ReminderTarget} from './reminder';
+import {isReminderKind, parsePayload} from './notificationPayload';
 import {getReminderState} from './reminderState';
 
-const LIST_SCREENS = {
-  refill: 'MedicationList',
-  vaccination: 'Vaccinations',
-  measurement: 'Diaries',
-} as const;
-
-const getHealthRoute = (targets: ReminderTarget[]): NavigatorScreenParams<HealthStackParams> => {
-  const [{kind, date, profileId}] = targets;
-  // With `initial: false`, My Health stays below the screen, so that Back has a destination.
-  const stackOptions = {initial: false, pop: true};
-  if (kind !== 'intake') {
-    return {screen: LIST_SCREENS[kind], ...stackOptions};
+const createNavigationAction = ({stack, screen, params}: ReminderRoute): NavigationAction => {
+  if (stack === 'root') {
+    // `navigate` would give what was typed into an open form to another record.
+    return StackActions.push(screen, params);
   }
-  const scope = targets.every(target => target.profileId === profileId) ? 'profile' : 'family';
-  return {screen: 'Today', params: {date, scope}, ...stackOptions};
+  // With `initial: false`, My Health stays below the screen, so that Back has a destination.
+  const healthRoute = {screen, params, initial: false, pop: true};
+  return CommonActions.navigate('Tabs', {screen: 'HealthTab', params: healthRoute}, {pop: true});
 };
 
 /** Opens the screen and profile of a tapped notification, including one that launched the app. */
@@ -40,23 +36,28 @@ export const useNotificationNavigation = (): void => {
   const profiles = useProfiles();
   const saveActiveProfileId = useSaveSetting(ACTIVE_PROFILE_SETTING);
 
-  const openTargets = useEffectEvent((allTargets: ReminderTarget[]) => {
-    const targets = allTargets.filter(({profileId}) => profiles.some(({id}) => id === profileId));
+  const openNotification = useEffectEvent((notification: NotificationContent) => {
+    if (!services.notifier.canIdentifyResponses) {
+      // The payload may be another notification's. My Health shows what is open for everyone.
+      navigation.dispatch(createNavigationAction({stack: 'health', screen: 'MyHealth'}));
+      return;
+    }
+    const payload = parsePayload(notification);
+    // A failure report carries the doses that the user still has to mark.
+    const kind = payload?.kind === 'actionFailure' ? 'intake' : payload?.kind;
+    if (!payload || !kind || !isReminderKind(kind)) {
+      return;
+    }
+    const targets = payload.targets.filter(
+      ({profileId}) => profileId === null || profiles.some(({id}) => id === profileId),
+    );
     if (targets.length === 0) {
       return;
     }
-    const [{kind, profileId, recordId}] = targets;
-    saveActiveProfileId(profileId);
-    if (kind === 'refill' && targets.length === 1) {
-      // `navigate` would give an amount typed for another medication to this one.
-      navigation.dispatch(StackActions.push('Refill', {medicationId: recordId}));
-    } else {
-      navigation.navigate(
-        'Tabs',
-        {screen: 'HealthTab', params: getHealthRoute(targets)},
-        {pop: true},
-      );
+    if (targets[0].profileId !== null) {
+      saveActiveProfileId(targets[0].profileId);
     }
+    navigation.dispatch(createNavigationAction(REMINDER_KINDS[kind].getRoute(targets)));
   });
 
   useEffect(() => {
@@ -66,7 +67,7 @@ export const useNotificationNavigation = (): void => {
       const notification = reminderState.unhandledTap;
       reminderState.unhandledTap = null;
       if (notification) {
-        openTargets(listTargets(notification));
+        openNotification(notification);
       }
     };
     handleTap();

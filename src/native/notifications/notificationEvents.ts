@@ -23,7 +23,7 @@ export const createNotificationEvents = (): Pick<
     if (!request || !type) {
       return null;
     }
-    const key = `${type} ${request.id} ${request.date.getTime()}`;
+    const key = `${type} ${JSON.stringify(request)}`;
     if (reportedResponseKeys.has(key)) {
       return null;
     }
@@ -35,9 +35,9 @@ export const createNotificationEvents = (): Pick<
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
       return takeNewResponse(detail);
     }
-    // Scheduling also raises an event, which must not start another synchronisation.
+    // Scheduling and `displayNotification` also raise events, which must not start another synchronisation.
     const request = type === EventType.DELIVERED ? parseNotification(detail.notification) : null;
-    return request && {type: 'delivered', notification: request};
+    return request?.date ? {type: 'delivered', notification: request} : null;
   };
 
   return {

@@ -7,12 +7,10 @@ import {
   type Notification,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
+import {z} from 'zod';
 
-import type {
-  NotificationContent,
-  NotificationLabels,
-  NotificationRequest,
-} from '../../shared/dependencies/notifier';
+import type {NotificationContent, NotificationLabels} from '../../shared/dependencies/notifier';
+import {JSON_TEXT_SCHEMA} from '../../shared/text/jsonText';
 import {GRADIENTS} from '../../shared/theme/colors';
 
 export const CHANNEL_ID = 'reminders';
@@ -46,7 +44,7 @@ const escapeText = (text: string): string =>
     : text;
 
 export const buildNotification = (
-  request: NotificationRequest,
+  request: NotificationContent,
   labels: NotificationLabels,
 ): Notification => {
   const body = escapeText(request.body);
@@ -76,14 +74,37 @@ export const buildNotification = (
   };
 };
 
-/** Returns null for a notification that the system created, such as Android's group summary. */
+/** Android stays silent only while a notification with the same id is displayed. */
+export const silenceNotification = ({
+  android,
+  ios,
+  ...notification
+}: Notification): Notification => ({
+  ...notification,
+  android: {...android, onlyAlertOnce: true},
+  ios: {
+    categoryId: ios?.categoryId,
+    interruptionLevel: 'passive',
+    foregroundPresentationOptions: {alert: false, banner: false, sound: false, list: true},
+  },
+});
+
+const CONTENT_SCHEMA = JSON_TEXT_SCHEMA.pipe(
+  z.object({
+    id: z.string(),
+    title: z.string(),
+    body: z.string(),
+    actions: z.enum(['none', 'snooze', 'takenAndSnooze']),
+    data: z.record(z.string(), z.string()),
+    date: z.string().pipe(z.coerce.date()).optional(),
+  }),
+);
+
+/**
+ * Only a scheduled notification has a `date`. Returns null for one that the app did not create,
+ * such as Android's group summary.
+ */
 export const parseNotification = (
   notification: Notification | undefined,
-): NotificationRequest | null => {
-  const json = notification?.data?.request;
-  if (typeof json !== 'string') {
-    return null;
-  }
-  const request: NotificationContent & {date: string} = JSON.parse(json);
-  return {...request, date: new Date(request.date)};
-};
+): (NotificationContent & {date?: Date}) | null =>
+  CONTENT_SCHEMA.safeParse(notification?.data?.request).data ?? null;

@@ -9,6 +9,7 @@ import notifee, {
 import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
 import type {
+  NotificationContent,
   NotificationLabels,
   NotificationPermissionStatus,
   NotificationRequest,
@@ -22,6 +23,7 @@ import {
   buildNotification,
   CHANNEL_ID,
   parseNotification,
+  silenceNotification,
 } from './notificationFormat';
 
 // iOS drops pending requests past 64 without an error. Android throws at 500 alarms per app.
@@ -29,6 +31,10 @@ const IOS_CAPACITY = 64;
 const ANDROID_CAPACITY = 400;
 
 const NOTIFICATION_PROMPT_API_LEVEL = 33;
+
+// Below Android 12, notifee numbers its PendingIntents from 0 in each process, so a later
+// notification overwrites the payload of an earlier one (invertase/notifee#1222).
+const UNIQUE_INTENT_API_LEVEL = 31;
 
 const PERMISSIONS: Record<AuthorizationStatus, NotificationPermissionStatus['notifications']> = {
   [AuthorizationStatus.NOT_DETERMINED]: 'undetermined',
@@ -87,34 +93,54 @@ const getPermissionStatus = async (): Promise<NotificationPermissionStatus> => {
   };
 };
 
-const parseEntries = (entries: {notification: Notification}[]): NotificationRequest[] =>
-  entries.flatMap(entry => parseNotification(entry.notification) ?? []);
+const listPendingNotifications = async (): Promise<NotificationRequest[]> =>
+  (await notifee.getTriggerNotifications()).flatMap(({notification}) => {
+    const content = parseNotification(notification);
+    return content?.date ? [{...content, date: content.date}] : [];
+  });
+
+const listDisplayedNotifications = async (): Promise<NotificationContent[]> =>
+  (await notifee.getDisplayedNotifications()).flatMap(
+    ({notification}) => parseNotification(notification) ?? [],
+  );
 
 export const createNotifier = (): Notifier => {
   let configuredLabels: NotificationLabels | undefined;
 
+  const buildLabelledNotification = (content: NotificationContent): Notification => {
+    if (!configuredLabels) {
+      throw new Error(`configureLabels must be called before creating notification ${content.id}`);
+    }
+    return buildNotification(content, configuredLabels);
+  };
+
   return {
     ...createNotificationEvents(),
     capacity: Platform.OS === 'ios' ? IOS_CAPACITY : ANDROID_CAPACITY,
+    canIdentifyResponses:
+      Platform.OS === 'ios' || Number(Platform.Version) >= UNIQUE_INTENT_API_LEVEL,
     configureLabels: async labels => {
       await notifee.createChannel(buildAndroidChannel(labels));
       await notifee.setNotificationCategories(buildIosCategories(labels));
       configuredLabels = labels;
     },
     scheduleNotification: async request => {
-      if (!configuredLabels) {
-        throw new Error(`configureLabels must be called before scheduling ${request.id}`);
-      }
-      await notifee.createTriggerNotification(buildNotification(request, configuredLabels), {
+      await notifee.createTriggerNotification(buildLabelledNotification(request), {
         type: TriggerType.TIMESTAMP,
         timestamp: request.date.getTime(),
         alarmManager: Platform.OS === 'android' ? {type: await chooseAlarmType()} : undefined,
       });
     },
+    displayNotification: async (content, {isSilent}) => {
+      const notification = buildLabelledNotification(content);
+      await notifee.displayNotification(
+        isSilent ? silenceNotification(notification) : notification,
+      );
+    },
     cancelNotifications: ids => notifee.cancelAllNotifications(ids),
     dismissNotifications: ids => notifee.cancelDisplayedNotifications(ids),
-    listPendingNotifications: async () => parseEntries(await notifee.getTriggerNotifications()),
-    listDisplayedNotifications: async () => parseEntries(await notifee.getDisplayedNotifications()),
+    listPendingNotifications,
+    listDisplayedNotifications,
     getPermissionStatus,
     requestPermission: async () => {
       await notifee.requestPermission();

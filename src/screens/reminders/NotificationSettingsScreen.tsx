@@ -85,7 +85,7 @@ export const NotificationSettingsScreen = (): ReactElement => {
       <RowGroup>
         <SwitchRow
           title={t('names')}
-          subtitle={t('namesHint')}
+          subtitle={t(notifier.canIdentifyResponses ? 'namesHintWithTaken' : 'namesHint')}
           isOn={showsNames}
           onChange={saveShowsNames}
         />

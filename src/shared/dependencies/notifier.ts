@@ -36,10 +36,17 @@ export type NotificationSettingsPage = 'notifications' | 'exactAlarms' | 'batter
 export type Notifier = {
   /** The number of pending notifications that the system keeps. */
   capacity: number;
-  /** Registers the channel and the action buttons. Call it before `scheduleNotification`. */
+  /** False where a tap or action can be reported with another notification's payload. */
+  canIdentifyResponses: boolean;
+  /** Registers the channel and the action buttons. Call it before scheduling or displaying. */
   configureLabels: (labels: NotificationLabels) => Promise<void>;
   /** Replaces a pending notification with the same id. Rejects a date that is not in the future. */
   scheduleNotification: (request: NotificationRequest) => Promise<void>;
+  /** Shows `content` at once, replacing a displayed notification with its id. Raises no event. */
+  displayNotification: (
+    content: NotificationContent,
+    options: {isSilent: boolean},
+  ) => Promise<void>;
   /** Removes the pending and the displayed notifications with these ids. */
   cancelNotifications: (ids: string[]) => Promise<void>;
   /** Removes the displayed notifications with these ids, and keeps the pending ones. */

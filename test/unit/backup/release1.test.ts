@@ -12,8 +12,8 @@ import {
 import {listAsNeededLogs} from '../../../src/features/medications/intakes/asNeededIntakes';
 import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {readIntakeHistory} from '../../../src/features/medications/intakes/intakeHistory';
+import {listSnoozes} from '../../../src/features/medications/intakes/postponements';
 import {listProfiles} from '../../../src/features/profiles/profileRepository';
-import {listSnoozes} from '../../../src/features/reminders/snoozeRepository';
 import {readVaccinationRecords} from '../../../src/features/vaccinations/vaccinationRepository';
 import RECORDS from '../../fixtures/release1/records.json';
 import {readPhoneState, restoreFile} from '../../support/backupPhones';

@@ -101,7 +101,7 @@ describe.each(['taken', 'snooze'])('a failed write of the %s action', type => {
     expect(device.getState().displayedNotifications).toMatchObject([
       {
         title: 'Your answer was not saved',
-        body: expect.stringContaining('Anna: the dose at 08:00'),
+        body: expect.stringContaining('Anna: medication at 08:00'),
       },
     ]);
   });

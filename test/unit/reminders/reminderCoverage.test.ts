@@ -7,7 +7,7 @@ import {
   resumeMedication,
 } from '../../../src/features/medications/medicationActions';
 import {findMedication} from '../../../src/features/medications/medicationRepository';
-import {getAgeMs, listTargets} from '../../../src/features/reminders/notificationContent';
+import {parsePayload} from '../../../src/features/reminders/notificationPayload';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {addDays} from '../../../src/shared/datetime/localDate';
 import {MIN_WALL_CLOCK_TIME} from '../../../src/shared/datetime/wallClockTime';
@@ -126,7 +126,7 @@ const listUpcomingDoses = async ({clock, database}) => {
     readZonedTime(clock),
   );
   return doses
-    .filter(dose => dose.reminderOn && !dose.log && dose.medication.status === 'active')
+    .filter(dose => dose.reminderOn && !dose.log)
     .map(({id, date, time}) => ({
       id,
       dueAt: parseInstant(`${date}T${time}`, clock.getTimeZone()),
@@ -151,7 +151,7 @@ beforeAll(async () => {
         // A change of zone can leave a late reminder, whose dose is no longer upcoming.
         intakeNotifications: phone
           .listPending('intake')
-          .filter(request => getAgeMs(request, phone.services.clock.getCurrentTime()) < 0),
+          .filter(request => request.data.dueAt === request.date.toISOString()),
         coverageEndCount: phone.listPending('coverageEnd').length,
       });
     }
@@ -164,7 +164,7 @@ it('covers each due dose with exactly one notification at its time, up to the co
       .filter(({dueAt}) => coveredUntil === null || dueAt <= coveredUntil)
       .map(({id, dueAt}) => `${id} ${dueAt.toISOString()}`);
     const notifiedDoses = intakeNotifications.flatMap(notification =>
-      listTargets(notification).map(
+      parsePayload(notification).targets.map(
         ({recordId, date, time}) =>
           `${recordId}/${date}/${time} ${notification.date.toISOString()}`,
       ),
