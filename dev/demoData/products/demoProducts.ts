@@ -3,7 +3,7 @@ import moment from 'moment';
 import type {Client} from 'pg';
 
 import {saveImage} from '../../../server/src/media/mediaRepository';
-import {saveDocument} from '../../../server/src/products/productDocuments';
+import {createDocumentSaver} from '../../../server/src/products/productDocuments';
 import {type ProductRecord, saveProducts} from '../../../server/src/products/productWriter';
 import {replaceShortages} from '../../../server/src/shortages/shortageWriter';
 import {renderPng} from '../renderPng';
@@ -19,6 +19,7 @@ const SHORTAGE_SUBSTANCE = 'Amoxicillin';
 
 const createEverydayRecords = async (client: Client): Promise<ProductRecord[]> => {
   const pzns = generatePzns(9_000_001, 1);
+  const saveDocument = await createDocumentSaver(client);
   const records: ProductRecord[] = [];
   for (const product of loadEverydayProducts()) {
     const barcode = createDemoEan(product.serialNumber);
@@ -32,8 +33,8 @@ const createEverydayRecords = async (client: Client): Promise<ProductRecord[]> =
       active_ingredients: [product.substance],
       barcodes: [barcode],
       barcode_keys: [getBarcodeKey(barcode)],
-      leaflet_hash: await saveDocument(client, createSampleLeaflet(product)),
-      insert_hash: await saveDocument(client, createSampleInsert(product)),
+      leaflet_hash: await saveDocument(createSampleLeaflet(product)),
+      insert_hash: await saveDocument(createSampleInsert(product)),
       intake_advice: `Beispiel: ${product.advice}`,
       photo_urls: [await saveImage(client, renderPng(drawPackPicture(product)))],
       video_urls: product.shape === 'inhaler' ? [SAMPLE_VIDEO_URL] : null,

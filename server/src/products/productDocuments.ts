@@ -4,26 +4,30 @@ import type {Client} from 'pg';
 
 import {sanitiseHtml} from '../html/htmlSanitiser';
 
-/**
- * Stores a sanitised leaflet or insert once and returns its hash, or null when it has no content.
- * The hash is that of `sourceHtml`, so a known document is not sanitised again.
- */
-export const saveDocument = async (client: Client, sourceHtml: string): Promise<string | null> => {
-  const hash = createHash('sha256').update(sourceHtml).digest('hex');
-  const {rowCount} = await client.query({
-    name: 'find-product-document',
-    text: 'SELECT FROM product_documents WHERE content_hash = $1',
-    values: [hash],
-  });
-  if (rowCount) {
+/** Stores a sanitised leaflet or insert once and returns its hash, or null when it has no content. */
+export type DocumentSaver = (sourceHtml: string | Uint8Array) => Promise<string | null>;
+
+export const createDocumentSaver = async (client: Client): Promise<DocumentSaver> => {
+  const {rows} = await client.query<{hash: string}>(
+    'SELECT content_hash AS hash FROM product_documents',
+  );
+  const storedHashes = new Set(rows.map(({hash}) => hash));
+  return async sourceHtml => {
+    // Hashing the source saves sanitising a known document again.
+    const hash = createHash('sha256').update(sourceHtml).digest('hex');
+    if (storedHashes.has(hash)) {
+      return hash;
+    }
+    const html = sanitiseHtml(
+      typeof sourceHtml === 'string' ? sourceHtml : new TextDecoder().decode(sourceHtml),
+    );
+    if (!html) {
+      return null;
+    }
+    await client.query('INSERT INTO product_documents VALUES ($1, $2)', [hash, html]);
+    storedHashes.add(hash);
     return hash;
-  }
-  const html = sanitiseHtml(sourceHtml);
-  if (!html) {
-    return null;
-  }
-  await client.query('INSERT INTO product_documents VALUES ($1, $2)', [hash, html]);
-  return hash;
+  };
 };
 
 export const deleteUnreferencedDocuments = async (client: Client): Promise<void> => {

@@ -64,10 +64,10 @@ const parseBlock = <Column extends string>(
   try {
     // A cell is a slice of `text` and would keep all of it in memory, hence the copy.
     const table = structuredClone(parseCsvTable(text, layout));
-    return {
-      ...table,
-      rows: table.rows.map(row => ({...row, rowNumber: row.rowNumber + rowOffset})),
-    };
+    for (const row of table.rows) {
+      row.rowNumber += rowOffset;
+    }
+    return table;
   } catch (error) {
     if (error instanceof CsvFormatError && typeof error.location === 'number') {
       const rowNumber = error.location + rowOffset;

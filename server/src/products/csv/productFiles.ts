@@ -1,14 +1,14 @@
-import {realpath} from 'node:fs/promises';
+import {isUtf8} from 'node:buffer';
+import {readFileSync, realpathSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 import type {ImportContext} from '../../imports/importer';
-import {readInputFile, readInputText} from '../../imports/inputFile';
 import {memoiseByText} from '../../imports/memoise';
-import {InvalidImageError, MAX_IMAGE_BYTE_COUNT, saveImage} from '../../media/mediaRepository';
-import {saveDocument} from '../productDocuments';
+import {InvalidImageError, saveImage} from '../../media/mediaRepository';
+import {createDocumentSaver, type DocumentSaver} from '../productDocuments';
 import {InvalidCellError} from './productCells';
 
-const MAX_DOCUMENT_BYTE_COUNT = 5_000_000;
+const MAX_FILE_BYTE_COUNT = 5_000_000;
 
 /** Stores the content that a CSV file holds or names. Each named file is read once. */
 export type ProductFileWriter = {
@@ -17,40 +17,37 @@ export type ProductFileWriter = {
   /** These return the document's hash, or null when it is empty. */
   saveLeafletFile: (fileName: string) => Promise<string | null>;
   saveInsertFile: (fileName: string) => Promise<string | null>;
-  saveDocumentText: (html: string) => Promise<string | null>;
+  saveDocumentText: DocumentSaver;
+};
+
+// Synchronous, because the thread pool's latency would dominate with thousands of small files.
+const readNamedFile = (directory: string, column: string, fileName: string): Buffer => {
+  try {
+    const contentPath = realpathSync.native(
+      path.resolve(directory, fileName.replaceAll('\\', '/')),
+    );
+    // A supplier's file must not publish content from elsewhere on the operator's machine.
+    if (path.relative(directory, contentPath).split(path.sep)[0] === '..') {
+      throw new Error("it is outside the CSV file's directory");
+    }
+    if (statSync(contentPath).size > MAX_FILE_BYTE_COUNT) {
+      throw new Error(`it has over ${MAX_FILE_BYTE_COUNT} bytes`);
+    }
+    return readFileSync(contentPath);
+  } catch (error) {
+    throw new InvalidCellError(column, 'readable', `${fileName} (${(error as Error).message})`);
+  }
 };
 
 export const createProductFileWriter = async ({
   client,
   filePath,
 }: ImportContext): Promise<ProductFileWriter> => {
-  const directory = await realpath(path.dirname(filePath));
-
-  const readNamedFile = async <Content>(
-    column: string,
-    fileName: string,
-    readContent: (contentPath: string) => Promise<Content>,
-  ): Promise<Content> => {
-    try {
-      const contentPath = await realpath(path.resolve(directory, fileName.replaceAll('\\', '/')));
-      // A supplier's file must not publish content from elsewhere on the operator's machine.
-      if (path.relative(directory, contentPath).split(path.sep)[0] === '..') {
-        throw new Error('it is outside that directory');
-      }
-      return await readContent(contentPath);
-    } catch (error) {
-      throw new InvalidCellError(
-        column,
-        "readable and inside the CSV file's directory",
-        `${fileName} (${(error as Error).message})`,
-      );
-    }
-  };
+  const directory = realpathSync.native(path.dirname(filePath));
+  const saveDocument = await createDocumentSaver(client);
 
   const savePhotoFile = async (fileName: string): Promise<string> => {
-    const content = await readNamedFile('photoFiles', fileName, contentPath =>
-      readInputFile(contentPath, MAX_IMAGE_BYTE_COUNT),
-    );
+    const content = readNamedFile(directory, 'photoFiles', fileName);
     return saveImage(client, content).catch((error: Error) => {
       throw error instanceof InvalidImageError
         ? new InvalidCellError('photoFiles', 'images', `${fileName} (${error.message})`)
@@ -62,19 +59,17 @@ export const createProductFileWriter = async ({
     if (!/\.x?html?$/i.test(fileName)) {
       throw new InvalidCellError(column, 'an .html file', fileName);
     }
-    const html = await readNamedFile(column, fileName, contentPath =>
-      readInputText(contentPath, MAX_DOCUMENT_BYTE_COUNT),
-    );
-    if (html.includes('\0')) {
-      throw new InvalidCellError(column, 'printable text', `${fileName} with a NUL byte`);
+    const content = readNamedFile(directory, column, fileName);
+    if (!isUtf8(content) || content.includes(0)) {
+      throw new InvalidCellError(column, 'UTF-8 text', fileName);
     }
-    return saveDocument(client, html);
+    return saveDocument(content);
   };
 
   return {
     savePhotoFile: memoiseByText(savePhotoFile),
     saveLeafletFile: memoiseByText(fileName => saveDocumentFile('leafletFile', fileName)),
     saveInsertFile: memoiseByText(fileName => saveDocumentFile('insertFile', fileName)),
-    saveDocumentText: html => saveDocument(client, html),
+    saveDocumentText: saveDocument,
   };
 };
