@@ -31,6 +31,15 @@ const equaliseFieldCost = ({list, cost}: ListMatch): ListMatch => ({
   cost: (list.field === 'group' ? 0 : 1) + (cost < PREFIX_COST ? 0 : PREFIX_COST),
 });
 
+const compareMatches = (first: ListMatch, second: ListMatch): number =>
+  first.cost - second.cost || first.list.rank - second.list.rank;
+
+/** `hydroc` is whole only as an abbreviation inside a name, which is no better than a completion. */
+const convertToCompletions = (matches: ListMatch[]): ListMatch[] =>
+  matches
+    .map(({list}) => ({list, cost: FIELD_COSTS[list.field] + PREFIX_COST}))
+    .sort(compareMatches);
+
 /** Returns each posting list of `entries` once, the most relevant first. */
 const listMatches = (term: string, entries: VocabularyEntry[]): ListMatch[] => {
   const matchesByList = new Map<PostingList, ListMatch>();
@@ -47,9 +56,7 @@ const listMatches = (term: string, entries: VocabularyEntry[]): ListMatch[] => {
       }
     }
   }
-  return [...matchesByList.values()].sort(
-    (first, second) => first.cost - second.cost || first.list.rank - second.list.rank,
-  );
+  return [...matchesByList.values()].sort(compareMatches);
 };
 
 const identifiesMedicine = ({list: {field, tiers}}: ListMatch): boolean =>
@@ -98,7 +105,11 @@ export const selectByWords = (
   if (!lead) {
     return undefined;
   }
-  const selection = selectProducts(index, lead.matches);
+  const isFragment = lead.priority === PRIORITIES.approximate && !lead.word.correction;
+  const selection = selectProducts(
+    index,
+    isFragment ? convertToCompletions(lead.matches) : lead.matches,
+  );
   const hasEveryNumber = [...new Set(numbers)].every(term => narrowByNumber(selection, term));
   if (!hasEveryNumber) {
     return undefined;
