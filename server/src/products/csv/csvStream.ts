@@ -69,9 +69,9 @@ const parseBlock = <Column extends string>(
     }
     return table;
   } catch (error) {
-    if (error instanceof CsvFormatError && typeof error.location === 'number') {
-      const rowNumber = error.location + rowOffset;
-      const message = error.message.replace(`${error.location}`, `${rowNumber}`);
+    if (error instanceof CsvFormatError && error.rowNumber !== undefined) {
+      const rowNumber = error.rowNumber + rowOffset;
+      const message = error.message.replace(`${error.rowNumber}`, `${rowNumber}`);
       throw new CsvFormatError(error.reason, message, rowNumber);
     }
     throw error;
