@@ -79,7 +79,7 @@ export const addSampleDiaries = async (
   await saveDiaryTarget(
     transaction,
     {profileId: parentId, type: 'bloodPressure'},
-    {systolic: {min: 110, max: 135}, diastolic: {min: 70, max: 85}},
+    {systolic: {min: 110, max: 130}, diastolic: {min: 70, max: 85}},
   );
   for (const [index, temperatureCelsius] of FEVER_TEMPERATURES.entries()) {
     const recordedAt = addMinutes(`${addDays(today, -2)}T18:00`, index * FEVER_INTERVAL_MINUTES);

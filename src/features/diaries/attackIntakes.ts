@@ -23,8 +23,8 @@ import type {DiaryEntry} from './diaryEntry';
 import {findDiaryEntry, listEntriesInPeriod} from './diaryRepository';
 import {MAX_ATTACK_DAYS} from './migraineAttacks';
 
-/** Around the start of an attack, which is often entered some hours after the dose. */
-const ATTACK_WINDOW_MINUTES = {before: 6 * 60, after: 12 * 60};
+/** Around the start of an attack, which is often entered only after the dose. */
+const ATTACK_WINDOW_MINUTES = {before: 2 * 60, after: 12 * 60};
 /** Around a time of intake that the user chose. */
 const INTAKE_WINDOW_MINUTES = {before: 30, after: 30};
 

@@ -41,5 +41,7 @@ export const listDiaryDoses = async (
     .filter(({takenAt}) => takenAt >= startTime && takenAt <= endTime);
 };
 
-export const formatDiaryDose = (dose: Dose & {name: string}, translator: i18n): string =>
-  `${dose.name}, ${formatDose(dose, translator.getFixedT(null, 'medications'))}`;
+export const formatDiaryDose = (dose: Dose & {name: string}, translator: i18n): string => {
+  const doseText = formatDose(dose, translator.getFixedT(null, 'medications'));
+  return `${dose.name}, ${doseText.replace(' ', '\u00A0')}`;
+};

@@ -70,6 +70,9 @@ export const DiaryContent = ({
   const header = (
     <View style={styles.header}>
       {banners}
+      {kind === 'symptom' && !isEmpty && (
+        <SymptomCalendar diary={diary} onOpenEntry={onOpenEntry} />
+      )}
       {isEmpty ? (
         <EmptyState
           icon={DIARY_AVATARS[type].icon}
@@ -84,9 +87,6 @@ export const DiaryContent = ({
           range={range}
           onChangeRange={setRange}
         />
-      )}
-      {kind === 'symptom' && !isEmpty && (
-        <SymptomCalendar diary={diary} onOpenEntry={onOpenEntry} />
       )}
       {actions}
       <DiarySettings

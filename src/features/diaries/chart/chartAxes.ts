@@ -1,10 +1,10 @@
 import {getMonthStart} from '../../../shared/datetime/calendarMonth';
 import {formatDate} from '../../../shared/datetime/dateFormat';
-import {DAY_MS, listDates, MINUTE_MS} from '../../../shared/datetime/localDate';
+import {addDays, DAY_MS, listDates, MINUTE_MS} from '../../../shared/datetime/localDate';
 import {toWallClockTime, toWallTimestamp} from '../../../shared/datetime/wallClockTime';
 import {formatFixedDecimal} from '../../../shared/numbers/decimalFormat';
 import {summariseValues} from '../aggregation';
-import {type DiaryPeriod, getPeriodLimits} from '../diaryPeriod';
+import {countPeriodDays, type DiaryPeriod, getPeriodLimits} from '../diaryPeriod';
 
 export type ChartAxis = {min: number; max: number; ticks: {value: number; label: string}[]};
 
@@ -45,31 +45,33 @@ const sampleItems = <Item>(items: Item[], maxCount: number): Item[] => {
 };
 
 const listTimeTicks = (period: DiaryPeriod, language: string): ChartAxis['ticks'] => {
-  const dates = listDates(period);
+  const dayCount = countPeriodDays(period);
   if (period.startTime !== undefined) {
-    return dates.flatMap(date =>
+    return listDates(period).flatMap(date =>
       HOURLY_TICK_TIMES.map(time => ({
         value: toWallTimestamp(toWallClockTime({date, time})),
         label: time === '00:00' ? formatDate(date, 'shortWeekday', language) : time,
       })),
     );
   }
-  if (dates.length > MAX_DAYS_WITH_MONTH_TICKS) {
-    const yearStarts = dates.filter(date => date.endsWith('-01-01'));
+  if (dayCount > MAX_DAYS_WITH_MONTH_TICKS) {
+    const yearStarts = listDates(period).filter(date => date.endsWith('-01-01'));
     return sampleItems(yearStarts, 6).map(date => ({
       value: Date.parse(date),
       label: date.slice(0, 4),
     }));
   }
-  if (dates.length > MAX_DAYS_WITH_DATE_TICKS) {
-    const monthStarts = dates.filter(date => date === getMonthStart(date));
+  if (dayCount > MAX_DAYS_WITH_DATE_TICKS) {
+    const monthStarts = listDates(period).filter(date => date === getMonthStart(date));
     return sampleItems(monthStarts, 6).map(date => ({
       value: Date.parse(date),
       label: formatDate(date, 'shortMonth', language),
     }));
   }
-  const isWeek = dates.length <= MAX_DAYS_WITH_WEEKDAY_TICKS;
-  return (isWeek ? dates : sampleItems(dates, 4)).map(date => ({
+  const isWeek = dayCount <= MAX_DAYS_WITH_WEEKDAY_TICKS;
+  const dayOffsets = sampleItems([...Array(dayCount).keys()], isWeek ? dayCount : 4);
+  const dates = dayOffsets.map(offset => addDays(period.startDate, offset));
+  return dates.map(date => ({
     value: Date.parse(date) + DAY_MS / 2,
     label: formatDate(date, isWeek ? 'shortWeekday' : 'dayAndMonth', language),
   }));
