@@ -37,6 +37,18 @@ it.each(['Europe/Berlin', 'America/New_York'])(
   },
 );
 
+it('recognises the large export in another time zone as release 1.0.0 stored it', async () => {
+  await saveImport(phone.services, await previewFile('v1.5.8.csv'));
+  await phone.services.database.runTransaction(transaction =>
+    transaction.executeStatement(
+      'UPDATE diary_entries SET unix_minute = NULL, has_unknown_origin = 1',
+    ),
+  );
+  phone.device.updateState({timeZone: 'America/New_York'});
+
+  expect((await previewFile('v1.5.8.csv')).duplicate).toHaveLength(9478);
+});
+
 it('refuses only the impossible reading of an export with padded cells', async () => {
   expect(await previewFile('v1.0.csv')).toMatchObject({
     accepted: [

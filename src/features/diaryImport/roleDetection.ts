@@ -41,12 +41,16 @@ export const detectRoles = (
     return roles;
   }
   const hasReadingColumn = roles.some(role => isValueRole(role) && role !== 'pulse');
+  const hasPressureColumn = roles.includes('pressure') || roles.includes('systolic');
   return roles.map((role, index) => {
     if (role === 'value') {
       return hasReadingColumn ? null : resolveValueColumn(title, defaultType);
     }
     const isUnused =
-      role === 'measurementName' || role === 'status' || isConvertedCopy(roles, headers, index);
+      role === 'measurementName' ||
+      role === 'status' ||
+      (role === 'pulse' && hasReadingColumn && !hasPressureColumn) ||
+      isConvertedCopy(roles, headers, index);
     return isUnused ? null : role;
   });
 };

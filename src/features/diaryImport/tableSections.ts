@@ -2,7 +2,8 @@ import {assertLastRowComplete} from '@apobell/contract/csv/csvTable';
 
 import {hasDateColumn, parseLabel} from './columnRoles';
 
-const NUMERIC_DATE_START = /^(\d+[./-] ?\d+[./-] ?\d|\d{10})/;
+const DATE_START =
+  /^(\d+[./-] ?\d+[./-] ?\d|\d{10}|[a-z]+\.? \d\d?, \d{4}|\d\d?\.? [a-zä]+\.? \d{4})/i;
 /** A cell of a row that gives the units below a header. */
 const UNIT_ONLY = /^[[( –-]*(mmHg|bpm|1?\/min|kg|lbs?|mg\/dl|mmol\/l|°C|%)?[\]) ]*$/i;
 
@@ -13,7 +14,7 @@ export type TableRow = {rowNumber: number; cells: string[]};
 export type TableSection = {title: string; headers: string[]; rows: TableRow[]};
 
 const classifyRow = (texts: string[]): 'ignored' | 'title' | 'header' | 'data' => {
-  if (texts.some(text => NUMERIC_DATE_START.test(text))) {
+  if (texts.some(text => DATE_START.test(text))) {
     return 'data';
   }
   if (texts.every(text => UNIT_ONLY.test(text))) {
