@@ -113,6 +113,10 @@ describe('a word that prevents all results', () => {
   });
 });
 
+it('does not match every product with the non-Latin part of a compound', async () => {
+  expect(await searchNames('яяяspülung')).toEqual([]);
+});
+
 it('does not search for a word that the user excludes', async () => {
   expect((await api.searchProducts('Nasenspray ohne Kortison'))[0]).toMatchObject({
     name: 'Rhinofrei',

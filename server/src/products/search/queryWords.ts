@@ -56,6 +56,10 @@ const createWordResolver = (vocabulary: Vocabulary): ((word: SearchWord) => Word
   let correctionCount = 0;
 
   const resolveWord = (word: SearchWord): WordPart[] => {
+    // A part in another script has an empty term, which would be a prefix of every word.
+    if (word.term === '') {
+      return [];
+    }
     const parts = splitFormCompound(word);
     if (
       parts.length > 0 &&
@@ -73,7 +77,7 @@ const createWordResolver = (vocabulary: Vocabulary): ((word: SearchWord) => Word
     ) {
       return [{entries, ...word}];
     }
-    // Two everyday words are a likelier reading than a misspelling: `darmschmerzen` is no `zahnschmerzen`.
+    // Two everyday words are likelier than a misspelling: `darmschmerzen` is no `zahnschmerzen`.
     const otherParts = parts.length > 0 ? parts : splitAtEverydayWord(vocabulary, word);
     if (otherParts.length > 0 && otherParts.every(({term}) => isEverydayTerm(vocabulary, term))) {
       return otherParts.flatMap(resolveWord);
