@@ -1,10 +1,23 @@
 import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
-import {addMinutes, splitWallClockTime} from '../../shared/datetime/wallClockTime';
+import {
+  addMinutes,
+  MAX_WALL_CLOCK_TIME,
+  splitWallClockTime,
+  type WallClockTime,
+} from '../../shared/datetime/wallClockTime';
 import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Medication, MedicationDetails, MedicationInput, MedicationState} from './medication';
 import type {Phase} from './regimen/phase';
 import {findPhaseSpan, hasEndedBefore, listRegimenTimes, type Regimen} from './regimen/regimen';
-import {containsTime, getTimelineTime, getVersionAt, type Timeline} from './timeline/timeline';
+import {
+  containsTime,
+  getScheduledAt,
+  getTimelineTime,
+  getVersionAt,
+  type Pause,
+  type Timeline,
+} from './timeline/timeline';
+import {listTimelineDoses} from './timeline/timelineDoses';
 
 type Regimens = Pick<MedicationState, 'currentRegimen' | 'plannedChanges'>;
 
@@ -21,6 +34,17 @@ export const getLatestRegimen = ({currentRegimen, plannedChanges}: Regimens): Re
 export const isCourseOver = (regimens: Regimens, date: LocalDate): boolean =>
   listRegimens(regimens).every(regimen => hasEndedBefore(regimen, date));
 
+/** After travel or a clock change, a closed pause can end in the future. It counts while it hides doses. */
+const findPauseInForce = (timeline: Timeline, time: WallClockTime): Pause | undefined => {
+  const pause = timeline.pauses.find(interval => containsTime(interval, time));
+  if (!pause || pause.endsAt === MAX_WALL_CLOCK_TIME) {
+    return pause;
+  }
+  const [startDate, endDate] = [time, pause.endsAt].map(bound => splitWallClockTime(bound).date);
+  const doses = listTimelineDoses(timeline, {startDate, endDate});
+  return doses.some(dose => dose.hiddenBy && getScheduledAt(dose) >= time) ? pause : undefined;
+};
+
 export const getMedicationState = (timeline: Timeline, now: ZonedTime): MedicationState => {
   const timelineTime = getTimelineTime(timeline, now);
   const regimens = {
@@ -28,7 +52,7 @@ export const getMedicationState = (timeline: Timeline, now: ZonedTime): Medicati
     plannedChanges: timeline.versions.filter(({startsAt}) => startsAt > timelineTime),
   };
   const today = splitWallClockTime(addMinutes(timelineTime, -1)).date;
-  const pause = timeline.pauses.find(interval => containsTime(interval, timelineTime));
+  const pause = findPauseInForce(timeline, timelineTime);
   const status = isCourseOver(regimens, today) ? 'ended' : (pause?.kind ?? 'active');
   return {...regimens, status, timelineTime, timeline};
 };

@@ -103,3 +103,13 @@ it('shows an edit that was made with the clock a year ahead as a planned change'
 
   expect(medication.plannedChanges).toMatchObject([{startsAt: '2028-01-11T00:00'}]);
 });
+
+it('adds no dose to a course that was resumed on its last day, after its last dose', async () => {
+  const {doses, medication} = await migrateMedication({
+    medication: {end_date: '2027-01-11'},
+    schedules: [{last_date: '2027-01-05'}],
+  });
+
+  expect(doses).toEqual([]);
+  expect(medication.status).toBe('active');
+});

@@ -172,6 +172,10 @@ const convertMedication = (
     const firstDoseAt = getDayStart(getMinText(medication.startDate, createdAt.slice(0, 10)));
     const pausedAt = getMaxText(startsAt, isRecurring ? firstDoseAt : lastUsedAt);
     pauses.push({starts_at: pausedAt, ends_at: MAX_WALL_CLOCK_TIME, kind: status});
+  } else if (isRecurring && endDate !== null && (lastSegment?.endDate ?? '') < endDate) {
+    // The definition was saved or resumed after its last dose, so its remaining days have no rows.
+    const pausedAt = getMaxText(startsAt, getDayStart(medication.startDate));
+    pauses.push({starts_at: pausedAt, ends_at: getDayStart(addDays(endDate, 1)), kind: 'paused'});
   }
   return {versions, pauses};
 };
