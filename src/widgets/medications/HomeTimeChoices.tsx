@@ -4,17 +4,20 @@ import {View} from 'react-native';
 
 import type {Medication} from '../../features/medications/medication';
 import {getLatestRegimen} from '../../features/medications/medicationState';
-import {useTimedMedications} from '../../features/medications/timeline/timelineHooks';
+import {
+  type SetRegimenTimeZone,
+  useTimedMedications,
+} from '../../features/medications/timeline/timelineHooks';
 import {useProfiles} from '../../features/profiles/useProfiles';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {AppText} from '../../shared/ui/AppText';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {HomeTimeRow} from './HomeTimeRow';
 
-type HomeTimeChoicesProps = {formerZone: string};
+type HomeTimeChoicesProps = {formerZone: string; onChange: SetRegimenTimeZone};
 
 /** The content of a sheet in which each medication can keep the time of `formerZone`. */
-export const HomeTimeChoices = ({formerZone}: HomeTimeChoicesProps): ReactElement => {
+export const HomeTimeChoices = ({formerZone, onChange}: HomeTimeChoicesProps): ReactElement => {
   const {t} = useTranslation('medications', {keyPrefix: 'homeTime'});
   const profiles = useProfiles();
   const query = useTimedMedications();
@@ -36,6 +39,7 @@ export const HomeTimeChoices = ({formerZone}: HomeTimeChoicesProps): ReactElemen
               medication={medication}
               title={getTitle(medication)}
               homeZone={getLatestRegimen(medication).timeZone ?? formerZone}
+              onChange={onChange}
             />
           ))}
         </View>

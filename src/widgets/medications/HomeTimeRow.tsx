@@ -6,18 +6,27 @@ import {getLatestRegimen} from '../../features/medications/medicationState';
 import {formatList} from '../../features/medications/regimen/intakeTimes';
 import {listRegimenTimes} from '../../features/medications/regimen/regimen';
 import {getZoneCity} from '../../features/medications/timeline/timeFormat';
-import {useSetRegimenTimeZone} from '../../features/medications/timeline/timelineHooks';
+import {type SetRegimenTimeZone} from '../../features/medications/timeline/timelineHooks';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {toInstant, toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 
-type HomeTimeRowProps = {medication: Medication; title: string; homeZone: string};
+type HomeTimeRowProps = {
+  medication: Medication;
+  title: string;
+  homeZone: string;
+  onChange: SetRegimenTimeZone;
+};
 
 /** Switches between `homeZone` and the phone's zone, and states the resulting times here. */
-export const HomeTimeRow = ({medication, title, homeZone}: HomeTimeRowProps): ReactElement => {
+export const HomeTimeRow = ({
+  medication,
+  title,
+  homeZone,
+  onChange,
+}: HomeTimeRowProps): ReactElement => {
   const {t} = useTranslation('medications');
   const {today, timeZone} = useCurrentTime();
-  const setTimeZone = useSetRegimenTimeZone();
   const regimen = getLatestRegimen(medication);
   const keepsHomeTime = regimen.timeZone !== null;
   const times = [...new Set(listRegimenTimes(regimen).map(({time}) => time))];
@@ -33,7 +42,7 @@ export const HomeTimeRow = ({medication, title, homeZone}: HomeTimeRowProps): Re
         localTimes: formatList(localTimes, t),
       })}
       isOn={keepsHomeTime}
-      onChange={isOn => setTimeZone(medication, isOn ? homeZone : null)}
+      onChange={isOn => onChange(medication, isOn ? homeZone : null)}
     />
   );
 };

@@ -12,6 +12,7 @@ import {
   formatPhaseAt,
 } from '../../features/medications/regimen/regimenFormat';
 import {formatEffectiveTime} from '../../features/medications/timeline/timeFormat';
+import {useSetRegimenTimeZone} from '../../features/medications/timeline/timelineHooks';
 import {listUpcomingSteps} from '../../features/medications/timeline/upcomingSteps';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
@@ -30,6 +31,7 @@ export const MedicationFacts = ({
   const {t} = useTranslation('medications');
   const {fileStorage} = useDependencies();
   const {currentRegimen, substances, reason, intakeAdvice, notes, photoUri, productId} = medication;
+  const setTimeZone = useSetRegimenTimeZone();
   const span = findPhaseSpan(currentRegimen, medication.timelineTime);
   const text = span && describePhaseSpan(span, currentRegimen, t);
   const steps = medication.status === 'ended' ? [] : listUpcomingSteps(medication);
@@ -54,6 +56,7 @@ export const MedicationFacts = ({
           medication={medication}
           title={t('homeTime.title')}
           homeZone={currentRegimen.timeZone}
+          onChange={setTimeZone}
         />
       )}
       {substances.length > 0 && (

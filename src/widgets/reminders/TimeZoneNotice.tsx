@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useSaveSetting, useSetting} from '../../features/core/settings/useSetting';
 import {getZoneCity} from '../../features/medications/timeline/timeFormat';
+import {useSetRegimenTimeZone} from '../../features/medications/timeline/timelineHooks';
 import {KNOWN_TIME_ZONE_SETTING} from '../../features/reminderSetup/reminderSettings';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
@@ -21,6 +22,7 @@ export const TimeZoneNotice = (): ReactElement | null => {
   const {currentTime, timeZone} = useCurrentTime();
   const knownTimeZone = useSetting(KNOWN_TIME_ZONE_SETTING) ?? timeZone;
   const saveKnownTimeZone = useSaveSetting(KNOWN_TIME_ZONE_SETTING);
+  const setRegimenTimeZone = useSetRegimenTimeZone();
   if (
     toLocalDateTime(currentTime, knownTimeZone).time === toLocalDateTime(currentTime, timeZone).time
   ) {
@@ -43,7 +45,7 @@ export const TimeZoneNotice = (): ReactElement | null => {
         title={tMedication('homeTime.title')}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}>
-        <HomeTimeChoices formerZone={knownTimeZone} />
+        <HomeTimeChoices formerZone={knownTimeZone} onChange={setRegimenTimeZone} />
         <Button title={tMedication('common:done')} onPress={() => setIsSheetOpen(false)} />
       </Sheet>
     </Gutter>

@@ -37,10 +37,9 @@ export const useTimedMedications = (): UseQueryResult<Medication[]> => {
   );
 };
 
-export const useSetRegimenTimeZone = (): ((
-  medication: Medication,
-  timeZone: string | null,
-) => Promise<void>) => {
+export type SetRegimenTimeZone = (medication: Medication, timeZone: string | null) => Promise<void>;
+
+export const useSetRegimenTimeZone = (): SetRegimenTimeZone => {
   const checkClock = useClockCheck();
   const {mutate} = usePersonalMutation(
     ({clock, database}, {id, timeZone}: {id: string; timeZone: string | null}) =>
