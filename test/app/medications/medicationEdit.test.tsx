@@ -89,7 +89,7 @@ it('counts a taper of a running medication from today, and asks for a count in t
   const app = await openStoredForm({times: ['20:00'], stockCount: 7});
   await openRegimenScreen();
   await pressButton(/^Unit, /);
-  fireEvent((await screen.findAllByLabelText('Unit'))[0], 'valueChange', 'mg');
+  fireEvent((await screen.findAllByLabelText('Unit')).at(-1), 'valueChange', 'mg');
   await pressButton('Done');
   await typeText('Dose 1', '20');
   await pressControl('radio', '3 days');

@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {formatCycle} from '../../../features/medications/regimen/kinds/cycle';
+import {hasSchedule} from '../../../features/medications/regimen/regimen';
 import {
   applyCycle,
   applyHourInterval,
@@ -29,6 +30,8 @@ export const PresetCard = ({draft: {regimen, setRegimen}}: PresetCardProps): Rea
   const {currentTime, timeZone} = useCurrentTime();
   const currentHour = `${toLocalDateTime(currentTime, timeZone).time.slice(0, 2)}:00`;
   const hasFirstDoseTime = regimen.startTime !== '00:00' || findHourInterval(regimen) !== undefined;
+  // An existing schedule is usually opened to change a dose, which should then be in view.
+  const [isExpanded, setIsExpanded] = useState(!hasSchedule(regimen) || hasFirstDoseTime);
   const notationPresets = useNotationPresets(regimen);
   const hourPresets = HOUR_INTERVALS.map(hours => ({
     title: t('regimen.everyHours', {hours}),
@@ -41,6 +44,14 @@ export const PresetCard = ({draft: {regimen, setRegimen}}: PresetCardProps): Rea
     regimen: applyCycle(regimen, cycle),
   }));
 
+  if (!isExpanded) {
+    const action = {
+      title: t('regimen.show'),
+      label: t('regimen.showPresets'),
+      onPress: () => setIsExpanded(true),
+    };
+    return <SectionHeading title={t('regimen.presets')} action={action} />;
+  }
   return (
     <>
       <SectionHeading title={t('regimen.presets')} />
