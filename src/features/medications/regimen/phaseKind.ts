@@ -6,7 +6,7 @@ import type {DoseUnit} from '../medication';
 import type {DosageText, IntakeTime} from './intakeTimes';
 
 /** The longest phase, interval or part of a cycle. */
-export const MAX_DAY_COUNT = 365;
+const MAX_DAY_COUNT = 365;
 
 /** No kind leaves more days between two intake days: twelve months with a leap day. */
 export const MAX_GAP_DAYS = 366;
@@ -18,7 +18,7 @@ export const phaseBaseSchema = z.object({dayCount: dayCountSchema.nullable()});
 
 export type PhaseText = DosageText & {frequency: string};
 
-export type PhaseTextContext = {unit: DoseUnit; firstDate: LocalDate; t: TFunction<'medications'>};
+type PhaseTextContext = {unit: DoseUnit; firstDate: LocalDate; t: TFunction<'medications'>};
 
 /** The rules of one kind of phase. `firstDate` is the first day of the phase. */
 export type PhaseKind<KindPhase> = {
