@@ -1,12 +1,13 @@
 import {readdirSync, readFileSync} from 'node:fs';
 
+import {loadProductSummaries} from '../../benchmarks/server/products/searchQueries';
 import {bfarmImporter} from '../../server/src/products/bfarm/bfarmImporter';
+import {productCsvImporter} from '../../server/src/products/csv/productCsvImporter';
 import {parseMedicationPlan} from '../../src/features/medicationPlans/medicationPlanParser';
 import {assemblePlan} from '../../src/features/medicationPlans/planPages';
-import {reviewPlan} from '../../src/features/medicationPlans/planReview';
 import {saveMedicationPlan} from '../../src/features/medicationPlans/planSaving';
 import {listStoredMedications} from '../support/medicationBuilders';
-import {buildPlanImport} from '../support/planBuilders';
+import {answerQuestions, buildPlanImport, readPlanReview} from '../support/planBuilders';
 import {getRealDataPath} from '../support/realData';
 import {startTestApi} from '../support/testApi';
 import {startTestBrowser} from '../support/testBrowser';
@@ -21,6 +22,21 @@ const SAMPLES = listFiles('medication-plans', '.xml').map(({name, path}) => {
   const bytes = readFileSync(path);
   return {name, text: bytes.toString(bytes.includes('ISO-8859-1') ? 'latin1' : 'utf8')};
 });
+
+let api;
+let products;
+
+beforeAll(async () => {
+  api = await startTestApi();
+  await api.importFile(productCsvImporter, getRealDataPath('products/trade-names.csv'));
+  await api.importFile(bfarmImporter, listFiles('products', '.zip')[0].path);
+  const pzns = SAMPLES.flatMap(({text}) =>
+    parseMedicationPlan(text).medications.map(({pzn}) => pzn),
+  );
+  products = (await loadProductSummaries(api.databaseUrl)).filter(({id}) => pzns.includes(id));
+});
+
+afterAll(() => api?.stopApi());
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
@@ -39,7 +55,7 @@ describe.each(SAMPLES)('$name', ({text}) => {
     const plan = assemblePlan(
       page.pageCount === 1 ? [page] : pages.filter(({planId}) => planId === page.planId),
     );
-    const planImport = buildPlanImport(plan);
+    const planImport = buildPlanImport(plan, {products});
 
     await saveMedicationPlan(services, planImport);
     await saveMedicationPlan(services, planImport);
@@ -52,38 +68,65 @@ describe.each(SAMPLES)('$name', ({text}) => {
   });
 });
 
-// Model-labelled from each plan's text: the 1-based rows that are taken every day without a condition.
-it.each([
-  ['0002', [1, 2]],
-  ['0003', [1, 3, 4, 5, 7]],
-  ['0004', [1, 2, 3]],
-  ['0005b', []],
-  ['0010', [1, 2, 3, 4, 5, 6]],
-  ['v2.8', [1, 2, 3]],
-])('gives sample %s a daily schedule in rows %j only', (sampleId, expectedRowNumbers) => {
-  const plan = parseMedicationPlan(SAMPLES.find(({name}) => name.includes(sampleId)).text);
-
-  const {rows} = reviewPlan(
-    buildPlanImport(plan),
-    {medications: [], savedPlan: null},
-    '2027-01-11',
+const readPlan = sampleId =>
+  assemblePlan(
+    SAMPLES.filter(({name}) => name.includes(sampleId)).map(({text}) => parseMedicationPlan(text)),
   );
 
-  expect(
-    rows
-      .filter(row => row.medication.regimen.phases[0]?.kind === 'daily')
-      .map(row => row.rowIndex + 1),
-  ).toEqual(expectedRowNumbers);
+const scanPlan = async (services, sampleId) => {
+  const plan = readPlan(sampleId);
+  return answerQuestions(services, buildPlanImport(plan, {products}));
+};
+
+// Model-labelled from each plan's text: the 1-based rows that are taken every day without a condition.
+describe.each([
+  ['0001', [1, 2, 3, 4, 6], 0],
+  ['0002', [1, 2], 1],
+  ['0003', [1, 3, 4, 5, 7], 3],
+  ['0004', [1, 2, 3], 2],
+  ['0005', [1, 2, 3, 4, 5, 6, 7, 8], 6],
+  ['0006', [1, 2, 3, 5, 7], 3],
+  ['0007', [1, 2, 3, 4, 5], 2],
+  ['0008', [1, 2, 3, 4], 1],
+  ['0009', [1, 6], 5],
+  ['0010', [1, 2, 3, 4, 5, 6], 1],
+  ['0011', [], 0],
+  ['0012', [], 0],
+  ['hl7', [1, 2, 3, 4, 6], 0],
+  ['v2.6', [1, 2, 3, 4, 5], 2],
+  ['v2.7', [1, 2, 3, 4, 5], 3],
+  ['v2.8', [1, 2, 3], 1],
+])('sample %s with the catalogue', (sampleId, dailyRowNumbers, expectedQuestionCount) => {
+  it('makes no other row daily without a question', async () => {
+    const {services} = await createTestServices();
+
+    const {rows} = await readPlanReview(services, buildPlanImport(readPlan(sampleId), {products}));
+
+    const dailyRows = rows.filter(row => row.medication.regimen.phases[0]?.kind === 'daily');
+    expect(dailyRowNumbers).toEqual(expect.arrayContaining(dailyRows.map(row => row.rowIndex + 1)));
+  });
+
+  it(`asks ${expectedQuestionCount} questions`, async () => {
+    const {services} = await createTestServices();
+
+    const {answers} = await scanPlan(services, sampleId);
+
+    expect(Object.keys(answers)).toHaveLength(expectedQuestionCount);
+  });
+
+  it('asks none when it is scanned again', async () => {
+    const {services} = await createTestServices();
+    await saveMedicationPlan(services, await scanPlan(services, sampleId));
+
+    expect((await scanPlan(services, sampleId)).answers).toEqual({});
+  });
 });
 
 describe('in the browser', () => {
-  let api;
   let browser;
   let preview;
 
   beforeAll(async () => {
-    api = await startTestApi();
-    await api.importFile(bfarmImporter, listFiles('products', '.zip')[0].path);
     browser = await startTestBrowser(api.url);
   });
 
@@ -95,7 +138,6 @@ describe('in the browser', () => {
 
   afterAll(async () => {
     await browser?.stopBrowser();
-    await api?.stopApi();
   });
 
   it('turns the picture of a plan into doses in Today, sending only PZN prefixes', async () => {

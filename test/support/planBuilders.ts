@@ -1,4 +1,10 @@
 import {PERIOD_TIMES_SETTING} from '../../src/features/medicationPlans/periodTimes';
+import {
+  listOpenQuestions,
+  readProfileRecords,
+  reviewPlan,
+} from '../../src/features/medicationPlans/planReview';
+import {readZonedTime} from '../../src/shared/datetime/zonedTime';
 import {buildProduct} from './productBuilders';
 import {ANNA} from './profileBuilders';
 
@@ -7,17 +13,51 @@ export const RAMIPRIL = buildProduct({
   name: 'Ramipril',
   strength: '5 mg',
   activeIngredients: ['Ramipril'],
+  compositionKey: 'ramipril-5',
 });
 export const METHOTREXATE = buildProduct({
   id: '17000027',
   name: 'Rheumarex',
   strength: '10 mg',
   activeIngredients: ['Methotrexat'],
+  compositionKey: 'methotrexate-10',
 });
+export const OTHER_RAMIPRIL = {...RAMIPRIL, id: '01700002', name: 'Tensorel'};
+export const STRONGER_RAMIPRIL = {
+  ...RAMIPRIL,
+  id: '01700003',
+  strength: '10 mg',
+  compositionKey: 'ramipril-10',
+};
+export const RAMIPRIL_COMBINATION = buildProduct({
+  id: '01700004',
+  name: 'Duotens',
+  strength: '5 mg + 25 mg',
+  activeIngredients: ['Ramipril', 'Hydrochlorothiazid'],
+});
+export const BISOPROLOL = buildProduct({
+  id: '01700005',
+  name: 'Bisoprolol',
+  strength: '5 mg',
+  activeIngredients: ['Bisoprololfumarat'],
+});
+export const OTHER_METHOTREXATE = {...METHOTREXATE, id: '01700006', name: 'Arthrexal'};
+export const IBUPROFEN = buildProduct();
+
+export const PLAN_PRODUCTS = [
+  RAMIPRIL,
+  OTHER_RAMIPRIL,
+  STRONGER_RAMIPRIL,
+  RAMIPRIL_COMBINATION,
+  BISOPROLOL,
+  METHOTREXATE,
+  OTHER_METHOTREXATE,
+  IBUPROFEN,
+];
 
 export const PLAN_ROUTES = {
-  '/products/by-pzn-prefix/017': [RAMIPRIL],
-  '/products/by-pzn-prefix/170': [buildProduct(), METHOTREXATE],
+  '/products/by-pzn-prefix/017': PLAN_PRODUCTS.filter(({id}) => id.startsWith('017')),
+  '/products/by-pzn-prefix/170': [IBUPROFEN, METHOTREXATE],
 };
 
 const buildElement = (name, attributes, content = '') => {
@@ -52,10 +92,31 @@ export const buildPlanXml = ({
 
 export const buildPlanImport = (plan, overrides = {}) => ({
   plan,
-  products: [RAMIPRIL],
+  products: PLAN_PRODUCTS,
   profile: ANNA,
   times: PERIOD_TIMES_SETTING.defaultValue,
   edits: {},
+  answers: {},
+  confirmedStarts: {},
   continuations: {},
   ...overrides,
 });
+
+export const readPlanReview = async ({database, clock}, planImport) => {
+  const now = readZonedTime(clock);
+  return reviewPlan(
+    planImport,
+    await readProfileRecords(database, planImport.profile.id, now),
+    now,
+  );
+};
+
+/** Returns `planImport` with every question answered, in turn, by `getAnswer(question)`. */
+export const answerQuestions = async (services, planImport, getAnswer = () => true) => {
+  const [question] = listOpenQuestions(await readPlanReview(services, planImport));
+  if (!question) {
+    return planImport;
+  }
+  const answers = {...planImport.answers, [question.id]: getAnswer(question)};
+  return answerQuestions(services, {...planImport, answers}, getAnswer);
+};

@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
 
 import {useTheme} from '../../shared/theme/ThemeContext';
+import {LookupFindingSheet} from '../../widgets/medicationPlans/LookupFindingSheet';
 import {ReminderEffects} from '../ReminderEffects';
 import {RootStack} from './RootStack';
 
@@ -21,6 +22,7 @@ export const AppNavigation = (): ReactElement => {
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <RootStack />
       {isReady && <ReminderEffects />}
+      {isReady && <LookupFindingSheet />}
     </NavigationContainer>
   );
 };

@@ -10,6 +10,10 @@ import type {PeriodDose} from './planDosing';
 export type PeriodTimes = Record<DayPeriod, LocalTime>;
 
 const MINUTES_PER_DAY = 24 * 60;
+/** A dose before this time is the previous evening's last. */
+const NIGHT_END_TIME = '04:00';
+/** A stored time that is nearer than this to a period's time can stand for that period. */
+const PERIOD_RADIUS_MINUTES = 4 * 60;
 
 export const PERIOD_TIMES_SETTING: Setting<PeriodTimes> = {
   name: 'medicationPlanTimes',
@@ -23,25 +27,57 @@ export const listDuplicatePeriods = (times: PeriodTimes): DayPeriod[] =>
     DAY_PERIODS.slice(0, index).some(other => times[other] === times[period]),
   );
 
+const getDistanceMinutes = (first: LocalTime, second: LocalTime): number => {
+  const minuteCount = Math.abs(getMinuteOfDay(first) - getMinuteOfDay(second));
+  return Math.min(minuteCount, MINUTES_PER_DAY - minuteCount);
+};
+
 const findNearestPeriod = (time: LocalTime, times: PeriodTimes): DayPeriod => {
-  const distances = DAY_PERIODS.map(period => {
-    const minuteCount = Math.abs(getMinuteOfDay(times[period]) - getMinuteOfDay(time));
-    return Math.min(minuteCount, MINUTES_PER_DAY - minuteCount);
-  });
+  const distances = DAY_PERIODS.map(period => getDistanceMinutes(times[period], time));
   return DAY_PERIODS[distances.indexOf(Math.min(...distances))];
 };
 
-/** A stored intake time in the same period of the day keeps its clock time. */
+const sortFromMorning = (intakeTimes: IntakeTime[]): LocalTime[] => {
+  const clockTimes = [...new Set(intakeTimes.map(({time}) => time))].sort();
+  return [
+    ...clockTimes.filter(time => time >= NIGHT_END_TIME),
+    ...clockTimes.filter(time => time < NIGHT_END_TIME),
+  ];
+};
+
+/**
+ * Gives each dose the stored clock time of its period, or else the period's default.
+ * `earlierPeriods` are those of the earlier plan, which the stored times stand for in their order.
+ */
 export const toIntakeTimes = (
   doses: PeriodDose[],
   times: PeriodTimes,
   storedTimes: IntakeTime[],
-): IntakeTime[] =>
-  doses
-    .map(({period, amount}) => ({
-      time:
-        storedTimes.find(({time}) => findNearestPeriod(time, times) === period)?.time ??
-        times[period],
+  earlierPeriods: DayPeriod[],
+): IntakeTime[] => {
+  type TimeRule = (time: LocalTime, period: DayPeriod) => boolean;
+  const clockTimes = sortFromMorning(storedTimes);
+  const wasPeriod: TimeRule = (time, period) => earlierPeriods[clockTimes.indexOf(time)] === period;
+  const isNearest: TimeRule = (time, period) => findNearestPeriod(time, times) === period;
+  const isNear: TimeRule = (time, period) =>
+    getDistanceMinutes(time, times[period]) < PERIOD_RADIUS_MINUTES;
+  const rules =
+    earlierPeriods.length === clockTimes.length ? [wasPeriod, isNearest] : [isNearest, isNear];
+
+  const keptTimes: Partial<PeriodTimes> = {};
+  for (const isMatch of rules) {
+    for (const {period} of doses) {
+      keptTimes[period] ??= clockTimes.find(
+        time => isMatch(time, period) && !Object.values(keptTimes).includes(time),
+      );
+    }
+  }
+  const chosenTimes = doses.map(({period}) => keptTimes[period] ?? times[period]);
+  const hasCollision = new Set(chosenTimes).size < doses.length;
+  return doses
+    .map(({period, amount}, index) => ({
+      time: hasCollision ? times[period] : chosenTimes[index],
       amount,
     }))
     .sort((first, second) => first.time.localeCompare(second.time));
+};

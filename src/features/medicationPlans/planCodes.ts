@@ -52,3 +52,22 @@ export const UNIT_NAMES = new Map([
   ['u', 'kg'],
   ['v', 'mg'],
 ]);
+
+/** The common codes and abbreviations of the KBV's key table for dosage forms. */
+const FORM_CODES_BY_NAME = {
+  Augentropfen: ['ATR', 'AuTropf'],
+  Creme: ['CRE'],
+  Dosieraerosol: ['DOS'],
+  Fertigspritze: ['FER', 'IFE', 'SRI'],
+  Kapsel: ['HKM', 'HKP', 'HVW', 'KAP', 'KMP', 'KMR', 'REK', 'WKA'],
+  'Kapsel zur Inhalation': ['HPI', 'IKA'],
+  Pflaster: ['PFL', 'PFT', 'Pflast'],
+  Salbe: ['FET', 'SAL'],
+  Tablette: ['BTA', 'FMR', 'FTA', 'KTA', 'RET', 'SMT', 'SUT', 'TAB', 'TMR', 'UTA'],
+  Tropfen: ['TEI', 'TRO'],
+  Zäpfchen: ['ESU', 'KSU', 'SUP'],
+};
+
+export const FORM_NAMES = new Map(
+  Object.entries(FORM_CODES_BY_NAME).flatMap(([name, codes]) => codes.map(code => [code, name])),
+);

@@ -1,36 +1,27 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
 import {parseAmountInput, STOCK_LIMITS} from '../medications/amountInput';
+import type {Medicine} from '../medications/comparison/medicineComparison';
 import type {DoseUnit, StandardDoseUnit} from '../medications/medication';
 import {findPieceUnit, PIECE_UNITS} from '../medications/productPrefill';
-import {listWeekdays} from '../medications/regimen/kinds/weekdays';
-import type {Phase} from '../medications/regimen/phase';
-import {hasSchedule, type Regimen} from '../medications/regimen/regimen';
 import {namesWeeklyOnlyMedicine} from '../medications/regimen/weeklyRule';
 import {DAY_PERIODS, type DayPeriod, type PlanMedication} from './medicationPlan';
-import {hasRestrictiveWording, hasWeeklyWording} from './planRemarks';
-import {formatSubstances} from './planWording';
+import {formatPlanDosage, getFormName} from './planWording';
 
-/** Why a row gets no schedule until the user chooses one. */
-export type UnscheduledReason =
-  'weekly' | 'freeText' | 'section' | 'instructions' | 'unclear' | 'wasNotDaily';
+/** Why no schedule is proposed for a row. */
+export type UnscheduledReason = 'weekly' | 'freeText' | 'unclear' | 'steps';
 
 export type PeriodDose = {period: DayPeriod; amount: number};
 
-type PlanFrequency = {kind: 'daily'} | {kind: 'weekdays'; weekdays: number[]};
+type PlanFrequency = {kind: 'daily' | 'asNeeded'} | {kind: 'weekdays'; weekdays: number[]};
 
 export type PlanDosing = {doses: PeriodDose[]} & (
   | {frequency: PlanFrequency; unscheduledReason?: undefined}
   | {frequency: null; unscheduledReason: UnscheduledReason}
 );
 
-/** `name` is the medication's name in the app, which the user may have typed. */
-type DosingContext = {product?: ProductSummary; name?: string; noteText?: string};
-
-/** An allow-list: any other heading may limit its rows to a need, a date or a period. */
-const DAILY_SECTION =
-  /^(dauermedikation|selbstmedikation|fertigspritze|anwendung unter die haut|intra(muskuläre|venöse) anwendung)$/i;
-const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
+const AS_NEEDED_SECTION = /^bedarfsmedikation$/i;
+const WEEKLY_WORD = /wöchentlich/i;
 
 const PIECE_UNIT_NAME = 'Stück';
 
@@ -48,7 +39,7 @@ const STANDARD_UNITS = new Map<string, StandardDoseUnit>([
 ]);
 
 const findRowPieceUnit = (row: PlanMedication, product?: ProductSummary): DoseUnit | undefined =>
-  findPieceUnit(row.form ?? product?.form ?? '');
+  findPieceUnit(getFormName(row)) ?? PIECE_UNITS.find(unit => unit === product?.doseUnit);
 
 /** Returns `storedUnit` when the plan's unit counts the same things, so that the stock stays valid. */
 export const getDoseUnit = (
@@ -71,15 +62,10 @@ export const getDoseUnit = (
 };
 
 export const isWeeklyRow = ({weekday, sectionTitle = ''}: PlanMedication): boolean =>
-  weekday !== undefined || /wöchentlich/i.test(sectionTitle);
-
-const isEveryDay = (phase: Phase): boolean =>
-  phase.kind === 'daily' ||
-  (phase.kind === 'weekdays' && listWeekdays(phase.intakeTimes).length === 7) ||
-  (phase.kind === 'interval' && phase.intervalDays === 1);
+  weekday !== undefined || WEEKLY_WORD.test(sectionTitle);
 
 /** Returns no dose when one of the four is unreadable, since a part of a dosage is a wrong dosage. */
-const parseDoses = (row: PlanMedication): PeriodDose[] => {
+export const parseDoses = (row: PlanMedication): PeriodDose[] => {
   const doses: PeriodDose[] = [];
   for (const period of DAY_PERIODS) {
     const amount = parseAmountInput(row.doses[period] ?? '0', STOCK_LIMITS);
@@ -91,56 +77,52 @@ const parseDoses = (row: PlanMedication): PeriodDose[] => {
   return doses.filter(({amount}) => amount > 0);
 };
 
+const getFrequency = ({weekday, sectionTitle = ''}: PlanMedication): PlanFrequency => {
+  if (weekday !== undefined) {
+    return {kind: 'weekdays', weekdays: [Number(weekday)]};
+  }
+  return {kind: AS_NEEDED_SECTION.test(sectionTitle) ? 'asNeeded' : 'daily'};
+};
+
 const findUnscheduledReason = (
   row: PlanMedication,
-  {product, name, noteText}: DosingContext,
+  {name, substances}: Medicine,
+  product?: ProductSummary,
 ): UnscheduledReason | undefined => {
-  const {weekday, sectionTitle} = row;
-  const remarks = [row.instructions, row.additionalText, row.reason, row.unit, noteText].join(' ');
-  const names = [
-    name,
-    row.name,
-    formatSubstances(row),
-    product?.name,
-    product?.activeIngredients,
-  ].join(' ');
-  const rowText = `${names} ${remarks}`;
-  const hasWeekday = /^[1-7]$/.test(weekday ?? '');
-  const mayBeWeekly =
-    isWeeklyRow(row) || namesWeeklyOnlyMedicine(rowText) || hasWeeklyWording(rowText);
-
+  const names = [...substances, name, product?.name].join(' ');
+  const isWeekly = isWeeklyRow(row) || namesWeeklyOnlyMedicine(names) || WEEKLY_WORD.test(names);
   if (row.kind === 'recipe' || row.dosingText !== undefined) {
     return 'freeText';
   }
-  if (mayBeWeekly && !hasWeekday) {
+  if (isWeekly && !/^[1-7]$/.test(row.weekday ?? '')) {
     return 'weekly';
   }
-  if (sectionTitle && !DAILY_SECTION.test(sectionTitle) && !WEEKLY_SECTION.test(sectionTitle)) {
-    return 'section';
-  }
-  if (parseDoses(row).length === 0 || !(row.unit ?? findRowPieceUnit(row, product))) {
-    return 'unclear';
-  }
-  return hasRestrictiveWording(remarks) || /bedarf/i.test(names) ? 'instructions' : undefined;
+  const amountCount = new Set(parseDoses(row).map(({amount}) => amount)).size;
+  const hasClearAmounts =
+    getFrequency(row).kind === 'asNeeded' ? amountCount === 1 : amountCount > 0;
+  return hasClearAmounts && (row.unit ?? findRowPieceUnit(row, product)) ? undefined : 'unclear';
 };
 
-/** Free text is never interpreted as a schedule. It can only withhold one. */
-export const getPlanDosing = (row: PlanMedication, context: DosingContext): PlanDosing => {
+/** Reads the structured fields only. Free text is never interpreted as a schedule. */
+export const getPlanDosing = (
+  row: PlanMedication,
+  medicine: Medicine,
+  product?: ProductSummary,
+): PlanDosing => {
   const doses = parseDoses(row);
-  const unscheduledReason = findUnscheduledReason(row, context);
-  if (unscheduledReason) {
-    return {doses, frequency: null, unscheduledReason};
-  }
-  return {
-    doses,
-    frequency: row.weekday ? {kind: 'weekdays', weekdays: [Number(row.weekday)]} : {kind: 'daily'},
-  };
+  const unscheduledReason = findUnscheduledReason(row, medicine, product);
+  return unscheduledReason
+    ? {doses, frequency: null, unscheduledReason}
+    : {doses, frequency: getFrequency(row)};
 };
 
-/** Plans before version 2.8 cannot mark a dose as weekly, so a scan never makes `stored` daily. */
-export const withholdDailyDosing = (dosing: PlanDosing, stored?: Regimen): PlanDosing =>
-  dosing.frequency?.kind === 'daily' &&
-  stored &&
-  !(hasSchedule(stored) && stored.phases.every(isEveryDay))
-    ? {doses: dosing.doses, frequency: null, unscheduledReason: 'wasNotDaily'}
-    : dosing;
+/**
+ * Equal for two rows that prescribe the same. It ignores the catalogue, so a scan gives the same key
+ * offline. Keys are stored: a new format would make every row of the next plan count as changed.
+ */
+export const getDosingKey = (row: PlanMedication, remarks: string[]): string => {
+  const doses = parseDoses(row);
+  const freeText =
+    row.dosingText !== undefined || doses.length === 0 ? [formatPlanDosage(row)] : [];
+  return JSON.stringify([{doses, frequency: getFrequency(row)}, row.unit, ...freeText, ...remarks]);
+};

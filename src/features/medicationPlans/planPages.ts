@@ -29,9 +29,13 @@ export const assemblePlan = (unsortedPages: MedicationPlanPage[]): MedicationPla
     throw new Error(`unsortedPages must hold all ${pageCount} pages, received ${pages.length}`);
   }
   const rows: PlanRow[] = [];
-  for (const row of pages.flatMap(page => page.rows)) {
-    // A section can continue on the next page without repeating its heading.
-    rows.push({...row, sectionTitle: row.sectionTitle ?? rows[rows.length - 1]?.sectionTitle});
+  for (const page of pages) {
+    // Only a page's first section can continue the previous page's without repeating its heading.
+    let continuedTitle = rows.at(-1)?.sectionTitle;
+    for (const row of page.rows) {
+      continuedTitle = row.sectionTitle === undefined ? continuedTitle : undefined;
+      rows.push({...row, sectionTitle: row.sectionTitle ?? continuedTitle});
+    }
   }
   const notesByKey = new Map(
     pages.flatMap(page => page.patientNotes).map(note => [`${note.kind} ${note.value}`, note]),

@@ -1,44 +1,19 @@
-import {type ProductSummary, productSummaryListSchema} from '@apobell/contract/products';
+import type {ProductSummary} from '@apobell/contract/products';
 
 import type {Services} from '../core/services/services';
-import {readCachedProduct} from '../products/productCache';
+import {fetchProductsByPzn} from '../products/pznLookup';
 import type {MedicationPlan} from './medicationPlan';
+import {listPendingLookups} from './pendingLookups';
 
 export type PlanProducts = {products: ProductSummary[]; hasFailed: boolean};
 
-const PZN_PREFIX_LENGTH = 3;
-
-export const listPlanPzns = ({rows}: MedicationPlan): string[] =>
-  rows.flatMap(row => (row.kind === 'medication' && row.pzn ? row.pzn : []));
-
-const fetchByPrefix = async (
-  services: Services,
-  prefix: string,
-  pzns: string[],
-): Promise<PlanProducts> => {
-  try {
-    const products = await services.apiClient.fetchJson({
-      path: `/products/by-pzn-prefix/${prefix}`,
-      schema: productSummaryListSchema,
-    });
-    return {products: products.filter(({id}) => pzns.includes(id)), hasFailed: false};
-  } catch {
-    const cachedProducts = await Promise.all(
-      pzns.filter(pzn => pzn.startsWith(prefix)).map(pzn => readCachedProduct(services, pzn)),
-    );
-    return {products: cachedProducts.flatMap(product => product ?? []), hasFailed: true};
-  }
-};
-
-/** Sends only the first digits of each PZN, sorted, so the plan's order stays private. Never rejects. */
+/** Also looks up the stored medications that lack their substances, so that rows can be paired. */
 export const fetchPlanProducts = async (
   services: Services,
-  pzns: string[],
+  {rows}: MedicationPlan,
 ): Promise<PlanProducts> => {
-  const prefixes = [...new Set(pzns.map(pzn => pzn.slice(0, PZN_PREFIX_LENGTH)))].sort();
-  const results = await Promise.all(prefixes.map(prefix => fetchByPrefix(services, prefix, pzns)));
-  return {
-    products: results.flatMap(result => result.products),
-    hasFailed: results.some(result => result.hasFailed),
-  };
+  const planPzns = rows.flatMap(row => (row.kind === 'medication' && row.pzn ? row.pzn : []));
+  const storedPzns = (await listPendingLookups(services.database)).map(({pzn}) => pzn);
+  const {products, failedPzns} = await fetchProductsByPzn(services, [...planPzns, ...storedPzns]);
+  return {products, hasFailed: planPzns.some(pzn => failedPzns.includes(pzn))};
 };

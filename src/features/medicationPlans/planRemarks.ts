@@ -1,57 +1,78 @@
 import {transliterateUmlauts} from '@apobell/contract/textFolding';
 
-import type {PlanRow} from './medicationPlan';
+import {isNamedIn, type Medicine} from '../medications/comparison/medicineComparison';
+import type {PlanMedication, PlanRow} from './medicationPlan';
+import {UNIT_NAMES} from './planCodes';
 
-const WEEKLY_PATTERN =
-  /woech|woche|\bwo\b|\bwoe|\bwtl\b|\/\s?w\b|week|(mon|diens|donners|frei|sams|sonn)tag|mittwoch|sonnabend|(mon|tues|wednes|thurs|fri|satur|sun)day/i;
+const MEAL_OFFSET =
+  '(\\d\\d? ?min(uten)?|([12]|eine( halbe)?) ?(h|std|stunden?)|kurz|direkt|unmittelbar)';
+const MEAL_PREPOSITION = '(vor|nach|zu[mr]?|mit|beim?|waehrend|unabhaengig vo[mn])';
+const MEAL = '(mahlzeit(en)?|(mittag|abend)?essens?|fruehstuecks?)';
 
-const INTERVAL_PATTERNS = [
-  /\b(Mo|Di|Mi|Do|Fr|Sa|So|MO|DI|MI|DO|FR|SA|SO|mo|di|mi|do|fr|sa)\b/,
-  /monat|\b(mon|mtl|jd)\b|quartal|jahr|jaehrlich|month|every|alle \d+ ?t\b/i,
-  /taegig|\btagen?\b|\d\.?\s*(tag|tg\b|d\b|wo\b)|\btag\s*(\d|nach|vor)|folgetag|jede[nm]\s+(\S+\s+tag|so\b)/i,
-  /wochen\b|jede\s+\S+\s+woche|(\d|zwei|drei|vier)-?(taegl|tgl|woech)|\b(36|48|72|96)\s*(h|st)/i,
-  /\bwechsel\b|abwechselnd|zyklus|schema|dialyse|\b(inr|quick|pass)\b|ausweis|nicht (taegl|tgl|jede)/i,
+/** They say how a dose is taken, never whether or on which days. */
+const HARMLESS_PHRASES = [
+  `(${MEAL_OFFSET} )?(${MEAL_PREPOSITION} oder (${MEAL_OFFSET} )?)?${MEAL_PREPOSITION} (de[mnrs] |einer )?${MEAL}|nuechtern`,
+  '(mit|in) (etwas |viel |reichlich |ausreichend |(1|einem) glas )?(wasser|fluessigkeit)( (auf)?loesen)?',
+  '(viel|reichlich|ausreichend) (wasser )?trinken',
+  '(nicht )?((zer)?kauen|teilen|moersern)|unzerkaut|im ganzen|lutschen',
+  'nicht mit (milch|alkohol|grapefruit(saft)?)|alkohol(konsum)? (ver)?meiden',
+  'subkutan|(einstich|injektions)stellen? wechseln|wechseln der (einstich|injektions)stellen?',
 ];
 
-const AS_NEEDED_PATTERNS = [
-  /bedarf|\b[bn]\.?\s?b(ed)?\b|\bprn\b|needed|notfall|anfall|attacke|\bakut\b|reserve/i,
-  // `bei` states a condition unless a meal follows it.
-  /\b(wenn|falls|sobald|solange|ggf|evtl|nur an)\b|\bbei\b(?! (\S+ )?\S*(mahlzeit|essen|fruehstueck))/i,
-  /\bmax(\b|imal)|hoechstens|\bbis zu\b|\bvor (\S+ )?(sport|belastung|anstrengung|eingriff|op\b|zahnarzt)/i,
-];
+const HARMLESS_PHRASE = new RegExp(`\\b(${HARMLESS_PHRASES.join('|')})\\b`, 'g');
+const FILLER_WORD = /\b(bitte|und|oder|jeweils|ca|einnahme|(ein)?nehmen|schlucken|spritzen)\b/g;
 
-const TIME_LIMIT_PATTERNS = [
-  /paus(e|ier)|a(b|us)(ge)?setz|ausschleich|\bstopp?\b|nicht (mehr )?(ein)?nehmen/i,
-  /befristet|einmalig|voruebergehend|packungsende|aufbrauch/i,
-  /\b\d{1,2}\.\d{1,2}\.|\b(bis|ab)( zum| dem)? (\d+\.|anfang|mitte|ende|jan|feb|maer|apr|mai|ju[nl]|aug|sep|okt|nov|dez)/i,
-];
+const LONG_TERM_SECTION =
+  /^(dauermedikation|selbstmedikation|fertigspritze|anwendung unter die haut|intra(muskuläre|venöse) anwendung)$/i;
+const WEEKLY_SECTION = /^wöchentliche anwendung$/i;
+const PLAIN_UNIT = /^(i\.e\.|stk|tabl|tbl|tabletten?|kps|kapseln?|pflaster|zäpfchen|hübe)\.?$/i;
 
-const RESTRICTION_PATTERNS = [...INTERVAL_PATTERNS, ...AS_NEEDED_PATTERNS, ...TIME_LIMIT_PATTERNS];
+/** A reason or a name is no advice, unless it is worded as a condition: `bei Schmerzen`. */
+const CONDITION = /(^|\()(nur|bei|wenn|falls) /i;
+const INTRODUCTORY_NOTE = /folgend|:$/i;
 
-const INTRODUCTORY_NOTE_PATTERN = /folgend|:$/i;
+/** True when `text` consists only of harmless phrases. */
+export const isHarmlessAdvice = (text: string): boolean =>
+  transliterateUmlauts(text.toLowerCase())
+    .replace(/[\s.,;!()]+/g, ' ')
+    .replace(HARMLESS_PHRASE, '')
+    .replace(FILLER_WORD, '')
+    .trim() === '';
 
-// `\b` takes an umlaut for the end of a word, so `Frühstück` would match the weekday `Fr`.
-export const hasWeeklyWording = (text: string): boolean =>
-  WEEKLY_PATTERN.test(transliterateUmlauts(text));
+const isHarmlessSection = ({sectionTitle = '', weekday}: PlanMedication): boolean =>
+  LONG_TERM_SECTION.test(sectionTitle) ||
+  (weekday !== undefined && WEEKLY_SECTION.test(sectionTitle));
 
-/** True when `text` may limit a dose to an interval, a need or a period. */
-export const hasRestrictiveWording = (text: string): boolean =>
-  RESTRICTION_PATTERNS.some(pattern => pattern.test(transliterateUmlauts(text)));
+const isPlainUnit = (unit: string): boolean =>
+  PLAIN_UNIT.test(unit) || [...UNIT_NAMES.values()].includes(unit);
+
+/** Returns the texts that may limit a row's schedule: all but the harmless ones. */
+export const listRemarks = (row: PlanMedication, noteTexts: string[]): string[] =>
+  [
+    isHarmlessSection(row) ? undefined : row.sectionTitle,
+    row.unit && isPlainUnit(row.unit) ? undefined : row.unit,
+    ...[row.instructions, row.additionalText, ...noteTexts].filter(
+      text => text && !isHarmlessAdvice(text),
+    ),
+  ].flatMap(text => text ?? []);
+
+export const listConditions = ({name, reason}: PlanMedication): string[] =>
+  [name, reason].flatMap(text => (text && CONDITION.test(text) ? text : []));
 
 /**
- * Joins the notes of a row's section that may refer to it: those directly below it, and those
- * above it that introduce the rows after them.
+ * Returns the notes that may refer to a row: those next to it in its section, those above it that
+ * introduce the following rows, and those anywhere that name its medicine.
  */
-export const getRelatedNoteText = (rows: PlanRow[], rowIndex: number): string =>
-  rows
-    .flatMap((row, index) => {
-      if (row.kind !== 'note' || row.sectionTitle !== rows[rowIndex].sectionTitle) {
-        return [];
-      }
-      const isRelated =
-        index < rowIndex
-          ? INTRODUCTORY_NOTE_PATTERN.test(row.text)
-          : rows.slice(rowIndex + 1, index).every(({kind}) => kind === 'note');
-      return isRelated ? row.text : [];
-    })
-    .join(' ');
+export const listRelatedNotes = (rows: PlanRow[], rowIndex: number, medicine: Medicine): string[] =>
+  rows.flatMap((note, index) => {
+    if (note.kind !== 'note' || note.text === rows[rowIndex].sectionTitle) {
+      return [];
+    }
+    const span = rows.slice(Math.min(index, rowIndex), Math.max(index, rowIndex) + 1);
+    const isInSection = span.every(({sectionTitle}) => sectionTitle === note.sectionTitle);
+    const isAdjacent = span.slice(1, -1).every(({kind}) => kind === 'note');
+    const isIntroduction = index < rowIndex && INTRODUCTORY_NOTE.test(note.text);
+    const isRelated =
+      (isInSection && (isAdjacent || isIntroduction)) || isNamedIn(medicine, note.text);
+    return isRelated ? note.text : [];
+  });

@@ -1,13 +1,15 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
 import type {SqlReader} from '../../shared/database/database';
-import type {LocalDate} from '../../shared/datetime/localDate';
-import type {ZonedTime} from '../../shared/datetime/zonedTime';
+import {toLocalDateTime, type ZonedTime} from '../../shared/datetime/zonedTime';
+import {listMedicineMatches} from '../medications/comparison/medicineComparison';
+import type {Medication} from '../medications/medication';
+import {getMedicationState} from '../medications/medicationState';
 import type {Profile} from '../profiles/profileRepository';
 import type {MedicationPlan} from './medicationPlan';
 import {hasOtherBirthDate, hasPatientName} from './patientMatching';
+import {addProductDetails} from './pendingLookups';
 import type {PeriodTimes} from './periodTimes';
-import {getRelatedNoteText} from './planRemarks';
 import {
   findSavedPlan,
   listSourcedMedications,
@@ -15,8 +17,10 @@ import {
   type SourcedMedication,
 } from './planRepository';
 import type {RowEdit} from './rowEdit';
-import {matchRows} from './rowMatching';
+import {matchRows, resolveRow} from './rowMatching';
+import {type Answers, isUnanswered, type RowQuestion} from './rowQuestions';
 import {reviewRow, type RowReview} from './rowReview';
+import type {ConfirmedStarts, StartingRow} from './rowStart';
 
 /** By row index. */
 export type RowEdits = Record<number, RowEdit | undefined>;
@@ -28,6 +32,8 @@ export type PlanImport = {
   profile: Profile;
   times: PeriodTimes;
   edits: RowEdits;
+  answers: Answers;
+  confirmedStarts: ConfirmedStarts;
   /** By medication id: whether one that the plan omits is continued. */
   continuations: Record<string, boolean | undefined>;
 };
@@ -43,9 +49,16 @@ export type OmittedMedication = {
 
 type PlanWarning = 'name' | 'birthDate' | 'olderPlan';
 
+/** Another medicine on the list after saving that contains `substances` too. */
+export type SubstanceOverlap = {name: string; substances: string[]};
+
+export type PlanRowReview = RowReview & StartingRow & {overlaps: SubstanceOverlap[]};
+
 export type PlanReview = {
-  rows: RowReview[];
+  rows: PlanRowReview[];
   omissions: OmittedMedication[];
+  /** All of the profile's, ended ones included. */
+  medications: Medication[];
   warnings: PlanWarning[];
 };
 
@@ -72,35 +85,79 @@ const listWarnings = ({plan, profile}: PlanImport, savedPlan: SavedPlan | null):
   return warnings;
 };
 
+const listOmissions = (
+  unpaired: SourcedMedication[],
+  {continuations}: PlanImport,
+): OmittedMedication[] =>
+  unpaired
+    .filter(({status}) => status !== 'ended')
+    .map(medication => {
+      const isRemoved = medication.source?.isListed ?? false;
+      return {medication, isRemoved, isContinued: continuations[medication.id] ?? !isRemoved};
+    });
+
+const listOverlaps = (
+  review: RowReview,
+  rows: RowReview[],
+  continued: Medication[],
+): SubstanceOverlap[] => {
+  // One product in several rows is one prescription, such as a tapering course.
+  const otherRows = rows.filter(
+    other =>
+      other !== review &&
+      !other.notices.includes('ended') &&
+      (!other.row.pzn || other.row.pzn !== review.row.pzn),
+  );
+  const others = [...continued, ...otherRows.map(({medication}) => medication)];
+  return listMedicineMatches(review.medication, others).map(({medication, sharedSubstances}) => ({
+    name: medication.name,
+    substances: sharedSubstances,
+  }));
+};
+
 /** Describes what saving `planImport` would do to the profile's records. */
 export const reviewPlan = (
   planImport: PlanImport,
-  {medications, savedPlan}: ProfileRecords,
-  today: LocalDate,
+  records: ProfileRecords,
+  now: ZonedTime,
 ): PlanReview => {
-  const {plan, products, profile, times, edits, continuations} = planImport;
+  const {plan, products, profile, times, edits, answers} = planImport;
+  const today = toLocalDateTime(now.currentTime, now.timeZone).date;
+  const medications = records.medications.map(stored => ({
+    ...addProductDetails(stored, products),
+    // Doses become due while the review is open.
+    ...getMedicationState(stored.timeline, now),
+  }));
   const resolvedRows = plan.rows.flatMap((row, rowIndex) =>
-    row.kind === 'note' ? [] : {row, rowIndex, product: products.find(({id}) => id === row.pzn)},
+    row.kind === 'note' ? [] : resolveRow(row, rowIndex, products),
   );
-  const matches = matchRows(resolvedRows, medications);
-  const matchedMedications = new Set(matches.values());
+  const rows = matchRows(resolvedRows, medications, answers).map(matchedRow =>
+    reviewRow(matchedRow, {
+      profileId: profile.id,
+      planRows: plan.rows,
+      times,
+      today,
+      answers,
+      edit: edits[matchedRow.rowIndex],
+    }),
+  );
+  const unpaired = medications.filter(({id}) => !rows.some(({stored}) => stored?.id === id));
+  const omissions = listOmissions(unpaired, planImport);
+  const continued = omissions.filter(item => item.isContinued).map(({medication}) => medication);
+  const ended = unpaired.filter(medication => !continued.includes(medication));
   return {
-    rows: resolvedRows.map(resolvedRow =>
-      reviewRow(resolvedRow, {
-        profileId: profile.id,
-        times,
-        today,
-        stored: matches.get(resolvedRow.rowIndex),
-        edit: edits[resolvedRow.rowIndex],
-        noteText: getRelatedNoteText(plan.rows, resolvedRow.rowIndex),
-      }),
-    ),
-    omissions: medications
-      .filter(medication => !matchedMedications.has(medication) && medication.status !== 'ended')
-      .map(medication => {
-        const isRemoved = medication.source?.isListed ?? false;
-        return {medication, isRemoved, isContinued: continuations[medication.id] ?? !isRemoved};
-      }),
-    warnings: listWarnings(planImport, savedPlan),
+    rows: rows.map(review => ({
+      ...review,
+      overlaps: listOverlaps(review, rows, continued),
+      predecessors: listMedicineMatches(review.medication, ended).map(match => match.medication),
+      omitsPassedDoses: omissions.some(({isContinued}) => !isContinued),
+    })),
+    omissions,
+    medications,
+    warnings: listWarnings(planImport, records.savedPlan),
   };
 };
+
+/** Returns the next question of each row. An answer can raise a further one. */
+export const listOpenQuestions = ({rows}: PlanReview): RowQuestion[] =>
+  rows.flatMap(({questions}) => questions.find(isUnanswered) ?? []);

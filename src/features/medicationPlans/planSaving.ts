@@ -1,12 +1,14 @@
-import {getCurrentLocalDateTime, readZonedTime} from '../../shared/datetime/zonedTime';
+import {readZonedTime} from '../../shared/datetime/zonedTime';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import type {Services} from '../core/services/services';
 import {writeSetting} from '../core/settings/settingsRepository';
 import {endMedication, resumeMedication, saveMedication} from '../medications/medicationActions';
+import {assertClockIsPlausible} from '../medications/timeline/clockCheck';
 import {ACTIVE_PROFILE_SETTING} from '../profiles/activeProfileSetting';
 import {PERIOD_TIMES_SETTING} from './periodTimes';
 import {writePlanSource, writeSavedPlan} from './planRepository';
 import {type PlanImport, readProfileRecords, reviewPlan} from './planReview';
+import {findConfirmedStart, readFirstRegimen} from './rowStart';
 
 /** Reviews the plan again inside the transaction, so saving twice adds nothing and stock is current. */
 export const saveMedicationPlan = (
@@ -15,12 +17,12 @@ export const saveMedicationPlan = (
 ): Promise<void> =>
   database.runTransaction(async transaction => {
     const {plan, profile, times} = planImport;
-    const records = await readProfileRecords(transaction, profile.id, readZonedTime(clock));
-    const now = getCurrentLocalDateTime(clock);
-    const {rows, omissions} = reviewPlan(planImport, records, now.date);
-    const endedOmissions = omissions.filter(({isContinued}) => !isContinued);
+    const now = readZonedTime(clock);
+    const records = await readProfileRecords(transaction, profile.id, now);
+    records.medications.forEach(stored => assertClockIsPlausible(stored, now.currentTime));
+    const {rows, omissions} = reviewPlan(planImport, records, now);
 
-    for (const {medication} of endedOmissions) {
+    for (const {medication} of omissions.filter(({isContinued}) => !isContinued)) {
       await endMedication(transaction, medication.id, clock);
     }
     for (const {id, source} of records.medications) {
@@ -28,13 +30,16 @@ export const saveMedicationPlan = (
         await writePlanSource(transaction, id, {...source, isListed: false});
       }
     }
-    for (const {row, dosingKey, stored, medication, change} of rows) {
+    for (const review of rows) {
+      const {row, dosingKey, stored, medication, change, isStrengthChanged} = review;
       const id = stored?.id ?? createRecordId();
-      // A new row may replace an ended one whose earlier doses were already taken today.
-      const startsNow =
-        !stored && endedOmissions.length > 0 && medication.regimen.startDate === now.date;
-      const regimen = startsNow ? {...medication.regimen, startTime: now.time} : medication.regimen;
-      await saveMedication(transaction, {...medication, id, regimen}, clock);
+      const regimen = stored
+        ? medication.regimen
+        : await readFirstRegimen(transaction, review, now);
+      await saveMedication(transaction, {...medication, id, regimen}, clock, {
+        isStrengthChanged,
+        confirmedStart: findConfirmedStart(review, planImport.confirmedStarts),
+      });
       if (stored && change === 'added') {
         await resumeMedication(transaction, id, clock);
       }

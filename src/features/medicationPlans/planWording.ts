@@ -1,12 +1,27 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
+import {formatWeekday} from '../../shared/datetime/dateFormat';
 import {joinTexts} from '../../shared/text/joinTexts';
+import {parseSubstance} from '../medications/comparison/medicineName';
 import {getMedicationName, getNameWithStrength} from '../medications/productPrefill';
 import {DAY_PERIODS, type PlanMedication} from './medicationPlan';
-import {SECTION_TITLES} from './planCodes';
+import {FORM_NAMES, SECTION_TITLES} from './planCodes';
+import type {SourcedMedication} from './planRepository';
+
+export const getFormName = ({form = ''}: PlanMedication): string => FORM_NAMES.get(form) ?? form;
+
+/** One field can hold a combination, and a salt in brackets: `Amlodipin (Besilat)/Valsartan`. */
+export const listRowSubstances = ({substances}: PlanMedication): string[] => {
+  const names = substances.flatMap(({name = ''}) => name.split(/[/\\+]/));
+  return [...new Set(names.map(parseSubstance).filter(Boolean))];
+};
 
 export const formatSubstances = ({substances}: PlanMedication): string =>
   substances.map(({name, strength}) => joinTexts([name, strength], ' ')).join(', ');
+
+/** An invalid weekday is returned as the plan has it. */
+export const formatPlanWeekday = ({weekday = ''}: PlanMedication, language: string): string =>
+  /^[1-7]$/.test(weekday) ? formatWeekday(Number(weekday), 'weekday', language) : weekday;
 
 /** Writes `1 – 0 – 1/2 – 0 Stück`, or the free-text dosing with its unit. */
 export const formatPlanDosage = ({doses, dosingText, unit}: PlanMedication): string => {
@@ -33,6 +48,9 @@ export const findRowName = (row: PlanMedication, product?: ProductSummary): stri
 /** The placeholder name until the user or the catalogue supplies one. */
 export const getFallbackName = ({pzn, reason}: PlanMedication): string =>
   joinTexts([reason?.replaceAll('\n', ' '), pzn && `PZN ${pzn}`], ' · ') || '?';
+
+export const hasFallbackName = ({name, source}: SourcedMedication): boolean =>
+  source !== undefined && name === getFallbackName(source.row);
 
 const listAdviceLines = (row: PlanMedication): string[] => {
   // A free-text heading can hold the dates of a course, which tell rows of one medicine apart.

@@ -1,65 +1,154 @@
+import {classifyDosageForm, type FormCategory} from '@apobell/contract/dosageForms';
 import type {ProductSummary} from '@apobell/contract/products';
 
-import type {PlanMedication} from './medicationPlan';
+import {
+  compareMedicines,
+  type Medicine,
+  type MedicineRelation,
+} from '../medications/comparison/medicineComparison';
+import {getLatestRegimen} from '../medications/medicationState';
+import {listRegimenTimes} from '../medications/regimen/regimen';
+import {exceedsOneDayInSeven, namesWeeklyOnlyMedicine} from '../medications/regimen/weeklyRule';
+import {type PlanMedication} from './medicationPlan';
+import {isWeeklyRow} from './planDosing';
 import type {SourcedMedication} from './planRepository';
-import {findRowName} from './planWording';
+import {findRowName, getFormName, hasFallbackName, listRowSubstances} from './planWording';
+import {
+  type Answers,
+  createQuestion,
+  isAffirmed,
+  type QuestionKind,
+  type RowQuestion,
+} from './rowQuestions';
 
-export type ResolvedRow = {rowIndex: number; row: PlanMedication; product?: ProductSummary};
+export type ResolvedRow = {
+  rowIndex: number;
+  row: PlanMedication;
+  product?: ProductSummary;
+  /** Its `name` is empty when neither the plan nor the catalogue has one. */
+  medicine: Medicine;
+};
+
+export type MatchedRow = ResolvedRow & {stored?: SourcedMedication; questions: RowQuestion[]};
 
 type Matcher = (resolvedRow: ResolvedRow, medication: SourcedMedication) => boolean;
 
-const normaliseName = (name: string): string =>
-  name.toLowerCase().replace(/\s/g, '').replaceAll(',', '.');
+/** With a PZN, the form stays null until the catalogue was asked; see `listPendingLookups`. */
+const findPlanFormCategory = (row: PlanMedication): FormCategory | null =>
+  row.form && !row.pzn ? classifyDosageForm(getFormName(row)).formCategory : null;
+
+export const resolveRow = (
+  row: PlanMedication,
+  rowIndex: number,
+  products: ProductSummary[],
+): ResolvedRow => {
+  const product = products.find(({id}) => id === row.pzn);
+  const medicine = {
+    name: findRowName(row, product) ?? '',
+    productId: row.pzn ?? null,
+    substances: product?.baseSubstances.length ? product.baseSubstances : listRowSubstances(row),
+    compositionKey: product?.compositionKey ?? null,
+    formCategory: product?.formCategory ?? findPlanFormCategory(row),
+  };
+  return {rowIndex, row, product, medicine};
+};
 
 export const hasSameWording: Matcher = ({row}, {source}) =>
-  JSON.stringify(row) === JSON.stringify(source?.row);
+  row.pzn === source?.row.pzn && JSON.stringify(row) === JSON.stringify(source?.row);
 
-const hasSamePzn: Matcher = ({row: {pzn}}, {productId, source}) =>
+export const hasSamePzn: Matcher = ({row: {pzn}}, {productId, source}) =>
   pzn !== undefined && (pzn === productId || pzn === source?.row.pzn);
 
 const hasSamePznAndSection: Matcher = (resolvedRow, medication) =>
   hasSamePzn(resolvedRow, medication) &&
   resolvedRow.row.sectionTitle === medication.source?.row.sectionTitle;
 
-/** A name includes the strength, so this finds another pack size but not another strength. */
-const hasSameName: Matcher = ({row, product}, {name, source}) => {
-  const rowName = findRowName(row, product);
-  return [name, source && findRowName(source.row)].some(
-    storedName => rowName && storedName && normaliseName(storedName) === normaliseName(rowName),
-  );
+/** Two plans that prescribe by name, strength and form, with no PZN. */
+const hasSamePlanName: Matcher = ({row, medicine}, {source}) =>
+  source !== undefined &&
+  !row.pzn &&
+  !source.row.pzn &&
+  row.form === source.row.form &&
+  medicine.name === findRowName(source.row);
+
+const createRelationMatcher =
+  (relation: MedicineRelation): Matcher =>
+  ({medicine}, medication) => {
+    const comparison = compareMedicines(medicine, medication);
+    return comparison?.relation === relation && comparison.hasSameSubstances;
+  };
+
+const isTakenWeekly = (medication: SourcedMedication): boolean => {
+  const regimen = getLatestRegimen(medication);
+  return listRegimenTimes(regimen).length > 0 && !exceedsOneDayInSeven(regimen);
 };
 
-const MATCHERS = [hasSameWording, hasSamePznAndSection, hasSamePzn, hasSameName];
+/** Without a name there is no substance to compare, but the user can read it on the sheet. */
+const resemblesUnnamed: Matcher = ({row, medicine}, medication) => {
+  if (medicine.name !== '' && !hasFallbackName(medication)) {
+    return false;
+  }
+  const names = [medicine, medication].flatMap(({name, substances}) => [...substances, name]);
+  const mayBeWeekly = isWeeklyRow(row) || namesWeeklyOnlyMedicine(names.join(' '));
+  return row.reason === medication.reason || (mayBeWeekly && isTakenWeekly(medication));
+};
+
+const CERTAIN_MATCHERS = [hasSameWording, hasSamePznAndSection, hasSamePzn, hasSamePlanName];
+
+const SAME_MEDICINE_MATCHERS = [
+  createRelationMatcher('sameComposition'),
+  createRelationMatcher('possiblySame'),
+];
 
 /**
- * Pairs rows with stored medications one to one, by row index. The strictest matcher runs over all
- * rows first, because one PZN can fill several rows, as in a tapering course.
+ * Pairs rows with stored medications one to one. The strictest matcher runs over all rows first,
+ * because one PZN can fill several rows, as in a tapering course.
  */
 export const matchRows = (
-  rows: ResolvedRow[],
+  resolvedRows: ResolvedRow[],
   medications: SourcedMedication[],
-): Map<number, SourcedMedication> => {
-  const isCurrent = (medication: SourcedMedication): boolean => medication.status !== 'ended';
-  const matches = new Map<number, SourcedMedication>();
-  const unmatched = new Set([...medications.filter(isCurrent), ...medications]);
+  answers: Answers,
+): MatchedRow[] => {
+  const rows: MatchedRow[] = resolvedRows.map(resolvedRow => ({...resolvedRow, questions: []}));
+  const unmatched = new Set(medications);
 
-  const applyMatcher = (isMatch: Matcher): void => {
-    for (const resolvedRow of rows.filter(({rowIndex}) => !matches.has(rowIndex))) {
-      const match = [...unmatched].find(medication => isMatch(resolvedRow, medication));
-      if (match) {
-        matches.set(resolvedRow.rowIndex, match);
-        unmatched.delete(match);
+  const askQuestion = (row: MatchedRow, stored: SourcedMedication, kind: QuestionKind): boolean => {
+    if (row.questions.some(question => question.stored === stored)) {
+      return false;
+    }
+    const regimen = getLatestRegimen(stored);
+    const question = createQuestion({rowIndex: row.rowIndex, kind, stored, regimen}, answers);
+    row.questions.push(question);
+    return isAffirmed(question);
+  };
+
+  const pairRows = (
+    candidates: SourcedMedication[],
+    isMatch: Matcher,
+    kind?: QuestionKind,
+  ): void => {
+    for (const row of rows.filter(({stored}) => !stored)) {
+      row.stored = candidates.find(
+        candidate =>
+          unmatched.has(candidate) &&
+          isMatch(row, candidate) &&
+          (!kind || askQuestion(row, candidate, kind)),
+      );
+      if (row.stored) {
+        unmatched.delete(row.stored);
       }
     }
   };
 
-  applyMatcher(
-    (row, medication) => medication.source?.isListed === true && hasSameWording(row, medication),
-  );
-  // Restarting an ended medication beside a current one would double the dose.
-  for (const isMatch of MATCHERS) {
-    applyMatcher((row, medication) => isCurrent(medication) && isMatch(row, medication));
-  }
-  MATCHERS.forEach(applyMatcher);
-  return matches;
+  const listed = medications.filter(({source}) => source?.isListed);
+  const current = medications.filter(({status}) => status !== 'ended');
+  pairRows(listed, hasSameWording);
+  CERTAIN_MATCHERS.forEach(isMatch => pairRows(current, isMatch));
+  SAME_MEDICINE_MATCHERS.forEach(isMatch => pairRows(current, isMatch, 'sameMedicine'));
+  pairRows(current, createRelationMatcher('sharedSubstance'), 'replacement');
+  pairRows(current, resemblesUnnamed, 'sameMedicine');
+  // Ended medications come last: restarting one beside a current one would double the dose.
+  CERTAIN_MATCHERS.forEach(isMatch => pairRows(medications, isMatch));
+  SAME_MEDICINE_MATCHERS.forEach(isMatch => pairRows(medications, isMatch, 'sameMedicine'));
+  return rows;
 };

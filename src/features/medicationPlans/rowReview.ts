@@ -1,35 +1,35 @@
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {createBlankMedication} from '../medications/blankMedication';
+import {haveOtherStrengths} from '../medications/comparison/medicineComparison';
 import type {MedicationInput} from '../medications/medication';
 import {toMedicationInput} from '../medications/medicationState';
-import type {IntakeTime} from '../medications/regimen/intakeTimes';
-import {listWeekdays} from '../medications/regimen/kinds/weekdays';
-import type {Phase} from '../medications/regimen/phase';
 import {
-  getLastDate,
   hasEndedBefore,
   hasSchedule,
   isSameRegimen,
   listRegimenTimes,
   type Regimen,
 } from '../medications/regimen/regimen';
-import {exceedsOneDayInSeven} from '../medications/regimen/weeklyRule';
-import type {PlanMedication} from './medicationPlan';
-import {type PeriodTimes, toIntakeTimes} from './periodTimes';
+import {needsWeeklyWarning} from '../medications/regimen/weeklyRule';
+import type {PlanMedication, PlanRow} from './medicationPlan';
+import type {PeriodTimes} from './periodTimes';
 import {
-  getDoseUnit,
+  getDosingKey,
   getPlanDosing,
   isWeeklyRow,
   type PlanDosing,
   type UnscheduledReason,
-  withholdDailyDosing,
 } from './planDosing';
-import type {SourcedMedication} from './planRepository';
-import {findRowName, getFallbackName, mergeIntakeAdvice} from './planWording';
-import type {RowEdit} from './rowEdit';
-import {hasSameWording, type ResolvedRow} from './rowMatching';
+import {getPlanRegimen, hasSameDosage, hasSameFrequency, removeSchedule} from './planRegimen';
+import {listConditions, listRelatedNotes, listRemarks} from './planRemarks';
+import {findRowName, getFallbackName} from './planWording';
+import {type AskQuestion, decideRegimen, type DecisionFacts} from './regimenDecision';
+import {applyRowDetails, isReplacement} from './rowDetails';
+import {findEditedRegimen, type RowEdit} from './rowEdit';
+import {hasSamePzn, hasSameWording, type MatchedRow} from './rowMatching';
+import {type Answers, createQuestion, isAffirmed} from './rowQuestions';
 
-type RowNotice =
+export type RowNotice =
   | 'unnamed'
   | 'scheduleStopped'
   | 'frequencyChanged'
@@ -38,159 +38,149 @@ type RowNotice =
   | 'paused'
   | 'ended';
 
-export type RowReview = ResolvedRow & {
-  change: 'added' | 'changed' | 'unchanged';
-  stored?: SourcedMedication;
-  /** What is saved. A new one has no `id` yet. */
-  medication: MedicationInput;
+type RowFacts = DecisionFacts & {
   dosingKey: string;
-  /** Set while `medication` has no schedule. */
+  /** The texts to show beside the proposed schedule. */
+  remarks: string[];
+  isStrengthChanged: boolean;
+  /** Set while `proposal` has no schedule. */
   unscheduledReason?: UnscheduledReason;
-  notices: RowNotice[];
 };
+
+export type RowReview = MatchedRow &
+  RowFacts & {
+    change: 'added' | 'changed' | 'unchanged';
+    /** What is saved. A new one has no `id` yet. */
+    medication: MedicationInput;
+    notices: RowNotice[];
+  };
 
 type RowContext = {
   profileId: string;
+  planRows: PlanRow[];
   times: PeriodTimes;
   today: LocalDate;
-  stored?: SourcedMedication;
+  answers: Answers;
   edit?: RowEdit;
-  noteText: string;
 };
 
-/**
- * A schedule that the user chose depends on all of the row's text, not only on its amounts.
- * The key ignores the catalogue, so that a scan gives the same key offline.
- */
-const getDosingKey = (row: PlanMedication, noteText: string): string => {
-  const dosing = getPlanDosing(row, {noteText});
-  return JSON.stringify(dosing.frequency ? [dosing, row.unit] : {...row, pzn: undefined});
-};
-
-const serialiseFrequency = ({phases}: Regimen): string =>
-  JSON.stringify(
-    phases.map(phase => ({
-      ...phase,
-      intakeTimes: phase.kind === 'weekdays' ? listWeekdays(phase.intakeTimes) : undefined,
-    })),
+const isInOtherSection = (row: PlanMedication, planRows: PlanRow[]): boolean =>
+  planRows.some(
+    other =>
+      other.kind === 'medication' &&
+      other.sectionTitle !== row.sectionTitle &&
+      other.pzn === row.pzn &&
+      findRowName(other) === findRowName(row),
   );
 
-const serialiseDosage = (regimen: Regimen): string =>
-  JSON.stringify([
-    serialiseFrequency(regimen),
-    regimen.doseUnit,
-    listRegimenTimes(regimen).map(({amount}) => amount),
-  ]);
-
-const listPlanPhases = ({frequency}: PlanDosing, intakeTimes: IntakeTime[]): Phase[] => {
-  if (frequency?.kind === 'weekdays') {
-    const weekdayTimes = frequency.weekdays.flatMap(weekday =>
-      intakeTimes.map(intakeTime => ({...intakeTime, weekday})),
-    );
-    return [{dayCount: null, kind: 'weekdays', intakeTimes: weekdayTimes}];
-  }
-  return frequency ? [{dayCount: null, kind: 'daily', intakeTimes}] : [];
-};
-
-const getPlanRegimen = (
-  {row, product}: ResolvedRow,
-  dosing: PlanDosing,
-  base: Regimen,
-  {stored, times, today}: RowContext,
-): Regimen => {
-  const storedTimes = [...listRegimenTimes(base), ...base.suggestedTimes];
-  const intakeTimes = toIntakeTimes(dosing.doses, times, storedTimes);
+const collectFacts = (
+  matchedRow: MatchedRow,
+  details: MedicationInput,
+  {planRows, times, today}: RowContext,
+): RowFacts => {
+  const {row, rowIndex, product, medicine, stored} = matchedRow;
+  const adviceRemarks = listRemarks(row, listRelatedNotes(planRows, rowIndex, details));
+  const remarks = [...adviceRemarks, ...listConditions(row)];
+  const hasRemarks = remarks.length > 0;
+  const dosingKey = getDosingKey(row, adviceRemarks);
+  const isStrengthChanged =
+    stored !== undefined &&
+    (isReplacement(matchedRow) || haveOtherStrengths(stored.name, details.name));
+  const isDosingUnchanged =
+    stored?.source?.isListed === true &&
+    stored.source.dosingKey === dosingKey &&
+    !isStrengthChanged;
+  // A course that is over and now listed without a limit keeps its end, to ask about it.
+  const isNowLongTerm = hasEndedBefore(details.regimen, today) && !hasRemarks;
+  const rowDosing = getPlanDosing(row, details, product);
+  const isRestart =
+    stored?.status === 'ended' && !isDosingUnchanged && !(isNowLongTerm && rowDosing.frequency);
+  // Daily schedules for all steps of a tapering course would add up.
+  const isStep =
+    hasRemarks && rowDosing.frequency?.kind === 'daily' && isInOtherSection(row, planRows);
+  const dosing: PlanDosing = isStep
+    ? {doses: rowDosing.doses, frequency: null, unscheduledReason: 'steps'}
+    : rowDosing;
+  const base = isRestart ? {...details.regimen, startDate: today, endDate: null} : details.regimen;
+  const isKnownPack = stored && hasSamePzn(matchedRow, stored) && stored.substances.length > 0;
   return {
-    ...base,
-    doseUnit: getDoseUnit(row, product, stored && base.doseUnit),
-    endDate: hasEndedBefore(base, today) ? null : getLastDate(base),
-    phases: listPlanPhases(dosing, intakeTimes),
-    suggestedTimes: dosing.frequency ? [] : intakeTimes,
+    proposal: getPlanRegimen(matchedRow, dosing, base, times),
+    storedRegimen: stored && details.regimen,
+    unscheduledReason: dosing.unscheduledReason,
+    isUnresolved: medicine.name === '' && !isKnownPack,
+    remarks,
+    hasRemarks,
+    dosingKey,
+    isDosingUnchanged,
+    isStrengthChanged,
+    isRestart,
   };
 };
 
-/** The stored name stays unless it is the fallback or may describe another medicine. */
-const findName = ({row, product}: ResolvedRow, stored?: SourcedMedication): string | undefined => {
-  const earlierRow = stored?.source?.row;
-  // A pack that the catalogue did not resolve may have another strength than the stored name.
-  const isUnknownPack =
-    row.pzn && !product && ![earlierRow?.pzn, stored?.productId].includes(row.pzn);
-  const isOutdated =
-    earlierRow &&
-    (isUnknownPack ||
-      stored.name === getFallbackName(earlierRow) ||
-      findRowName(earlierRow) !== findRowName(row));
-  return stored && !isOutdated ? stored.name : findRowName(row, product);
+const chooseRegimen = (
+  {row, rowIndex, stored, questions: matchQuestions}: MatchedRow,
+  details: MedicationInput,
+  facts: RowFacts,
+  {edit = {}, answers, today}: RowContext,
+): Pick<MatchedRow, 'questions'> & {regimen: Regimen} => {
+  const questions = [...matchQuestions];
+  const askQuestion: AskQuestion = (kind, regimen) => {
+    const question = createQuestion({rowIndex, kind, stored, regimen}, answers);
+    questions.push(question);
+    return isAffirmed(question);
+  };
+  const regimen = findEditedRegimen(edit, details, today) ?? decideRegimen(facts, askQuestion);
+  const isAllowed =
+    !needsWeeklyWarning({...details, regimen}, isWeeklyRow(row)) ||
+    edit.isWeeklyException ||
+    askQuestion('weeklyException', regimen);
+  return {questions, regimen: isAllowed ? regimen : removeSchedule(regimen)};
 };
 
-export const reviewRow = (resolvedRow: ResolvedRow, context: RowContext): RowReview => {
-  const {row, product} = resolvedRow;
-  const {stored, edit, today, noteText} = context;
-  const source = stored?.source;
-  const base = stored ? toMedicationInput(stored) : createBlankMedication(context.profileId, today);
-  const name = edit?.name ?? findName(resolvedRow, stored);
-  const dosing = withholdDailyDosing(
-    getPlanDosing(row, {product, name, noteText}),
-    stored && base.regimen,
-  );
-  const dosingKey = getDosingKey(row, noteText);
-  // A row that was saved without its name can turn out to be a weekly medicine.
-  const isNewlyWeekly =
-    dosing.unscheduledReason === 'weekly' &&
-    base.regimen.phases[0]?.kind === 'daily' &&
-    base.name === getFallbackName(row) &&
-    name !== undefined;
-  const keepsSchedule =
-    source?.isListed === true &&
-    source.dosingKey === dosingKey &&
-    !isNewlyWeekly &&
-    !(isWeeklyRow(row) && exceedsOneDayInSeven(base.regimen));
-  const storedStatus = stored?.status;
-  const isAdded = !stored || (storedStatus === 'ended' && !keepsSchedule);
-  const planRegimen = getPlanRegimen(resolvedRow, dosing, base.regimen, context);
-  const regimen = edit?.regimen ?? (keepsSchedule ? base.regimen : planRegimen);
-  const clearsStock =
-    stored !== undefined && stored.stockCount !== null && regimen.doseUnit !== stored.stockUnit;
+export const reviewRow = (matchedRow: MatchedRow, context: RowContext): RowReview => {
+  const {row, stored} = matchedRow;
+  const {profileId, edit, today} = context;
+  const base = stored ? toMedicationInput(stored) : createBlankMedication(profileId, today);
+  const details = applyRowDetails(matchedRow, base, edit?.name);
+  const facts = collectFacts(matchedRow, details, context);
+  const {regimen, questions} = chooseRegimen(matchedRow, details, facts, context);
 
+  const clearsStock =
+    stored !== undefined &&
+    stored.stockCount !== null &&
+    (regimen.doseUnit !== stored.stockUnit || facts.isStrengthChanged);
   const medication: MedicationInput = {
-    ...base,
+    ...details,
     regimen,
     hasIntakeReminders: edit?.hasIntakeReminders ?? base.hasIntakeReminders,
     ...(clearsStock && {stockCount: null, refillThreshold: null, refillReminder: false}),
-    name: name ?? getFallbackName(row),
-    // The user may have linked the pack that the pharmacy dispensed instead.
-    productId: row.pzn && row.pzn !== source?.row.pzn ? row.pzn : base.productId,
-    intakeAdvice: mergeIntakeAdvice(row, source?.row, base.intakeAdvice),
   };
 
+  const continuesCourse = hasEndedBefore(base.regimen, today) && !hasEndedBefore(regimen, today);
+  const isAdded = !stored || facts.isRestart || continuesCourse;
   const hasNewFrequency =
-    !isAdded &&
-    hasSchedule(base.regimen) &&
-    serialiseFrequency(base.regimen) !== serialiseFrequency(regimen);
+    !isAdded && hasSchedule(base.regimen) && !hasSameFrequency(base.regimen, regimen);
+  const isComparable = hasSchedule(regimen) && hasSchedule(facts.proposal) && !facts.hasRemarks;
   const noticeConditions: [RowNotice, boolean][] = [
     ['scheduleStopped', hasNewFrequency && !hasSchedule(regimen)],
     ['frequencyChanged', hasNewFrequency && listRegimenTimes(regimen).length > 0],
-    [
-      'differsFromPlan',
-      dosing.frequency !== null && serialiseDosage(regimen) !== serialiseDosage(planRegimen),
-    ],
+    ['differsFromPlan', isComparable && !hasSameDosage(regimen, facts.proposal)],
     ['stockCleared', clearsStock],
-    ['unnamed', name === undefined],
-    ['paused', !isAdded && storedStatus === 'paused'],
-    ['ended', !isAdded && storedStatus === 'ended'],
+    ['unnamed', details.name === getFallbackName(row)],
+    ['paused', !isAdded && stored?.status === 'paused'],
+    ['ended', !isAdded && stored?.status === 'ended'],
   ];
   const isUnchanged =
-    isSameRegimen(base.regimen, regimen) && (!source || hasSameWording(resolvedRow, stored));
+    isSameRegimen(base.regimen, regimen) &&
+    !facts.isStrengthChanged &&
+    (!stored?.source || hasSameWording(matchedRow, stored));
   const storedChange = isUnchanged ? 'unchanged' : 'changed';
   return {
-    ...resolvedRow,
+    ...matchedRow,
+    ...facts,
+    questions,
     change: isAdded ? 'added' : storedChange,
-    stored,
     medication,
-    dosingKey,
-    unscheduledReason: hasSchedule(regimen)
-      ? undefined
-      : (dosing.unscheduledReason ?? 'wasNotDaily'),
     notices: noticeConditions.filter(([, applies]) => applies).map(([notice]) => notice),
   };
 };

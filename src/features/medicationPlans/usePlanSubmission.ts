@@ -7,6 +7,7 @@ import {hasReminder} from '../medications/medicationState';
 import {useClockCheck} from '../medications/timeline/useClockCheck';
 import {useReminderSetup} from '../reminderSetup/useReminderSetup';
 import {listDuplicatePeriods} from './periodTimes';
+import {describeConsequences, listUnscheduledRows} from './planConsequences';
 import type {PlanImport, PlanReview} from './planReview';
 import {saveMedicationPlan} from './planSaving';
 
@@ -23,35 +24,11 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
   const checkClock = useClockCheck();
   const saving = useFormMutation(saveMedicationPlan);
 
-  // The save button is pinned, so it can be pressed before these consequences were in view.
-  const listConsequences = ({plan, profile}: PlanImport, review: PlanReview): string[] => {
-    const hasAddedRows = review.rows.some(({change}) => change === 'added');
-    const groups = {
-      ended: review.omissions.filter(({isContinued}) => !isContinued),
-      stopped: review.rows.filter(({notices}) => notices.includes('scheduleStopped')),
-      frequencyChanged: review.rows.filter(({notices}) => notices.includes('frequencyChanged')),
-      stockCleared: review.rows.filter(({notices}) => notices.includes('stockCleared')),
-      continued: review.omissions.filter(({isContinued}) => isContinued && hasAddedRows),
-    };
-    return [
-      ...review.warnings.map(warning =>
-        t(`warnings.${warning}`, {patient: plan.patient.fullName, profile: profile.name}),
-      ),
-      ...(['ended', 'stopped', 'frequencyChanged', 'stockCleared', 'continued'] as const)
-        .filter(kind => groups[kind].length > 0)
-        .map(kind =>
-          t(`confirmation.${kind}`, {
-            names: groups[kind].map(({medication}) => medication.name).join(', '),
-          }),
-        ),
-    ];
-  };
-
-  const handleSuccess = async ({rows}: PlanReview): Promise<void> => {
-    if (rows.some(({medication}) => hasReminder(medication))) {
+  const handleSuccess = async (review: PlanReview): Promise<void> => {
+    if (review.rows.some(({medication}) => hasReminder(medication))) {
       await setUpReminders();
     }
-    const count = rows.filter(row => row.unscheduledReason).length;
+    const count = listUnscheduledRows(review).length;
     showToast(
       count > 0 ? t('review.savedUnscheduled', {count}) : t('review.saved'),
       count > 0 ? 'warning' : 'success',
@@ -63,7 +40,7 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
     if (listDuplicatePeriods(planImport.times).length > 0) {
       return showToast(t('times.invalid'), 'warning');
     }
-    const consequences = listConsequences(planImport, review);
+    const consequences = describeConsequences(planImport, review, t);
     const isConfirmed =
       consequences.length === 0 ||
       (await requestConfirmation({
@@ -72,11 +49,7 @@ export const usePlanSubmission = (onSaved: () => void): PlanSubmission => {
         confirmTitle: t('confirmation.confirm'),
         variant: 'primary',
       }));
-    const storedMedications = [
-      ...review.rows.flatMap(({stored}) => stored ?? []),
-      ...review.omissions.map(({medication}) => medication),
-    ];
-    if (isConfirmed && (await checkClock(storedMedications))) {
+    if (isConfirmed && (await checkClock(review.medications))) {
       saving.mutate(planImport, {onSuccess: () => handleSuccess(review)});
     }
   };

@@ -1,9 +1,13 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
-import type {PlanReview} from '../../features/medicationPlans/planReview';
+import {
+  listOpenQuestions,
+  type PlanReview,
+  type PlanRowReview,
+} from '../../features/medicationPlans/planReview';
 import {usePlanReview} from '../../features/medicationPlans/usePlanReview';
 import {usePlanSubmission} from '../../features/medicationPlans/usePlanSubmission';
 import type {RootScreenProps} from '../../features/navigation/routes';
@@ -16,8 +20,11 @@ import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {OmissionSection} from '../../widgets/medicationPlans/OmissionSection';
 import {PeriodTimeFields} from '../../widgets/medicationPlans/PeriodTimeFields';
 import {PlanHeader} from '../../widgets/medicationPlans/PlanHeader';
+import {PlanRowCard} from '../../widgets/medicationPlans/PlanRowCard';
 import {PlanRows} from '../../widgets/medicationPlans/PlanRows';
+import {QuestionSheet} from '../../widgets/medicationPlans/QuestionSheet';
 import {ReviewSummary} from '../../widgets/medicationPlans/ReviewSummary';
+import {RowOutlookLines} from '../../widgets/medicationPlans/RowOutlookLines';
 import {OwnerRow} from '../../widgets/profiles/OwnerRow';
 
 export const MedicationPlanReviewScreen = ({
@@ -25,11 +32,46 @@ export const MedicationPlanReviewScreen = ({
   route,
 }: RootScreenProps<'MedicationPlanReview'>): ReactElement => {
   const {t} = useTranslation(['medicationPlans', 'common']);
-  const {planImport, review, recordsQuery, productsQuery, setProfileId, setTimes, setContinuation} =
-    usePlanReview(route.params);
+  const {
+    planImport,
+    review,
+    recordsQuery,
+    productsQuery,
+    setProfileId,
+    setTimes,
+    setContinuation,
+    setAnswer,
+    confirmStart,
+  } = usePlanReview(route.params);
   const {closeForm} = useDiscardGuard(true);
   const {isSaving, submitPlan} = usePlanSubmission(closeForm);
-  const {plan, profile, times} = planImport;
+  const [isAsking, setIsAsking] = useState(false);
+  const {plan, profile, times, confirmedStarts} = planImport;
+  const isLoadingNames = productsQuery.isFetching;
+  const questionCount = review && !isLoadingNames ? listOpenQuestions(review).length : 0;
+
+  const renderRow = (rowReview: PlanRowReview): ReactElement => (
+    <PlanRowCard
+      review={rowReview}
+      isLoadingNames={isLoadingNames}
+      outlook={
+        <RowOutlookLines
+          review={rowReview}
+          confirmedStarts={confirmedStarts}
+          onConfirmStart={confirmStart}
+        />
+      }
+      onAnswer={setAnswer}
+      onEdit={() =>
+        navigation.navigate('MedicationPlanRow', {
+          ...route.params,
+          row: rowReview.row,
+          rowIndex: rowReview.rowIndex,
+          medication: rowReview.medication,
+        })
+      }
+    />
+  );
 
   const renderReview = (planReview: PlanReview): ReactElement => (
     <>
@@ -44,20 +86,19 @@ export const MedicationPlanReviewScreen = ({
         hasStoredRows={planReview.rows.some(({stored}) => stored)}
         onChange={setTimes}
       />
-      <PlanRows
-        rows={plan.rows}
-        reviews={planReview.rows}
-        isLoadingNames={productsQuery.isFetching}
-        onEdit={({row, rowIndex, medication}) =>
-          navigation.navigate('MedicationPlanRow', {...route.params, row, rowIndex, medication})
-        }
-      />
+      <PlanRows rows={plan.rows} reviews={planReview.rows} renderRow={renderRow} />
       <OmissionSection
         kind="unlisted"
         omissions={planReview.omissions.filter(({isRemoved}) => !isRemoved)}
         onChange={setContinuation}
       />
       <Footnote text={t('review.disclaimer')} />
+      <QuestionSheet
+        review={planReview}
+        isOpen={isAsking}
+        onAnswer={setAnswer}
+        onClose={() => setIsAsking(false)}
+      />
     </>
   );
 
@@ -65,12 +106,19 @@ export const MedicationPlanReviewScreen = ({
     <ScrollScreen
       title={t('review.title')}
       footer={
-        <Button
-          title={t(productsQuery.isFetching ? 'review.loadingNames' : 'review.save')}
-          isBusy={isSaving || productsQuery.isFetching}
-          isDisabled={!review}
-          onPress={() => review && submitPlan(planImport, review)}
-        />
+        questionCount > 0 ? (
+          <Button
+            title={t('questions.answer', {count: questionCount})}
+            onPress={() => setIsAsking(true)}
+          />
+        ) : (
+          <Button
+            title={t(isLoadingNames ? 'review.loadingNames' : 'review.save')}
+            isBusy={isSaving || isLoadingNames}
+            isDisabled={!review}
+            onPress={() => review && submitPlan(planImport, review)}
+          />
+        )
       }>
       <PlanHeader plan={plan} />
       <OwnerRow profileId={profile.id} onChange={setProfileId} />

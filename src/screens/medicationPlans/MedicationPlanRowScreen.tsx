@@ -3,10 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {isWeeklyRow} from '../../features/medicationPlans/planDosing';
-import {getRowEdit} from '../../features/medicationPlans/rowEdit';
+import {mergeRowEdit} from '../../features/medicationPlans/rowEdit';
 import {MAX_NAME_LENGTH} from '../../features/medications/form/medicationFormSchema';
 import {useRegimenDraft} from '../../features/medications/regimen/useRegimenDraft';
 import {useWeeklyWarning} from '../../features/medications/regimen/useWeeklyWarning';
+import {needsWeeklyWarning} from '../../features/medications/regimen/weeklyRule';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/buttons/Button';
 import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
@@ -43,10 +44,11 @@ export const MedicationPlanRowScreen = ({
     if (!regimen || !name) {
       return showToast(t('row.invalid'), 'warning');
     }
-    if (await confirmFrequency({...medication, name, regimen}, isWeeklyRow(row))) {
+    const edited = {...medication, name, regimen, hasIntakeReminders};
+    if (await confirmFrequency(edited, isWeeklyRow(row))) {
       const edit = {
-        ...edits[rowIndex],
-        ...getRowEdit(medication, {name, regimen, hasIntakeReminders}),
+        ...mergeRowEdit(edits[rowIndex], medication, edited),
+        isWeeklyException: needsWeeklyWarning(edited, isWeeklyRow(row)),
       };
       releaseGuard();
       navigation.popTo('MedicationPlanReview', {pageTexts, edits: {...edits, [rowIndex]: edit}});

@@ -2,21 +2,19 @@ import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PlanRow} from '../../features/medicationPlans/medicationPlan';
-import type {RowReview} from '../../features/medicationPlans/rowReview';
+import type {PlanRowReview} from '../../features/medicationPlans/planReview';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
-import {PlanRowCard} from './PlanRowCard';
 
 type PlanRowsProps = {
   rows: PlanRow[];
-  reviews: RowReview[];
-  isLoadingNames: boolean;
-  onEdit: (review: RowReview) => void;
+  reviews: PlanRowReview[];
+  renderRow: (review: PlanRowReview) => ReactElement;
 };
 
 /** Every row of the plan, in printed order under the plan's headings. */
-export const PlanRows = ({rows, reviews, isLoadingNames, onEdit}: PlanRowsProps): ReactElement => {
+export const PlanRows = ({rows, reviews, renderRow}: PlanRowsProps): ReactElement => {
   const {t} = useTranslation('medicationPlans');
   return (
     <>
@@ -34,14 +32,7 @@ export const PlanRows = ({rows, reviews, isLoadingNames, onEdit}: PlanRowsProps)
                 <RowLayout caption={t('note')} title={row.text} />
               </RowGroup>
             )}
-            {review && (
-              <PlanRowCard
-                review={review}
-                rowNumber={rowIndex + 1}
-                isLoadingNames={isLoadingNames}
-                onEdit={() => onEdit(review)}
-              />
-            )}
+            {review && renderRow(review)}
           </Fragment>
         );
       })}

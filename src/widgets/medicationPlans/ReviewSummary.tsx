@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {listUnscheduledRows} from '../../features/medicationPlans/planConsequences';
 import type {PlanImport, PlanReview} from '../../features/medicationPlans/planReview';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
@@ -17,7 +18,7 @@ export const ReviewSummary = ({
   review,
 }: ReviewSummaryProps): ReactElement => {
   const {t} = useTranslation('medicationPlans');
-  const unscheduledCount = review.rows.filter(row => row.unscheduledReason).length;
+  const unscheduledCount = listUnscheduledRows(review).length;
   const countRows = (change: (typeof CHANGE_ORDER)[number]): number =>
     change === 'removed'
       ? review.omissions.filter(({isRemoved}) => isRemoved).length

@@ -5,9 +5,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {isUnanswered} from '../../features/medicationPlans/rowQuestions';
 import type {RowReview} from '../../features/medicationPlans/rowReview';
 import {getLatestRegimen} from '../../features/medications/medicationState';
-import {getLastDate} from '../../features/medications/regimen/regimen';
+import {getLastDate, hasSchedule} from '../../features/medications/regimen/regimen';
 import {formatPeriod, formatRegimen} from '../../features/medications/regimen/regimenFormat';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
@@ -27,13 +28,16 @@ export const RowSchedule = ({review, rowNumber, onPress}: RowScheduleProps): Rea
   const summary = formatRegimen(medication.regimen, tMedication);
   const storedSummary =
     stored && change === 'changed' ? formatRegimen(getLatestRegimen(stored), tMedication) : summary;
-  const title = unscheduledReason ? tMedication('detail.chooseSchedule') : summary;
-  const details = [
-    unscheduledReason && t(`unscheduled.${unscheduledReason}`),
+  const isUndecided = review.questions.some(isUnanswered);
+  const isMissing = !isUndecided && !hasSchedule(medication.regimen);
+  const scheduleTexts = [
+    isMissing ? tMedication('detail.chooseSchedule') : summary,
+    isMissing && t(`unscheduled.${unscheduledReason ?? 'declined'}`),
     getLastDate(medication.regimen) && formatPeriod(medication.regimen, tMedication),
     storedSummary !== summary && t('row.before', {text: storedSummary}),
-  ].filter(Boolean);
-  const color = unscheduledReason ? 'warning' : 'accent';
+  ];
+  const [title, ...details] = isUndecided ? [t('row.ownSchedule')] : scheduleTexts.filter(Boolean);
+  const color = isMissing ? 'warning' : 'accent';
 
   return (
     <Touchable
@@ -45,10 +49,10 @@ export const RowSchedule = ({review, rowNumber, onPress}: RowScheduleProps): Rea
       onPress={onPress}
       style={[
         styles.button,
-        {backgroundColor: unscheduledReason ? colors.warningTint : colors.surfaceMuted},
+        {backgroundColor: isMissing ? colors.warningTint : colors.surfaceMuted},
       ]}>
       <Decoration>
-        <Icon icon={unscheduledReason ? CalendarClock : CalendarCheck} color={color} size={20} />
+        <Icon icon={isMissing ? CalendarClock : CalendarCheck} color={color} size={20} />
       </Decoration>
       <View style={styles.texts}>
         <AppText variant="button">{title}</AppText>

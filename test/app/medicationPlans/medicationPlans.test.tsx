@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {listStoredMedications} from '../../support/medicationBuilders';
@@ -9,11 +9,13 @@ import {
   METHOTREXATE,
   PLAN_ROUTES,
   RAMIPRIL,
+  RAMIPRIL_COMBINATION,
 } from '../../support/planBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
 import {openMedicationList} from '../medications/medicationScreens';
 
+const METHOTREXATE_PLAN = {rows: [buildRow({p: METHOTREXATE.id})]};
 const WEEKLY_SECTIONS = [buildSection([buildRow({p: METHOTREXATE.id})], {c: 425})];
 
 const scanText = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
@@ -28,7 +30,7 @@ const openScanner = async (options = {}) => {
 const openReview = async (planOptions = {}, options = {}) => {
   const app = await openScanner(options);
   await scanText(buildPlanXml(planOptions));
-  await screen.findByRole('button', {name: 'Save plan', disabled: false});
+  await screen.findByRole('button', {name: /^(Save plan|Answer \d)/, disabled: false});
   return app;
 };
 
@@ -110,13 +112,44 @@ it('saves a row under a typed name while offline', async () => {
   await pressButton('Enter the name for row 1');
   await typeText('Name', 'Blutdrucktablette');
   await pressButton('Apply');
+  await pressControl('radio', 'Yes, it is right');
   await pressButton('Save plan');
 
   expect(await findButton('Blutdrucktablette, Every day: 1 Stück at 08:00')).toBeOnTheScreen();
 });
 
-it('warns of a daily schedule for a weekly row and accepts a weekday', async () => {
-  await openReview({sections: WEEKLY_SECTIONS});
+it('reports a row saved offline that turns out to be methotrexate', async () => {
+  const {device} = await openReview(METHOTREXATE_PLAN, {deviceState: {isConnected: false}});
+  await pressControl('radio', 'Yes, it is right');
+  await pressButton('Save plan');
+  await findButton(/^PZN 17000027/);
+
+  act(() => device.updateState({isConnected: true}));
+
+  expect(await screen.findByText(/turned out to be Rheumarex 10 mg/)).toBeOnTheScreen();
+});
+
+it('offers saving only after the questions are answered', async () => {
+  await openReview({rows: [buildRow({i: 'bis zur OP', v: 1})]});
+  expect(screen.queryByRole('button', {name: 'Save plan'})).toBeNull();
+  expect(findAccessibilityViolations()).toEqual([]);
+
+  await pressControl('radio', 'Yes, it is right');
+
+  expect(await screen.findByText(/time has passed\s18:00 · 1\stablet/)).toBeOnTheScreen();
+  expect(await findButton('Save plan')).toBeOnTheScreen();
+});
+
+it('names a shared substance before saving', async () => {
+  await openReview({rows: [buildRow({p: RAMIPRIL_COMBINATION.id})]}, {medications: [{}]});
+
+  await pressButton('Save plan');
+
+  expect(await screen.findByText(/and Ramipril both contain Ramipril/)).toBeOnTheScreen();
+});
+
+it('warns of a daily schedule for methotrexate and accepts a weekday', async () => {
+  await openReview(METHOTREXATE_PLAN);
   await pressButton(/^Edit row 1/);
 
   await pressControl('radio', 'Every day');
@@ -163,6 +196,7 @@ it('asks before a running schedule stops', async () => {
     {medications: [{productId: RAMIPRIL.id}]},
   );
 
+  await pressControl('radio', 'No, it changes');
   await pressButton('Save plan');
   await screen.findByText('No more reminders until you choose a schedule: Ramipril.');
   await pressButton('Save');

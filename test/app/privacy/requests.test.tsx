@@ -78,6 +78,7 @@ const saveScannedPlan = async () => {
       rows: [buildRow({p: planPzn, i: note})],
     }),
   );
+  await pressControl('radio', 'Yes, it is right');
   await pressButton('Save plan');
   await pressButton('Save');
   await screen.findByRole('button', {name: /^Ramipril 5 mg, Every day/});

@@ -1,23 +1,44 @@
 import {endMedication, pauseMedication} from '../../../src/features/medications/medicationActions';
 import {buildRegimen, markDose} from '../../support/medicationBuilders';
-import {buildRow, buildSection, METHOTREXATE} from '../../support/planBuilders';
+import {
+  BISOPROLOL,
+  buildRow,
+  buildSection,
+  IBUPROFEN,
+  METHOTREXATE,
+  RAMIPRIL,
+} from '../../support/planBuilders';
 import {expectAtomicAction, readAllTables} from '../../support/sqlFaults';
 import {FREE_TEXT_ROW, setUpPlanFixture, TODAY} from './planFixture';
 
-const {app, savePlan, saveRow, readMedications, readReview, describeDoses, storeRamipril} =
-  setUpPlanFixture();
+const {
+  app,
+  confirmPlan,
+  savePlan,
+  saveRow,
+  readMedications,
+  readReview,
+  describeDoses,
+  storeRamipril,
+} = setUpPlanFixture();
 
 describe('a later plan', () => {
   it('reports added, changed, unchanged and removed rows', async () => {
-    await savePlan({rows: [buildRow({p: 1}), buildRow({p: 2}), buildRow({p: 3})]});
+    await savePlan({
+      rows: [buildRow({p: RAMIPRIL.id}), buildRow({p: BISOPROLOL.id}), buildRow({p: IBUPROFEN.id})],
+    });
 
     const review = await readReview({
-      rows: [buildRow({p: 4}), buildRow({p: 2, v: 1}), buildRow({p: 1})],
+      rows: [
+        buildRow({p: METHOTREXATE.id}),
+        buildRow({p: BISOPROLOL.id, v: 1}),
+        buildRow({p: RAMIPRIL.id}),
+      ],
     });
 
     expect(review.rows.map(({change}) => change)).toEqual(['added', 'changed', 'unchanged']);
     expect(review.omissions).toMatchObject([
-      {medication: {productId: '00000003'}, isRemoved: true},
+      {medication: {productId: IBUPROFEN.id}, isRemoved: true},
     ]);
   });
 
@@ -60,9 +81,9 @@ describe('a later plan', () => {
   });
 
   it('adds no passed dose today for a row that may replace an ended one', async () => {
-    await saveRow({p: 1});
+    await saveRow({p: RAMIPRIL.id});
 
-    await saveRow({p: 2, m: 2});
+    await saveRow({p: BISOPROLOL.id, m: 2});
 
     expect(await describeDoses('2027-01-12')).toEqual(['11 08:00 1', '12 08:00 2']);
   });
@@ -105,7 +126,7 @@ describe('a later plan', () => {
 
   it('stops a daily schedule when a row saved offline turns out to be methotrexate', async () => {
     const rows = [buildRow({p: METHOTREXATE.id})];
-    await savePlan({rows}, {products: []});
+    await confirmPlan({rows}, {products: []});
 
     await savePlan({rows}, {products: [METHOTREXATE]});
 
@@ -147,10 +168,10 @@ describe('a later plan', () => {
   });
 
   it('is saved completely or not at all', async () => {
-    await savePlan({rows: [buildRow({p: 1}), buildRow({p: 2})]});
+    await savePlan({rows: [buildRow({p: RAMIPRIL.id}), buildRow({p: BISOPROLOL.id})]});
 
     await expectAtomicAction(app, () =>
-      savePlan({rows: [buildRow({p: 2, v: 1}), buildRow({p: 3})]}),
+      savePlan({rows: [buildRow({p: BISOPROLOL.id, v: 1}), buildRow({p: IBUPROFEN.id})]}),
     );
   });
 });

@@ -48,6 +48,8 @@ describe('compareMedicines', () => {
     ['l-thyroxin 75', 'Eferox 75 µg', ['Levothyroxin-Natrium']],
     ['Metoprololsuccinat', 'Beloc-Zok', ['Metoprolol']],
     ['Folsaeure 5 mg', 'Folsan 5 mg', ['Folsäure']],
+    ['Amlodipin', 'Norvasc', ['Amlodipin (Besilat)']],
+    ['Diphenhydramin', 'Vivinox', ['Diphenhydramin-HCl']],
     ['Amlodipine', 'Norvasc 5 mg', ['Amlodipin']],
     ['Eliquis', 'Eliquis 5 mg', ['Apixaban']],
     ['Metformin 1 g', 'Siofor 1000', ['Metformin']],
@@ -62,6 +64,7 @@ describe('compareMedicines', () => {
     ['Esomeprazol 20 mg', 'Omep 20 mg', ['Omeprazol']],
     ['Vitamin B12', 'Vitamin D3 1000', ['Colecalciferol']],
     ['Insulin lispro', 'Insulin glargin', ['Insulin glargin']],
+    ['Blutdruck · PZN 00000001', 'Blutdruck · PZN 00000002', []],
     ['', '', []],
   ])('finds nothing in common between "%s" and "%s"', (typedName, name, substances) => {
     expect(compareMedicines(buildMedicine(name, substances), buildMedicine(typedName))).toBeNull();

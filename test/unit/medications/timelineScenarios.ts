@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import {parseMedicationPlan} from '../../../src/features/medicationPlans/medicationPlanParser';
+import {saveMedicationPlan} from '../../../src/features/medicationPlans/planSaving';
 import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
 import {setDoseStates} from '../../../src/features/medications/intakes/intakeLogging';
 import {
@@ -15,6 +17,15 @@ import {addDays, DAY_MS, MINUTE_MS} from '../../../src/shared/datetime/localDate
 import {MIN_WALL_CLOCK_TIME} from '../../../src/shared/datetime/wallClockTime';
 import {getCurrentLocalDateTime} from '../../../src/shared/datetime/zonedTime';
 import {buildRegimen, storeMedication} from '../../support/medicationBuilders';
+import {
+  answerQuestions,
+  buildPlanImport,
+  buildPlanXml,
+  buildRow,
+  OTHER_RAMIPRIL,
+  RAMIPRIL,
+  readPlanReview,
+} from '../../support/planBuilders';
 import {createMedicationFixture} from './medicationFixture';
 import {createTimelineModel, MODEL_RANGE} from './timelineModel';
 
@@ -64,12 +75,27 @@ const regimenArbitrary = fc
   })
   .map(fields => regimenSchema.parse(buildRegimen(fields)));
 
+const planAmountArbitrary = fc.constantFrom(undefined, '1/2', '1', '2');
+
+/** The medicine from either of two makers, daily or weekly, in tablets or in mg. */
+const planRowArbitrary = fc
+  .record({
+    p: fc.constantFrom(RAMIPRIL.id, OTHER_RAMIPRIL.id),
+    m: planAmountArbitrary,
+    v: planAmountArbitrary,
+    h: planAmountArbitrary,
+    wo: fc.constantFrom(undefined, undefined, 1, 2),
+    du: fc.constantFrom('1', '1', '1', 'v'),
+  })
+  .map(attributes => buildRow(attributes));
+
 const createStepArbitrary = actions =>
   fc.record({
     action: fc.constantFrom(...actions),
     elapsedMinutes: fc.constantFrom(0, 10, 120, 230, 480, 840),
     clockError: fc.constantFrom(...Array(10).fill(null), 'ahead', 'beforeCreation'),
     regimen: regimenArbitrary,
+    planRow: planRowArbitrary,
     startsNow: fc.constantFrom(false, false, false, true),
     state: fc.constantFrom('taken', 'taken', 'skipped'),
     doseIndex: fc.nat(8),
@@ -84,6 +110,19 @@ const createPauseRunner =
     model?.setPaused(isPaused, device.getState());
   };
 
+/** Follows the plan in every question, and returns the review that the user saw before saving. */
+const savePlanRows = async (services, rows) => {
+  const plan = parseMedicationPlan(buildPlanXml({rows}));
+  const planImport = await answerQuestions(
+    services,
+    buildPlanImport(plan, {continuations: {ramipril: false}}),
+    ({kind}) => kind !== 'storedSchedule',
+  );
+  const review = await readPlanReview(services, planImport);
+  await saveMedicationPlan(services, planImport);
+  return review;
+};
+
 /** Each runs one action on the app and then, if the app accepted it, on the model. */
 const ACTION_RUNNERS = {
   edit: async ({services, model, device, readMedication}, {regimen, startsNow}) => {
@@ -94,6 +133,19 @@ const ACTION_RUNNERS = {
   },
   saveAgain: async fixture =>
     ACTION_RUNNERS.edit(fixture, {regimen: getLatestRegimen(await fixture.readMedication())}),
+  scanPlan: async ({services, model, device}, {planRow}) => {
+    const [{medication, change}] = (await savePlanRows(services, [planRow])).rows;
+    model?.editRegimen(regimenSchema.parse(medication.regimen), false, device.getState());
+    if (change === 'added') {
+      model?.setPaused(false, device.getState());
+    }
+  },
+  scanEmptyPlan: async ({services, model, device}) => {
+    const {omissions} = await savePlanRows(services, []);
+    if (omissions.length > 0) {
+      model?.setPaused(true, device.getState());
+    }
+  },
   pause: createPauseRunner(pauseMedication, true),
   end: createPauseRunner(endMedication, true),
   resume: createPauseRunner(resumeMedication, false),
@@ -110,7 +162,15 @@ const ACTION_RUNNERS = {
   chooseHomeTime: ({runAction}, {homeZone}) => runAction(setRegimenTimeZone, 'ramipril', homeZone),
 };
 
-const CLOCK_CHECKED_ACTIONS = ['edit', 'saveAgain', 'pause', 'end', 'resume'];
+const CLOCK_CHECKED_ACTIONS = [
+  'edit',
+  'saveAgain',
+  'pause',
+  'end',
+  'resume',
+  'scanPlan',
+  'scanEmptyPlan',
+];
 
 export const MODELLED_ACTIONS = [
   ...CLOCK_CHECKED_ACTIONS,
@@ -119,6 +179,7 @@ export const MODELLED_ACTIONS = [
   'edit',
   'resume',
   'resume',
+  'scanPlan',
   'mark',
   'mark',
   'travel',

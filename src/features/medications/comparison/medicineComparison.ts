@@ -1,11 +1,11 @@
 import {isStrengthInName, listAmounts} from '@apobell/contract/nameAmounts';
 import type {ProductSummary} from '@apobell/contract/products';
-import {getBaseSubstance, getSubstanceKey} from '@apobell/contract/substances';
+import {getSubstanceKey} from '@apobell/contract/substances';
 import {foldText} from '@apobell/contract/textFolding';
 
 import type {MedicationDetails} from '../medication';
 import {getMedicationName} from '../productPrefill';
-import {getBrandName, listAliasedSubstances, namesSubstance} from './nameSubstances';
+import {type ParsedName, parseName, parseSubstance, removePlaceholder} from './medicineName';
 
 /** What identifies a medicine. One that was entered by hand has only its name. */
 export type Medicine = Pick<
@@ -38,45 +38,78 @@ export const toMedicine = (product: ProductSummary): Medicine => ({
   formCategory: product.formCategory,
 });
 
-const listKnownSubstances = ({name, substances}: Medicine): string[] =>
-  substances.length > 0 ? substances.map(getBaseSubstance) : listAliasedSubstances(name);
+type ParsedMedicine = ParsedName & {
+  brandKey: string;
+  /** Display names by `getSubstanceKey`. */
+  substances: Map<string, string>;
+  /** False when all that is known comes from the name. */
+  hasStoredSubstances: boolean;
+  substanceCount: number;
+};
 
-const containsSubstance = (medicine: Medicine, substance: string): boolean =>
-  listKnownSubstances(medicine).map(getSubstanceKey).includes(getSubstanceKey(substance)) ||
-  (medicine.substances.length === 0 && namesSubstance(medicine.name, substance));
+// A plan compares each row with every other one, so each medicine is parsed only once.
+const parsedMedicines = new WeakMap<Medicine, ParsedMedicine>();
 
-const findSubstanceOverlap = (first: Medicine, second: Medicine): SubstanceOverlap | null => {
-  const pair = [first, second];
-  const substances = [
-    ...new Map(pair.flatMap(listKnownSubstances).map(name => [foldText(name), name])).values(),
-  ];
-  const sharedSubstances = substances.filter(substance =>
-    pair.every(medicine => containsSubstance(medicine, substance)),
-  );
-  const brandName = getBrandName(first.name);
-  const hasOnlyBrandName =
-    pair.some(medicine => medicine.substances.length === 0) &&
-    brandName !== '' &&
-    foldText(brandName) === foldText(getBrandName(second.name));
+const parseMedicine = ({name, substances}: Medicine): ParsedMedicine => {
+  const parsedName = parseName(name);
+  const knownNames =
+    substances.length > 0 ? substances.map(parseSubstance) : parsedName.aliasedSubstances;
+  return {
+    ...parsedName,
+    brandKey: foldText(parsedName.brandName),
+    substances: new Map(knownNames.map(item => [getSubstanceKey(item), item])),
+    hasStoredSubstances: substances.length > 0,
+    // `Ramipril comp 5/25` names one substance of two, but has an amount for each.
+    substanceCount: substances.length || Math.max(1, listAmounts(name).length),
+  };
+};
+
+const getParsedMedicine = (medicine: Medicine): ParsedMedicine => {
+  const parsed = parsedMedicines.get(medicine) ?? parseMedicine(medicine);
+  parsedMedicines.set(medicine, parsed);
+  return parsed;
+};
+
+const containsSubstance = (medicine: ParsedMedicine, key: string): boolean =>
+  medicine.substances.has(key) || (!medicine.hasStoredSubstances && medicine.containsKey(key));
+
+const findSubstanceOverlap = (
+  first: ParsedMedicine,
+  second: ParsedMedicine,
+): SubstanceOverlap | null => {
+  const substances = new Map([...first.substances, ...second.substances]);
+  const sharedSubstances = [...substances]
+    .filter(([key]) => containsSubstance(first, key) && containsSubstance(second, key))
+    .map(([, name]) => name);
+  const isMatchedByBrand =
+    !(first.hasStoredSubstances && second.hasStoredSubstances) &&
+    first.brandKey !== '' &&
+    first.brandKey === second.brandKey;
 
   if (sharedSubstances.length > 0) {
-    // `Ramipril comp 5/25` names one substance of two, but has an amount for each.
-    const countSubstances = (medicine: Medicine): number =>
-      medicine.substances.length ||
-      Math.max(sharedSubstances.length, listAmounts(medicine.name).length);
     const hasSameSubstances =
-      sharedSubstances.length === substances.length ||
-      (hasOnlyBrandName && countSubstances(first) === countSubstances(second));
+      sharedSubstances.length === substances.size ||
+      (isMatchedByBrand && first.substanceCount === second.substanceCount);
     return {sharedSubstances, hasSameSubstances};
   }
-  return hasOnlyBrandName
-    ? {sharedSubstances: substances.length > 0 ? substances : [brandName], hasSameSubstances: true}
-    : null;
+  const brandSubstances = substances.size > 0 ? [...substances.values()] : [first.brandName];
+  return isMatchedByBrand ? {sharedSubstances: brandSubstances, hasSameSubstances: true} : null;
+};
+
+/** True when `text` contains the medicine's brand name or one of its substances. */
+export const isNamedIn = (medicine: Medicine, text: string): boolean => {
+  const {brandKey, substances} = getParsedMedicine(medicine);
+  const {containsKey, aliasedSubstances} = parseName(text);
+  return (
+    [brandKey, ...substances.keys()].some(key => key !== '' && containsKey(key)) ||
+    aliasedSubstances.some(name => substances.has(getSubstanceKey(name)))
+  );
 };
 
 /** True only when both names state a strength. `1 g` equals `1000 mg`. */
 export const haveOtherStrengths = (first: string, second: string): boolean =>
-  [first, second].every(name => listAmounts(name).length > 0) &&
+  first !== second &&
+  [first, second].every(name => listAmounts(removePlaceholder(name)).length > 0) &&
   !(isStrengthInName(first, second) && isStrengthInName(second, first));
 
 const areKnownToDiffer = (first: Medicine, second: Medicine): boolean => {
@@ -93,7 +126,7 @@ const areKnownToDiffer = (first: Medicine, second: Medicine): boolean => {
 
 /** Compares what two medicines contain; it is no interaction check. Null when nothing is shared. */
 export const compareMedicines = (first: Medicine, second: Medicine): MedicineComparison | null => {
-  const overlap = findSubstanceOverlap(first, second);
+  const overlap = findSubstanceOverlap(getParsedMedicine(first), getParsedMedicine(second));
   const fullOverlap = {sharedSubstances: overlap?.sharedSubstances ?? [], hasSameSubstances: true};
   if (first.productId !== null && first.productId === second.productId) {
     return {...fullOverlap, relation: 'sameProduct'};

@@ -1,0 +1,29 @@
+import {useEffect, useEffectEvent} from 'react';
+
+import {useServices} from '../core/services/ServicesContext';
+import {usePersonalQuery} from '../core/storage/usePersonalQuery';
+import {listPendingLookups, type LookupFinding, resolvePendingLookups} from './pendingLookups';
+
+/** Resolves pending lookups at once, and again on reconnection and in the foreground. */
+export const usePendingLookups = (onFindings: (findings: LookupFinding[]) => void): void => {
+  const services = useServices();
+  const {data: lookups} = usePersonalQuery(['pendingProductLookups'], listPendingLookups);
+  const reportFindings = useEffectEvent(onFindings);
+
+  useEffect(() => {
+    if (!lookups?.length) {
+      return undefined;
+    }
+    const resolveLookups = (): void => {
+      resolvePendingLookups(services)
+        .then(findings => findings.length > 0 && reportFindings(findings))
+        .catch(error => console.warn('Resolving the pending product lookups failed', error));
+    };
+    resolveLookups();
+    const unsubscribers = [
+      services.networkState.subscribeToConnection(isConnected => isConnected && resolveLookups()),
+      services.appLifecycle.subscribeToState(state => state === 'active' && resolveLookups()),
+    ];
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }, [services, lookups]);
+};

@@ -1,0 +1,82 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {PlanRowReview} from '../../features/medicationPlans/planReview';
+import type {ConfirmedStarts} from '../../features/medicationPlans/rowStart';
+import {useRowOutlook} from '../../features/medicationPlans/useRowOutlook';
+import {formatDose} from '../../features/medications/doseFormat';
+import type {TimelineDose} from '../../features/medications/timeline/timelineDoses';
+import {formatDate} from '../../shared/datetime/dateFormat';
+import type {WallClockTime} from '../../shared/datetime/wallClockTime';
+import {Button} from '../../shared/ui/buttons/Button';
+import {Sheet} from '../../shared/ui/overlays/Sheet';
+import {ChangeStartOptions} from '../medications/ChangeStartOptions';
+import {LabelledLines} from './LabelledLines';
+
+type RowOutlookLinesProps = {
+  review: PlanRowReview;
+  confirmedStarts: ConfirmedStarts;
+  onConfirmStart: (review: PlanRowReview, startsAt: WallClockTime) => void;
+};
+
+/** What applies today once the row is saved, and another start for a postponed change. */
+export const RowOutlookLines = ({
+  review,
+  confirmedStarts,
+  onConfirmStart,
+}: RowOutlookLinesProps): ReactElement | null => {
+  const {t, i18n} = useTranslation('medicationPlans', {keyPrefix: 'outlook'});
+  const {t: tMedication} = useTranslation('medications');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const outlook = useRowOutlook(review, confirmedStarts);
+  if (!outlook) {
+    return null;
+  }
+  const {passedDoses, remainingDoses, nextDose, changeReview} = outlook;
+  if (passedDoses.length + remainingDoses.length === 0 && !nextDose) {
+    return null;
+  }
+
+  const formatIntake = (dose: TimelineDose): string =>
+    `${dose.scheduledTime} · ${formatDose(dose, tMedication)}`;
+  const formatPassedIntake = (dose: TimelineDose): string =>
+    `${formatIntake(dose)} · ${t(dose.log?.state ?? 'passed')}`;
+  const formatNextIntake = (dose: TimelineDose): string =>
+    `${formatDate(dose.scheduledDate, 'shortWeekdayAndDate', i18n.language)}, ${formatIntake(dose)}`;
+  const todayLines = [...passedDoses.map(formatPassedIntake), ...remainingDoses.map(formatIntake)];
+  const isStartInDoubt = changeReview?.isPostponed || changeReview?.isDayReduced;
+  const showsNextDose = nextDose && (remainingDoses.length === 0 || isStartInDoubt);
+
+  return (
+    <>
+      <LabelledLines
+        lines={[
+          [t('today'), todayLines.join('\n') || t('noDose')],
+          [t('next'), showsNextDose ? formatNextIntake(nextDose) : undefined],
+        ]}
+      />
+      {isStartInDoubt && changeReview.alternatives.length > 0 && (
+        <>
+          <Button
+            variant="tinted"
+            title={t('chooseStart')}
+            label={`${t('chooseStart')}, ${review.medication.name}`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <Sheet
+            title={tMedication('change.title')}
+            isOpen={isSheetOpen}
+            onClose={() => setIsSheetOpen(false)}>
+            <ChangeStartOptions
+              review={changeReview}
+              onSelect={startsAt => {
+                setIsSheetOpen(false);
+                onConfirmStart(review, startsAt);
+              }}
+            />
+          </Sheet>
+        </>
+      )}
+    </>
+  );
+};
