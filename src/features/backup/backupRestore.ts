@@ -60,7 +60,8 @@ const writeMissingPhotos = async (
 /** Also counts reminders that are too distant to be scheduled yet. */
 const hasStoredReminders = async (reader: SqlReader): Promise<boolean> => {
   const rows = await reader.selectRows(
-    `SELECT 1 FROM medications WHERE has_intake_reminders = 1 OR refill_reminder = 1
+    `SELECT 1 FROM medications
+     WHERE has_intake_reminders = 1 OR (refill_reminder = 1 AND stock_thousandths IS NOT NULL)
      UNION ALL SELECT 1 FROM vaccination_reminders WHERE is_completed = 0
      UNION ALL SELECT 1 FROM measurement_reminders
      LIMIT 1`,

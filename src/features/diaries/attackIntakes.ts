@@ -159,7 +159,7 @@ export const logAttackIntakes = async (
   const storedIntakes = (await findDiaryEntry(transaction, attack, attack.id))?.intakes ?? [];
   for (const storedIntake of storedIntakes) {
     if (storedIntake.logId && !containsIntake(attack.intakes, storedIntake)) {
-      await undoAsNeededDose(transaction, storedIntake.logId, options.clock);
+      await undoAsNeededDose(transaction, storedIntake.logId);
     }
   }
   const loggedDoses = await listUnassignedDoses(transaction, attack);

@@ -4,8 +4,7 @@ import type {ClockReading} from '../../shared/datetime/useCurrentTime';
 import type {DiaryEntry} from '../diaries/diaryEntry';
 import {readLatestDiaryEntries} from '../diaries/diaryRepository';
 import {type DueDose, listDueDoses} from '../medications/intakes/dueDoses';
-import {listMedications} from '../medications/medicationRepository';
-import {isStockLow} from '../medications/stock/stock';
+import {listMedicationOverviews} from '../medications/medicationOverviews';
 import {filterOpenReminders} from '../vaccinations/reminderCompletion';
 import type {VaccinationReminder} from '../vaccinations/vaccination';
 import {readVaccinationRecords} from '../vaccinations/vaccinationRepository';
@@ -30,7 +29,8 @@ export const readHealthSummary = async (
   clockReading: ClockReading,
 ): Promise<HealthSummary> => {
   const {today} = clockReading;
-  const medications = await listMedications(reader, {profileId}, clockReading);
+  const overviews = await listMedicationOverviews(reader, {profileId}, clockReading);
+  const medications = overviews.map(({medication}) => medication);
   const activeMedications = medications.filter(({status}) => status === 'active');
   const {vaccinations, reminders} = await readVaccinationRecords(reader, profileId);
   const {entries} = await readLatestDiaryEntries(reader, profileId);
@@ -46,7 +46,7 @@ export const readHealthSummary = async (
     ),
     medicationCount: medications.length,
     activeMedicationCount: activeMedications.length,
-    lowStockCount: activeMedications.filter(isStockLow).length,
+    lowStockCount: overviews.filter(({stock}) => stock?.isLow).length,
     vaccinationCount: vaccinations.length,
     nextVaccination: filterOpenReminders(reminders, vaccinations)[0],
     latestDiaryEntry: entries[0],

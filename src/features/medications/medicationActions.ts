@@ -7,7 +7,7 @@ import {saveIntakeReminders} from './intakes/intakeReminders';
 import type {Medication, MedicationInput} from './medication';
 import {findMedication, getMedication, writeMedicationDetails} from './medicationRepository';
 import {isSameRegimen} from './regimen/regimen';
-import {saveStock, updateThresholdInstant} from './stock/stock';
+import {saveStock} from './stock/stock';
 import {type ChangeOptions, findRegimenChange, readChangeTimeline} from './timeline/changeReview';
 import {chooseChangeStart} from './timeline/changeStart';
 import {assertClockIsPlausible} from './timeline/clockCheck';
@@ -82,7 +82,7 @@ export const saveMedication = async (
     await writeVersion(transaction, id, {startsAt, regimen, savedAt, formerName: null});
   }
   await saveIntakeReminders(transaction, input, now);
-  await saveStock(transaction, input, stored, clock);
+  await saveStock(transaction, input, stored, now);
 };
 
 /** Replaces the pauses from now on by an open one of `kind`, or by none. */
@@ -98,7 +98,6 @@ const setPause = async (
   await (kind
     ? openPause(transaction, medicationId, kind, medication.timelineTime)
     : closePauses(transaction, medicationId, medication.timelineTime));
-  await updateThresholdInstant(transaction, medicationId, clock);
 };
 
 export const pauseMedication = (

@@ -7,14 +7,22 @@ import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import {deleteMedicationWithPhoto} from './form/medicationEditing';
 import type {Medication, MedicationStatus} from './medication';
 import {endMedication, pauseMedication, resumeMedication} from './medicationActions';
-import {findMedication} from './medicationRepository';
+import {listMedicationOverviews} from './medicationOverviews';
 
-/** The result is null without `medicationId`, and for a deleted medication. */
-export const useMedication = (medicationId?: string): UseQueryResult<Medication | null> => {
+/**
+ * Reads a medication for its form, with the expected stock as `stockCount`. The result is null
+ * without `medicationId`, and for a deleted medication.
+ */
+export const useEditedMedication = (medicationId?: string): UseQueryResult<Medication | null> => {
   const {clock} = useDependencies();
-  return usePersonalQuery(['medication', medicationId], async reader =>
-    medicationId === undefined ? null : findMedication(reader, medicationId, readZonedTime(clock)),
-  );
+  return usePersonalQuery(['medication', medicationId], async reader => {
+    const now = readZonedTime(clock);
+    const [overview] =
+      medicationId === undefined ? [] : await listMedicationOverviews(reader, {medicationId}, now);
+    return overview
+      ? {...overview.medication, stockCount: overview.stock?.expectedCount ?? null}
+      : null;
+  });
 };
 
 export const useDeleteMedication = (): UseMutationResult<void, Error, string> =>

@@ -74,5 +74,5 @@ export const isReminderOn = (
 ): boolean => hasIntakeReminders && !mutedTimes.includes(scheduledTime);
 
 export const hasReminder = (input: MedicationInput): boolean =>
-  input.refillReminder ||
+  (input.refillReminder && input.stockCount !== null) ||
   listRegimenTimes(input.regimen).some(({time}) => isReminderOn(input, time));

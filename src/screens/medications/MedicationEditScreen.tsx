@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useMedication} from '../../features/medications/medicationHooks';
+import {useEditedMedication} from '../../features/medications/medicationHooks';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Screen} from '../../shared/ui/layout/Screen';
@@ -13,7 +13,7 @@ export const MedicationEditScreen = ({
 }: RootScreenProps<'MedicationEdit'>): ReactElement => {
   const {t} = useTranslation('medications');
   const {medicationId} = route.params;
-  const query = useMedication(medicationId);
+  const query = useEditedMedication(medicationId);
 
   if (medicationId !== undefined && query.data === undefined) {
     return (

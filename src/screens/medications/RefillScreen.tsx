@@ -15,6 +15,7 @@ import {
   useMedicationOverviews,
 } from '../../features/medications/useMedicationOverviews';
 import type {RootScreenProps} from '../../features/navigation/routes';
+import {useReminderSetup} from '../../features/reminderSetup/useReminderSetup';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
@@ -26,6 +27,7 @@ import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
+import {RecountButton} from '../../widgets/medications/stock/RecountButton';
 import {RefillPharmacyCard} from '../../widgets/medications/stock/RefillPharmacyCard';
 import {StockFigures} from '../../widgets/medications/stock/StockFigures';
 
@@ -47,18 +49,29 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
   const {field: amountField} = useController({control, name: 'amount'});
   const {closeForm} = useDiscardGuard(formState.isDirty);
   const restock = useRestockMedication(medicationId);
-  const submitForm = handleSubmit(({amount}) => restock.mutate(amount, {onSuccess: closeForm}));
+  const setUpReminders = useReminderSetup();
+  const enablesReminder = query.data?.[0]?.stock === null;
+  const finishRestock = async (): Promise<void> => {
+    if (enablesReminder) {
+      await setUpReminders();
+    }
+    closeForm();
+  };
+  const submitForm = handleSubmit(({amount}) => restock.mutate(amount, {onSuccess: finishRestock}));
   const {isBusy} = restock;
 
   const renderContent = (overview: MedicationOverview): ReactElement => {
-    const {stockCount, stockUnit: unit} = overview.medication;
+    const {medication, stock} = overview;
+    const unit = medication.stockUnit;
     const addedAmount = parseAmountInput(amountField.value, DOSE_LIMITS) ?? 0;
-    const quantity = formatQuantity({amount: (stockCount ?? 0) + addedAmount, unit}, tMedication);
+    const amount = (stock?.expectedCount ?? 0) + addedAmount;
+    const quantity = formatQuantity({amount, unit}, tMedication);
     return (
       <>
         <Card>
-          <MedicationHeading medication={overview.medication} />
+          <MedicationHeading medication={medication} />
           <StockFigures overview={overview} />
+          {stock && <RecountButton medication={medication} />}
         </Card>
         <SectionHeading title={t('refill.newPack')} />
         <Card>

@@ -8,7 +8,6 @@ import {StyleSheet, View} from 'react-native';
 import {getCourseProgress} from '../../features/medications/regimen/courseProgress';
 import {hasSchedule} from '../../features/medications/regimen/regimen';
 import {formatPhaseAt} from '../../features/medications/regimen/regimenFormat';
-import {isStockLow} from '../../features/medications/stock/stock';
 import {formatStock} from '../../features/medications/stock/stockFormat';
 import {
   formatUpcomingStep,
@@ -27,23 +26,19 @@ import {MedicationAvatar} from './MedicationAvatar';
 
 type MedicationRowProps = MedicationOverview & {onPress: () => void};
 
-export const MedicationRow = ({
-  medication,
-  runOutDate,
-  onPress,
-}: MedicationRowProps): ReactElement => {
+export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps): ReactElement => {
   const {t, i18n} = useTranslation('medications');
   const {today} = useCurrentTime();
   const summary = formatPhaseAt(medication.currentRegimen, medication.timelineTime, t);
   const isActive = medication.status === 'active';
-  const stockText = isActive ? formatStock(medication, runOutDate, today, i18n) : null;
+  const stockText = isActive && stock ? formatStock(medication, stock, today, i18n) : null;
   const nextStep = isActive ? listUpcomingSteps(medication).at(0) : undefined;
   const nextStepText = nextStep && formatUpcomingStep(nextStep, t);
   const progress =
     isActive && getCourseProgress(medication.currentRegimen, medication.timelineTime);
   const progressText =
     progress && `${t(`detail.progress.${progress.part}`)}: ${t('detail.dayOfCourse', progress)}`;
-  const isLow = isActive && isStockLow(medication);
+  const isLow = stock?.isLow;
 
   return (
     <Touchable

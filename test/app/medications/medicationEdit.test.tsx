@@ -56,7 +56,7 @@ it('saves a dose per intake time with stock and a refill reminder for the chosen
   expect(findAccessibilityViolations()).toEqual([]);
   await pressButton('Apply');
   await typeText('Current stock (tablets)', '10');
-  await pressControl('switch', 'Repurchase reminder');
+  await pressControl('tab', 'By amount');
   await typeText('Remind at a stock of (tablets)', '8');
 
   expect(findAccessibilityViolations()).toEqual([]);

@@ -46,8 +46,8 @@ describe('the form', () => {
     ['notes', {notes: 'x'.repeat(5001)}],
     ['regimen', {regimen: buildRegimen({frequency: null})}],
     ['stockCount', {stockCount: '-1'}],
-    ['stockCount', {refillReminder: true, refillThreshold: '5'}],
-    ['refillThreshold', {refillReminder: true, stockCount: '5'}],
+    ['refillLeadDays', {stockCount: '5', refillLeadDays: '0'}],
+    ['refillThreshold', {thresholdKind: 'amount', stockCount: '5'}],
   ])('reports an invalid %s (%#)', (path, overrides) => {
     expect(listErrorPaths(parseValues(buildValues(overrides)))).toEqual([path]);
   });

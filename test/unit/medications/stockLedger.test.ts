@@ -11,9 +11,8 @@ import {
   pauseMedication,
   resumeMedication,
 } from '../../../src/features/medications/medicationActions';
-import {toMedicationInput} from '../../../src/features/medications/medicationState';
-import {restockMedication} from '../../../src/features/medications/stock/stock';
-import {toThousandths} from '../../../src/features/medications/thousandths';
+import {countStock, restockMedication} from '../../../src/features/medications/stock/stock';
+import {readStockForecast} from '../../../src/features/medications/stock/stockForecast';
 import {addDays, HOUR_MS} from '../../../src/shared/datetime/localDate';
 import {getCurrentLocalDateTime} from '../../../src/shared/datetime/zonedTime';
 import {storeMedication} from '../../support/medicationBuilders';
@@ -58,7 +57,7 @@ const stepArbitrary = fc.record({
     'resume',
     'resume',
     'restock',
-    'correct',
+    'count',
     'logAsNeeded',
     'undoAsNeeded',
   ),
@@ -79,11 +78,7 @@ const STEP_ACTIONS = {
   end: ({runAction}) => runAction(endMedication, 'ramipril'),
   resume: ({runAction}) => runAction(resumeMedication, 'ramipril'),
   restock: ({runAction}, {amount}) => runAction(restockMedication, 'ramipril', amount),
-  correct: async ({services, readMedication}, {amount}) =>
-    storeMedication(services, {
-      ...toMedicationInput(await readMedication()),
-      stockCount: amount * 10,
-    }),
+  count: ({runAction}, {amount}) => runAction(countStock, 'ramipril', amount * 10),
   logAsNeeded: ({runAction}, {amount}) =>
     runAction(logAsNeededDose, {medicationId: 'ramipril', amount}),
   undoAsNeeded: async ({services, runAction}, _step, today) => {
@@ -128,26 +123,30 @@ const readLedger = async ({database}) => {
   return ledger;
 };
 
-it('keeps stock equal to the initial amount plus restocks and corrections minus deductions', () =>
+const readExpectedCount = async ({readMedication, services, device}) =>
+  (await readStockForecast(services.database, await readMedication(), device.getState()))
+    .expectedCount;
+
+it('changes the stock only by the deductions of its logs, apart from counts and restocks', () =>
   assertForEachStep(async ({services, step, runStep}) => {
     const before = await readLedger(services);
-    const additions = {
-      restock: toThousandths(step.amount),
-      correct: toThousandths(step.amount * 10) - before.stock,
-    };
 
     await runStep();
 
     const after = await readLedger(services);
-    expect(after.stock).toBe(
-      before.stock + (additions[step.kind] ?? 0) - (after.deducted - before.deducted),
-    );
+    if (step.kind !== 'restock' && step.kind !== 'count') {
+      expect(after.stock + after.deducted).toBe(before.stock + before.deducted);
+    }
   }));
 
-it('stores a threshold instant exactly while an active medication has low stock', () =>
-  assertForEachStep(async ({readMedication, runStep}) => {
+it('expects the counted amount after a count, and the added amount more after a restock', () =>
+  assertForEachStep(async ({step, runStep, ...fixture}) => {
+    const formerCount = await readExpectedCount(fixture);
+
     await runStep();
 
-    const {status, stockCount, thresholdReachedAt} = await readMedication();
-    expect(thresholdReachedAt !== null).toBe(status === 'active' && stockCount <= 5);
+    const expected = {count: step.amount * 10, restock: formerCount + step.amount}[step.kind];
+    if (expected !== undefined) {
+      expect(await readExpectedCount(fixture)).toBeCloseTo(expected, 1);
+    }
   }));

@@ -8,6 +8,7 @@ import {MEDICATION_PLANS_MIGRATION} from './migrations/006_medicationPlans';
 import {DIARY_DETAILS_MIGRATION} from './migrations/007_diaryDetails';
 import {VACCINATION_REMINDER_DATES_MIGRATION} from './migrations/008_vaccinationReminderDates';
 import {DOSE_TIMELINE_MIGRATION} from './migrations/009_doseTimeline';
+import {SUPPLY_MIGRATION} from './migrations/010_supply';
 
 /** The schema version is the length of this list. Append to it; never edit a released migration. */
 export const PERSONAL_MIGRATIONS: Migration[] = [
@@ -20,4 +21,5 @@ export const PERSONAL_MIGRATIONS: Migration[] = [
   DIARY_DETAILS_MIGRATION,
   VACCINATION_REMINDER_DATES_MIGRATION,
   DOSE_TIMELINE_MIGRATION,
+  SUPPLY_MIGRATION,
 ];

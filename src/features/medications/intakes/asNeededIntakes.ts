@@ -12,7 +12,7 @@ import type {Dose, Medication} from '../medication';
 import {getMedication, getScopeCondition} from '../medicationRepository';
 import {findCurrentPhase} from '../medicationState';
 import type {PhaseOf} from '../regimen/phase';
-import {adjustStock, deductDose, updateThresholdInstant} from '../stock/stock';
+import {adjustStock, deductDose} from '../stock/stockDeduction';
 import {toThousandths} from '../thousandths';
 import type {DoseQuery} from './dueDoses';
 
@@ -45,7 +45,7 @@ export const logAsNeededDose = async (
     unit: medication.currentRegimen.doseUnit,
   };
   const instant = takenAt ?? clock.getCurrentTime();
-  const deductedThousandths = await deductDose(transaction, medicationId, dose);
+  const deductedThousandths = await deductDose(transaction, medicationId, dose, instant);
   const id = createRecordId();
   await insertRow(transaction, 'as_needed_logs', {
     id,
@@ -56,16 +56,11 @@ export const logAsNeededDose = async (
     deducted_thousandths: deductedThousandths,
     taken_at: instant.toISOString(),
   });
-  await updateThresholdInstant(transaction, medicationId, clock);
   return id;
 };
 
 /** Does nothing when the log is already removed. */
-export const undoAsNeededDose = async (
-  transaction: Transaction,
-  logId: string,
-  clock: Clock,
-): Promise<void> => {
+export const undoAsNeededDose = async (transaction: Transaction, logId: string): Promise<void> => {
   const [log] = await transaction.selectRows<{medicationId: string; deductedThousandths: number}>(
     `SELECT medication_id AS medicationId, deducted_thousandths AS deductedThousandths
      FROM as_needed_logs WHERE id = ?`,
@@ -74,7 +69,6 @@ export const undoAsNeededDose = async (
   if (log) {
     await transaction.executeStatement('DELETE FROM as_needed_logs WHERE id = ?', [logId]);
     await adjustStock(transaction, log.medicationId, log.deductedThousandths);
-    await updateThresholdInstant(transaction, log.medicationId, clock);
   }
 };
 

@@ -35,6 +35,6 @@ export const useCorrectIntakeTime = (key: DoseKey): UseMutationResult<void, Erro
   );
 
 export const useUndoAsNeededDose = (): UseMutationResult<void, Error, string> =>
-  usePersonalMutation(({clock, database}, logId) =>
-    database.runTransaction(transaction => undoAsNeededDose(transaction, logId, clock)),
+  usePersonalMutation(({database}, logId) =>
+    database.runTransaction(transaction => undoAsNeededDose(transaction, logId)),
   );

@@ -3,7 +3,8 @@ import {insertRow} from '../../../shared/database/rowWriter';
 import {HOUR_MS} from '../../../shared/datetime/localDate';
 import {readZonedTime} from '../../../shared/datetime/zonedTime';
 import type {Clock} from '../../../shared/dependencies/deviceServices';
-import {adjustStock, deductDose, updateThresholdInstant} from '../stock/stock';
+import type {Dose} from '../medication';
+import {adjustStock, deductDose} from '../stock/stockDeduction';
 import {toThousandths} from '../thousandths';
 import type {IntakeState} from '../timeline/timeline';
 import {type DoseKey, type DueDose, findDueDose} from './dueDoses';
@@ -47,7 +48,9 @@ const insertLog = async (
     state,
     dose_thousandths: toThousandths(dose.amount),
     dose_unit: dose.unit,
-    deducted_thousandths: isTaken ? await deductDose(transaction, dose.medicationId, dose) : 0,
+    deducted_thousandths: isTaken
+      ? await deductDose(transaction, dose.medicationId, dose, takenAt)
+      : 0,
     logged_at: currentTime.toISOString(),
     taken_at: isTaken ? takenAt.toISOString() : null,
   });
@@ -75,7 +78,6 @@ export const setDoseStates = async (
     if (state) {
       await insertLog(transaction, dose, state, now.currentTime);
     }
-    await updateThresholdInstant(transaction, dose.medicationId, clock);
   }
 };
 
@@ -85,8 +87,20 @@ export const correctIntakeTime = async (
   key: DoseKey,
   takenAt: Date,
 ): Promise<void> => {
+  const [log] = await transaction.selectRows<Dose & {deductedThousandths: number}>(
+    `SELECT dose_thousandths / 1000.0 AS amount, dose_unit AS unit,
+       deducted_thousandths AS deductedThousandths
+     FROM intake_logs WHERE ${KEY_CONDITION} AND state = 'taken'`,
+    getKeyParameters(key),
+  );
+  if (!log) {
+    return;
+  }
+  // The new time may be on the other side of the last stock count.
+  await adjustStock(transaction, key.medicationId, log.deductedThousandths);
+  const deductedThousandths = await deductDose(transaction, key.medicationId, log, takenAt);
   await transaction.executeStatement(
-    `UPDATE intake_logs SET taken_at = ? WHERE ${KEY_CONDITION} AND state = 'taken'`,
-    [takenAt.toISOString(), ...getKeyParameters(key)],
+    `UPDATE intake_logs SET taken_at = ?, deducted_thousandths = ? WHERE ${KEY_CONDITION}`,
+    [takenAt.toISOString(), deductedThousandths, ...getKeyParameters(key)],
   );
 };

@@ -1,99 +1,106 @@
 import type {Transaction} from '../../../shared/database/database';
 import {saveRow} from '../../../shared/database/rowWriter';
-import {MAX_WALL_CLOCK_TIME} from '../../../shared/datetime/wallClockTime';
+import {DAY_MS, type LocalDate} from '../../../shared/datetime/localDate';
+import {readZonedTime, type ZonedTime} from '../../../shared/datetime/zonedTime';
 import type {Clock} from '../../../shared/dependencies/deviceServices';
-import type {Dose, Medication, MedicationInput} from '../medication';
-import {subtractThousandths, toThousandths} from '../thousandths';
+import type {Medication, MedicationInput} from '../medication';
+import {getMedication} from '../medicationRepository';
+import {toMedicationInput} from '../medicationState';
+import {toThousandths} from '../thousandths';
+import {readExpectedThousandths} from './expectedStock';
+import {adjustStock, clearDeductions} from './stockDeduction';
+import {readStockForecast} from './stockForecast';
 
-export const isStockLow = ({stockCount, refillThreshold}: Medication): boolean =>
-  stockCount !== null && stockCount <= (refillThreshold ?? 0);
+/** A restock books older unmarked doses as taken, which limits the history that a forecast reads. */
+const MAX_UNMARKED_AGE_MS = 30 * DAY_MS;
 
-/** Keeps the first instant while stock stays low, so that only one refill reminder fires. */
-export const updateThresholdInstant = async (
+const writeCount = async (
   transaction: Transaction,
-  medicationId: string,
-  clock: Clock,
+  id: string,
+  stockThousandths: number | null,
+  countedAt: Date,
 ): Promise<void> => {
-  await transaction.executeStatement(
-    `UPDATE medications SET threshold_reached_at = CASE
-       WHEN refill_reminder = 1 AND stock_thousandths <= refill_threshold_thousandths
-         AND NOT EXISTS (
-           SELECT 1 FROM medication_pauses WHERE medication_id = medications.id AND ends_at = ?)
-       THEN COALESCE(threshold_reached_at, ?) END
-     WHERE id = ?`,
-    [MAX_WALL_CLOCK_TIME, clock.getCurrentTime().toISOString(), medicationId],
-  );
+  await clearDeductions(transaction, id, countedAt);
+  await saveRow(transaction, 'medications', {
+    id,
+    stock_thousandths: stockThousandths,
+    stock_counted_at: countedAt.toISOString(),
+  });
 };
 
-/** Stock that is not tracked stays null. Call `updateThresholdInstant` after the last change. */
-export const adjustStock = async (
+const rearmReminder = (transaction: Transaction, id: string, now: ZonedTime): Promise<void> =>
+  saveRow(transaction, 'medications', {
+    id,
+    refill_armed_at: now.currentTime.toISOString(),
+    threshold_reached_at: null,
+  });
+
+/** A null `orderDate` closes the order. */
+export const setOrderDate = async (
   transaction: Transaction,
   medicationId: string,
-  deltaThousandths: number,
+  orderDate: LocalDate | null,
 ): Promise<void> => {
-  await transaction.executeStatement(
-    'UPDATE medications SET stock_thousandths = stock_thousandths + ? WHERE id = ?',
-    [deltaThousandths, medicationId],
-  );
+  await transaction.executeStatement('UPDATE medications SET order_date = ? WHERE id = ?', [
+    orderDate,
+    medicationId,
+  ]);
 };
 
-/**
- * Returns the deducted thousandths: at most the stock, and none for a dose in another unit than
- * the stock. Call `updateThresholdInstant` after the last change.
- */
-export const deductDose = async (
-  transaction: Transaction,
-  medicationId: string,
-  dose: Dose,
-): Promise<number> => {
-  const rows = await transaction.selectRows<{stockThousandths: number | null}>(
-    'SELECT stock_thousandths AS stockThousandths FROM medications WHERE id = ? AND stock_unit = ?',
-    [medicationId, dose.unit],
-  );
-  const stockThousandths = rows[0]?.stockThousandths ?? 0;
-  const remainingThousandths = subtractThousandths(stockThousandths, toThousandths(dose.amount));
-  const deductedThousandths = stockThousandths - Math.max(remainingThousandths, 0);
-  await adjustStock(transaction, medicationId, -deductedThousandths);
-  return deductedThousandths;
-};
-
-/** Detaches earlier logs from the stock, so that undoing one adds nothing to a new count. */
-const clearDeductions = async (transaction: Transaction, medicationId: string): Promise<void> => {
-  for (const table of ['intake_logs', 'as_needed_logs']) {
-    await transaction.executeStatement(
-      `UPDATE ${table} SET deducted_thousandths = 0 WHERE medication_id = ?`,
-      [medicationId],
-    );
-  }
-};
+export const enableRefillReminder = (transaction: Transaction, id: string): Promise<void> =>
+  saveRow(transaction, 'medications', {id, refill_reminder: 1});
 
 /** A count in a former unit is discarded, so that 7 tablets never become 7 mg. */
 export const saveStock = async (
   transaction: Transaction,
   input: MedicationInput,
   stored: Medication | null,
-  clock: Clock,
+  now: ZonedTime,
 ): Promise<void> => {
-  const {id, regimen, refillThreshold, refillReminder} = input;
+  const {id, regimen, refillThreshold} = input;
+  const isLow = async (medication: Medication): Promise<boolean> =>
+    (await readStockForecast(transaction, medication, now))?.isLow ?? false;
+  const wasLow = stored !== null && (await isLow(stored));
   const keepsUnit = stored?.stockUnit === regimen.doseUnit;
-  const storedStockCount = keepsUnit ? stored.stockCount : null;
-  const {stockCount = storedStockCount} = input;
-  if (stored && stored.stockCount !== null && (stockCount === null || !keepsUnit)) {
-    await clearDeductions(transaction, id);
-  }
-  const isRestocked = (stockCount ?? 0) > (storedStockCount ?? 0);
+  const stockCount = keepsUnit ? input.stockCount : (input.stockCount ?? null);
+
   await saveRow(transaction, 'medications', {
     id,
     stock_unit: regimen.doseUnit,
-    stock_thousandths: stockCount === null ? null : toThousandths(stockCount),
     refill_threshold_thousandths: refillThreshold === null ? null : toThousandths(refillThreshold),
-    refill_reminder: Number(refillReminder),
-    threshold_reached_at: isRestocked ? null : (stored?.thresholdReachedAt ?? null),
+    refill_lead_days: input.refillLeadDays,
+    refill_reminder: Number(input.refillReminder),
   });
-  await updateThresholdInstant(transaction, id, clock);
+  const staysUntracked = stockCount === null && stored?.stockCount === null;
+  if (stockCount !== undefined && !staysUntracked) {
+    const stockThousandths = stockCount === null ? null : toThousandths(stockCount);
+    await writeCount(transaction, id, stockThousandths, now.currentTime);
+  }
+
+  const isNoLongerLow = wasLow && !(await isLow(await getMedication(transaction, id, now)));
+  if (!keepsUnit || isNoLongerLow || (stockCount ?? 0) > (stored.stockCount ?? 0)) {
+    await rearmReminder(transaction, id, now);
+  }
+  if (isNoLongerLow && stockCount !== undefined) {
+    await setOrderDate(transaction, id, null);
+  }
 };
 
-/** Adds `amount` to the stock and re-arms the refill reminder. */
+/** Replaces the stock by a count at the current time. A first count turns the reminder on. */
+export const countStock = async (
+  transaction: Transaction,
+  medicationId: string,
+  stockCount: number,
+  clock: Clock,
+): Promise<void> => {
+  const now = readZonedTime(clock);
+  const stored = await getMedication(transaction, medicationId, now);
+  const refillReminder = stored.refillReminder || stored.stockCount === null;
+  const input = {...toMedicationInput(stored), stockCount, refillReminder};
+  await saveStock(transaction, input, stored, now);
+};
+
+/** Adds `amount` to the expected stock, re-arms the refill reminder and closes an open order. */
 export const restockMedication = async (
   transaction: Transaction,
   medicationId: string,
@@ -103,11 +110,21 @@ export const restockMedication = async (
   if (!(amount > 0)) {
     throw new Error(`amount must be greater than 0, received ${amount}`);
   }
-  await transaction.executeStatement(
-    `UPDATE medications
-     SET stock_thousandths = COALESCE(stock_thousandths, 0) + ?, threshold_reached_at = NULL
-     WHERE id = ?`,
-    [toThousandths(amount), medicationId],
-  );
-  await updateThresholdInstant(transaction, medicationId, clock);
+  const now = readZonedTime(clock);
+  const medication = await getMedication(transaction, medicationId, now);
+  const readExpectedAt = (currentTime: Date): Promise<number> =>
+    readExpectedThousandths(transaction, medication, {...now, currentTime});
+
+  // The doses that the former stock did not cover were not taken from the new pack.
+  if (medication.stockCount === null || (await readExpectedAt(now.currentTime)) < 0) {
+    await countStock(transaction, medicationId, amount, clock);
+  } else {
+    const cutoffTime = new Date(now.currentTime.getTime() - MAX_UNMARKED_AGE_MS);
+    if (new Date(medication.stockCountedAt) < cutoffTime) {
+      await writeCount(transaction, medicationId, await readExpectedAt(cutoffTime), cutoffTime);
+    }
+    await adjustStock(transaction, medicationId, toThousandths(amount));
+  }
+  await rearmReminder(transaction, medicationId, now);
+  await setOrderDate(transaction, medicationId, null);
 };

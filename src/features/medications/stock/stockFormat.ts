@@ -4,33 +4,44 @@ import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../../shared/datetime/localDate';
 import {formatQuantity} from '../doseFormat';
 import type {Medication} from '../medication';
+import type {StockForecast} from './stockForecast';
 
 /** Omits the year when it is the current one. */
-export const formatRunOutDate = (date: LocalDate, today: LocalDate, language: string): string =>
+export const formatStockDate = (date: LocalDate, today: LocalDate, language: string): string =>
   formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayAndMonth' : 'medium', language);
 
-/** Writes `19 tablets left, runs out 30 Jan`. Null when the stock is not tracked. */
+/** True when the expected stock assumes that unmarked doses were taken. */
+export const isStockEstimated = ({stockCount}: Medication, stock: StockForecast): boolean =>
+  stock.expectedCount !== stockCount;
+
+/** Writes `19 tablets left, runs out 30 Jan`, or `About 19 …` for an estimate. */
 export const formatStock = (
-  {stockCount, stockUnit}: Medication,
-  runOutDate: LocalDate | null,
+  medication: Medication,
+  stock: StockForecast,
   today: LocalDate,
   translator: i18n,
-): string | null => {
+): string => {
   const t = translator.getFixedT(null, 'stock');
-  if (stockCount === null) {
-    return null;
-  }
-  if (stockCount === 0) {
-    return t('empty');
+  const {expectedCount, runOutDate} = stock;
+  const accuracy = isStockEstimated(medication, stock) ? 'estimated' : 'exact';
+  if (expectedCount === 0) {
+    return t(`${accuracy}.empty`);
   }
   const quantity = formatQuantity(
-    {amount: stockCount, unit: stockUnit},
+    {amount: expectedCount, unit: medication.stockUnit},
     translator.getFixedT(null, 'medications'),
   );
+  const remainder = t(`${accuracy}.remainder`, {quantity});
   return runOutDate === null
-    ? t('badge', {quantity})
-    : t('badgeWithDate', {
-        quantity,
-        date: formatRunOutDate(runOutDate, today, translator.language),
+    ? remainder
+    : t('remainderWithDate', {
+        remainder,
+        date: formatStockDate(runOutDate, today, translator.language),
       });
 };
+
+export const formatOrder = (orderDate: LocalDate, today: LocalDate, translator: i18n): string =>
+  translator.t('ordered', {
+    ns: 'stock',
+    date: formatStockDate(orderDate, today, translator.language),
+  });

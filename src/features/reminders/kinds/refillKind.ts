@@ -1,23 +1,32 @@
 import {getNextLocalDateTime} from '../../../shared/datetime/nextLocalTime';
 import {selectMedications} from '../../medications/medicationRepository';
-import {isCourseOver} from '../../medications/medicationState';
-import type {ReminderKindDefinition} from './reminderKind';
+import {readStockForecast, REFILL_REMINDER_TIME} from '../../medications/stock/stockForecast';
+import type {ReminderKindDefinition, ReminderOccurrence} from './reminderKind';
 
-const REFILL_REMINDER_TIME = '09:00';
+const HAS_REMINDER = {sql: 'refill_reminder = 1 AND stock_thousandths IS NOT NULL', parameters: []};
 
 export const REFILL_KIND: ReminderKindDefinition = {
   category: 'oneTime',
   listOccurrences: async (reader, now) => {
-    const condition = {sql: 'threshold_reached_at IS NOT NULL', parameters: []};
-    return (await selectMedications(reader, condition, now)).flatMap(medication => {
-      const {id, profileId, name} = medication;
-      const occurrenceId = medication.thresholdReachedAt!;
-      const reachedAt = {currentTime: new Date(occurrenceId), timeZone: now.timeZone};
-      const dueTime = getNextLocalDateTime(REFILL_REMINDER_TIME, reachedAt);
-      return isCourseOver(medication, dueTime.date)
-        ? []
-        : [{...dueTime, profileId, recordId: id, occurrenceId, getLabel: () => name}];
-    });
+    const time = REFILL_REMINDER_TIME;
+    const occurrences: ReminderOccurrence[] = [];
+    for (const medication of await selectMedications(reader, HAS_REMINDER, now)) {
+      const {id, profileId, name, refillArmedAt, thresholdReachedAt} = medication;
+      const refillDate = (await readStockForecast(reader, medication, now))?.refillDate;
+      if (refillDate) {
+        occurrences.push({
+          profileId,
+          recordId: id,
+          occurrenceId: refillArmedAt,
+          date: thresholdReachedAt
+            ? getNextLocalDateTime(time, {...now, currentTime: new Date(thresholdReachedAt)}).date
+            : refillDate,
+          time,
+          getLabel: () => name,
+        });
+      }
+    }
+    return occurrences;
   },
   getRoute: targets =>
     targets.length === 1

@@ -1,8 +1,7 @@
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {formatUnit} from '../../../features/medications/doseFormat';
 import type {MedicationControl} from '../../../features/medications/form/useMedicationForm';
@@ -12,7 +11,7 @@ import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Gutter} from '../../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../../shared/ui/rows/RowGroup';
-import {SwitchRow} from '../../../shared/ui/rows/SwitchRow';
+import {RefillReminderFields} from './RefillReminderFields';
 
 type StockFieldsProps = {control: MedicationControl};
 
@@ -25,12 +24,7 @@ export const StockFields = ({control}: StockFieldsProps): ReactElement => {
     name: 'needsRecount',
     rules: {deps: 'stockCount'},
   });
-  const isUncounted = useWatch({control, name: 'stockCount'}) === '';
-  const {field: reminderField} = useController({
-    control,
-    name: 'refillReminder',
-    rules: {deps: 'stockCount'},
-  });
+  const isUncounted = useWatch({control, name: 'stockCount'}).trim() === '';
   return (
     <>
       <SectionHeading title={t('title')} />
@@ -41,10 +35,7 @@ export const StockFields = ({control}: StockFieldsProps): ReactElement => {
             message={t('form.recount', {unit})}
             action={{
               title: t('form.stopTracking'),
-              onPress: () => {
-                reminderField.onChange(false);
-                recountField.onChange(false);
-              },
+              onPress: () => recountField.onChange(false),
             }}
           />
         </Gutter>
@@ -59,25 +50,7 @@ export const StockFields = ({control}: StockFieldsProps): ReactElement => {
           keyboardType="decimal-pad"
           style={styles.stock}
         />
-        <View>
-          <SwitchRow
-            title={t('form.refillReminder')}
-            icon={ShoppingBag}
-            isOn={reminderField.value}
-            onChange={reminderField.onChange}
-          />
-          {reminderField.value && (
-            <FormTextField
-              control={control}
-              name="refillThreshold"
-              label={t('fields.refillThreshold')}
-              hint={t('form.thresholdHint')}
-              unit={unit}
-              keyboardType="number-pad"
-              style={styles.threshold}
-            />
-          )}
-        </View>
+        {!isUncounted && <RefillReminderFields control={control} unit={unit} />}
       </RowGroup>
     </>
   );
@@ -85,5 +58,4 @@ export const StockFields = ({control}: StockFieldsProps): ReactElement => {
 
 const styles = StyleSheet.create({
   stock: {padding: SPACING.row},
-  threshold: {padding: SPACING.row, paddingTop: 0},
 });

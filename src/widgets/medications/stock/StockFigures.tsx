@@ -3,48 +3,67 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatQuantity} from '../../../features/medications/doseFormat';
-import {isStockLow} from '../../../features/medications/stock/stock';
-import {formatRunOutDate} from '../../../features/medications/stock/stockFormat';
-import type {MedicationOverview} from '../../../features/medications/useMedicationOverviews';
+import type {MedicationOverview} from '../../../features/medications/medicationOverviews';
+import {formatStockDate, isStockEstimated} from '../../../features/medications/stock/stockFormat';
 import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
+import {AppText} from '../../../shared/ui/AppText';
 import {Badge} from '../../../shared/ui/Badge';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 import {StatisticPill} from '../../../shared/ui/StatisticPill';
+import {OrderBadge} from './OrderBadge';
+import {RefillReminderNotice} from './RefillReminderNotice';
 
 type StockFiguresProps = {overview: MedicationOverview};
 
 export const StockFigures = ({
-  overview: {medication, runOutDate},
+  overview: {medication, stock},
 }: StockFiguresProps): ReactElement | null => {
   const {t, i18n} = useTranslation('stock');
   const {t: tMedication} = useTranslation('medications');
   const {today} = useCurrentTime();
-  const {stockCount, stockUnit} = medication;
-  if (stockCount === null) {
+  const {stockCount, stockUnit: unit, orderDate, refillReminder, status} = medication;
+  if (stock === null || stockCount === null) {
     return null;
   }
+  const {expectedCount, runOutDate, isLow} = stock;
+  const accuracy = isStockEstimated(medication, stock) ? 'estimated' : 'exact';
   return (
     <>
-      {isStockLow(medication) && (
-        <Badge
-          text={t(stockCount === 0 ? 'empty' : 'low')}
-          icon={TriangleAlert}
-          color="warning"
-          fill="warningTint"
-        />
+      {(isLow || orderDate !== null) && (
+        <WrapRow>
+          {isLow && (
+            <Badge
+              text={t(expectedCount === 0 ? `${accuracy}.empty` : 'low')}
+              icon={TriangleAlert}
+              color="warning"
+              fill="warningTint"
+            />
+          )}
+          {orderDate !== null && <OrderBadge orderDate={orderDate} />}
+        </WrapRow>
       )}
       <WrapRow>
         <StatisticPill
-          label={t('remaining')}
-          value={formatQuantity({amount: stockCount, unit: stockUnit}, tMedication)}
+          label={t(`${accuracy}.label`)}
+          value={formatQuantity({amount: expectedCount, unit}, tMedication)}
         />
         {runOutDate !== null && (
           <StatisticPill
-            label={t('runsOut')}
-            value={formatRunOutDate(runOutDate, today, i18n.language)}
+            label={t(expectedCount === 0 ? 'neededOn' : 'runsOut')}
+            value={formatStockDate(runOutDate, today, i18n.language)}
           />
         )}
       </WrapRow>
+      {accuracy === 'estimated' && (
+        <AppText color="textSecondary">
+          {t('estimated.explanation', {
+            quantity: formatQuantity({amount: stockCount, unit}, tMedication),
+          })}
+        </AppText>
+      )}
+      {!refillReminder && status === 'active' && (
+        <RefillReminderNotice medicationId={medication.id} />
+      )}
     </>
   );
 };

@@ -1,12 +1,15 @@
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {MedicationOverview} from '../../../features/medications/useMedicationOverviews';
 import {AppText} from '../../../shared/ui/AppText';
 import {Button} from '../../../shared/ui/buttons/Button';
 import {Card} from '../../../shared/ui/layout/Card';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
+import {WrapRow} from '../../../shared/ui/layout/WrapRow';
+import {RecountButton} from './RecountButton';
 import {StockFigures} from './StockFigures';
 
 type StockSectionProps = {overview: MedicationOverview; onOpenRefill: () => void};
@@ -21,13 +24,21 @@ export const StockSection = ({overview, onOpenRefill}: StockSectionProps): React
       <Card>
         {!isTracked && <AppText color="textSecondary">{t('untracked')}</AppText>}
         <StockFigures overview={overview} />
-        <Button
-          title={t(isTracked ? 'restock' : 'track')}
-          icon={PackagePlus}
-          variant="tinted"
-          onPress={onOpenRefill}
-        />
+        <WrapRow>
+          {isTracked && <RecountButton medication={overview.medication} style={styles.action} />}
+          <Button
+            title={t(isTracked ? 'restock' : 'track')}
+            icon={PackagePlus}
+            variant="tinted"
+            style={styles.action}
+            onPress={onOpenRefill}
+          />
+        </WrapRow>
       </Card>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  action: {flexGrow: 1},
+});

@@ -1,0 +1,25 @@
+import type {Migration} from '../../../../shared/database/schema';
+
+export const SUPPLY_MIGRATION: Migration = [
+  "ALTER TABLE medications ADD COLUMN stock_counted_at TEXT NOT NULL DEFAULT ''",
+  "ALTER TABLE medications ADD COLUMN refill_armed_at TEXT NOT NULL DEFAULT ''",
+  'ALTER TABLE medications ADD COLUMN refill_lead_days INTEGER NOT NULL DEFAULT 10',
+  'ALTER TABLE medications ADD COLUMN order_date TEXT',
+  // The time of the last count is unknown. The earliest possible one never delays a reminder.
+  'UPDATE medications SET stock_counted_at = created_at, refill_armed_at = created_at',
+  `CREATE TABLE practices (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL CHECK (name <> ''),
+    phone TEXT,
+    email TEXT
+  )`,
+  `CREATE TABLE medication_practices (
+    medication_id TEXT PRIMARY KEY NOT NULL REFERENCES medications (id) ON DELETE CASCADE,
+    practice_id TEXT NOT NULL REFERENCES practices (id) ON DELETE CASCADE
+  )`,
+  // A trigger also covers cascades, so that a deleted profile leaves none of its practices behind.
+  `CREATE TRIGGER delete_unused_practice AFTER DELETE ON medication_practices BEGIN
+    DELETE FROM practices
+    WHERE id = OLD.practice_id AND id NOT IN (SELECT practice_id FROM medication_practices);
+  END`,
+];
