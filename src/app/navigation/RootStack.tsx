@@ -5,6 +5,9 @@ import type {RootStackParams} from '../../features/navigation/routes';
 import {useProfiles} from '../../features/profiles/useProfiles';
 import {BackupCreateScreen} from '../../screens/backup/BackupCreateScreen';
 import {BackupRestoreScreen} from '../../screens/backup/BackupRestoreScreen';
+import {CabinetPackEditScreen} from '../../screens/cabinet/CabinetPackEditScreen';
+import {CabinetScanScreen} from '../../screens/cabinet/CabinetScanScreen';
+import {CabinetScreen} from '../../screens/cabinet/CabinetScreen';
 import {DiaryEntryScreen} from '../../screens/diaries/DiaryEntryScreen';
 import {DiaryTargetScreen} from '../../screens/diaries/DiaryTargetScreen';
 import {DiaryImportScreen} from '../../screens/diaryImport/DiaryImportScreen';
@@ -55,6 +58,9 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="MedicationEdit" getComponent={() => MedicationEditScreen} />
           <Stack.Screen name="RegimenEdit" getComponent={() => RegimenEditScreen} />
           <Stack.Screen name="Refill" getComponent={() => RefillScreen} />
+          <Stack.Screen name="Cabinet" getComponent={() => CabinetScreen} />
+          <Stack.Screen name="CabinetScan" getComponent={() => CabinetScanScreen} />
+          <Stack.Screen name="CabinetPackEdit" getComponent={() => CabinetPackEditScreen} />
           <Stack.Screen name="ProductPicker" getComponent={() => ProductPickerScreen} />
           <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
           <Stack.Screen name="ProductDetail" getComponent={() => ProductDetailScreen} />

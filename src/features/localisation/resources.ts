@@ -1,5 +1,6 @@
 import deAppLock from './de/appLock.json';
 import deBackup from './de/backup.json';
+import deCabinet from './de/cabinet.json';
 import deCommon from './de/common.json';
 import deDiaries from './de/diaries.json';
 import deDiaryImport from './de/diaryImport.json';
@@ -9,6 +10,7 @@ import deMedicationPlans from './de/medicationPlans.json';
 import deMedications from './de/medications.json';
 import deMore from './de/more.json';
 import deNews from './de/news.json';
+import dePacks from './de/packs.json';
 import dePharmacies from './de/pharmacies.json';
 import deProducts from './de/products.json';
 import deProductSearch from './de/productSearch.json';
@@ -21,6 +23,7 @@ import deToday from './de/today.json';
 import deVaccinations from './de/vaccinations.json';
 import enAppLock from './en/appLock.json';
 import enBackup from './en/backup.json';
+import enCabinet from './en/cabinet.json';
 import enCommon from './en/common.json';
 import enDiaries from './en/diaries.json';
 import enDiaryImport from './en/diaryImport.json';
@@ -30,6 +33,7 @@ import enMedicationPlans from './en/medicationPlans.json';
 import enMedications from './en/medications.json';
 import enMore from './en/more.json';
 import enNews from './en/news.json';
+import enPacks from './en/packs.json';
 import enPharmacies from './en/pharmacies.json';
 import enProducts from './en/products.json';
 import enProductSearch from './en/productSearch.json';
@@ -45,6 +49,7 @@ export const RESOURCES = {
   de: {
     appLock: deAppLock,
     backup: deBackup,
+    cabinet: deCabinet,
     common: deCommon,
     diaries: deDiaries,
     diaryImport: deDiaryImport,
@@ -56,6 +61,7 @@ export const RESOURCES = {
     productSearch: deProductSearch,
     more: deMore,
     news: deNews,
+    packs: dePacks,
     pharmacies: dePharmacies,
     profiles: deProfiles,
     reminders: deReminders,
@@ -68,6 +74,7 @@ export const RESOURCES = {
   en: {
     appLock: enAppLock,
     backup: enBackup,
+    cabinet: enCabinet,
     common: enCommon,
     diaries: enDiaries,
     diaryImport: enDiaryImport,
@@ -79,6 +86,7 @@ export const RESOURCES = {
     productSearch: enProductSearch,
     more: enMore,
     news: enNews,
+    packs: enPacks,
     pharmacies: enPharmacies,
     profiles: enProfiles,
     reminders: enReminders,

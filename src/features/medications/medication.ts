@@ -1,4 +1,4 @@
-import type {FormCategory} from '@apobell/contract/dosageForms';
+import {type FormCategory, PRODUCT_DOSE_UNITS} from '@apobell/contract/dosageForms';
 
 import type {LocalTime} from '../../shared/datetime/localDate';
 import type {WallClockTime} from '../../shared/datetime/wallClockTime';
@@ -6,22 +6,10 @@ import type {Regimen} from './regimen/regimen';
 import type {StockInput, StockRecord} from './stock/stockRecord';
 import type {PauseKind, RegimenVersion, Timeline} from './timeline/timeline';
 
-export const DOSE_UNITS = [
-  'tablet',
-  'capsule',
-  'drop',
-  'ml',
-  'mg',
-  'g',
-  'iu',
-  'unit',
-  'puff',
-  'spray',
-  'sachet',
-  'patch',
-  'suppository',
-  'injection',
-] as const;
+/** No product is dosed in mg, but a user may choose it. It is listed beside g. */
+export const DOSE_UNITS = PRODUCT_DOSE_UNITS.flatMap(unit =>
+  unit === 'g' ? (['mg', unit] as const) : unit,
+);
 
 export type StandardDoseUnit = (typeof DOSE_UNITS)[number];
 

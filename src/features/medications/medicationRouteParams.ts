@@ -9,6 +9,8 @@ export type MedicationEditParams = {
   profileId?: string;
   /** Prefills the form. The product search and the scanner also set it on a form that is open. */
   product?: Product;
+  /** Set when `product` was scanned from a pack that states it. */
+  expiryDate?: LocalDate;
   /** Set by the regimen screen on the form that is open. */
   regimen?: Regimen;
 };

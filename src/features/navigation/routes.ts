@@ -2,6 +2,7 @@ import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigatio
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {LocalDate} from '../../shared/datetime/localDate';
+import type {CabinetPackEditParams, CabinetParams} from '../cabinet/cabinetRouteParams';
 import type {
   DiaryChartParams,
   DiaryEntryParams,
@@ -19,6 +20,7 @@ import type {
   ProductDocumentParams,
   ProductPickerParams,
   ProductVideoParams,
+  ScannedPack,
   ScannerParams,
 } from '../products/productRouteParams';
 import type {
@@ -75,7 +77,10 @@ export type RootStackParams = {
   NotificationSettings: undefined;
   MedicationEdit: MedicationEditParams;
   RegimenEdit: RegimenEditParams;
-  Refill: {medicationId: string};
+  Refill: {medicationId: string; pack?: ScannedPack};
+  Cabinet: CabinetParams;
+  CabinetScan: undefined;
+  CabinetPackEdit: CabinetPackEditParams;
   ProductPicker: ProductPickerParams;
   Scanner: ScannerParams;
   ProductDetail: ProductDetailParams;

@@ -1,9 +1,15 @@
+import type {Product} from '@apobell/contract/products';
+
 import type {LocalDate} from '../../shared/datetime/localDate';
 
-/** `expiryDate` is that of the pack that was scanned. */
-export type ProductDetailParams = {productId: string; expiryDate?: LocalDate};
-/** `purpose` selects the screen that receives a match: Product detail or one of the two forms. */
-export type ScannerParams = {purpose: 'product' | 'medication' | 'vaccination'};
+/** What a DataMatrix says about one pack. */
+type PackDetails = {expiryDate?: LocalDate; batch?: string};
+
+export type ScannedPack = PackDetails & {product: Product};
+export type ProductDetailParams = PackDetails & {productId: string};
+/** `purpose` selects the screen that receives a match. */
+export type ScannerParams =
+  {purpose: 'product' | 'medication' | 'vaccination'} | {purpose: 'refill'; medicationId: string};
 export type ProductPickerParams = undefined;
 export type ProductDocumentParams = {productId: string; document: 'leaflet' | 'insert'};
 export type ProductVideoParams = {videoUrl: string};

@@ -11,9 +11,13 @@ export const formatPackDescription = ({name, strength, form, packSize}: ProductS
     .filter(Boolean)
     .join(' · ');
 
+/** Splits `query` into folded words and numbers. */
+export const listSearchTerms = (query: string): string[] =>
+  foldText(query).match(/\d+|[^\s\d.,-]+/g) ?? [];
+
 /** The offline search: keeps the products that contain every word and number of `query`. */
 export const filterProducts = (products: ProductSummary[], query: string): ProductSummary[] => {
-  const words = foldText(query).match(/\d+|[^\s\d.,-]+/g) ?? [];
+  const words = listSearchTerms(query);
   return products.filter(({id, name, strength, activeIngredients}) => {
     const text = foldText([id, name, strength, ...activeIngredients].join(' '));
     return words.every(word => text.includes(word));

@@ -10,7 +10,7 @@ import type {LocalDate} from '../../shared/datetime/localDate';
 /** Has `pzn`, `gtin` or both. The serial number identifies a single pack, so it is dropped. */
 export type PackBarcode = {pzn?: string; gtin?: string; batch?: string; expiryDate?: LocalDate};
 
-type FieldName = 'pzn' | 'gtin' | 'ppn' | 'batch' | 'expiry';
+type FieldName = 'pzn' | 'gtin' | 'ppn' | 'batch' | 'expiry' | 'serial';
 type Fields = Partial<Record<FieldName, string>>;
 
 const MAX_BARCODE_LENGTH = 256;
@@ -18,8 +18,8 @@ const MAX_BATCH_LENGTH = 20;
 const GROUP_SEPARATOR = '\x1D';
 const RECORD_SEPARATOR = '\x1E';
 
-const GS1_IDENTIFIERS: Fields = {gtin: '01', batch: '10', expiry: '17', pzn: '710'};
-const PPN_IDENTIFIERS: Fields = {ppn: '9N', gtin: '8P', batch: '1T', expiry: 'D'};
+const GS1_IDENTIFIERS: Fields = {gtin: '01', batch: '10', expiry: '17', serial: '21', pzn: '710'};
+const PPN_IDENTIFIERS: Fields = {ppn: '9N', gtin: '8P', batch: '1T', expiry: 'D', serial: 'S'};
 
 /** The GTIN and the dates have fixed lengths. Any other element ends at a group separator. */
 const GS1_ELEMENT_PATTERN = /01\d{14}|1[1-7]\d{6}|[^\x1D]+/g;
@@ -39,7 +39,9 @@ const classifyNumber = (digits: string): Fields => {
   return /^11\d{10}$/.test(digits) ? {ppn: digits} : {gtin: digits};
 };
 
-const readFields = (content: string): Fields => {
+const readFields = (text: string): Fields => {
+  // Some decoders prefix a symbology identifier such as "]d2".
+  const content = text.trim().replace(/^\][A-Za-z]\d/, '');
   // Code 39 puts a dash before the PZN, and people type it as printed: "PZN - 0375 2864".
   const digits = content.replace(/^PZN:?|[\s*–-]/gi, '');
   if (/^\d{7,14}$/.test(digits)) {
@@ -73,6 +75,9 @@ const parseField = (
   parseText: (text: string) => string | null,
 ): string | null | undefined => (text === undefined ? undefined : parseText(text));
 
+/** True when no other pack has the code `text`. */
+export const hasSerialNumber = (text: string): boolean => Boolean(readFields(text).serial);
+
 /**
  * Reads a PZN, an EAN, or a GS1 or PPN DataMatrix. Returns null when `text` has no product code,
  * a wrong check digit, or two different PZNs.
@@ -81,8 +86,7 @@ export const parsePackBarcode = (text: string): PackBarcode | null => {
   if (text.length > MAX_BARCODE_LENGTH) {
     return null;
   }
-  // Some decoders prefix a symbology identifier such as "]d2".
-  const fields = readFields(text.trim().replace(/^\][A-Za-z]\d/, ''));
+  const fields = readFields(text);
   const gtin = parseField(fields.gtin, parseGtin);
   const statedPzns = [parseField(fields.pzn, parsePzn), parseField(fields.ppn, extractPznFromPpn)];
   if (gtin === null || statedPzns.includes(null)) {

@@ -9,8 +9,10 @@ import {useProduct} from '../../features/products/productsApi';
 import {useProfiles} from '../../features/profiles/useProfiles';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
+import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {ProductCabinetRows} from '../../widgets/cabinet/ProductCabinetRows';
 import {DopingCard} from '../../widgets/products/DopingCard';
 import {EquivalentProducts} from '../../widgets/products/EquivalentProducts';
 import {PackExpiryBanner} from '../../widgets/products/PackExpiryBanner';
@@ -32,7 +34,7 @@ export const ProductDetailScreen = ({
   route,
 }: RootScreenProps<'ProductDetail'>): ReactElement => {
   const {t} = useTranslation('products');
-  const {productId, expiryDate} = route.params;
+  const {productId, expiryDate, batch} = route.params;
   const {openWebsite} = useExternalLinks();
   const query = useProduct(productId);
   const profiles = useProfiles();
@@ -66,10 +68,21 @@ export const ProductDetailScreen = ({
         {product => (
           <>
             <ProductOverviewCard product={product} />
-            {expiryDate && <PackExpiryBanner expiryDate={expiryDate} />}
+            {expiryDate && (
+              <Gutter>
+                <PackExpiryBanner expiryDate={expiryDate} />
+              </Gutter>
+            )}
             {product.shortage && <ShortageBanner shortage={product.shortage} />}
             {product.activeIngredients.length > 0 && <ProductSubstances product={product} />}
             {users.length > 0 && <ProductUsersCard users={users} />}
+            <ProductCabinetRows
+              product={product}
+              onOpenCabinet={() => navigation.push('Cabinet', {searchText: productId})}
+              onAddPack={() =>
+                navigation.push('CabinetPackEdit', {scannedPack: {product, expiryDate, batch}})
+              }
+            />
             <SectionHeading title={t('detail.usage')} />
             <ProductUsageRows
               product={product}

@@ -22,7 +22,8 @@ export const ProductPickerScreen = ({
   const selectProduct = (productId: string): void =>
     selection.mutate(productId, {
       onSuccess: product =>
-        navigation.isFocused() && navigation.popTo('MedicationEdit', {product}, {merge: true}),
+        navigation.isFocused() &&
+        navigation.popTo('MedicationEdit', {product, expiryDate: undefined}, {merge: true}),
       onError: error => showToast(t(`common:remote.${getApiFailure(error)}.message`), 'danger'),
     });
 

@@ -7,9 +7,6 @@ import {cacheProduct} from '../../features/products/productCache';
 import type {PackBarcode} from '../../features/scanner/packBarcode';
 import type {PackMatch} from '../../features/scanner/packLookup';
 import {usePackScan} from '../../features/scanner/usePackScan';
-import {formatDate} from '../../shared/datetime/dateFormat';
-import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
-import {useShowToast} from '../../shared/ui/feedback/ToastProvider';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {PackCodeForm} from '../../widgets/scanner/PackCodeForm';
@@ -18,9 +15,8 @@ import {ScannerCamera} from '../../widgets/scanner/ScannerCamera';
 import {ScanStatus} from '../../widgets/scanner/ScanStatus';
 
 export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): ReactElement => {
-  const {t, i18n} = useTranslation('scanner');
+  const {t} = useTranslation('scanner');
   const services = useServices();
-  const showToast = useShowToast();
   const {purpose} = route.params;
 
   const openMatch = (match: PackMatch, {batch, expiryDate}: PackBarcode): void => {
@@ -46,12 +42,13 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
     }
     void cacheProduct(services, product);
     if (purpose === 'product') {
-      return navigation.replace('ProductDetail', {productId: product.id, expiryDate});
+      return navigation.replace('ProductDetail', {productId: product.id, expiryDate, batch});
     }
-    if (expiryDate && expiryDate < getCurrentLocalDateTime(services.clock).date) {
-      showToast(t('expired', {date: formatDate(expiryDate, 'medium', i18n.language)}), 'warning');
+    if (route.params.purpose === 'refill') {
+      const {medicationId} = route.params;
+      return navigation.popTo('Refill', {medicationId, pack: {product, expiryDate}}, {merge: true});
     }
-    navigation.popTo('MedicationEdit', {product}, {merge: true});
+    navigation.popTo('MedicationEdit', {product, expiryDate}, {merge: true});
   };
 
   const openNameSearch = (): void => {
@@ -76,7 +73,10 @@ export const ScannerScreen = ({navigation, route}: RootScreenProps<'Scanner'>): 
     state.kind === 'matched' && state.matches.length > 1 && state.matches !== dismissedMatches;
   const isTyped = inputSource === 'keyboard';
   const isBusy = state.kind === 'lookingUp';
-  const statusActions = {onRetry: retryLookup, onSearchByName: openNameSearch};
+  const statusActions = {
+    onRetry: retryLookup,
+    onSearchByName: purpose === 'refill' ? undefined : openNameSearch,
+  };
 
   return (
     <ScrollScreen title={t('title')}>

@@ -7,7 +7,6 @@ import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {Banner} from '../../shared/ui/feedback/Banner';
-import {Gutter} from '../../shared/ui/layout/Gutter';
 
 type PackExpiryBannerProps = {expiryDate: LocalDate};
 
@@ -15,13 +14,9 @@ export const PackExpiryBanner = ({expiryDate}: PackExpiryBannerProps): ReactElem
   const {t, i18n} = useTranslation('scanner');
   const isExpired = expiryDate < useCurrentTime().today;
   const date = formatDate(expiryDate, 'medium', i18n.language);
-  return (
-    <Gutter>
-      {isExpired ? (
-        <Banner tone="danger" icon={CalendarX} message={t('expired', {date})} />
-      ) : (
-        <Banner icon={CalendarCheck} message={t('expiry', {date})} />
-      )}
-    </Gutter>
+  return isExpired ? (
+    <Banner tone="danger" icon={CalendarX} message={t('expired', {date})} />
+  ) : (
+    <Banner icon={CalendarCheck} message={t('expiry', {date})} />
   );
 };

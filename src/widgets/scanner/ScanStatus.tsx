@@ -9,7 +9,7 @@ import {Banner} from '../../shared/ui/feedback/Banner';
 type ScanStatusProps = {
   state: PackScanState;
   onRetry: () => void;
-  onSearchByName: () => void;
+  onSearchByName?: () => void;
 };
 
 export const ScanStatus = ({state, onRetry, onSearchByName}: ScanStatusProps): ReactElement => {
@@ -37,7 +37,7 @@ export const ScanStatus = ({state, onRetry, onSearchByName}: ScanStatusProps): R
           action={
             state.failure === 'offline' || state.failure === 'unavailable'
               ? {title: t('common:retry'), onPress: onRetry}
-              : {title: t('searchByName'), onPress: onSearchByName}
+              : onSearchByName && {title: t('searchByName'), onPress: onSearchByName}
           }
         />
       );

@@ -16,12 +16,14 @@ import type {
   RegimenEditParams,
 } from '../../../features/medications/medicationRouteParams';
 import {getLatestRegimen} from '../../../features/medications/medicationState';
+import {useOverlapCheck} from '../../../features/medications/packs/useOverlapCheck';
 import {Button} from '../../../shared/ui/buttons/Button';
 import {useShowToast} from '../../../shared/ui/feedback/ToastProvider';
 import {ScrollScreen} from '../../../shared/ui/layout/ScrollScreen';
 import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
 import {PlanWordingCard} from '../../medicationPlans/PlanWordingCard';
 import {OwnerRow} from '../../profiles/OwnerRow';
+import {PackComparison} from '../packs/PackComparison';
 import {StockFields} from '../stock/StockFields';
 import {DraftQuestionSheet} from './DraftQuestionSheet';
 import {MedicineFields} from './MedicineFields';
@@ -60,9 +62,11 @@ export const MedicationEditor = ({
     isPrescribedWeekly: planRow !== undefined && isWeeklyRow(planRow),
     onSaved: closeForm,
   });
+  const {product, expiryDate} = params;
+  const overlapCheck = useOverlapCheck(product, submission.submitDraft);
 
   // The form is longer than the screen, so an invalid field may be out of view.
-  const submitForm = handleSubmit(submission.submitDraft, errors => {
+  const submitForm = handleSubmit(overlapCheck.checkDraft, errors => {
     const fields = listInvalidFieldLabels(errors, i18n).join(', ');
     showToast(t('form.invalid', {fields}), 'warning');
   });
@@ -91,6 +95,12 @@ export const MedicationEditor = ({
       <OwnerRow
         profileId={ownerField.value}
         onChange={medication ? undefined : ownerField.onChange}
+      />
+      <PackComparison
+        control={control}
+        pack={product && {product, expiryDate}}
+        overlapCheck={overlapCheck}
+        onReplaced={closeForm}
       />
       {planRow && <PlanWordingCard row={planRow} />}
       <MedicineFields control={control} onSearch={onSearch} onScan={onScan} />

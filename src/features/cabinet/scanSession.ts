@@ -1,0 +1,92 @@
+import type {SqlReader, Transaction} from '../../shared/database/database';
+import {readZonedTime} from '../../shared/datetime/zonedTime';
+import type {Clock} from '../../shared/dependencies/deviceServices';
+import type {Services} from '../core/services/services';
+import {listMedications} from '../medications/medicationRepository';
+import {hasSerialNumber, type PackBarcode, parsePackBarcode} from '../scanner/packBarcode';
+import {type CabinetPack, createPack} from './cabinetPack';
+import {listPacksByCode, savePack} from './cabinetRepository';
+
+export type ScanOutcome =
+  /** `mayBeDuplicate`: the product was stored before the session, with no differing batch. */
+  | {kind: 'added'; packId: string; mayBeDuplicate: boolean}
+  | {kind: 'repeated'; packId: string}
+  /** `text` was scanned before and has no serial number, so it may be on a second pack. */
+  | {kind: 'ambiguous'; packId: string; text: string}
+  | {kind: 'unreadable'};
+
+/** `isOtherPack`: the user confirmed that an ambiguous `text` is on a further pack. */
+export type Scan = {text: string; isOtherPack?: boolean};
+
+export type ScanSession = {
+  /** Stores the scanned pack. Returns null for the plain barcode that follows a DataMatrix. */
+  addScan: (scan: Scan) => Promise<ScanOutcome | null>;
+};
+
+const hasPackDetails = ({batch, expiryDate}: CabinetPack | PackBarcode): boolean =>
+  Boolean(batch ?? expiryDate);
+
+/** Returns the medication with this PZN, unless several people take it. */
+const findMedicationId = async (
+  reader: SqlReader,
+  {pzn}: PackBarcode,
+  clock: Clock,
+): Promise<string | null> => {
+  const medications = (await listMedications(reader, {}, readZonedTime(clock))).filter(
+    ({productId, status}) => productId === pzn && status !== 'ended',
+  );
+  return medications.length === 1 ? medications[0].id : null;
+};
+
+/** Turns the codes of one visit to the camera into one record for each physical pack. */
+export const createScanSession = ({clock, database}: Services): ScanSession => {
+  // The keys contain serial numbers. They stay in memory and are discarded with the session.
+  const packIdsByText = new Map<string, string>();
+  const dataMatrixPackIds = new Set<string>();
+
+  const storeScan = async (
+    transaction: Transaction,
+    {text, isOtherPack}: Scan,
+    barcode: PackBarcode,
+  ): Promise<ScanOutcome | null> => {
+    const {batch = null, expiryDate = null} = barcode;
+    const codes = [barcode.pzn, barcode.gtin].flatMap(code => code ?? []);
+    const productPacks = await listPacksByCode(transaction, codes);
+    const sessionIds = new Set(packIdsByText.values());
+    const sessionPacks = isOtherPack ? [] : productPacks.filter(({id}) => sessionIds.has(id));
+    // Many packs have a plain barcode and a DataMatrix, which the camera reports in either order.
+    if (!hasPackDetails(barcode) && sessionPacks.some(({id}) => dataMatrixPackIds.has(id))) {
+      return null;
+    }
+    const repeatedPack = sessionPacks.find(({id}) => id === packIdsByText.get(text));
+    if (repeatedPack) {
+      const packId = repeatedPack.id;
+      return hasSerialNumber(text) ? {kind: 'repeated', packId} : {kind: 'ambiguous', packId, text};
+    }
+    const pack =
+      sessionPacks.find(sessionPack => !hasPackDetails(sessionPack)) ??
+      createPack({
+        productCode: codes[0],
+        isLookupPending: true,
+        medicationId: await findMedicationId(transaction, barcode, clock),
+      });
+    await savePack(transaction, {...pack, batch, expiryDate});
+    packIdsByText.set(text, pack.id);
+    if (hasPackDetails(barcode)) {
+      dataMatrixPackIds.add(pack.id);
+    }
+    const mayBeDuplicate = productPacks.some(
+      other => !sessionIds.has(other.id) && (!batch || !other.batch || other.batch === batch),
+    );
+    return {kind: 'added', packId: pack.id, mayBeDuplicate};
+  };
+
+  return {
+    addScan: async scan => {
+      const barcode = parsePackBarcode(scan.text);
+      return barcode
+        ? database.runTransaction(transaction => storeScan(transaction, scan, barcode))
+        : {kind: 'unreadable'};
+    },
+  };
+};

@@ -1,0 +1,89 @@
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDeletePacks, useSavePack} from '../../features/cabinet/cabinetHooks';
+import type {CabinetPack} from '../../features/cabinet/cabinetPack';
+import {usePackForm} from '../../features/cabinet/usePackForm';
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
+import {Button} from '../../shared/ui/buttons/Button';
+import {FieldRow} from '../../shared/ui/fields/FieldRow';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Card} from '../../shared/ui/layout/Card';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+import {PackIdentityFields} from './PackIdentityFields';
+import {PackMedicationRow} from './PackMedicationRow';
+import {PackOpeningFields} from './PackOpeningFields';
+
+type PackEditorProps = {
+  pack: CabinetPack;
+  isStored: boolean;
+  onOpenProduct: (productId: string) => void;
+};
+
+export const PackEditor = ({pack, isStored, onOpenProduct}: PackEditorProps): ReactElement => {
+  const {t} = useTranslation(['cabinet', 'common']);
+  const requestConfirmation = useConfirmation();
+  const form = usePackForm(pack);
+  const {control, formState, handleSubmit} = form;
+  const {closeForm} = useDiscardGuard(Object.values(formState.dirtyFields).some(Boolean));
+  const saving = useSavePack();
+  const deletion = useDeletePacks();
+  const submitForm = handleSubmit(editedPack => saving.mutate(editedPack, {onSuccess: closeForm}));
+  const {productId} = pack;
+
+  const confirmRemoval = async (): Promise<void> => {
+    if (await requestConfirmation({title: t('remove.title'), confirmTitle: t('remove.confirm')})) {
+      deletion.mutate([pack.id], {onSuccess: closeForm});
+    }
+  };
+
+  return (
+    <ScrollScreen
+      title={t(isStored ? 'form.editTitle' : 'add.title')}
+      footer={<Button title={t('common:save')} isBusy={saving.isBusy} onPress={submitForm} />}>
+      <Card>
+        <PackIdentityFields form={form} />
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="expiryDate"
+            label={t('form.expiryDate')}
+            placeholder={t('form.expiryPlaceholder')}
+            keyboardType="decimal-pad"
+          />
+          <FormTextField
+            control={control}
+            name="batch"
+            label={t('form.batch')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </FieldRow>
+      </Card>
+      <PackOpeningFields control={control} />
+      <RowGroup>
+        <PackMedicationRow control={control} />
+        {isStored && productId !== null && (
+          <ActionRow
+            icon={Info}
+            title={t('form.product')}
+            onPress={() => onOpenProduct(productId)}
+          />
+        )}
+      </RowGroup>
+      {isStored && (
+        <Button
+          title={t('remove.action')}
+          icon={Trash}
+          variant="dangerLink"
+          onPress={confirmRemoval}
+        />
+      )}
+    </ScrollScreen>
+  );
+};
