@@ -3,6 +3,7 @@ import {type ReactElement, useMemo, useState} from 'react';
 
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {LookupFindingSheet} from '../../widgets/medicationPlans/LookupFindingSheet';
+import {CabinetEffects} from '../CabinetEffects';
 import {ReminderEffects} from '../ReminderEffects';
 import {RootStack} from './RootStack';
 
@@ -22,6 +23,7 @@ export const AppNavigation = (): ReactElement => {
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <RootStack />
       {isReady && <ReminderEffects />}
+      {isReady && <CabinetEffects />}
       {isReady && <LookupFindingSheet />}
     </NavigationContainer>
   );

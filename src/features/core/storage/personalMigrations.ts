@@ -9,6 +9,7 @@ import {DIARY_DETAILS_MIGRATION} from './migrations/007_diaryDetails';
 import {VACCINATION_REMINDER_DATES_MIGRATION} from './migrations/008_vaccinationReminderDates';
 import {DOSE_TIMELINE_MIGRATION} from './migrations/009_doseTimeline';
 import {SUPPLY_MIGRATION} from './migrations/010_supply';
+import {CABINET_MIGRATION} from './migrations/011_cabinet';
 
 /** The schema version is the length of this list. Append to it; never edit a released migration. */
 export const PERSONAL_MIGRATIONS: Migration[] = [
@@ -22,4 +23,5 @@ export const PERSONAL_MIGRATIONS: Migration[] = [
   VACCINATION_REMINDER_DATES_MIGRATION,
   DOSE_TIMELINE_MIGRATION,
   SUPPLY_MIGRATION,
+  CABINET_MIGRATION,
 ];
