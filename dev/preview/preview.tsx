@@ -24,6 +24,8 @@ export type Preview = {
   getStandIns: () => StandIns;
   /** Cold-starts the app. The device keeps its storage and notifications. */
   startApp: (launchEvent?: NotificationEvent) => void;
+  /** Closes the app and removes its alarms, until `startApp` is called. */
+  forceStopApp: () => void;
 };
 
 export const createPreview = async (device: Device, container: HTMLElement): Promise<Preview> => {
@@ -69,6 +71,10 @@ export const createPreview = async (device: Device, container: HTMLElement): Pro
       }
       registerNotificationHandler(standIns);
       root.render(<App key={++startCount} dependencies={standIns} />);
+    },
+    forceStopApp: () => {
+      root.render(null);
+      standIns.notifier.simulateForceStop();
     },
   };
 };

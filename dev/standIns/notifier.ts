@@ -95,7 +95,7 @@ export const createNotifier = ({getState, updateState}: Device): StandInNotifier
     },
     requestPermission: async () => {
       if (getState().notificationPermission === 'undetermined') {
-        updateState({notificationPermission: 'granted'});
+        updateState({notificationPermission: getState().notificationPromptResult});
       }
     },
     openSettings: async page =>

@@ -20,6 +20,8 @@ const REQUEST: NotificationRequest = {
   date: new Date('2100-01-11T07:00:00Z'),
 };
 
+const {date: _date, ...CONTENT} = REQUEST;
+
 const loadNotifier = async (
   os: 'ios' | 'android',
   {alarm = 1, authorizationStatus = 1, apiLevel = 35} = {},
@@ -32,6 +34,7 @@ const loadNotifier = async (
     createChannel: jest.fn(async () => {}),
     setNotificationCategories: jest.fn(),
     createTriggerNotification: jest.fn().mockResolvedValue(undefined),
+    displayNotification: jest.fn().mockResolvedValue(undefined),
     cancelAllNotificationsWithIds: jest.fn(),
     getTriggerNotifications: jest.fn(),
     getDisplayedNotifications: jest.fn(),
@@ -64,9 +67,9 @@ const loadNotifier = async (
   await notifier.configureLabels(LABELS);
   await notifier.scheduleNotification(REQUEST);
   const [notification, trigger] = nativeModule.createTriggerNotification.mock.calls[0];
-  const buildEvent = (type: number, id?: string) => ({
+  const buildEvent = (type: number, id?: string, eventNotification = notification) => ({
     type,
-    detail: {notification, pressAction: id && {id}},
+    detail: {notification: eventNotification, pressAction: id && {id}},
   });
 
   return {
@@ -79,8 +82,8 @@ const loadNotifier = async (
     permissions,
     library: require('@notifee/react-native'),
     emitInForeground: (type: number, id?: string) => listeners[EVENT_NAME](buildEvent(type, id)),
-    emitInBackground: (type: number, id?: string) =>
-      headlessTasks[EVENT_NAME]()(buildEvent(type, id)),
+    emitInBackground: (type: number, id?: string, eventNotification?: unknown) =>
+      headlessTasks[EVENT_NAME]()(buildEvent(type, id, eventNotification)),
   };
 };
 
@@ -141,6 +144,35 @@ describe('on Android', () => {
     ]);
 
     expect(await notifier.listDisplayedNotifications()).toEqual([REQUEST]);
+  });
+
+  it.each(['{', '{"id":"intake-0800"}'])(
+    'omits a notification with the payload %s',
+    async request => {
+      const {notifier, nativeModule} = await loadNotifier('android');
+      nativeModule.getDisplayedNotifications.mockResolvedValue([{notification: {data: {request}}}]);
+
+      expect(await notifier.listDisplayedNotifications()).toEqual([]);
+    },
+  );
+
+  it.each([
+    [30, false],
+    [31, true],
+  ])('on API %d reports canIdentifyResponses as %s', async (apiLevel, expected) => {
+    const {notifier} = await loadNotifier('android', {apiLevel});
+
+    expect(notifier.canIdentifyResponses).toBe(expected);
+  });
+
+  it.each([true, false])('displays with onlyAlertOnce when isSilent is %s', async isSilent => {
+    const {notifier, nativeModule} = await loadNotifier('android');
+
+    await notifier.displayNotification(CONTENT, {isSilent});
+
+    expect(nativeModule.displayNotification.mock.calls).toMatchObject([
+      [{id: CONTENT.id, android: {onlyAlertOnce: isSilent}}],
+    ]);
   });
 
   it('cancels nothing for an empty list of ids', async () => {
@@ -222,6 +254,19 @@ describe('on iOS', () => {
     });
   });
 
+  it('rewrites a notification in the list, without sound or banner', async () => {
+    const {notifier, nativeModule} = await loadNotifier('ios');
+
+    await notifier.displayNotification(CONTENT, {isSilent: true});
+
+    const [{ios}] = nativeModule.displayNotification.mock.calls[0];
+    expect(ios.sound).toBeUndefined();
+    expect(ios).toMatchObject({
+      categoryId: 'takenAndSnooze',
+      foregroundPresentationOptions: {banner: false, list: true},
+    });
+  });
+
   it('registers actions that open the app', async () => {
     const {nativeModule, notification} = await loadNotifier('ios');
 
@@ -281,6 +326,16 @@ describe('events', () => {
     const {emitInBackground, handleEvent} = await loadNotifier('android');
 
     await emitInBackground(EVENT_TYPES.triggerCreated);
+
+    expect(handleEvent).not.toHaveBeenCalled();
+  });
+
+  it('ignores the delivery event that displayNotification raises', async () => {
+    const {notifier, nativeModule, emitInBackground, handleEvent} = await loadNotifier('android');
+    await notifier.displayNotification(CONTENT, {isSilent: true});
+    const [notification] = nativeModule.displayNotification.mock.calls[0];
+
+    await emitInBackground(EVENT_TYPES.delivered, undefined, notification);
 
     expect(handleEvent).not.toHaveBeenCalled();
   });

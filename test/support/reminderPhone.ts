@@ -1,10 +1,11 @@
+import {getServices} from '../../src/features/core/services/services';
 import {writeSetting} from '../../src/features/core/settings/settingsRepository';
 import {registerNotificationHandler} from '../../src/features/reminders/notificationHandler';
 import {syncReminders} from '../../src/features/reminders/reminderSync';
 import {MEDICINE_NAMES_SETTING} from '../../src/features/reminderSetup/reminderSettings';
 import {storeMedication} from './medicationBuilders';
 import {ANNA, BEN} from './profileBuilders';
-import {createTestServices} from './testServices';
+import {createTestServices, createTestStandIns} from './testServices';
 
 export const storeSetting = ({database}, setting, value) =>
   database.runTransaction(transaction => writeSetting(transaction, setting, value));
@@ -32,6 +33,9 @@ export const createReminderPhone = async ({
     notifier: standIns.notifier,
     /** After this call, deliveries run no app code, as on iOS. */
     removeHandler: registerNotificationHandler(standIns),
+    /** Starts a new process on the same device and synchronises, as opening the closed app does. */
+    openApp: async () => syncReminders(getServices(await createTestStandIns(device))),
+    listDisplayed: () => device.getState().displayedNotifications,
     advanceClock: targetTime => standIns.notifier.advanceClock(new Date(targetTime)),
     listDisplayedIds: () => device.getState().displayedNotifications.map(({id}) => id),
     listPending: (idPrefix = '') =>

@@ -6,12 +6,14 @@ import {DeviceSelect} from './DeviceSelect';
 import {useDeviceState} from './useDeviceState';
 
 export const NotificationControls = ({preview}: {preview: Preview}): ReactElement => {
-  const {displayedNotifications, pendingNotifications, timeZone} = useDeviceState(preview.device);
+  const {displayedNotifications, pendingNotifications, lostAlarmIds, timeZone} = useDeviceState(
+    preview.device,
+  );
   const sendResponse = (id: string, type: 'press' | 'taken' | 'snooze'): Promise<void> =>
     preview.getStandIns().notifier.respondToNotification(id, type);
-  const pendingLines = pendingNotifications.map(({date: dueAt, title}) => {
+  const pendingLines = pendingNotifications.map(({id, date: dueAt, title}) => {
     const {date, time} = toLocalDateTime(dueAt, timeZone);
-    return `${date} ${time} · ${title}`;
+    return `${date} ${time} · ${title}${lostAlarmIds.includes(id) ? ' (alarm lost)' : ''}`;
   });
 
   return (
@@ -23,6 +25,28 @@ export const NotificationControls = ({preview}: {preview: Preview}): ReactElemen
         label="Capacity"
         options={{'64 (iOS)': 64, '400 (Android)': 400}}
       />
+      <DeviceSelect
+        device={preview.device}
+        name="reportsDeliveries"
+        label="On delivery"
+        options={{'Code runs (Android)': true, 'No code runs (iOS)': false}}
+      />
+      <DeviceSelect
+        device={preview.device}
+        name="canIdentifyResponses"
+        label="Responses"
+        options={{Reliable: true, 'Ambiguous (Android 7 to 11)': false}}
+        onChange={() => preview.startApp()}
+      />
+      <DeviceSelect
+        device={preview.device}
+        name="notificationPromptResult"
+        label="Permission prompt"
+        options={{Allow: 'granted', Refuse: 'denied'}}
+      />
+      <div className="buttons">
+        <button onClick={preview.forceStopApp}>Force stop</button>
+      </div>
       {displayedNotifications.length === 0 && <p>None delivered. Advance the clock.</p>}
       {displayedNotifications.map(notification => {
         const {id, title, body, actions} = notification;

@@ -59,13 +59,15 @@ const chooseDueTime = (
   entry: DeliveryEntry,
   context: DeliveryContext,
 ): LocalDateTime => {
-  if (isDelivered(entry, context)) {
+  const {currentTime, timeZone, pendingIds} = context;
+  const isPending = pendingIds.includes(getEntryId(entry, timeZone));
+  const isLate = isPending && toInstant(entry, timeZone) <= currentTime;
+  if (isLate || isDelivered(entry, context)) {
     return entry;
   }
-  if (item.dueAt > context.currentTime) {
+  if (item.dueAt > currentTime) {
     return item;
   }
-  const isPending = context.pendingIds.includes(getEntryId(entry, context.timeZone));
   return isPending ? entry : getNextLocalDateTime(item.time, context);
 };
 

@@ -1,9 +1,10 @@
 import {DAY_MS, HOUR_MS} from '../../shared/datetime/localDate';
+import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import type {NotificationContent} from '../../shared/dependencies/notifier';
 import type {ReminderCategory, ReminderTarget} from './kinds/reminderKind';
 import {getCategory} from './kinds/reminderKinds';
 import {isReminderKind, isSameOccurrence, parsePayload} from './notificationPayload';
-import type {Reminder, ReminderItem} from './reminder';
+import {getNotificationId, type Reminder, type ReminderItem} from './reminder';
 
 type AgeLimits = Record<ReminderCategory, number>;
 
@@ -21,9 +22,9 @@ const MAX_DISPLAY_AGES_MS: AgeLimits = {
   oneTime: Infinity,
 };
 
-export type OpenRecords = {items: ReminderItem[]; profileIds: string[]; currentTime: Date};
+export type OpenRecords = ZonedTime & {items: ReminderItem[]; profileIds: string[]};
 
-/** The time also identifies an item, because release 1.0.0 gave a refill no `occurrenceId`. */
+/** The date also identifies a one-time item, because release 1.0.0 gave a refill no `occurrenceId`. */
 const isTargetOf = (target: ReminderTarget, item: ReminderItem): boolean =>
   isSameOccurrence(target, item) ||
   (getCategory(item) === 'oneTime' &&
@@ -33,7 +34,7 @@ const isTargetOf = (target: ReminderTarget, item: ReminderItem): boolean =>
 /** Rebuilds each notification from those of its targets that are open and due, if any are. */
 const rebuildReminders = (
   notifications: NotificationContent[],
-  {items, currentTime}: OpenRecords,
+  {items, currentTime, timeZone}: OpenRecords,
   maxAgesMs: AgeLimits,
 ): Reminder[] => {
   const dueItems = items.filter(item => {
@@ -52,9 +53,13 @@ const rebuildReminders = (
     if (openItems.length === 0) {
       return [];
     }
-    // After travel to the east, the items are due before the payload's instant.
-    const dueAt = payload.dueAt > currentTime ? openItems[0].dueAt : payload.dueAt;
-    return [{id: notification.id, kind, dueAt, items: openItems}];
+    const reminder = {id: notification.id, kind, dueAt: payload.dueAt, items: openItems};
+    if (reminder.dueAt <= currentTime) {
+      return [reminder];
+    }
+    // After travel to the east, the local time in the id has passed before the payload's instant.
+    const [{dueAt}] = openItems;
+    return reminder.id === getNotificationId(kind, dueAt, timeZone) ? [{...reminder, dueAt}] : [];
   });
 };
 

@@ -1,4 +1,4 @@
-import {addDays, MINUTE_MS} from '../../shared/datetime/localDate';
+import {addDays, DAY_MS, MINUTE_MS} from '../../shared/datetime/localDate';
 import {toInstant, toLocalDateTime, type ZonedTime} from '../../shared/datetime/zonedTime';
 import {PLANNED_DAY_COUNT, type ReminderCategory} from './kinds/reminderKind';
 import {getCategory, REMINDER_KIND_NAMES} from './kinds/reminderKinds';
@@ -15,7 +15,16 @@ import {
 const MAX_FOLLOW_UP_SHARE = 1 / 4;
 const RESERVED_ONE_TIME_SHARE = 1 / 4;
 
-export type ReminderPlan = {
+type PlanInput = {
+  /** The result of `groupUpcomingItems`. */
+  upcoming: Reminder[];
+  /** Reminders that are overdue and still occupy a slot. */
+  late: Reminder[];
+  capacity: number;
+  now: ZonedTime;
+};
+
+type ReminderPlan = {
   /** Earliest first. */
   notifications: (Reminder | Notice)[];
   /** The time of the last planned recurring reminder. */
@@ -24,6 +33,9 @@ export type ReminderPlan = {
 
 const sortByDueTime = <Entry extends {dueAt: Date}>(entries: Entry[]): Entry[] =>
   entries.sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
+
+const takeFirst = (reminders: Reminder[], count: number): Reminder[] =>
+  reminders.slice(0, Math.max(count, 0));
 
 const filterByCategory = (reminders: Reminder[], category: ReminderCategory): Reminder[] =>
   reminders.filter(reminder => getCategory(reminder) === category);
@@ -59,60 +71,57 @@ const interleaveKinds = (reminders: Reminder[]): Reminder[] =>
     .sort((first, second) => first.rank - second.rank)
     .map(({reminder}) => reminder);
 
-/** Returns the recurring reminders and follow-ups that may take a slot. */
-const listRepeatingCandidates = (
-  upcoming: Reminder[],
-  capacity: number,
-  now: ZonedTime,
-): Reminder[] => {
-  const {date, time} = toLocalDateTime(now.currentTime, now.timeZone);
-  const horizon = toInstant({date: addDays(date, PLANNED_DAY_COUNT), time}, now.timeZone);
-  const near = upcoming.filter(({dueAt}) => dueAt <= horizon);
-  // A medicine taken every few months must not depend on the app being opened in between.
-  const candidates = filterByCategory(near, 'recurring').length > 0 ? near : upcoming;
-  return [
-    ...filterByCategory(candidates, 'recurring'),
-    ...filterByCategory(candidates, 'followUp').slice(
-      0,
-      Math.floor(capacity * MAX_FOLLOW_UP_SHARE),
-    ),
-  ];
+/** A medicine taken every few months extends the horizon over the day of its next dose. */
+const getHorizon = (upcoming: Reminder[], {currentTime, timeZone}: ZonedTime): Date => {
+  const {date, time} = toLocalDateTime(currentTime, timeZone);
+  const horizon = toInstant({date: addDays(date, PLANNED_DAY_COUNT), time}, timeZone);
+  const [next] = filterByCategory(upcoming, 'recurring');
+  return next && next.dueAt > horizon
+    ? new Date(next.dueAt.getTime() + DAY_MS - MINUTE_MS)
+    : horizon;
 };
 
-const selectReminders = (upcoming: Reminder[], capacity: number, now: ZonedTime): Reminder[] => {
+const selectReminders = ({upcoming, late, capacity, now}: PlanInput): Reminder[] => {
+  const horizon = getHorizon(upcoming, now);
+  const near = upcoming.filter(({dueAt}) => dueAt <= horizon);
+  const followUpSlotCount =
+    Math.floor(capacity * MAX_FOLLOW_UP_SHARE) - filterByCategory(late, 'followUp').length;
+  const freeSlotCount = capacity - late.length;
   const oneTime = interleaveKinds(filterByCategory(upcoming, 'oneTime'));
-  const reserved = oneTime.slice(0, Math.floor(capacity * RESERVED_ONE_TIME_SHARE));
+  const reserved = takeFirst(oneTime, Math.floor(freeSlotCount * RESERVED_ONE_TIME_SHARE));
   const unreserved = oneTime.slice(reserved.length);
-  // One slot stays free for `coverageEnd`, and one for `overflow` if it can be needed.
-  const noticeSlotCount = unreserved.length > 0 ? 2 : 1;
   const candidates = sortByDueTime([
-    ...listRepeatingCandidates(upcoming, capacity, now),
+    ...filterByCategory(near, 'recurring'),
+    ...takeFirst(filterByCategory(near, 'followUp'), followUpSlotCount),
     ...unreserved,
   ]);
-  return [...reserved, ...candidates.slice(0, capacity - reserved.length - noticeSlotCount)];
+  // One slot stays free for `coverageEnd`, and one for `overflow` if it can be needed.
+  const noticeSlotCount = unreserved.length > 0 ? 2 : 1;
+  return [...reserved, ...takeFirst(candidates, freeSlotCount - reserved.length - noticeSlotCount)];
 };
 
-/** Chooses at most `capacity` notifications for `upcoming`, which is sorted by due time. */
-export const planReminders = (
-  upcoming: Reminder[],
-  capacity: number,
-  now: ZonedTime,
-): ReminderPlan => {
-  const selected = selectReminders(upcoming, capacity, now);
-  const omitted = excludeIds(upcoming, listIds(selected));
+/** Chooses the future notifications. A notice precedes the reminders that get no slot. */
+export const planReminders = (input: PlanInput): ReminderPlan => {
+  const {currentTime, timeZone} = input.now;
+  const selected = selectReminders(input);
+  const omitted = excludeIds(input.upcoming, listIds(selected));
   const coveredUntil = filterByCategory(selected, 'recurring').at(-1)?.dueAt ?? null;
+  const getAdvanceNoticeTime = ({dueAt}: Reminder): Date => {
+    const previousDay = new Date(dueAt.getTime() - DAY_MS);
+    return previousDay > currentTime ? previousDay : dueAt;
+  };
 
   const notices: Notice[] = [];
   const [omittedRecurring] = filterByCategory(omitted, 'recurring');
   if (omittedRecurring) {
     const dueAt = coveredUntil
       ? new Date(coveredUntil.getTime() + MINUTE_MS)
-      : omittedRecurring.dueAt;
-    notices.push(createNotice('coverageEnd', dueAt, now.timeZone));
+      : getAdvanceNoticeTime(omittedRecurring);
+    notices.push(createNotice('coverageEnd', dueAt, timeZone));
   }
   const [omittedOneTime] = filterByCategory(omitted, 'oneTime');
   if (omittedOneTime) {
-    notices.push(createNotice('overflow', omittedOneTime.dueAt, now.timeZone));
+    notices.push(createNotice('overflow', getAdvanceNoticeTime(omittedOneTime), timeZone));
   }
   return {notifications: sortByDueTime([...selected, ...notices]), coveredUntil};
 };

@@ -1,5 +1,4 @@
 import {readZonedTime, type ZonedTime} from '../../shared/datetime/zonedTime';
-import type {NotificationRequest} from '../../shared/dependencies/notifier';
 import type {Services} from '../core/services/services';
 import {LANGUAGE_SETTING} from '../core/settings/appearanceSettings';
 import {
@@ -17,32 +16,14 @@ import {
   type DeliveryEntry,
   updateDeliveryLog,
 } from './deliveryLog';
-import {isCurrentNotice, listDisplayedReminders, listLateReminders} from './dueNotifications';
-import {
-  buildNotificationContent,
-  buildNotificationLabels,
-  type ContentOptions,
-} from './notificationContent';
-import {type NotifierContents, updateNotifier} from './notifierUpdate';
-import {
-  createNotice,
-  excludeIds,
-  getImmediateDate,
-  listIds,
-  type Notice,
-  type Reminder,
-  type ReminderItem,
-} from './reminder';
+import {buildExpectedState, type ReminderInput} from './expectedNotifications';
+import {buildNotificationLabels} from './notificationContent';
+import {updateNotifier} from './notifierUpdate';
+import {excludeIds, listIds} from './reminder';
 import {listReminderItems} from './reminderItems';
-import {groupUpcomingItems, planReminders} from './reminderPlanner';
 import {getReminderState, type ReminderStatus} from './reminderState';
 
-type StoredInput = {
-  items: ReminderItem[];
-  deliveryLog: DeliveryEntry[];
-  testReminderAt: string | null;
-  contentOptions: ContentOptions;
-};
+type StoredInput = ReminderInput & {deliveryLog: DeliveryEntry[]};
 
 const readStoredInput = async (
   {database, locale, notifier}: Services,
@@ -63,51 +44,6 @@ const readStoredInput = async (
       showsNames: getSetting(MEDICINE_NAMES_SETTING) === true,
       offersActions: notifier.canIdentifyResponses,
     },
-  };
-};
-
-type ExpectedState = NotifierContents & {
-  scheduled: (Reminder | Notice)[];
-  coveredUntil: Date | null;
-};
-
-/** Derives what the notifier should hold from the records and from what has fallen due in it. */
-const buildExpectedState = (
-  {items, testReminderAt, contentOptions}: StoredInput,
-  {pending, displayed}: NotifierContents,
-  capacity: number,
-  now: ZonedTime,
-): ExpectedState => {
-  const {currentTime, timeZone} = now;
-  const records = {items, profileIds: listIds(contentOptions.profiles), currentTime};
-  const buildRequest = (notification: Reminder | Notice): NotificationRequest => ({
-    ...buildNotificationContent(notification, contentOptions),
-    date: notification.dueAt,
-  });
-
-  const upcoming = groupUpcomingItems(items, now);
-  const undelivered = excludeIds(pending, listIds([...upcoming, ...displayed]));
-  const lateReminders = listLateReminders(undelivered, records);
-  const lateRequests = [
-    ...lateReminders.map(buildRequest),
-    ...undelivered.filter(request => isCurrentNotice(request, records)),
-  ].map(request => ({...request, date: getImmediateDate(currentTime)}));
-  const testNotices =
-    testReminderAt && new Date(testReminderAt) > currentTime
-      ? [createNotice('test', new Date(testReminderAt), timeZone)]
-      : [];
-  const plan = planReminders(upcoming, capacity - lateRequests.length - testNotices.length, now);
-
-  return {
-    pending: [...lateRequests, ...[...testNotices, ...plan.notifications].map(buildRequest)],
-    displayed: [
-      ...listDisplayedReminders(displayed, records).map(reminder =>
-        buildNotificationContent(reminder, contentOptions),
-      ),
-      ...displayed.filter(content => isCurrentNotice(content, records)),
-    ],
-    scheduled: [...lateReminders, ...plan.notifications],
-    coveredUntil: plan.coveredUntil,
   };
 };
 

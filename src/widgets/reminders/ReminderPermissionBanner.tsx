@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 
 import {useReminderStatus, useStartReminderSync} from '../../features/reminders/useReminderStatus';
 import {useNotificationPermission} from '../../features/reminderSetup/useNotificationPermission';
@@ -20,10 +21,12 @@ export const ReminderPermissionBanner = (): ReactElement | null => {
   const setUpReminders = useReminderSetup();
 
   if (permission && permission.notifications !== 'granted') {
+    // Android shows its prompt again while it can, and only then the system settings.
+    const settingsTitle = t(Platform.OS === 'android' ? 'blocked.allow' : 'common:openSettings');
     const action =
       permission.notifications === 'undetermined'
         ? {title: t('blocked.allow'), onPress: setUpReminders}
-        : {title: t('common:openSettings'), onPress: () => notifier.openSettings('notifications')};
+        : {title: settingsTitle, onPress: () => notifier.openSettings('notifications')};
     return (
       <Gutter>
         <Banner

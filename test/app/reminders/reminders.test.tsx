@@ -1,5 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {readSetting} from '../../../src/features/core/settings/settingsRepository';
+import {ACTIVE_PROFILE_SETTING} from '../../../src/features/profiles/activeProfileSetting';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
@@ -8,10 +10,10 @@ import {pressButton, pressControl, pressTab, typeText} from '../../support/userA
 
 const listPendingTitles = device => device.getState().pendingNotifications.map(({title}) => title);
 
-const startWithBensMedication = async (overrides = {}) => {
+const startWithBensMedication = async (overrides = {}, deviceState = {}) => {
   const app = await renderApp({
     profiles: [ANNA, BEN],
-    deviceState: {currentTime: new Date('2027-01-11T10:00+01:00')},
+    deviceState: {currentTime: new Date('2027-01-11T10:00+01:00'), ...deviceState},
     seedRecords: services =>
       storeMedication(services, {profileId: 'ben', times: ['23:30'], ...overrides}),
   });
@@ -24,8 +26,8 @@ const advanceClock = ({standIns}, time) =>
 const tapNotification = ({standIns}, id) =>
   act(() => standIns.notifier.respondToNotification(id, 'press'));
 
-const openNotificationSettings = async () => {
-  const app = await startWithBensMedication();
+const openNotificationSettings = async (deviceState = {}) => {
+  const app = await startWithBensMedication({}, deviceState);
   await pressTab('More');
   await pressButton(/^Notifications/);
   return app;
@@ -72,6 +74,16 @@ describe('a tap on a notification', () => {
     await expectBensDoseOfMonday();
   });
 
+  it('opens My Health for the active profile where the payload cannot be trusted', async () => {
+    const app = await startWithBensMedication({}, {canIdentifyResponses: false});
+    await advanceClock(app, '2027-01-12T00:20+01:00');
+
+    await tapNotification(app, 'intake-2027-01-11-23:30');
+
+    expect(await screen.findByRole('tab', {name: 'My Health', selected: true})).toBeOnTheScreen();
+    expect(await readSetting(app.services.database, ACTIVE_PROFILE_SETTING)).not.toBe('ben');
+  });
+
   it('opens the restock screen for a refill reminder', async () => {
     const app = await startWithBensMedication({
       stockCount: 8,
@@ -106,6 +118,28 @@ it('warns on My Health when the phone refuses a reminder', async () => {
   await pressTab('My Health');
 
   expect(await screen.findByText('Some reminders are not set')).toBeOnTheScreen();
+});
+
+describe('allowing notifications', () => {
+  it('says that private reminders have no Taken button', async () => {
+    await openNotificationSettings({notificationPermission: 'undetermined'});
+
+    await pressButton('Allow notifications');
+
+    expect(await screen.findByText(/private, reminders have no Taken button/)).toBeOnTheScreen();
+  });
+
+  it('offers the system settings after the prompt is refused', async () => {
+    await openNotificationSettings({
+      notificationPermission: 'undetermined',
+      notificationPromptResult: 'denied',
+    });
+
+    await pressButton('Allow notifications');
+    await pressButton('Keep private');
+
+    expect(await screen.findByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
+  });
 });
 
 describe('notification settings', () => {

@@ -98,3 +98,30 @@ describe('a reminder that Android replays after the phone was off until 15:00', 
     expect(await listIdsAfterReboot(LOW_STOCK)).toEqual(['refill-2027-01-11-09:00']);
   });
 });
+
+describe('opening the app after a force stop at 07:00', () => {
+  const listIdsAfterOpening = async (time, medication = {}) => {
+    const phone = await createReminderPhone({medications: [medication]});
+    phone.notifier.simulateForceStop();
+    await phone.advanceClock(`2027-01-11T${time}:00+01:00`);
+    expect(phone.listDisplayedIds()).toEqual([]);
+
+    await phone.openApp();
+    await phone.advanceClock(`2027-01-11T${time}:30+01:00`);
+    return phone.listDisplayedIds();
+  };
+
+  it('delivers the reminder that fell due meanwhile', async () => {
+    expect(await listIdsAfterOpening('08:20')).toEqual(['intake-2027-01-11-08:00']);
+  });
+
+  it('does not deliver its passed follow-ups as well', async () => {
+    expect(await listIdsAfterOpening('08:40', {hasFollowUpReminders: true})).toEqual([
+      'intake-2027-01-11-08:00',
+    ]);
+  });
+
+  it('does not replay a dose that is over three hours overdue', async () => {
+    expect(await listIdsAfterOpening('11:01')).toEqual([]);
+  });
+});

@@ -99,6 +99,14 @@ describe('capacity', () => {
     });
   });
 
+  it("asks the user to open the app after a quarterly medicine's next dose", async () => {
+    const {listPending} = await createReminderPhone({
+      medications: [{frequency: {kind: 'interval', intervalDays: 90}}],
+    });
+
+    expect(listPending().at(-1).id).toBe('coverageEnd-2027-04-01-08:01');
+  });
+
   it('does not ask the user to open the app after the last dose of a course', async () => {
     const {listPending} = await createReminderPhone({medications: [{endDate: '2027-01-15'}]});
 

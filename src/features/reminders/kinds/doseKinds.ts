@@ -80,10 +80,17 @@ const listDoseOccurrences = async (
   const today = toLocalDateTime(now.currentTime, now.timeZone).date;
   const range = {startDate: addDays(today, -1), endDate: addDays(today, PLANNED_DAY_COUNT)};
   const postponedOccurrences = await readPostponedOccurrences(reader, medications, now);
-  const doses = [
-    ...medications.flatMap(item => listMedicationDoses(item, range, now.timeZone)),
-    ...listLaterDoses(medications, range.endDate, now.timeZone),
-  ].filter(dose => needsReminder(dose) && !postponedOccurrences.has(dose.id));
+  const nearDoses = medications
+    .flatMap(item => listMedicationDoses(item, range, now.timeZone))
+    .filter(needsReminder);
+  const laterDoses = listLaterDoses(medications, range.endDate, now.timeZone);
+  // With no near dose, the later ones are planned, and the date after them shows that more follow.
+  if (laterDoses.length > 0 && nearDoses.every(({dueAt}) => dueAt <= now.currentTime)) {
+    laterDoses.push(...listLaterDoses(medications, laterDoses[0].date, now.timeZone));
+  }
+  const doses = [...nearDoses, ...laterDoses.filter(needsReminder)].filter(
+    ({id}) => !postponedOccurrences.has(id),
+  );
   return [...postponedOccurrences.values(), ...doses.map(dose => toOccurrence(dose))];
 };
 
