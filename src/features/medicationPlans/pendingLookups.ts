@@ -22,7 +22,9 @@ import {findRowName, getFormName, hasFallbackName} from './planWording';
 
 /** What the catalogue revealed about a plan row that was saved without it. */
 export type LookupFinding = {medication: SourcedMedication} & (
-  {kind: 'weekly'} | {kind: 'overlap'; otherName: string; substances: string[]}
+  | {kind: 'weekly'}
+  | {kind: 'strength'; formerName: string}
+  | {kind: 'overlap'; otherName: string; substances: string[]}
 );
 
 type PendingLookup = {medicationId: string; pzn: string};
@@ -81,16 +83,22 @@ const saveResolution = async (
   clock: Clock,
 ): Promise<LookupFinding[]> => {
   const medication = resolveMedication(stored, products);
-  await writeMedicationDetails(transaction, medication, stored.createdAt);
   if (!stored.source || stored.status === 'ended') {
+    await writeMedicationDetails(transaction, medication, stored.createdAt);
     return [];
   }
 
   const findings: LookupFinding[] = [];
   const input = toMedicationInput(medication);
-  if (needsWeeklyWarning(input) && !needsWeeklyWarning(toMedicationInput(stored))) {
-    await saveMedication(transaction, {...input, regimen: removeSchedule(input.regimen)}, clock);
+  const isNewlyWeekly = needsWeeklyWarning(input) && !needsWeeklyWarning(toMedicationInput(stored));
+  const isStrengthChanged = haveOtherStrengths(stored.name, medication.name);
+  const regimen = isNewlyWeekly ? removeSchedule(input.regimen) : input.regimen;
+  await saveMedication(transaction, {...input, regimen}, clock, {isStrengthChanged});
+  if (isNewlyWeekly) {
     findings.push({kind: 'weekly', medication});
+  }
+  if (isStrengthChanged) {
+    findings.push({kind: 'strength', medication, formerName: stored.name});
   }
   const scope = {profileId: stored.profileId};
   const unrelated = (await listSourcedMedications(transaction, scope, readZonedTime(clock))).filter(

@@ -32,7 +32,7 @@ const getDistanceMinutes = (first: LocalTime, second: LocalTime): number => {
   return Math.min(minuteCount, MINUTES_PER_DAY - minuteCount);
 };
 
-const findNearestPeriod = (time: LocalTime, times: PeriodTimes): DayPeriod => {
+export const findNearestPeriod = (time: LocalTime, times: PeriodTimes): DayPeriod => {
   const distances = DAY_PERIODS.map(period => getDistanceMinutes(times[period], time));
   return DAY_PERIODS[distances.indexOf(Math.min(...distances))];
 };

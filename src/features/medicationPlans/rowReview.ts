@@ -27,7 +27,7 @@ import {type AskQuestion, decideRegimen, type DecisionFacts} from './regimenDeci
 import {applyRowDetails, isReplacement} from './rowDetails';
 import {findEditedRegimen, type RowEdit} from './rowEdit';
 import {hasSamePzn, hasSameWording, type MatchedRow} from './rowMatching';
-import {type Answers, createQuestion, isAffirmed} from './rowQuestions';
+import {type Answers, createQuestion, isAffirmed, isUnanswered} from './rowQuestions';
 
 export type RowNotice =
   | 'unnamed'
@@ -184,3 +184,9 @@ export const reviewRow = (matchedRow: MatchedRow, context: RowContext): RowRevie
     notices: noticeConditions.filter(([, applies]) => applies).map(([notice]) => notice),
   };
 };
+
+/** While the pairing is in question, the stored name would suggest the answer. */
+export const getRowTitle = ({row, medicine, medication, questions}: RowReview): string =>
+  questions.find(isUnanswered)?.kind === 'sameMedicine'
+    ? medicine.name || getFallbackName(row)
+    : medication.name;

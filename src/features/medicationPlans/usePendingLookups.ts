@@ -1,5 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {subscribeToRetryEvents} from '../core/api/retryEvents';
 import {useServices} from '../core/services/ServicesContext';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
 import {listPendingLookups, type LookupFinding, resolvePendingLookups} from './pendingLookups';
@@ -20,10 +21,6 @@ export const usePendingLookups = (onFindings: (findings: LookupFinding[]) => voi
         .catch(error => console.warn('Resolving the pending product lookups failed', error));
     };
     resolveLookups();
-    const unsubscribers = [
-      services.networkState.subscribeToConnection(isConnected => isConnected && resolveLookups()),
-      services.appLifecycle.subscribeToState(state => state === 'active' && resolveLookups()),
-    ];
-    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    return subscribeToRetryEvents(services, resolveLookups);
   }, [services, lookups]);
 };

@@ -37,13 +37,17 @@ export const LookupFindingSheet = (): ReactElement => {
       closeSheet();
       navigation.dispatch(StackActions.push('MedicationEdit', {medicationId: id}));
     };
+    const message =
+      finding.kind === 'weekly'
+        ? t('findings.weekly', {name})
+        : t('findings.strength', {name, formerName: finding.formerName});
     return (
       <Banner
-        key={id}
+        key={`${id}/${finding.kind}`}
         tone="danger"
         title={title}
-        message={t('findings.weekly', {name})}
-        action={{title: t('findings.chooseSchedule'), onPress: openForm}}
+        message={message}
+        action={{title: t('findings.edit'), onPress: openForm}}
       />
     );
   };

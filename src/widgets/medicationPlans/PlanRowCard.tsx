@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {PlanRowReview} from '../../features/medicationPlans/planReview';
 import {listReplacedTexts} from '../../features/medicationPlans/planWording';
 import {isUnanswered} from '../../features/medicationPlans/rowQuestions';
+import {getRowTitle} from '../../features/medicationPlans/rowReview';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
@@ -36,7 +37,7 @@ export const PlanRowCard = ({
 }: PlanRowCardProps): ReactElement => {
   const {t} = useTranslation('medicationPlans');
   const {colors} = useTheme();
-  const {row, rowIndex, medication, change, stored, questions, notices, overlaps} = review;
+  const {row, rowIndex, change, stored, questions, notices, overlaps} = review;
   const rowNumber = rowIndex + 1;
   // Each answer decides what follows it, and the names decide the questions.
   const openIndex = questions.findIndex(isUnanswered);
@@ -56,7 +57,7 @@ export const PlanRowCard = ({
     <Card>
       <WrapRow style={styles.heading}>
         <AppText role="heading" variant="rowTitle">
-          {medication.name}
+          {getRowTitle(review)}
         </AppText>
         <ChangeBadge change={change} />
       </WrapRow>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {listOpenQuestions, type PlanReview} from '../../features/medicationPlans/planReview';
+import {getRowTitle} from '../../features/medicationPlans/rowReview';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
 import {useAnnouncement} from '../../shared/ui/feedback/useAnnouncement';
@@ -26,7 +27,7 @@ export const QuestionSheet = ({
   const openQuestions = listOpenQuestions(review);
   const question = openQuestions.at(0);
   const row = review.rows.find(({rowIndex}) => rowIndex === question?.rowIndex);
-  const title = row?.medication.name ?? t('done');
+  const title = row ? getRowTitle(row) : t('done');
   useAnnouncement(isOpen ? title : undefined);
 
   return (

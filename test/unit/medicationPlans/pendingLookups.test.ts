@@ -62,3 +62,11 @@ it('asks only once for a PZN that the catalogue does not have', async () => {
 
   expect(app.backend.requests).toHaveLength(1);
 });
+
+it('reports a row whose pack has another strength than its typed name', async () => {
+  await confirmPlan({}, {products: [], edits: {0: {name: 'Ramipril 10 mg'}}});
+
+  expect(await resolvePendingLookups(app.services)).toMatchObject([
+    {kind: 'strength', formerName: 'Ramipril 10 mg', medication: {name: 'Ramipril 5 mg'}},
+  ]);
+});
