@@ -7,7 +7,7 @@ import type {HealthSummary} from './healthSummary';
 
 export const describeHealthSummary = (
   {
-    activeMedicationCount,
+    activeMedications,
     lowStockCount,
     vaccinationCount,
     nextVaccination,
@@ -26,7 +26,7 @@ export const describeHealthSummary = (
   return {
     medication: joinTexts(
       [
-        t('medication.summary', {count: activeMedicationCount}),
+        t('medication.summary', {count: activeMedications.length}),
         lowStockCount > 0 && t('medication.lowStock', {count: lowStockCount}),
       ],
       ' · ',

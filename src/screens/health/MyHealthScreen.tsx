@@ -1,42 +1,54 @@
-import Activity from 'lucide-react-native/icons/activity';
-import FileText from 'lucide-react-native/icons/file-text';
-import Pill from 'lucide-react-native/icons/pill';
-import Syringe from 'lucide-react-native/icons/syringe';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {describeHealthSummary} from '../../features/health/summaryText';
+import {useAgenda} from '../../features/health/useAgenda';
 import {useHealthSummary} from '../../features/health/useHealthSummary';
+import type {DoseSlot} from '../../features/medications/today/doseSlots';
 import type {TabScreenProps} from '../../features/navigation/routes';
-import {useActiveProfile} from '../../features/profiles/useProfiles';
+import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
 import {useReminderStatus} from '../../features/reminders/useReminderStatus';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
 import {ErrorState} from '../../shared/ui/feedback/ErrorState';
+import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {GradientStatusBar} from '../../widgets/brand/GradientStatusBar';
 import {LogoMark} from '../../widgets/brand/LogoMark';
+import {ActiveMedications} from '../../widgets/health/ActiveMedications';
 import {AgendaCard} from '../../widgets/health/AgendaCard';
 import {HeaderCurve} from '../../widgets/health/HeaderCurve';
 import {HeaderGradient} from '../../widgets/health/HeaderGradient';
-import {NextDoseCard} from '../../widgets/health/NextDoseCard';
-import {ShortcutCard} from '../../widgets/health/ShortcutCard';
+import {NextDoseRow} from '../../widgets/health/NextDoseRow';
+import {OpenDoses} from '../../widgets/health/OpenDoses';
+import {RecordShortcuts} from '../../widgets/health/RecordShortcuts';
+import {ToolShortcuts} from '../../widgets/health/ToolShortcuts';
+import {AsNeededSection} from '../../widgets/medications/today/AsNeededSection';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 import {ReminderPermissionBanner} from '../../widgets/reminders/ReminderPermissionBanner';
 import {TimeZoneNotice} from '../../widgets/reminders/TimeZoneNotice';
 
 export const MyHealthScreen = ({navigation}: TabScreenProps<'MyHealth'>): ReactElement => {
-  const {t, i18n} = useTranslation(['health', 'common', 'profiles']);
+  const {t} = useTranslation(['health', 'common', 'profiles']);
   const insets = useSafeAreaInsets();
-  const {id: profileId} = useActiveProfile();
-  const {today} = useCurrentTime();
+  const profiles = useProfiles();
+  const {id: profileId, name} = useActiveProfile();
+  const {currentTime, timeZone, today} = useCurrentTime();
   const reminderStatus = useReminderStatus();
-  const query = useHealthSummary(profileId, today);
-  const summary = query.data;
-  const texts = summary && describeHealthSummary(summary, today, i18n);
+  const agendaQuery = useAgenda({date: today, currentTime, timeZone});
+  const summaryQuery = useHealthSummary(profileId, today);
+  const agenda = agendaQuery.data;
+  const personName = profiles.length > 1 ? name : undefined;
+
+  const openMedication = (medicationId: string): void =>
+    navigation.navigate('MedicationDetail', {medicationId});
+  const openSlot = (slot: DoseSlot): void =>
+    navigation.navigate('Today', {
+      date: slot.date,
+      scope: slot.profileId === profileId ? 'profile' : 'family',
+    });
 
   return (
     <View style={styles.page}>
@@ -64,13 +76,12 @@ export const MyHealthScreen = ({navigation}: TabScreenProps<'MyHealth'>): ReactE
       </HeaderGradient>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <HeaderGradient style={styles.header}>
-          <NextDoseCard
-            doses={summary?.doses ?? []}
-            onOpenDate={date => navigation.navigate('Today', {date})}
-          />
+          {agenda && <OpenDoses agenda={agenda} onOpenMedication={openMedication} />}
+          {agenda && <NextDoseRow overview={agenda} onOpenSlot={openSlot} />}
           <AgendaCard
             today={today}
-            doses={summary?.doses}
+            personName={personName}
+            slots={agenda?.slots.filter(slot => slot.profileId === profileId)}
             onPress={() => navigation.navigate('Today')}
           />
           <HeaderCurve />
@@ -82,56 +93,23 @@ export const MyHealthScreen = ({navigation}: TabScreenProps<'MyHealth'>): ReactE
             <TimeZoneNotice />
           </>
         )}
-        {query.isError && <ErrorState onRetry={() => query.refetch()} />}
-        <ShortcutCard
-          title={t('medication.title')}
-          summary={texts?.medication}
-          icon={Pill}
-          hue="blue"
-          emptyState={
-            summary?.medicationCount === 0 && {
-              message: t('medication.empty'),
-              label: t('medication.add'),
-              onAdd: () => navigation.navigate('MedicationEdit', {profileId}),
-            }
-          }
-          onPress={() => navigation.navigate('MedicationList')}
+        {(agendaQuery.isError || summaryQuery.isError) && (
+          <ErrorState
+            onRetry={() => Promise.all([agendaQuery.refetch(), summaryQuery.refetch()])}
+          />
+        )}
+        {agenda && <AsNeededSection overview={agenda} isCompact />}
+        <SectionHeading title={t('records', {person: name})} />
+        <RecordShortcuts
+          navigation={navigation}
+          profileId={profileId}
+          summary={summaryQuery.data}
         />
-        <ShortcutCard
-          title={t('vaccinations.title')}
-          summary={texts?.vaccinations}
-          icon={Syringe}
-          hue="teal"
-          emptyState={
-            summary?.vaccinationCount === 0 && {
-              message: t('vaccinations.empty'),
-              label: t('vaccinations.add'),
-              onAdd: () => navigation.navigate('VaccinationEdit', {}),
-            }
-          }
-          onPress={() => navigation.navigate('Vaccinations')}
-        />
-        <ShortcutCard
-          title={t('diaries.title')}
-          summary={texts?.diaries}
-          icon={Activity}
-          hue="magenta"
-          emptyState={
-            summary &&
-            !summary.latestDiaryEntry && {
-              message: t('diaries.empty'),
-              label: t('diaries.add'),
-              onAdd: () => navigation.navigate('Diaries'),
-            }
-          }
-          onPress={() => navigation.navigate('Diaries')}
-        />
-        <ShortcutCard
-          title={t('report.title')}
-          summary={t('report.summary')}
-          icon={FileText}
-          hue="orange"
-          onPress={() => navigation.navigate('Report')}
+        <ToolShortcuts navigation={navigation} />
+        <ActiveMedications
+          medications={summaryQuery.data?.activeMedications ?? []}
+          onOpenMedication={openMedication}
+          onOpenList={() => navigation.navigate('MedicationList')}
         />
       </ScrollView>
     </View>
@@ -150,8 +128,8 @@ const styles = StyleSheet.create({
   wordmark: {flexDirection: 'row', alignItems: 'center', gap: 6},
   content: {gap: SPACING.gutter, paddingBottom: SPACING.section},
   header: {
-    gap: SPACING.gutter,
-    paddingHorizontal: SPACING.card,
+    gap: SPACING.chip,
+    paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.tight,
     paddingBottom: 28,
   },

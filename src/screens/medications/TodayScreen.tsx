@@ -2,26 +2,20 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  useSetIntakeReminder,
-  useUndoAsNeededDose,
-} from '../../features/medications/intakes/intakeHooks';
-import {type DailyOverview} from '../../features/medications/today/dailyOverview';
-import {useDailyOverview} from '../../features/medications/today/useDailyOverview';
-import {useMarkDoses} from '../../features/medications/today/useMarkDoses';
+import type {Agenda, ListedMeasurement} from '../../features/health/agenda';
+import {useAgenda} from '../../features/health/useAgenda';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
-import {useReminderSetup} from '../../features/reminderSetup/useReminderSetup';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {toWallClockTime} from '../../shared/datetime/wallClockTime';
 import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
-import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
-import {AsNeededCard} from '../../widgets/medications/today/AsNeededCard';
-import {DoseSchedule} from '../../widgets/medications/today/DoseSchedule';
+import {DaySchedule} from '../../widgets/health/DaySchedule';
+import {AsNeededSection} from '../../widgets/medications/today/AsNeededSection';
 import {WeekStrip} from '../../widgets/medications/today/WeekStrip';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 import {ReminderPermissionBanner} from '../../widgets/reminders/ReminderPermissionBanner';
@@ -36,13 +30,7 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
   const date = pinnedDate ?? today;
   const showsFamily = scope === 'family';
   const profileId = showsFamily ? undefined : activeProfile.id;
-  const profileNames = Object.fromEntries(profiles.map(({id, name}) => [id, name]));
-
-  const query = useDailyOverview({date, profileId, currentTime, timeZone});
-  const markDoses = useMarkDoses();
-  const setUpReminders = useReminderSetup();
-  const reminderChange = useSetIntakeReminder();
-  const asNeededUndo = useUndoAsNeededDose();
+  const query = useAgenda({date, profileId, currentTime, timeZone});
 
   // Today's date is never pinned, so that the screen follows midnight.
   useEffect(() => {
@@ -51,67 +39,65 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
     }
   }, [navigation, pinnedDate, today]);
 
-  const renderOverview = ({
-    slots,
-    asNeededEntries,
-    unscheduledMedications: [unscheduled],
-  }: DailyOverview): ReactElement => (
-    <>
-      {slots.some(slot => slot.doses.some(dose => dose.reminderOn)) && <ReminderPermissionBanner />}
-      {unscheduled && (
-        <Gutter>
-          <Banner
-            tone="warning"
-            message={t('unscheduled.message', {name: unscheduled.name})}
+  // A reading cannot be entered ahead, and one for an earlier day defaults to its due time.
+  const openMeasurement = (measurement: ListedMeasurement): void =>
+    navigation.navigate('DiaryEntry', {
+      type: measurement.diaryType,
+      profileId: measurement.profileId,
+      entryId: measurement.entry?.id,
+      recordedAt: measurement.date < today ? toWallClockTime(measurement) : undefined,
+    });
+
+  const renderAgenda = (agenda: Agenda): ReactElement => {
+    const {
+      slots,
+      unscheduledMedications: [unscheduled],
+    } = agenda;
+    return (
+      <>
+        {slots.some(slot => slot.doses.some(dose => dose.reminderOn)) && (
+          <ReminderPermissionBanner />
+        )}
+        {unscheduled && (
+          <Gutter>
+            <Banner
+              tone="warning"
+              message={t('unscheduled.message', {name: unscheduled.name})}
+              action={{
+                title: t('unscheduled.action'),
+                onPress: () =>
+                  navigation.navigate('MedicationEdit', {medicationId: unscheduled.id}),
+              }}
+            />
+          </Gutter>
+        )}
+        <DaySchedule
+          agenda={agenda}
+          showsPerson={showsFamily}
+          onOpenMedication={medicationId => navigation.navigate('MedicationDetail', {medicationId})}
+          onOpenMeasurement={openMeasurement}
+        />
+        {slots.length === 0 && (
+          <EmptyState
+            icon={CalendarCheck}
+            title={t('empty.title')}
+            message={t('empty.message')}
             action={{
-              title: t('unscheduled.action'),
-              onPress: () => navigation.navigate('MedicationEdit', {medicationId: unscheduled.id}),
+              title: t('empty.action'),
+              onPress: () => navigation.navigate('MedicationList'),
             }}
           />
-        </Gutter>
-      )}
-      {slots.length === 0 && (
-        <EmptyState
-          icon={CalendarCheck}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{title: t('empty.action'), onPress: () => navigation.navigate('MedicationList')}}
-        />
-      )}
-      <DoseSchedule
-        slots={slots}
-        profileNames={profileNames}
-        showsPerson={showsFamily}
-        onMark={markDoses}
-        onChangeReminder={change =>
-          reminderChange.mutate(change, {onSuccess: change.isOn ? setUpReminders : undefined})
-        }
-        onOpenMedication={medicationId => navigation.navigate('MedicationDetail', {medicationId})}
-      />
-      {date <= today && asNeededEntries.length > 0 && (
-        <>
-          <SectionHeading title={t('asNeeded.title')} />
-          {asNeededEntries.map(entry => (
-            <AsNeededCard
-              key={entry.medication.id}
-              entry={entry}
-              date={date}
-              personName={profileNames[entry.medication.profileId]}
-              showsPerson={showsFamily}
-              onUndo={asNeededUndo.mutate}
-            />
-          ))}
-        </>
-      )}
-    </>
-  );
+        )}
+        {agenda.date <= today && <AsNeededSection overview={agenda} />}
+      </>
+    );
+  };
 
   return (
     <ScrollScreen title={t('title')} headerActions={!showsFamily && <ProfileSwitcher />}>
       <WeekStrip
         selectedDate={date}
-        today={today}
-        datesWithDoses={query.data?.datesWithDoses ?? []}
+        profileId={profileId}
         onSelect={selectedDate => navigation.setParams({date: selectedDate})}
       />
       {profiles.length > 1 && (
@@ -127,7 +113,7 @@ export const TodayScreen = ({navigation, route}: TabScreenProps<'Today'>): React
         </Gutter>
       )}
       <TimeZoneNotice />
-      <QueryContent query={query}>{renderOverview}</QueryContent>
+      <QueryContent query={query}>{renderAgenda}</QueryContent>
     </ScrollScreen>
   );
 };

@@ -3,51 +3,57 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DueDose} from '../../features/medications/intakes/dueDoses';
+import {type AgendaSlot, summariseSlots} from '../../features/health/agenda';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
+import {REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
-import {Badge} from '../../shared/ui/Badge';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
 import {Decoration} from '../../shared/ui/layout/Decoration';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {AgendaLine} from './AgendaLine';
 
 const MAX_LINE_COUNT = 3;
 
 type AgendaCardProps = {
   today: LocalDate;
+  /** Set when the phone has several profiles. */
+  personName?: string;
   /** Undefined until they are loaded. */
-  doses: DueDose[] | undefined;
+  slots: AgendaSlot[] | undefined;
   onPress: () => void;
 };
 
-export const AgendaCard = ({today, doses, onPress}: AgendaCardProps): ReactElement => {
+export const AgendaCard = ({today, personName, slots, onPress}: AgendaCardProps): ReactElement => {
   const {t, i18n} = useTranslation('health', {keyPrefix: 'today'});
   const {colors} = useTheme();
-  const todayDoses = doses?.filter(dose => dose.date === today) ?? [];
-  const unmarkedDoses = todayDoses.filter(dose => !dose.log);
+  const {itemCount, markedCount, visibleSlots, laterSlotCount} = summariseSlots(
+    slots ?? [],
+    MAX_LINE_COUNT,
+  );
 
   const describeProgress = (): string => {
-    if (unmarkedDoses.length > 0) {
-      return t('progress', {
-        markedCount: todayDoses.length - unmarkedDoses.length,
-        count: todayDoses.length,
-      });
+    if (markedCount < itemCount) {
+      return t('progress', {markedCount, count: itemCount});
     }
-    return t(todayDoses.length > 0 ? 'complete' : 'none');
+    return t(itemCount > 0 ? 'complete' : 'none');
   };
-  const progressText = doses ? describeProgress() : '';
+  const progressText = slots ? describeProgress() : '';
 
   return (
     <Touchable
-      aria-label={`${t('title')}, ${progressText}`}
+      aria-label={joinTexts([t('title'), personName, progressText], ', ')}
       onPress={onPress}
       style={[styles.card, {backgroundColor: colors.surface}]}>
-      <Decoration>
+      <Decoration minScaledWidth={REGULAR_WIDTH}>
         <View style={[styles.dateCapsule, {backgroundColor: colors.successTint}]}>
+          <AppText variant="caption" color="success" maxFontSizeMultiplier={1.3}>
+            {formatDate(today, 'shortWeekday', i18n.language)}
+          </AppText>
           <AppText variant="navigationTitle" color="success" maxFontSizeMultiplier={1.3}>
             {Number(today.slice(8))}
           </AppText>
@@ -57,18 +63,20 @@ export const AgendaCard = ({today, doses, onPress}: AgendaCardProps): ReactEleme
         </View>
       </Decoration>
       <View style={styles.lines}>
-        <WrapRow style={styles.line}>
-          <AppText variant="navigationTitle">{t('title')}</AppText>
+        <WrapRow style={styles.heading}>
+          <AppText variant="navigationTitle">{joinTexts([t('title'), personName], ' · ')}</AppText>
           <AppText variant="metadata" color="textSecondary">
             {progressText}
           </AppText>
         </WrapRow>
-        {unmarkedDoses.slice(0, MAX_LINE_COUNT).map(dose => (
-          <WrapRow key={dose.id} style={styles.line}>
-            <Badge text={dose.time} />
-            <AppText>{dose.medication.name}</AppText>
-          </WrapRow>
+        {visibleSlots.map(slot => (
+          <AgendaLine key={slot.time} slot={slot} />
         ))}
+        {laterSlotCount > 0 && (
+          <AppText variant="metadata" color="textSecondary">
+            {t('laterSlots', {count: laterSlotCount})}
+          </AppText>
+        )}
       </View>
       <Icon icon={ChevronRight} color="iconDecorative" />
     </Touchable>
@@ -81,18 +89,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gutter,
     padding: SPACING.card,
-    paddingRight: SPACING.chip,
+    paddingLeft: SPACING.row,
+    paddingRight: SPACING.gutter,
     borderRadius: RADIUS.card,
   },
   dateCapsule: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    width: 44,
+    width: 40,
     minHeight: 72,
     maxHeight: 132,
     borderRadius: RADIUS.control,
   },
   lines: {flex: 1, gap: 6},
-  line: {rowGap: 0},
+  heading: {rowGap: 0},
 });

@@ -2,67 +2,78 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DueDose} from '../../features/medications/intakes/dueDoses';
+import type {DoseSlot} from '../../features/medications/today/doseSlots';
+import {formatRelativeTime, formatSlotTitle} from '../../features/medications/today/doseText';
 import {formatDuration} from '../../features/medications/today/durationFormat';
-import {HOUR_MS, type LocalDate} from '../../shared/datetime/localDate';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
-import {MedicationAvatar} from '../medications/MedicationAvatar';
+import {AvatarStack} from './AvatarStack';
 
-/** An unmarked dose stays the next one for this long after its time. */
-const DUE_PERIOD_MS = HOUR_MS;
+type NextDoseCardProps = {slot: DoseSlot; personName?: string; width: number; onPress: () => void};
 
-type NextDoseCardProps = {doses: DueDose[]; onOpenDate: (date: LocalDate) => void};
-
-export const NextDoseCard = ({doses, onOpenDate}: NextDoseCardProps): ReactElement | null => {
-  const {t} = useTranslation('health', {keyPrefix: 'nextDose'});
+export const NextDoseCard = ({
+  slot,
+  personName,
+  width,
+  onPress,
+}: NextDoseCardProps): ReactElement => {
+  const {t, i18n} = useTranslation('health', {keyPrefix: 'nextDose'});
   const {t: translateToday} = useTranslation('today');
   const {colors} = useTheme();
-  const {currentTime} = useCurrentTime();
-  const unmarkedDoses = doses.filter(dose => !dose.log);
-  const nextDose = unmarkedDoses.find(
-    dose => dose.dueAt.getTime() + DUE_PERIOD_MS > currentTime.getTime(),
-  );
-  if (!nextDose) {
-    return null;
-  }
-  const duration = formatDuration(currentTime, nextDose.dueAt, translateToday);
+  const {currentTime, today} = useCurrentTime();
+  const duration = formatDuration(currentTime, slot.doses[0].dueAt, translateToday);
   const countdown = duration ? t('countdown', {duration}) : t('dueNow');
-  const names = unmarkedDoses
-    .filter(({date, time}) => date === nextDose.date && time === nextDose.time)
-    .map(dose => dose.medication.name)
-    .join(', ');
+  const title = formatSlotTitle(slot.doses, i18n);
+  const details = [
+    personName,
+    translateToday('slot.time', {time: formatRelativeTime(slot, today, i18n)}),
+  ];
 
   return (
     <Touchable
-      aria-label={`${t('title')} ${countdown}: ${names}`}
-      onPress={() => onOpenDate(nextDose.date)}
-      style={[styles.card, {backgroundColor: colors.gradientScrim}]}>
+      aria-label={joinTexts([`${t('title')} ${countdown}: ${title}`, ...details], ', ')}
+      onPress={onPress}
+      style={[styles.card, {width, backgroundColor: colors.gradientScrim}]}>
       <WrapRow style={styles.heading}>
-        <AppText color="textOnGradient">{t('title')}</AppText>
-        <AppText variant="pageTitle" color="textOnGradient" maxFontSizeMultiplier={1.3}>
+        <AppText variant="metadata" color="textOnGradient">
+          {t('title')}
+        </AppText>
+        <AppText variant="navigationTitle" color="textOnGradient" maxFontSizeMultiplier={1.5}>
           {countdown}
         </AppText>
       </WrapRow>
       <View style={styles.medication}>
-        <View style={[styles.avatarDisc, {backgroundColor: colors.surface}]}>
-          <MedicationAvatar medication={nextDose.medication} size={28} />
+        <Decoration>
+          <AvatarStack doses={slot.doses} />
+        </Decoration>
+        <View style={styles.texts}>
+          <AppText variant="rowTitle" color="textOnGradient" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="metadata" color="textOnGradient">
+            {joinTexts(details, ' · ')}
+          </AppText>
         </View>
-        <AppText variant="rowTitle" color="textOnGradient">
-          {names}
-        </AppText>
       </View>
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.chip, padding: SPACING.card, borderRadius: RADIUS.card},
+  card: {
+    gap: SPACING.chip,
+    paddingHorizontal: SPACING.row,
+    paddingTop: SPACING.gutter,
+    paddingBottom: SPACING.card,
+    borderRadius: RADIUS.card,
+  },
   heading: {justifyContent: 'space-between', rowGap: 0},
-  medication: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  avatarDisc: {padding: SPACING.tight, borderRadius: RADIUS.full},
+  medication: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter},
+  texts: {flex: 1},
 });

@@ -1,41 +1,35 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {formatDose} from '../../features/medications/doseFormat';
 import type {Dose} from '../../features/medications/medication';
+import type {DoseStatus} from '../../features/medications/today/doseStatus';
 import type {LocalTime} from '../../shared/datetime/localDate';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
+import {StatusLabel} from './today/StatusLabel';
 
-const STATE_STYLES = {
-  taken: {icon: Check, color: 'success'},
-  skipped: {icon: X, color: 'textSecondary'},
-  unrecorded: {icon: CircleDashed, color: 'accent'},
-} as const;
-
-export type DoseLine = Dose & {time: LocalTime; state: keyof typeof STATE_STYLES};
+export type DoseLine = Dose & {time: LocalTime; status: DoseStatus};
 
 type DoseListRowProps = {title: string; lines: DoseLine[]; onPress: () => void};
 
 /** One day's doses with their states, as a single control. */
 export const DoseListRow = ({title, lines, onPress}: DoseListRowProps): ReactElement => {
   const {t} = useTranslation('medications');
+  const {t: translateToday} = useTranslation('today');
   const entries = [...lines]
     .sort((first, second) => first.time.localeCompare(second.time))
     .map(line => ({
       doseText: `${line.time} · ${formatDose(line, t)}`,
-      stateText: t(`history.states.${line.state}`),
-      ...STATE_STYLES[line.state],
+      statusText: translateToday(`states.${line.status}`),
+      status: line.status,
     }));
-  const spokenText = entries.map(entry => `${entry.doseText}: ${entry.stateText}`).join(', ');
+  const spokenText = entries.map(entry => `${entry.doseText}: ${entry.statusText}`).join(', ');
 
   return (
     <Touchable aria-label={`${title}, ${spokenText}`} onPress={onPress} style={styles.row}>
@@ -43,15 +37,10 @@ export const DoseListRow = ({title, lines, onPress}: DoseListRowProps): ReactEle
         <AppText variant="rowTitle">{title}</AppText>
         <Icon icon={ChevronRight} color="iconDecorative" size={20} />
       </View>
-      {entries.map(({doseText, stateText, icon, color}, index) => (
+      {entries.map(({doseText, statusText, status}, index) => (
         <WrapRow key={index} style={styles.line}>
           <AppText color="textSecondary">{doseText}</AppText>
-          <View style={styles.state}>
-            <Icon icon={icon} color={color} size={16} strokeWidth={2} />
-            <AppText variant="chip" color={color}>
-              {stateText}
-            </AppText>
-          </View>
+          <StatusLabel status={status} text={statusText} />
         </WrapRow>
       ))}
     </Touchable>
@@ -62,5 +51,4 @@ const styles = StyleSheet.create({
   row: {gap: 6, paddingHorizontal: SPACING.row, paddingVertical: SPACING.card},
   heading: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   line: {justifyContent: 'space-between', rowGap: 0},
-  state: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tight},
 });

@@ -33,6 +33,20 @@ export const findAsNeededPhase = (medication: Medication): PhaseOf<'asNeeded'> |
   return phase?.kind === 'asNeeded' ? phase : undefined;
 };
 
+const insertLog = async (transaction: Transaction, log: AsNeededLog): Promise<void> => {
+  const {medicationId, takenAt} = log;
+  await insertRow(transaction, 'as_needed_logs', {
+    id: log.id,
+    medication_id: medicationId,
+    date: log.date,
+    time: log.time,
+    dose_thousandths: toThousandths(log.amount),
+    dose_unit: log.unit,
+    deducted_thousandths: await deductDose(transaction, medicationId, log, new Date(takenAt)),
+    taken_at: takenAt,
+  });
+};
+
 /** Returns the id of the new log. */
 export const logAsNeededDose = async (
   transaction: Transaction,
@@ -45,16 +59,13 @@ export const logAsNeededDose = async (
     unit: medication.currentRegimen.doseUnit,
   };
   const instant = takenAt ?? clock.getCurrentTime();
-  const deductedThousandths = await deductDose(transaction, medicationId, dose, instant);
   const id = createRecordId();
-  await insertRow(transaction, 'as_needed_logs', {
-    id,
-    medication_id: medicationId,
+  await insertLog(transaction, {
+    ...dose,
     ...toLocalDateTime(instant, clock.getTimeZone()),
-    dose_thousandths: toThousandths(dose.amount),
-    dose_unit: dose.unit,
-    deducted_thousandths: deductedThousandths,
-    taken_at: instant.toISOString(),
+    id,
+    medicationId,
+    takenAt: instant.toISOString(),
   });
   return id;
 };
@@ -69,6 +80,17 @@ export const undoAsNeededDose = async (transaction: Transaction, logId: string):
   if (log) {
     await transaction.executeStatement('DELETE FROM as_needed_logs WHERE id = ?', [logId]);
     await adjustStock(transaction, log.medicationId, log.deductedThousandths);
+  }
+};
+
+/** Reverses `undoAsNeededDose`. The log keeps its id, to which a diary entry may refer. */
+export const restoreAsNeededDose = async (
+  transaction: Transaction,
+  log: AsNeededLog,
+): Promise<void> => {
+  const rows = await transaction.selectRows('SELECT id FROM as_needed_logs WHERE id = ?', [log.id]);
+  if (rows.length === 0) {
+    await insertLog(transaction, log);
   }
 };
 

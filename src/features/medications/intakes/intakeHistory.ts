@@ -1,7 +1,8 @@
 import type {SqlReader} from '../../../shared/database/database';
 import {type ZonedTime} from '../../../shared/datetime/zonedTime';
 import {type AsNeededLog, listAsNeededLogs} from './asNeededIntakes';
-import {type DoseQuery, type DueDose, listDueDoses} from './dueDoses';
+import {listTrackedDoses} from './dayStatus';
+import type {DoseQuery, DueDose} from './dueDoses';
 
 type IntakeCounts = {
   takenCount: number;
@@ -31,10 +32,8 @@ export const readIntakeHistory = async (
   query: DoseQuery,
   now: ZonedTime,
 ): Promise<IntakeHistory> => {
-  const isOverdue = ({dueAt, medication}: DueDose): boolean =>
-    new Date(medication.createdAt) <= dueAt && dueAt <= now.currentTime;
-  const doses = (await listDueDoses(reader, query, now)).filter(
-    dose => dose.log || isOverdue(dose),
+  const doses = (await listTrackedDoses(reader, query, now)).filter(
+    ({log, dueAt}) => log || dueAt <= now.currentTime,
   );
   return {...countIntakes(doses), doses, asNeededLogs: await listAsNeededLogs(reader, query)};
 };

@@ -44,7 +44,7 @@ export const useMarkDoses = (): MarkDoses => {
   return async (doses, state) => {
     if (state === null || (await confirmEarlyMark(doses[0]))) {
       mutate([doses, state], {
-        onSuccess: () => screenReader.announceText(t(`states.${state ?? 'unmarked'}`)),
+        onSuccess: () => screenReader.announceText(t(`states.${state ?? 'overdue'}`)),
       });
     }
   };

@@ -1,59 +1,49 @@
-import Check from 'lucide-react-native/icons/check';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {type ReactElement, type ReactNode, useState} from 'react';
 
-import {formatDose} from '../../../features/medications/doseFormat';
-import type {DueDose} from '../../../features/medications/intakes/dueDoses';
-import type {IntakeState} from '../../../features/medications/timeline/timeline';
-import {AppText} from '../../../shared/ui/AppText';
-import {Button} from '../../../shared/ui/buttons/Button';
-import {SwitchRow} from '../../../shared/ui/rows/SwitchRow';
+import type {ListedDose} from '../../../features/medications/today/doseStatus';
+import {useMarkDoses} from '../../../features/medications/today/useMarkDoses';
+import {useNotificationPermission} from '../../../features/reminderSetup/useNotificationPermission';
+import type {SharedRowProps} from './DoseRow';
+import {DoseSheet} from './DoseSheet';
 
 type DoseActionsProps = {
-  dose: DueDose;
-  personName: string;
-  onMark: (state: IntakeState | null) => void;
-  onChangeReminder: (isOn: boolean) => void;
-  onOpenMedication: () => void;
+  doses: ListedDose[];
+  onOpenMedication: (medicationId: string) => void;
+  children: (sharedProps: SharedRowProps) => ReactNode;
 };
 
+/** Gives the rows of `doses` their shared props, and holds the one sheet that they share. */
 export const DoseActions = ({
-  dose,
-  personName,
-  onMark,
-  onChangeReminder,
+  doses,
   onOpenMedication,
+  children,
 }: DoseActionsProps): ReactElement => {
-  const {t} = useTranslation('today');
-  const {t: translateMedication} = useTranslation('medications');
-  const {time, log} = dose;
+  const markDoses = useMarkDoses();
+  const permission = useNotificationPermission();
+  const [selection, setSelection] = useState({doseId: '', isSheetOpen: false});
+  const dose = doses.find(({id}) => id === selection.doseId);
+  const closeSheet = (): void => setSelection({...selection, isSheetOpen: false});
+  // Otherwise the sheet would reopen by itself if its dose returned to the list.
+  if (!dose && selection.isSheetOpen) {
+    closeSheet();
+  }
+
   return (
     <>
-      <AppText variant="value" color="textSecondary" isCentered>
-        {[personName, t('slot.time', {time}), formatDose(dose, translateMedication)].join(' · ')}
-      </AppText>
-      {log && (
-        <AppText
-          variant="rowTitle"
-          color={log.state === 'taken' ? 'success' : 'textSecondary'}
-          isCentered>
-          {t(`states.${log.state}`)}
-        </AppText>
+      {children({
+        areNotificationsBlocked: permission !== undefined && permission.notifications !== 'granted',
+        onMark: markDoses,
+        onOpenDose: ({id}) => setSelection({doseId: id, isSheetOpen: true}),
+      })}
+      {dose && (
+        <DoseSheet
+          dose={dose}
+          isOpen={selection.isSheetOpen}
+          onMark={markDoses}
+          onOpenMedication={onOpenMedication}
+          onClose={closeSheet}
+        />
       )}
-      <SwitchRow
-        title={t('dose.reminder', {time})}
-        subtitle={t('dose.reminderHint')}
-        isOn={dose.reminderOn}
-        onChange={onChangeReminder}
-      />
-      {log?.state !== 'taken' && (
-        <Button title={t('dose.taken')} icon={Check} onPress={() => onMark('taken')} />
-      )}
-      {log?.state !== 'skipped' && (
-        <Button title={t('dose.skipped')} variant="secondary" onPress={() => onMark('skipped')} />
-      )}
-      {log && <Button title={t('dose.undo')} variant="tinted" onPress={() => onMark(null)} />}
-      <Button title={t('dose.details')} variant="link" onPress={onOpenMedication} />
     </>
   );
 };

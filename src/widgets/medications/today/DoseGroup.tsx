@@ -1,68 +1,64 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {DueDose} from '../../../features/medications/intakes/dueDoses';
-import type {DoseSlot} from '../../../features/medications/today/dailyOverview';
-import type {MarkDoses} from '../../../features/medications/today/useMarkDoses';
+import type {DoseSlot} from '../../../features/medications/today/doseSlots';
+import {isPending, type ListedDose} from '../../../features/medications/today/doseStatus';
+import {formatRelativeTime} from '../../../features/medications/today/doseText';
+import type {LocalDate} from '../../../shared/datetime/localDate';
+import {joinTexts} from '../../../shared/text/joinTexts';
 import {MIN_TARGET_SIZE, RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
 import {AppText} from '../../../shared/ui/AppText';
 import {Touchable} from '../../../shared/ui/buttons/Touchable';
 import {WrapRow} from '../../../shared/ui/layout/WrapRow';
 import {RowGroup} from '../../../shared/ui/rows/RowGroup';
-import {DoseRow} from './DoseRow';
+import {DoseRow, type SharedRowProps} from './DoseRow';
 
-type DoseGroupProps = {
-  slot: DoseSlot;
+type DoseGroupProps = SharedRowProps & {
+  slot: DoseSlot<ListedDose>;
+  shownDate: LocalDate;
   personName: string;
   showsPerson: boolean;
-  isPastDue: boolean;
-  areNotificationsBlocked: boolean;
-  onMark: MarkDoses;
-  onOpenDose: (dose: DueDose) => void;
+  /** Further rows of the same time. */
+  children?: ReactNode;
 };
 
 export const DoseGroup = ({
-  slot: {time, doses},
+  slot,
   showsPerson,
-  onOpenDose,
+  children,
   ...rowProps
 }: DoseGroupProps): ReactElement => {
-  const {t} = useTranslation('today');
+  const {t, i18n} = useTranslation('today');
   const {colors} = useTheme();
-  const {personName, onMark} = rowProps;
-  const unmarkedDoses = doses.filter(dose => !dose.log);
-  const timeText = t('slot.time', {time});
+  const {personName, shownDate, onMark} = rowProps;
+  // Marking a postponed dose along with the others would cancel its reminder unnoticed.
+  const pendingDoses = slot.doses.filter(dose => isPending(dose) && !dose.postponedUntil);
+  const time = formatRelativeTime(slot, shownDate, i18n);
 
   return (
     <View style={[styles.group, {backgroundColor: colors.surfaceStrong}]}>
       <WrapRow style={styles.strip}>
         <AppText role="heading" variant="rowTitle">
-          {showsPerson ? `${timeText} · ${personName}` : timeText}
+          {joinTexts([showsPerson && personName, t('slot.time', {time})], ' · ')}
         </AppText>
-        {unmarkedDoses.length > 1 ? (
+        {pendingDoses.length > 1 && (
           <Touchable
             aria-label={t('slot.allTakenLabel', {time, person: personName})}
-            onPress={() => onMark(unmarkedDoses, 'taken')}
+            onPress={() => onMark(pendingDoses, 'taken')}
             style={styles.action}>
             <AppText variant="button" color="accent">
               {t('slot.allTaken')}
             </AppText>
           </Touchable>
-        ) : (
-          <AppText color="textSecondary">
-            {t('slot.progress', {
-              markedCount: doses.length - unmarkedDoses.length,
-              count: doses.length,
-            })}
-          </AppText>
         )}
       </WrapRow>
       <RowGroup>
-        {doses.map(dose => (
-          <DoseRow key={dose.id} dose={dose} onOpen={() => onOpenDose(dose)} {...rowProps} />
+        {slot.doses.map(dose => (
+          <DoseRow key={dose.id} dose={dose} {...rowProps} />
         ))}
+        {children}
       </RowGroup>
     </View>
   );

@@ -1,34 +1,43 @@
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {IntakeState} from '../../../features/medications/timeline/timeline';
-import {RADIUS} from '../../../shared/theme/metrics';
+import type {DoseStatus} from '../../../features/medications/today/doseStatus';
+import {RADIUS, SPACING} from '../../../shared/theme/metrics';
 import {useTheme} from '../../../shared/theme/ThemeContext';
+import {Touchable} from '../../../shared/ui/buttons/Touchable';
 import {Icon} from '../../../shared/ui/Icon';
+import {STATUS_STYLES} from './StatusLabel';
 
-const MARKS = {
-  taken: {icon: Check, fill: 'success'},
-  skipped: {icon: X, fill: 'textSecondary'},
-} as const;
-
-type DoseMarkProps = {state?: IntakeState};
+type DoseMarkProps = {
+  status: DoseStatus;
+  label: string;
+  /** Shown inside the ring. */
+  pendingIcon?: LucideIcon;
+  onPress: () => void;
+};
 
 /** An unmarked dose is an empty ring, so that it cannot be mistaken for a taken one. */
-export const DoseMark = ({state}: DoseMarkProps): ReactElement => {
+export const DoseMark = ({status, label, pendingIcon, onPress}: DoseMarkProps): ReactElement => {
   const {colors} = useTheme();
-  if (!state) {
-    return <View style={[styles.mark, styles.ring, {borderColor: colors.accentGraphic}]} />;
-  }
+  const {icon, color} = STATUS_STYLES[status];
   return (
-    <View style={[styles.mark, {backgroundColor: colors[MARKS[state].fill]}]}>
-      <Icon icon={MARKS[state].icon} color="textOnFill" size={20} strokeWidth={2.5} />
-    </View>
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
+      {status === 'taken' || status === 'skipped' ? (
+        <View style={[styles.mark, {backgroundColor: colors[color]}]}>
+          <Icon icon={icon} color="textOnFill" size={20} strokeWidth={2.5} />
+        </View>
+      ) : (
+        <View style={[styles.mark, styles.ring, {borderColor: colors[color]}]}>
+          {pendingIcon && <Icon icon={pendingIcon} color={color} size={18} strokeWidth={2} />}
+        </View>
+      )}
+    </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
+  target: {padding: SPACING.chip},
   mark: {
     alignItems: 'center',
     justifyContent: 'center',

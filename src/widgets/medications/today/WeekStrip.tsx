@@ -4,36 +4,38 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {listWeekDates} from '../../../features/medications/today/dailyOverview';
+import {useDayStatuses} from '../../../features/medications/intakes/intakeHooks';
 import {formatDate} from '../../../shared/datetime/dateFormat';
-import {addDays, type LocalDate} from '../../../shared/datetime/localDate';
-import {RADIUS, SPACING} from '../../../shared/theme/metrics';
-import {useTheme} from '../../../shared/theme/ThemeContext';
+import {
+  addDays,
+  getIsoWeekday,
+  listDates,
+  type LocalDate,
+} from '../../../shared/datetime/localDate';
+import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
+import {SPACING} from '../../../shared/theme/metrics';
 import {AppText} from '../../../shared/ui/AppText';
 import {Button} from '../../../shared/ui/buttons/Button';
 import {IconButton} from '../../../shared/ui/buttons/IconButton';
-import {Touchable} from '../../../shared/ui/buttons/Touchable';
+import {CalendarDay, MAX_CELL_TEXT_SCALE} from '../../../shared/ui/calendar/CalendarDay';
 import {useAnnouncement} from '../../../shared/ui/feedback/useAnnouncement';
 import {Card} from '../../../shared/ui/layout/Card';
-
-/** Seven cells share the screen's width. */
-const MAX_CELL_TEXT_SCALE = 1.3;
+import {getDayMarker} from '../dayMarkers';
 
 type WeekStripProps = {
   selectedDate: LocalDate;
-  today: LocalDate;
-  datesWithDoses: LocalDate[];
+  /** Undefined for the whole family. */
+  profileId?: string;
   onSelect: (date: LocalDate) => void;
 };
 
-export const WeekStrip = ({
-  selectedDate,
-  today,
-  datesWithDoses,
-  onSelect,
-}: WeekStripProps): ReactElement => {
+export const WeekStrip = ({selectedDate, profileId, onSelect}: WeekStripProps): ReactElement => {
   const {t, i18n} = useTranslation('today');
-  const {colors} = useTheme();
+  const now = useCurrentTime();
+  const {today} = now;
+  const monday = addDays(selectedDate, 1 - getIsoWeekday(selectedDate));
+  const week = {startDate: monday, endDate: addDays(monday, 6)};
+  const dayStatuses = useDayStatuses({profileId, ...week}, now).data;
   const title =
     selectedDate === today
       ? `${t('today')}, ${formatDate(today, 'dayAndMonth', i18n.language)}`
@@ -41,41 +43,27 @@ export const WeekStrip = ({
   useAnnouncement(title);
 
   const renderDay = (date: LocalDate): ReactElement => {
-    const isSelected = date === selectedDate;
-    const hasDoses = datesWithDoses.includes(date);
-    const dateText = formatDate(date, 'weekdayAndDate', i18n.language);
-    const unselectedColor = date === today ? 'accent' : 'textPrimary';
+    const status = dayStatuses?.[date];
     return (
-      <Touchable
-        key={date}
-        role="radio"
-        aria-label={hasDoses ? t('dayWithDoses', {date: dateText}) : dateText}
-        aria-checked={isSelected}
-        onPress={() => onSelect(date)}
-        style={styles.day}>
+      <View key={date} style={styles.day}>
         <AppText
+          aria-hidden
           variant="metadata"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}>
+          maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}
+          isCentered>
           {formatDate(date, 'shortWeekday', i18n.language)}
         </AppText>
-        <View style={[styles.cell, isSelected && {backgroundColor: colors.accent}]}>
-          {hasDoses && (
-            <View
-              style={[
-                styles.dot,
-                {backgroundColor: isSelected ? colors.textOnFill : colors.accentGraphic},
-              ]}
-            />
-          )}
-          <AppText
-            variant="rowTitle"
-            color={isSelected ? 'textOnFill' : unselectedColor}
-            maxFontSizeMultiplier={MAX_CELL_TEXT_SCALE}>
-            {Number(date.slice(8))}
-          </AppText>
+        <View style={styles.row}>
+          <CalendarDay
+            date={date}
+            markers={status ? [getDayMarker(status, t)] : []}
+            isToday={date === today}
+            isSelected={date === selectedDate}
+            onPress={() => onSelect(date)}
+          />
         </View>
-      </Touchable>
+      </View>
     );
   };
 
@@ -96,8 +84,8 @@ export const WeekStrip = ({
           onPress={() => onSelect(addDays(selectedDate, 1))}
         />
       </View>
-      <View role="radiogroup" style={styles.week}>
-        {listWeekDates(selectedDate).map(renderDay)}
+      <View role="radiogroup" style={styles.row}>
+        {listDates(week).map(renderDay)}
       </View>
       {selectedDate !== today && (
         <Button title={t('backToToday')} variant="link" onPress={() => onSelect(today)} />
@@ -110,14 +98,6 @@ const styles = StyleSheet.create({
   card: {gap: 0, paddingHorizontal: 6, paddingTop: SPACING.tight, paddingBottom: SPACING.gutter},
   header: {flexDirection: 'row', alignItems: 'center', paddingLeft: 14},
   title: {flex: 1},
-  week: {flexDirection: 'row'},
-  day: {flex: 1, alignItems: 'center', gap: SPACING.tight},
-  cell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 44,
-    height: 44,
-    borderRadius: RADIUS.cell,
-  },
-  dot: {position: 'absolute', top: 5, width: 4, height: 4, borderRadius: RADIUS.full},
+  row: {flexDirection: 'row'},
+  day: {flex: 1},
 });

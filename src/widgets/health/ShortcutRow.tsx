@@ -2,37 +2,36 @@ import type {LucideIcon} from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Hue} from '../../shared/theme/hues';
 import {SPACING} from '../../shared/theme/metrics';
 import {Avatar} from '../../shared/ui/Avatar';
 import {InlineEmptyState} from '../../shared/ui/feedback/InlineEmptyState';
-import {Card} from '../../shared/ui/layout/Card';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 
-type ShortcutCardProps = {
+type ShortcutRowProps = {
   title: string;
   summary?: string;
   icon: LucideIcon;
   hue: Hue;
-  /** Set while the list behind the card has no records. */
+  /** Set while the list behind the row has no records. */
   emptyState?: {message: string; label: string; onAdd: () => void} | false;
   onPress: () => void;
 };
 
-export const ShortcutCard = ({
+export const ShortcutRow = ({
   title,
   summary,
   icon,
   hue,
   emptyState,
   onPress,
-}: ShortcutCardProps): ReactElement => {
+}: ShortcutRowProps): ReactElement => {
   const {t} = useTranslation('common');
   return (
-    <Card style={styles.card}>
+    <View>
       <ActionRow
         title={title}
         subtitle={emptyState ? undefined : summary}
@@ -48,11 +47,10 @@ export const ShortcutCard = ({
           />
         </Gutter>
       )}
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 0, padding: 0},
   emptyState: {paddingBottom: SPACING.gutter},
 });

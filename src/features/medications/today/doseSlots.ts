@@ -1,0 +1,42 @@
+import {groupItems} from '../../../shared/collections/groupItems';
+import {addDays} from '../../../shared/datetime/localDate';
+import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
+import {type LocalDateTime, toLocalDateTime} from '../../../shared/datetime/zonedTime';
+import type {DueDose} from '../intakes/dueDoses';
+import {findNextDose} from '../intakes/nextDose';
+import type {Postponements} from '../intakes/postponements';
+import type {Medication} from '../medication';
+import {listRegimens} from '../medicationState';
+import {listRegimenTimes} from '../regimen/regimen';
+
+export type SlotKey = LocalDateTime & {profileId: string};
+
+/** The doses of one person at one time. */
+export type DoseSlot<SlotDose = DueDose> = SlotKey & {doses: SlotDose[]};
+
+export const getSlotId = ({date, time, profileId}: SlotKey): string =>
+  `${date} ${time} ${profileId}`;
+
+export const groupIntoSlots = <SlotDose extends DueDose>(doses: SlotDose[]): DoseSlot<SlotDose>[] =>
+  [...groupItems(doses, getSlotId).values()].map(group => {
+    const {date, time, profileId} = group[0];
+    return {date, time, profileId, doses: group};
+  });
+
+/** Returns each person's next unmarked doses, earliest first. A postponed dose has its new time. */
+export const listNextSlots = (
+  medications: Medication[],
+  postponements: Postponements,
+  {currentTime, timeZone, today}: ClockReading,
+): DoseSlot[] => {
+  const getDueAt = (dose: DueDose): Date => postponements.get(dose.id) ?? dose.dueAt;
+  const isAhead = (dose: DueDose): boolean => getDueAt(dose) > currentTime;
+  const nextDoses = medications
+    .filter(({status}) => status === 'active')
+    .filter(medication => listRegimens(medication).flatMap(listRegimenTimes).length > 0)
+    .flatMap(medication => findNextDose(medication, addDays(today, -1), timeZone, isAhead) ?? [])
+    .map(dose => ({...dose, dueAt: getDueAt(dose), ...toLocalDateTime(getDueAt(dose), timeZone)}))
+    .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
+  const slotsByProfile = groupItems(groupIntoSlots(nextDoses), ({profileId}) => profileId);
+  return [...slotsByProfile.values()].map(([firstSlot]) => firstSlot);
+};
