@@ -77,14 +77,14 @@ describe('Today', () => {
     expect(screen.queryByLabelText(/^Mark Ramipril/)).toBeNull();
   });
 
-  it('postpones a dose to a chosen time', async () => {
+  it('postpones a dose to a chosen time, which My Health then shows', async () => {
     await openToday();
     await pressButton(/^Ramipril, /);
 
     await pickDateTime('Postpone to', '13:15');
 
     expect(
-      await screen.findByLabelText(/Postponed to 13:15/, {includeHiddenElements: true}),
+      await screen.findByText('08:00 · Postponed to 13:15', {includeHiddenElements: true}),
     ).toBeOnTheScreen();
   });
 
