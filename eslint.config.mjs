@@ -15,7 +15,7 @@ const FEATURE_LEVELS = [
   ['appLock', 'documents', 'legal', 'links', 'profiles', 'reminderSetup', 'sharing', 'sources'],
   ['news', 'pharmacies', 'products', 'vaccinations'],
   ['medications', 'scanner'],
-  ['cabinet', 'diaries', 'medicationPlans'],
+  ['cabinet', 'diaries', 'medicationPlans', 'prescriptions'],
   ['diaryImport'],
   ['navigation'],
   ['health', 'reminders', 'reports'],

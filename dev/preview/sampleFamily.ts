@@ -7,6 +7,7 @@ import {addDays} from '../../src/shared/datetime/localDate';
 import {getCurrentLocalDateTime} from '../../src/shared/datetime/zonedTime';
 import {addSampleDiaries} from './sampleDiaries';
 import {addSampleMedications} from './sampleMedications';
+import {addSamplePractices} from './samplePractices';
 import {CHILD, GRANDPARENT, PARENT} from './sampleProfiles';
 import {addSampleVaccinations} from './sampleVaccinations';
 
@@ -20,6 +21,7 @@ export const loadSampleFamily = ({clock, database}: Services): Promise<void> =>
     }
     await writeSetting(transaction, ACTIVE_PROFILE_SETTING, PARENT.id);
     await addSampleMedications(transaction, today, clock);
+    await addSamplePractices(transaction, today, clock);
     await addSampleVaccinations(transaction, today);
     await addSampleDiaries(transaction, {parentId: PARENT.id, childId: CHILD.id}, today);
     await saveReminderSchedule(

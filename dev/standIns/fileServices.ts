@@ -64,10 +64,11 @@ export const createFileServices = (
     return {kind: 'picked', file: {path, name, byteCount: content.length}};
   };
 
-  const shareFile = async ({path}: OutgoingFile): Promise<void> => {
-    const file = {name: getFileName(path), content: await fileStorage.readFile(path)};
-    device.updateState({sharedFiles: [...device.getState().sharedFiles, file]});
-  };
+  const recordSharedFile = (name: string, content: Uint8Array): void =>
+    device.updateState({sharedFiles: [...device.getState().sharedFiles, {name, content}]});
+
+  const shareFile = async ({path}: OutgoingFile): Promise<void> =>
+    recordSharedFile(getFileName(path), await fileStorage.readFile(path));
 
   return {
     fileStorage,
@@ -89,6 +90,11 @@ export const createFileServices = (
         return file.content.length > maxByteCount ? {kind: 'tooLarge'} : copyPickedFile(file);
       },
     },
-    fileSharing: {shareFile, saveFile: file => shareFile(file).then(() => true)},
+    fileSharing: {
+      shareMessage: async ({subject, body}) =>
+        recordSharedFile(`${subject}.txt`, new TextEncoder().encode(body)),
+      shareFile,
+      saveFile: file => shareFile(file).then(() => true),
+    },
   };
 };

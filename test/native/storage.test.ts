@@ -233,6 +233,16 @@ describe('documentPicker', () => {
 describe('fileSharing', () => {
   const FILE = {path: '/caches/Jörg #1.pdf', mimeType: 'application/pdf'};
 
+  it('shares a message with its subject', async () => {
+    await fileSharing.shareMessage({subject: 'Folgerezept', body: 'Guten Tag'});
+
+    expect(Share.open).toHaveBeenCalledWith({
+      subject: 'Folgerezept',
+      message: 'Guten Tag',
+      failOnCancel: false,
+    });
+  });
+
   it('shares an encoded file URL, and allows a cancellation', async () => {
     await fileSharing.shareFile(FILE);
 

@@ -17,6 +17,8 @@ import {MedicationPlanScanScreen} from '../../screens/medicationPlans/Medication
 import {MedicationEditScreen} from '../../screens/medications/MedicationEditScreen';
 import {RefillScreen} from '../../screens/medications/RefillScreen';
 import {RegimenEditScreen} from '../../screens/medications/RegimenEditScreen';
+import {PracticeEditScreen} from '../../screens/prescriptions/PracticeEditScreen';
+import {PrescriptionsScreen} from '../../screens/prescriptions/PrescriptionsScreen';
 import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
 import {ProductDocumentScreen} from '../../screens/products/ProductDocumentScreen';
 import {ProductPickerScreen} from '../../screens/products/ProductPickerScreen';
@@ -58,6 +60,8 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="MedicationEdit" getComponent={() => MedicationEditScreen} />
           <Stack.Screen name="RegimenEdit" getComponent={() => RegimenEditScreen} />
           <Stack.Screen name="Refill" getComponent={() => RefillScreen} />
+          <Stack.Screen name="Prescriptions" getComponent={() => PrescriptionsScreen} />
+          <Stack.Screen name="PracticeEdit" getComponent={() => PracticeEditScreen} />
           <Stack.Screen name="Cabinet" getComponent={() => CabinetScreen} />
           <Stack.Screen name="CabinetScan" getComponent={() => CabinetScanScreen} />
           <Stack.Screen name="CabinetPackEdit" getComponent={() => CabinetPackEditScreen} />

@@ -12,6 +12,7 @@ import deMore from './de/more.json';
 import deNews from './de/news.json';
 import dePacks from './de/packs.json';
 import dePharmacies from './de/pharmacies.json';
+import dePrescriptions from './de/prescriptions.json';
 import deProducts from './de/products.json';
 import deProductSearch from './de/productSearch.json';
 import deProfiles from './de/profiles.json';
@@ -35,6 +36,7 @@ import enMore from './en/more.json';
 import enNews from './en/news.json';
 import enPacks from './en/packs.json';
 import enPharmacies from './en/pharmacies.json';
+import enPrescriptions from './en/prescriptions.json';
 import enProducts from './en/products.json';
 import enProductSearch from './en/productSearch.json';
 import enProfiles from './en/profiles.json';
@@ -57,6 +59,7 @@ export const RESOURCES = {
     legal: deLegal,
     medications: deMedications,
     medicationPlans: deMedicationPlans,
+    prescriptions: dePrescriptions,
     products: deProducts,
     productSearch: deProductSearch,
     more: deMore,
@@ -82,6 +85,7 @@ export const RESOURCES = {
     legal: enLegal,
     medications: enMedications,
     medicationPlans: enMedicationPlans,
+    prescriptions: enPrescriptions,
     products: enProducts,
     productSearch: enProductSearch,
     more: enMore,

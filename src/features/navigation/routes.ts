@@ -78,6 +78,8 @@ export type RootStackParams = {
   MedicationEdit: MedicationEditParams;
   RegimenEdit: RegimenEditParams;
   Refill: {medicationId: string; pack?: ScannedPack};
+  Prescriptions: undefined;
+  PracticeEdit: {medicationId: string};
   Cabinet: CabinetParams;
   CabinetScan: undefined;
   CabinetPackEdit: CabinetPackEditParams;

@@ -6,6 +6,9 @@ import {getFileName, toFileUri} from './filePaths';
 import {ignoreCancellation} from './pickerCancellation';
 
 export const fileSharing: FileSharing = {
+  shareMessage: async ({subject, body}) => {
+    await Share.open({subject, message: body, failOnCancel: false});
+  },
   shareFile: async ({path, mimeType}) => {
     await Share.open({url: toFileUri(path), type: mimeType, failOnCancel: false});
   },

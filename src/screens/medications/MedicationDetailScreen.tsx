@@ -28,6 +28,7 @@ import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
 import {MedicationStatusActions} from '../../widgets/medications/MedicationStatusActions';
 import {StockSection} from '../../widgets/medications/stock/StockSection';
 import {TimelineEventSection} from '../../widgets/medications/TimelineEventSection';
+import {PracticeCard} from '../../widgets/prescriptions/PracticeCard';
 
 export const MedicationDetailScreen = ({
   navigation,
@@ -74,6 +75,10 @@ export const MedicationDetailScreen = ({
         />
         {planRow && <PlanWordingCard row={planRow} />}
         <StockSection overview={overview} onOpenRefill={openRefill} />
+        <PracticeCard
+          medicationId={medicationId}
+          onPress={() => navigation.navigate('PracticeEdit', {medicationId})}
+        />
         <TimelineEventSection medication={medication} />
         <IntakeHistorySection
           medicationId={medicationId}

@@ -30,6 +30,7 @@ import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
 import {RecountButton} from '../../widgets/medications/stock/RecountButton';
 import {RefillPharmacyCard} from '../../widgets/medications/stock/RefillPharmacyCard';
 import {StockFigures} from '../../widgets/medications/stock/StockFigures';
+import {PracticeCard} from '../../widgets/prescriptions/PracticeCard';
 
 const COMMON_PACK_SIZES = ['20', '30', '50', '100'];
 
@@ -97,6 +98,14 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
             ))}
           </WrapRow>
         </Card>
+        <SectionHeading
+          title={t('refill.prescription')}
+          action={{title: t('refill.request'), onPress: () => navigation.popTo('Prescriptions')}}
+        />
+        <PracticeCard
+          medicationId={medicationId}
+          onPress={() => navigation.navigate('PracticeEdit', {medicationId})}
+        />
         <SectionHeading title={t('refill.pharmacy')} />
         <RefillPharmacyCard
           onFindPharmacy={() => navigation.popTo('Tabs', {screen: 'PharmaciesTab'})}

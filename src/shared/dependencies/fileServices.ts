@@ -48,7 +48,11 @@ export type DocumentPicker = {
 
 export type OutgoingFile = {path: string; mimeType: string};
 
+export type OutgoingMessage = {subject: string; body: string};
+
 export type FileSharing = {
+  /** Opens the system share sheet for plain text. */
+  shareMessage: (message: OutgoingMessage) => Promise<void>;
   /** Opens the system share sheet for a file in the temporary directory. */
   shareFile: (file: OutgoingFile) => Promise<void>;
   /** Opens the system's "save as" dialog, and returns false when the user cancels. */

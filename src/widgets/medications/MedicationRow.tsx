@@ -1,6 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Package from 'lucide-react-native/icons/package';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,9 +18,9 @@ import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
-import {Icon} from '../../shared/ui/Icon';
 import {Decoration} from '../../shared/ui/layout/Decoration';
 import {MedicationAvatar} from './MedicationAvatar';
+import {StockLine} from './stock/StockLine';
 
 type MedicationRowProps = MedicationOverview & {onPress: () => void};
 
@@ -73,20 +71,7 @@ export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps):
           </AppText>
         )}
         {progressText && <Badge text={progressText} />}
-        {stockText !== null && (
-          <View style={styles.stock}>
-            <Icon
-              icon={isLow ? TriangleAlert : Package}
-              color={isLow ? 'warning' : 'textSecondary'}
-              size={16}
-            />
-            <AppText
-              variant={isLow ? 'chip' : 'metadata'}
-              color={isLow ? 'warning' : 'textSecondary'}>
-              {stockText}
-            </AppText>
-          </View>
-        )}
+        {stockText !== null && <StockLine text={stockText} isLow={isLow} />}
       </View>
     </Touchable>
   );
@@ -100,5 +85,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.card,
   },
   texts: {flex: 1, justifyContent: 'center', gap: SPACING.tight},
-  stock: {flexDirection: 'row', alignItems: 'center', gap: 6},
 });

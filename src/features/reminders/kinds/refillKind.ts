@@ -31,5 +31,5 @@ export const REFILL_KIND: ReminderKindDefinition = {
   getRoute: targets =>
     targets.length === 1
       ? {stack: 'root', screen: 'Refill', params: {medicationId: targets[0].recordId}}
-      : {stack: 'health', screen: 'MedicationList'},
+      : {stack: 'root', screen: 'Prescriptions'},
 };

@@ -1,0 +1,108 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import {type ReactElement, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
+import {
+  createPracticeSchema,
+  toPracticeFormValues,
+} from '../../features/prescriptions/practiceForm';
+import {findPractice, type StoredPractice} from '../../features/prescriptions/practiceRepository';
+import {useSetPractice} from '../../features/prescriptions/prescriptionHooks';
+import {createRecordId} from '../../shared/identifiers/recordId';
+import {Button} from '../../shared/ui/buttons/Button';
+import {Banner} from '../../shared/ui/feedback/Banner';
+import {FormTextField} from '../../shared/ui/fields/FormTextField';
+import {Card} from '../../shared/ui/layout/Card';
+import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {OptionRow} from '../../shared/ui/rows/OptionRow';
+import {RowGroup} from '../../shared/ui/rows/RowGroup';
+
+type PracticeEditorProps = {
+  medicationId: string;
+  /** Only its value at the first render is used. */
+  initialPractices: StoredPractice[];
+};
+
+export const PracticeEditor = ({
+  medicationId,
+  initialPractices,
+}: PracticeEditorProps): ReactElement => {
+  const {t} = useTranslation('prescriptions');
+  const {t: tCommon} = useTranslation('common');
+  const [options] = useState((): StoredPractice[] => [
+    ...initialPractices,
+    {id: createRecordId(), name: '', phone: null, email: null, medicationIds: []},
+  ]);
+  const storedPractice = findPractice(options, medicationId);
+  const {control, formState, handleSubmit, reset} = useForm({
+    resolver: zodResolver(createPracticeSchema(options, t)),
+    defaultValues: toPracticeFormValues(storedPractice ?? options[options.length - 1]),
+  });
+  const selectedId = useWatch({control, name: 'id'});
+  const otherMedicationCount = options
+    .filter(({id}) => id === selectedId)
+    .flatMap(({medicationIds}) => medicationIds.filter(id => id !== medicationId)).length;
+  const {closeForm} = useDiscardGuard(formState.isDirty);
+  const saving = useSetPractice(medicationId);
+  const submitForm = handleSubmit(practice => saving.mutate(practice, {onSuccess: closeForm}));
+
+  return (
+    <ScrollScreen
+      title={t('practice.title')}
+      footer={
+        <Button title={tCommon('save')} isBusy={saving.isBusy} onPress={() => submitForm()} />
+      }>
+      {options.length > 1 && (
+        <View role="radiogroup">
+          <RowGroup>
+            {options.map(option => (
+              <OptionRow
+                key={option.id}
+                title={option.name || t('practice.new')}
+                isSelected={option.id === selectedId}
+                onPress={() => reset(toPracticeFormValues(option), {keepDefaultValues: true})}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+      <Card>
+        {otherMedicationCount > 0 && (
+          <Banner message={t('practice.shared', {count: otherMedicationCount})} />
+        )}
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('practice.name')}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('practice.phone')}
+          keyboardType="phone-pad"
+        />
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('practice.email')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Card>
+      {storedPractice && (
+        <Button
+          title={t('practice.remove')}
+          icon={Trash}
+          variant="dangerLink"
+          onPress={() => saving.mutate(null, {onSuccess: closeForm})}
+        />
+      )}
+    </ScrollScreen>
+  );
+};
