@@ -1,5 +1,4 @@
 import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
-import {useTranslation} from 'react-i18next';
 
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {getCurrentLocalDateTime} from '../../shared/datetime/zonedTime';
@@ -27,13 +26,9 @@ export const useSupplyList = (weekCount: number): UseQueryResult<SupplyList> => 
   );
 };
 
-/** Returns the text of the shortcut: the number of medicines to order, or a description. */
-export const usePrescriptionSummary = (): string => {
-  const {t} = useTranslation('prescriptions');
-  const count =
-    useSupplyList(DEFAULT_WEEK_COUNT).data?.groups.flatMap(listUnorderedMedications).length;
-  return count ? t('summary', {count}) : t('description');
-};
+/** Counts the medications that are due within the default period and not on order. */
+export const useUnorderedCount = (): number =>
+  useSupplyList(DEFAULT_WEEK_COUNT).data?.groups.flatMap(listUnorderedMedications).length ?? 0;
 
 export const usePractices = (): UseQueryResult<StoredPractice[]> =>
   usePersonalQuery(['practices'], listPractices);

@@ -1,9 +1,11 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {TabScreenProps} from '../../features/navigation/routes';
+import {useUnorderedCount} from '../../features/prescriptions/prescriptionHooks';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {ShortcutTile} from './ShortcutTile';
 
@@ -12,8 +14,22 @@ type ToolShortcutsProps = Pick<TabScreenProps<'MyHealth'>, 'navigation'>;
 /** The screens for occasional tasks, two to a line. */
 export const ToolShortcuts = ({navigation}: ToolShortcutsProps): ReactElement => {
   const {t} = useTranslation('health');
+  const {t: tPrescriptions} = useTranslation('prescriptions');
+  const unorderedCount = useUnorderedCount();
   return (
     <WrapRow style={styles.tiles}>
+      <ShortcutTile
+        title={tPrescriptions('title')}
+        summary={
+          unorderedCount > 0
+            ? tPrescriptions('summary', {count: unorderedCount})
+            : tPrescriptions('description')
+        }
+        needsAttention={unorderedCount > 0}
+        icon={ClipboardList}
+        hue="indigo"
+        onPress={() => navigation.navigate('Prescriptions')}
+      />
       <ShortcutTile
         title={t('report.title')}
         summary={t('report.summary')}
