@@ -1,6 +1,6 @@
 import {assertLastRowComplete} from '@apobell/contract/csv/csvTable';
 
-import {hasDateColumn, parseLabel} from './columnRoles';
+import {hasDateColumn, isValueRole, parseLabel} from './columnRoles';
 
 const DATE_START =
   /^(\d+[./-] ?\d+[./-] ?\d|\d{10}|[a-z]+\.? \d\d?, \d{4}|\d\d?\.? [a-zä]+\.? \d{4})/i;
@@ -27,6 +27,11 @@ const classifyRow = (texts: string[]): 'ignored' | 'title' | 'header' | 'data' =
   return roles.length > 1 && hasDateColumn(roles) ? 'header' : 'data';
 };
 
+/** A title such as `Blutdruck` ends the table before it, whereas a month's name does not. */
+const startsHeaderlessTable = (title: string, previousSection?: TableSection): boolean =>
+  !previousSection ||
+  (title !== '' && previousSection.rows.length > 0 && isValueRole(parseLabel(title).role));
+
 /**
  * Starts a section at each header row, known or not, so that no row is read under the header of
  * another table.
@@ -45,7 +50,7 @@ export const splitSections = (csvRows: string[][]): TableSection[] => {
       title = texts[0];
       return;
     }
-    if (kind === 'header' || sections.length === 0) {
+    if (kind === 'header' || startsHeaderlessTable(title, sections.at(-1))) {
       sections.push({title, headers: kind === 'header' ? cells : cells.map(() => ''), rows: []});
     }
     if (kind === 'data') {

@@ -117,14 +117,14 @@ describe('a file with several tables', () => {
     ]);
   });
 
-  it('does not read an unknown table under the header before it', async () => {
-    const entries = await listEntries(
-      'weight',
-      `${WEIGHT_TABLE}\nTag;Beginn;Minuten\n04.01.2027;18:00;45`,
-    );
+  it.each(['Tag;Beginn;Minuten', 'Blutdruck'])(
+    'does not read the rows below %s as weights',
+    async line => {
+      const entries = await listEntries('weight', `${WEIGHT_TABLE}\n${line}\n04.01.2027;18:00;45`);
 
-    expect(entries).toHaveLength(30);
-  });
+      expect(entries).toHaveLength(30);
+    },
+  );
 
   it('assigns a column named Value by the title of its table', async () => {
     const text =
