@@ -57,7 +57,7 @@ export const buildNotificationContent = (
   const textValues = {
     people: people.map(person => person.name).join(', '),
     time: [...new Set(items.map(item => item.time))].sort().join(', '),
-    count: items.length,
+    count: items.map(({recordCount = 1}) => recordCount).reduce((sum, count) => sum + count, 0),
   };
   return {
     id,

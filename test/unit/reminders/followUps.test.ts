@@ -53,6 +53,16 @@ it.each(['taken', 'skipped'])('removes the follow-ups of a dose marked as %s', a
   expect([...listDisplayed(), ...listPending('followUp-2027-01-11')]).toEqual([]);
 });
 
+it('cancels the follow-ups of a passed dose when the schedule is removed', async () => {
+  const {services, advanceClock, listPending} = await createPhone();
+  await advanceClock('2027-01-11T08:05+01:00');
+
+  await storeMedication(services, {hasFollowUpReminders: true, frequency: null});
+  await syncReminders(services);
+
+  expect(listPending()).toEqual([]);
+});
+
 it("logs a course's last dose from a follow-up after midnight", async () => {
   const {services, notifier, advanceClock} = await createPhone({
     times: ['23:30'],

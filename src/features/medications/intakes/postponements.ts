@@ -2,6 +2,8 @@ import type {SqlReader, Transaction} from '../../../shared/database/database';
 import type {LocalTime} from '../../../shared/datetime/localDate';
 import {getNextLocalDateTime} from '../../../shared/datetime/nextLocalTime';
 import {toInstant, toLocalDateTime, type ZonedTime} from '../../../shared/datetime/zonedTime';
+import {isCourseOver} from '../medicationState';
+import {hasSchedule} from '../regimen/regimen';
 import {containsTime, getScheduledAt} from '../timeline/timeline';
 import {type DoseKey, type DueDose, getDoseId, listMedicationDoses} from './dueDoses';
 
@@ -30,15 +32,22 @@ export const readPostponements = async (
 };
 
 /**
- * True for an unmarked dose that is neither in a pause nor before the current one. `status` cannot
- * tell: it is also `ended` for the last dose of a course just after midnight.
+ * True for a passed dose whose medication was paused, ended or left without a schedule since.
+ * `status` cannot tell: it is also `ended` for the last dose of a course just after midnight.
  */
-export const canPostponeDose = (dose: DueDose): boolean => {
-  const {timeline, timelineTime} = dose.medication;
-  const currentPause = timeline.pauses.find(pause => containsTime(pause, timelineTime));
-  const isStopped = currentPause !== undefined && getScheduledAt(dose) < currentPause.endsAt;
-  return !dose.log && !dose.hiddenBy && !isStopped;
+const isStoppedDose = (dose: DueDose): boolean => {
+  const {timeline, timelineTime, currentRegimen} = dose.medication;
+  return (
+    getScheduledAt(dose) < timelineTime &&
+    (timeline.pauses.some(pause => containsTime(pause, timelineTime)) ||
+      !hasSchedule(currentRegimen) ||
+      isCourseOver(dose.medication, dose.scheduledDate))
+  );
 };
+
+/** True for a dose that can have a reminder. */
+export const canPostponeDose = (dose: DueDose): boolean =>
+  !dose.log && !dose.hiddenBy && !isStoppedDose(dose);
 
 const getEarliestInstant = ({dueAt}: DueDose, {currentTime}: ZonedTime): Date =>
   dueAt > currentTime ? dueAt : currentTime;

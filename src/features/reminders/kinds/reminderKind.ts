@@ -20,6 +20,8 @@ export type ReminderTarget = LocalDateTime & {
 export type ReminderOccurrence = ReminderTarget & {
   /** Defaults to `date` and `time` in the phone's zone. */
   dueAt?: Date;
+  /** The number of records that it stands for. Defaults to 1. */
+  recordCount?: number;
   /** The text for notifications that show names. */
   getLabel: (translator: i18n) => string;
 };
