@@ -16,7 +16,7 @@ const FEATURE_LEVELS = [
   ['news', 'pharmacies', 'products', 'vaccinations'],
   ['medications', 'scanner'],
   ['cabinet', 'diaries', 'medicationPlans', 'prescriptions'],
-  ['diaryImport'],
+  ['diaryImport', 'pillBox'],
   ['navigation'],
   ['health', 'reminders', 'reports'],
   ['backup', 'dataDeletion'],

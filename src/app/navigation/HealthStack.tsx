@@ -8,6 +8,7 @@ import {MyHealthScreen} from '../../screens/health/MyHealthScreen';
 import {MedicationDetailScreen} from '../../screens/medications/MedicationDetailScreen';
 import {MedicationListScreen} from '../../screens/medications/MedicationListScreen';
 import {TodayScreen} from '../../screens/medications/TodayScreen';
+import {PillBoxScreen} from '../../screens/pillBox/PillBoxScreen';
 import {VaccinationsScreen} from '../../screens/vaccinations/VaccinationsScreen';
 import {STACK_OPTIONS} from './stackOptions';
 
@@ -19,6 +20,7 @@ export const HealthStack = (): ReactElement => (
     <Stack.Screen name="Today" getComponent={() => TodayScreen} />
     <Stack.Screen name="MedicationList" getComponent={() => MedicationListScreen} />
     <Stack.Screen name="MedicationDetail" getComponent={() => MedicationDetailScreen} />
+    <Stack.Screen name="PillBox" getComponent={() => PillBoxScreen} />
     <Stack.Screen name="Vaccinations" getComponent={() => VaccinationsScreen} />
     <Stack.Screen name="Diaries" getComponent={() => DiariesScreen} />
     <Stack.Screen name="DiaryChart" getComponent={() => DiaryChartScreen} />

@@ -17,6 +17,7 @@ import {MedicationPlanScanScreen} from '../../screens/medicationPlans/Medication
 import {MedicationEditScreen} from '../../screens/medications/MedicationEditScreen';
 import {RefillScreen} from '../../screens/medications/RefillScreen';
 import {RegimenEditScreen} from '../../screens/medications/RegimenEditScreen';
+import {PillBoxFillScreen} from '../../screens/pillBox/PillBoxFillScreen';
 import {PracticeEditScreen} from '../../screens/prescriptions/PracticeEditScreen';
 import {PrescriptionsScreen} from '../../screens/prescriptions/PrescriptionsScreen';
 import {ProductDetailScreen} from '../../screens/products/ProductDetailScreen';
@@ -77,6 +78,7 @@ export const RootStack = (): ReactElement => {
           <Stack.Screen name="DiaryEntry" getComponent={() => DiaryEntryScreen} />
           <Stack.Screen name="DiaryTarget" getComponent={() => DiaryTargetScreen} />
           <Stack.Screen name="DiaryImport" getComponent={() => DiaryImportScreen} />
+          <Stack.Screen name="PillBoxFill" getComponent={() => PillBoxFillScreen} />
           <Stack.Screen name="Report" getComponent={() => ReportScreen} />
           <Stack.Screen name="MedicationPlanRow" getComponent={() => MedicationPlanRowScreen} />
           <Stack.Screen name="MedicationPlanScan" getComponent={() => MedicationPlanScanScreen} />

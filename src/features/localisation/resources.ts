@@ -12,6 +12,7 @@ import deMore from './de/more.json';
 import deNews from './de/news.json';
 import dePacks from './de/packs.json';
 import dePharmacies from './de/pharmacies.json';
+import dePillBox from './de/pillBox.json';
 import dePrescriptions from './de/prescriptions.json';
 import deProducts from './de/products.json';
 import deProductSearch from './de/productSearch.json';
@@ -36,6 +37,7 @@ import enMore from './en/more.json';
 import enNews from './en/news.json';
 import enPacks from './en/packs.json';
 import enPharmacies from './en/pharmacies.json';
+import enPillBox from './en/pillBox.json';
 import enPrescriptions from './en/prescriptions.json';
 import enProducts from './en/products.json';
 import enProductSearch from './en/productSearch.json';
@@ -66,6 +68,7 @@ export const RESOURCES = {
     news: deNews,
     packs: dePacks,
     pharmacies: dePharmacies,
+    pillBox: dePillBox,
     profiles: deProfiles,
     reminders: deReminders,
     reports: deReports,
@@ -92,6 +95,7 @@ export const RESOURCES = {
     news: enNews,
     packs: enPacks,
     pharmacies: enPharmacies,
+    pillBox: enPillBox,
     profiles: enProfiles,
     reminders: enReminders,
     reports: enReports,

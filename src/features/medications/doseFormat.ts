@@ -18,15 +18,25 @@ const FRACTIONS_BY_THOUSANDTHS: Record<number, string | undefined> = {
 export const formatUnit = (unit: DoseUnit, count: number, t: TFunction<'medications'>): string =>
   isStandardDoseUnit(unit) ? t(`units.${unit}`, {count}) : unit;
 
+const findFraction = (amount: number, prefersFraction: boolean): string | undefined => {
+  const thousandths = toThousandths(amount);
+  const fraction = FRACTIONS_BY_THOUSANDTHS[thousandths % 1000];
+  return fraction && (prefersFraction || hasThirds(thousandths))
+    ? `${Math.floor(amount) || ''}${fraction}`
+    : undefined;
+};
+
+const isCountedUnit = (unit: DoseUnit): boolean =>
+  isStandardDoseUnit(unit) && !MEASURED_UNITS.includes(unit);
+
 const formatAmount = (
   {amount, unit}: Dose,
   prefersFraction: boolean,
   t: TFunction<'medications'>,
 ): string => {
-  const thousandths = toThousandths(amount);
-  const fraction = FRACTIONS_BY_THOUSANDTHS[thousandths % 1000];
-  return fraction && (prefersFraction || hasThirds(thousandths))
-    ? `${Math.floor(amount) || ''}${fraction} ${formatUnit(unit, Math.ceil(amount), t)}`
+  const fraction = findFraction(amount, prefersFraction);
+  return fraction
+    ? `${fraction} ${formatUnit(unit, Math.ceil(amount), t)}`
     : `${formatDecimal(amount, t('languageCode'))} ${formatUnit(unit, amount, t)}`;
 };
 
@@ -36,4 +46,8 @@ export const formatQuantity = (quantity: Dose, t: TFunction<'medications'>): str
 
 /** Writes `½ tablet`, `1½ tablets` or `2.5 ml`. */
 export const formatDose = (dose: Dose, t: TFunction<'medications'>): string =>
-  formatAmount(dose, isStandardDoseUnit(dose.unit) && !MEASURED_UNITS.includes(dose.unit), t);
+  formatAmount(dose, isCountedUnit(dose.unit), t);
+
+/** Writes the number of `formatDose` without its unit. */
+export const formatDoseAmount = ({amount, unit}: Dose, t: TFunction<'medications'>): string =>
+  findFraction(amount, isCountedUnit(unit)) ?? formatDecimal(amount, t('languageCode'));

@@ -39,6 +39,7 @@ export type HealthStackParams = {
   Today: {date?: LocalDate; scope?: 'profile' | 'family'} | undefined;
   MedicationList: undefined;
   MedicationDetail: {medicationId: string};
+  PillBox: undefined;
   Vaccinations: undefined;
   Diaries: undefined;
   DiaryChart: DiaryChartParams;
@@ -96,6 +97,7 @@ export type RootStackParams = {
   DiaryImport: DiaryImportParams;
   DiaryTarget: DiaryTargetParams;
   Report: undefined;
+  PillBoxFill: {profileId: string; startDate: LocalDate};
   MedicationPlanScan: undefined;
   MedicationPlanReview: MedicationPlanReviewParams;
   MedicationPlanRow: MedicationPlanRowParams;

@@ -7,10 +7,11 @@ import {formatUnit} from '../medications/doseFormat';
 import {CSV_NUMBER_LANGUAGE, formatDateCells} from '../sharing/csvCells';
 import {formatIntakeState, listIntakeRecords} from './intakeRecords';
 import type {CsvSection, ReportScope} from './reportScope';
+import {cacheTranslations} from './translationCache';
 
 const readIntakeRows = async (reader: SqlReader, scope: ReportScope): Promise<string[][]> => {
   const t = scope.i18n.getFixedT(null, 'reports');
-  const tMedication = scope.i18n.getFixedT(null, 'medications');
+  const tMedication = cacheTranslations(scope.i18n).getFixedT(null, 'medications');
   const columns = ['date', 'time', 'medication', 'dose', 'unit', 'state'] as const;
   const records = await listIntakeRecords(reader, scope);
   return [

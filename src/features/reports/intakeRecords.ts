@@ -27,14 +27,18 @@ export const listIntakeRecords = async (
   const namesById = Object.fromEntries(medications.map(({id, name}) => [id, name]));
   const history = await readIntakeHistory(reader, {profileId: profile.id, ...period}, clockReading);
   const toRecord = (
-    intake: Intake,
+    {medicationId, date, time, amount, unit}: Intake,
     medicationName: string,
     state: IntakeRecord['state'],
   ): IntakeRecord => ({
-    ...intake,
+    medicationId,
+    date,
+    time,
+    amount,
+    unit,
     state,
     medicationName,
-    timestamp: toWallTimestamp(toWallClockTime(intake)),
+    timestamp: toWallTimestamp(toWallClockTime({date, time})),
   });
   return [
     ...history.doses.map(dose =>

@@ -1,7 +1,10 @@
+import type {Recommendation} from '@apobell/contract/vaccines';
 import {strToU8} from 'fflate';
 
 import type {Services} from '../core/services/services';
 import type {SharedFile} from '../sharing/sharedFiles';
+import {readMedicationSheet} from './content/medicationSheet';
+import type {ReportContent} from './content/reportBlocks';
 import {readReportContent} from './content/reportContent';
 import {createCsvExport} from './csvExport';
 import {
@@ -11,15 +14,16 @@ import {
   type ReportSection,
 } from './reportScope';
 
-const createBaseName = (title: string, {profile, clockReading}: ReportScope): string =>
+type FileScope = Omit<ReportScope, 'period'>;
+
+const createBaseName = (title: string, {profile, clockReading}: FileScope): string =>
   `${title} ${profile.name} ${clockReading.today}`.normalize('NFC').replace(/[^\p{L}\d]+/gu, '-');
 
-export const createPdfFile = async (
-  {database, fileStorage}: Services,
-  scope: ReportScope,
-  sections: readonly ReportSection[],
+const renderPdfFile = async (
+  {fileStorage}: Services,
+  scope: FileScope,
+  content: ReportContent,
 ): Promise<SharedFile> => {
-  const content = await readReportContent(database, scope, sections);
   // The PDF and font libraries are slow to evaluate, so they load on first use.
   const {renderReportPdf} = await import('./pdf/reportPdf');
   return {
@@ -27,6 +31,32 @@ export const createPdfFile = async (
     mimeType: 'application/pdf',
     content: await renderReportPdf(content, fileStorage),
   };
+};
+
+export const createPdfFile = async (
+  services: Services,
+  scope: ReportScope,
+  sections: readonly ReportSection[],
+  recommendations?: Recommendation[],
+): Promise<SharedFile> =>
+  renderPdfFile(
+    services,
+    scope,
+    await readReportContent(services.database, scope, sections, recommendations),
+  );
+
+/** Creates the report's first page as a file of its own. */
+export const createMedicationSheetFile = async (
+  services: Services,
+  scope: FileScope,
+): Promise<SharedFile> => {
+  const {today} = scope.clockReading;
+  const todayScope = {...scope, period: {startDate: today, endDate: today}};
+  return renderPdfFile(services, scope, {
+    ...(await readReportContent(services.database, todayScope, [])),
+    title: scope.i18n.t('sheet.fileTitle', {ns: 'reports'}),
+    medicationSheet: await readMedicationSheet(services.database, todayScope),
+  });
 };
 
 export const createCsvFile = async (

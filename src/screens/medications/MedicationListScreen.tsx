@@ -1,3 +1,4 @@
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import Pill from 'lucide-react-native/icons/pill';
 import {Fragment, type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
+import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {SavedPlanNotes} from '../../widgets/medicationPlans/SavedPlanNotes';
 import {AddMedicationSheet, type EntryMethod} from '../../widgets/medications/AddMedicationSheet';
@@ -26,7 +28,7 @@ const STATUS_ORDER: MedicationStatus[] = ['active', 'paused', 'ended'];
 export const MedicationListScreen = ({
   navigation,
 }: TabScreenProps<'MedicationList'>): ReactElement => {
-  const {t} = useTranslation('medications');
+  const {t} = useTranslation(['medications', 'pillBox']);
   const profile = useActiveProfile();
   const query = useMedicationOverviews({profileId: profile.id});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -85,6 +87,16 @@ export const MedicationListScreen = ({
           )
         }
       </QueryContent>
+      {query.data?.some(({medication}) => medication.status === 'active') && (
+        <RowGroup>
+          <ActionRow
+            icon={Grid}
+            title={t('pillBox:title')}
+            subtitle={t('pillBox:summary')}
+            onPress={() => navigation.navigate('PillBox')}
+          />
+        </RowGroup>
+      )}
       <SavedPlanNotes profileId={profile.id} />
       <AddMedicationSheet
         isOpen={isSheetOpen}

@@ -14,6 +14,7 @@ import {
 } from '../../features/reports/reportScope';
 import {useFileShare} from '../../features/reports/useFileShare';
 import {useReportOverview} from '../../features/reports/useReportOverview';
+import {useVaccineCatalogue} from '../../features/vaccinations/useVaccineCatalogue';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {Button} from '../../shared/ui/buttons/Button';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
@@ -24,6 +25,7 @@ import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {ProfileSwitcher} from '../../widgets/profiles/ProfileSwitcher';
 import {CsvExportRow} from '../../widgets/reports/CsvExportRow';
+import {MedicationSheetRow} from '../../widgets/reports/MedicationSheetRow';
 import {PeriodCard} from '../../widgets/reports/PeriodCard';
 import {SectionSwitches} from '../../widgets/reports/SectionSwitches';
 
@@ -34,6 +36,7 @@ export const ReportScreen = (): ReactElement => {
   const profile = useActiveProfile();
   const clockReading = useCurrentTime();
   const {today} = clockReading;
+  const {recommendations} = useVaccineCatalogue();
   const showToast = useShowToast();
   const fileShare = useFileShare();
   const [periodChoice, setPeriodChoice] = useState<PeriodChoice>(DEFAULT_DAY_COUNT);
@@ -52,7 +55,9 @@ export const ReportScreen = (): ReactElement => {
     } else if (exceedsPdfLimit(selectedSections, recordCounts)) {
       showToast(t('tooManyEntries', {maxCount: MAX_PDF_ENTRY_COUNT}), 'warning');
     } else {
-      fileShare.mutate(services => createPdfFile(services, scope, selectedSections));
+      fileShare.mutate(services =>
+        createPdfFile(services, scope, selectedSections, recommendations),
+      );
     }
   };
 
@@ -95,6 +100,7 @@ export const ReportScreen = (): ReactElement => {
                   recordCounts={recordCounts}
                   onChange={setExcludedSections}
                 />
+                {sections.includes('medications') && <MedicationSheetRow />}
                 {csvSections.length > 0 && (
                   <CsvExportRow
                     sections={csvSections}

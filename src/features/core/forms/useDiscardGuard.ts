@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {ConfirmationRequest} from '../../../shared/ui/overlays/ConfirmationDialog';
 import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
 
 type DiscardGuard = {
@@ -12,7 +13,10 @@ type DiscardGuard = {
 };
 
 /** Asks before Back, the swipe gesture or any other navigation discards unsaved input. */
-export const useDiscardGuard = (hasUnsavedInput: boolean): DiscardGuard => {
+export const useDiscardGuard = (
+  hasUnsavedInput: boolean,
+  question?: ConfirmationRequest,
+): DiscardGuard => {
   const {t} = useTranslation('common');
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -21,12 +25,14 @@ export const useDiscardGuard = (hasUnsavedInput: boolean): DiscardGuard => {
   usePreventRemove(hasUnsavedInput, async ({data}) => {
     const canLeave =
       isReleased.current ||
-      (await requestConfirmation({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmTitle: t('discard.confirm'),
-        cancelTitle: t('discard.cancel'),
-      }));
+      (await requestConfirmation(
+        question ?? {
+          title: t('discard.title'),
+          message: t('discard.message'),
+          confirmTitle: t('discard.confirm'),
+          cancelTitle: t('discard.cancel'),
+        },
+      ));
     if (canLeave) {
       navigation.dispatch(data.action);
     }

@@ -18,17 +18,26 @@ const NOT_APPLICABLE = '–';
 const countRecords = (records: IntakeRecord[], state: IntakeRecord['state']): number =>
   records.filter(record => record.state === state).length;
 
-/** Returns the count of each of `SCHEDULED_STATES`, then the share taken. */
+/**
+ * Returns the count of each of `SCHEDULED_STATES`, then the share taken. The share covers only the
+ * recorded doses, since an unrecorded one may have been taken or not.
+ */
 const formatAdherence = (records: IntakeRecord[], t: TFunction<'medications'>): string[] => {
-  const dueCount = records.length - countRecords(records, 'asNeeded');
-  if (dueCount === 0) {
-    return Array(SCHEDULED_STATES.length + 1).fill(NOT_APPLICABLE);
-  }
+  const counts = SCHEDULED_STATES.map(state => countRecords(records, state));
+  const [takenCount, skippedCount] = counts;
+  const recordedCount = takenCount + skippedCount;
+  const hasDueDose = counts.some(count => count > 0);
   return [
-    ...SCHEDULED_STATES.map(state => String(countRecords(records, state))),
-    t('history.percent', {percent: Math.round((100 * countRecords(records, 'taken')) / dueCount)}),
+    ...counts.map(count => (hasDueDose ? String(count) : NOT_APPLICABLE)),
+    recordedCount > 0
+      ? t('history.percent', {percent: Math.round((100 * takenCount) / recordedCount)})
+      : NOT_APPLICABLE,
   ];
 };
+
+/** A medication whose strength changed has a row for each name. */
+const getRowKey = ({medicationId, medicationName}: IntakeRecord): string =>
+  `${medicationId}/${medicationName}`;
 
 /** Only skipped and as-needed doses get a row each. The CSV export lists every dose. */
 export const readIntakeBlocks = async (
@@ -58,9 +67,9 @@ export const readIntakeBlocks = async (
       kind: 'table',
       columns: [
         {title: t('columns.medication'), weight: 32, isEmphasised: true},
-        ...countTitles.map(title => ({title, weight: 14, isNumeric: true})),
+        ...countTitles.map(title => ({title, weight: 14, align: 'right' as const})),
       ],
-      rows: [...groupItems(records, record => record.medicationId).values()]
+      rows: [...groupItems(records, getRowKey).values()]
         .map(group => [
           group[0].medicationName,
           ...formatAdherence(group, tMedication),

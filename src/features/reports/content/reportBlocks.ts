@@ -5,10 +5,20 @@ export type TableColumn = {
   title: string;
   weight: number;
   isEmphasised?: boolean;
-  isNumeric?: boolean;
+  align?: 'center' | 'right';
 };
 
-export type TableBlock = {kind: 'table'; title?: string; columns: TableColumn[]; rows: string[][]};
+export type Paragraph = {text: string; style: 'body' | 'emphasis' | 'caption'};
+
+/** Plain text takes the style of its column. A cell with a `columnSpan` replaces that many cells. */
+export type TableCell = string | {paragraphs: Paragraph[]; columnSpan?: number};
+
+export type TableBlock = {
+  kind: 'table';
+  title?: string;
+  columns: TableColumn[];
+  rows: TableCell[][];
+};
 
 export type StatisticsBlock = {kind: 'statistics'; statistics: {label: string; value: string}[]};
 
@@ -16,6 +26,9 @@ export type ChartBlock = {kind: 'chart'; chart: ChartData};
 
 export type ReportBlock =
   TableBlock | StatisticsBlock | ChartBlock | {kind: 'footnote'; text: string};
+
+/** The one-page medication list. */
+export type MedicationSheet = {title: string; subtitle: string; table: TableBlock};
 
 /** The translated content of a report, with no layout. */
 export type ReportContent = {
@@ -26,6 +39,7 @@ export type ReportContent = {
   /** The birth date and the period. */
   subtitle: string;
   footer: string;
+  medicationSheet: MedicationSheet | null;
   sections: {title: string; continuationTitle: string; blocks: ReportBlock[]}[];
   formatPageNumber: (pageNumber: number, pageCount: number) => string;
 };

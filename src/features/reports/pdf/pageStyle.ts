@@ -2,9 +2,20 @@ import {type RGB, rgb} from '@cantoo/pdf-lib';
 
 import {COLORS, type ColorToken} from '../../../shared/theme/colors';
 
-/** A4 in points. All `y` values of the report count down from the top edge. */
-export const PAGE = {width: 595, height: 842};
+/** In points. All `y` values of the report count down from the top edge. */
+export type PageFormat = {
+  width: number;
+  height: number;
+  content: {left: number; right: number; width: number; top: number; bottom: number};
+};
+
 export const CONTENT = {left: 48, right: 547, width: 499, top: 72, bottom: 784};
+export const A4_PORTRAIT: PageFormat = {width: 595, height: 842, content: CONTENT};
+export const A4_LANDSCAPE: PageFormat = {
+  width: 842,
+  height: 595,
+  content: {left: 24, right: 818, width: 794, top: 66, bottom: 556},
+};
 export const BLOCK_GAP = 12;
 
 export const getColor = (token: ColorToken): RGB => {
@@ -27,3 +38,5 @@ export const TEXT_STYLES = {
 } satisfies Record<string, {weight: FontWeight; size: number; color: RGB}>;
 
 export type TextStyle = keyof typeof TEXT_STYLES;
+
+export const ALIGNMENT_OFFSETS = {left: 0, center: 0.5, right: 1};

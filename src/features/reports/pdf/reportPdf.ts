@@ -1,11 +1,12 @@
-import {PDFDocument} from '@cantoo/pdf-lib';
+import {PDFDocument, type PDFPage} from '@cantoo/pdf-lib';
 
 import type {FileStorage} from '../../../shared/dependencies/fileServices';
 import {FONTS} from '../../../shared/theme/typography';
 import type {ReportBlock, ReportContent} from '../content/reportBlocks';
 import {CHART_HEIGHT, drawChart} from './chartDrawing';
-import {BLOCK_GAP, CONTENT} from './pageStyle';
+import {A4_LANDSCAPE, A4_PORTRAIT, BLOCK_GAP, CONTENT} from './pageStyle';
 import {PageWriter} from './pageWriter';
+import {drawMedicationSheet, drawSheetTitle} from './sheetDrawing';
 import {drawStatistics, measureStatistics} from './statisticsDrawing';
 import {drawTable, TABLE_START_HEIGHT} from './tableDrawing';
 import {embedTypeface} from './typeface';
@@ -16,8 +17,7 @@ const HEADING_HEIGHT = 26;
 const SECTION_GAP = 12;
 const FOOTNOTE_HEIGHT = 20;
 const PAGE_HEADER_Y = 38;
-/** Saving compresses each page, and yields to the interface after this many PDF objects. */
-const OBJECTS_PER_TICK = 10;
+const FOOTER_HEIGHT = 10;
 
 const drawTitleCard = (writer: PageWriter, {title, profileName, subtitle}: ReportContent): void => {
   const {y, padding, nameOffset, nameLineHeight, subtitleHeight} = TITLE_CARD;
@@ -78,22 +78,21 @@ const drawSection = async (
 const drawPageMargins = (
   writer: PageWriter,
   content: ReportContent,
-  pageNumber: number,
-  pageCount: number,
+  titlePage: PDFPage,
+  pageLabel: string,
 ): void => {
-  if (pageNumber > 1) {
+  if (content.medicationSheet && writer.format === A4_LANDSCAPE) {
+    drawSheetTitle(writer, content.medicationSheet);
+  } else if (writer.page !== titlePage) {
     writer.drawText(content.profileName, 'label', {x: CONTENT.left, y: PAGE_HEADER_Y - 11});
     writer.drawText(content.subtitle, 'caption', {x: CONTENT.left, y: PAGE_HEADER_Y});
     writer.drawText(content.title, 'caption', {x: CONTENT.right, y: PAGE_HEADER_Y, align: 'right'});
     writer.drawRule(PAGE_HEADER_Y + 17);
   }
-  const y = CONTENT.bottom + 22;
-  writer.drawText(content.footer, 'caption', {x: CONTENT.left, y});
-  writer.drawText(content.formatPageNumber(pageNumber, pageCount), 'caption', {
-    x: CONTENT.right,
-    y,
-    align: 'right',
-  });
+  const {left, right, bottom} = writer.format.content;
+  const y = (bottom + writer.format.height) / 2 - FOOTER_HEIGHT;
+  writer.drawText(content.footer, 'caption', {x: left, y});
+  writer.drawText(pageLabel, 'caption', {x: right, y, align: 'right'});
 };
 
 export const renderReportPdf = async (
@@ -105,18 +104,28 @@ export const renderReportPdf = async (
   document.setLanguage(content.language);
   document.setCreator(APP_NAME);
   document.setCreationDate(content.createdAt);
-  const writer = new PageWriter(document, {
+  const typefaces = {
     regular: await embedTypeface(document, await fileStorage.readFont(FONTS.regular)),
     semiBold: await embedTypeface(document, await fileStorage.readFont(FONTS.semiBold)),
-  });
+  };
+  const {medicationSheet, sections} = content;
+  const writer = new PageWriter(document, typefaces, medicationSheet ? A4_LANDSCAPE : A4_PORTRAIT);
 
-  drawTitleCard(writer, content);
-  for (const section of content.sections) {
+  if (medicationSheet) {
+    await drawMedicationSheet(writer, medicationSheet);
+    if (sections.length > 0) {
+      writer.addPage(A4_PORTRAIT);
+    }
+  }
+  const titlePage = writer.page;
+  if (writer.format === A4_PORTRAIT) {
+    drawTitleCard(writer, content);
+  }
+  for (const section of sections) {
     await drawSection(writer, section);
   }
-  document.getPages().forEach((page, index, pages) => {
-    writer.page = page;
-    drawPageMargins(writer, content, index + 1, pages.length);
-  });
-  return document.save({objectsPerTick: OBJECTS_PER_TICK});
+  writer.finishPages((pageNumber, pageCount) =>
+    drawPageMargins(writer, content, titlePage, content.formatPageNumber(pageNumber, pageCount)),
+  );
+  return document.save();
 };

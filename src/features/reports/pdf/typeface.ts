@@ -1,7 +1,7 @@
 import './fontkitPolyfills';
 
 import fontkit from '@cantoo/fontkit';
-import {type PDFDocument, PDFHexString, type PDFRef} from '@cantoo/pdf-lib';
+import {type PDFDocument, type PDFRef} from '@cantoo/pdf-lib';
 
 const MISSING_GLYPH = '□';
 
@@ -13,22 +13,18 @@ const DISABLED_FEATURES = Object.fromEntries(
   ['calt', 'ccmp', 'dnom', 'frac', 'kern', 'mark', 'mkmk', 'numr'].map(tag => [tag, false]),
 );
 
-/** `width` is for a font size of 1. */
-type Glyph = {hexCode: string; width: number};
+/** `hexCode` lists the glyph ids. `width` is for a font size of 1. */
+type ShapedText = {hexCode: string; width: number};
 
-export type Typeface = {
-  reference: PDFRef;
-  measureText: (text: string, fontSize: number) => number;
-  encodeText: (text: string) => PDFHexString;
-};
+export type Typeface = {reference: PDFRef; shapeText: (text: string) => ShapedText};
 
-export const normaliseText = (text: string): string =>
+const normaliseText = (text: string): string =>
   text
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\t\r]/g, ' ');
 
-/** Each character is shaped once: fontkit's layout is too slow to run for every table cell. */
+/** Each character and each text is shaped once: fontkit is too slow to run for every table cell. */
 export const embedTypeface = async (
   document: PDFDocument,
   fontFile: Uint8Array,
@@ -36,9 +32,10 @@ export const embedTypeface = async (
   document.registerFontkit(fontkit);
   const font = await document.embedFont(fontFile, {subset: true, features: {...DISABLED_FEATURES}});
   const codePoints = new Set(font.getCharacterSet());
-  const glyphs = new Map<string, Glyph>();
+  const glyphs = new Map<string, ShapedText>();
+  const shapedTexts = new Map<string, ShapedText>();
 
-  const getGlyph = (character: string): Glyph => {
+  const getGlyph = (character: string): ShapedText => {
     let glyph = glyphs.get(character);
     if (!glyph) {
       const text = codePoints.has(character.codePointAt(0) ?? 0) ? character : MISSING_GLYPH;
@@ -48,11 +45,19 @@ export const embedTypeface = async (
     return glyph;
   };
 
-  return {
-    reference: font.ref,
-    measureText: (text, fontSize) =>
-      [...text].reduce((width, character) => width + getGlyph(character).width, 0) * fontSize,
-    encodeText: text =>
-      PDFHexString.of([...text].map(character => getGlyph(character).hexCode).join('')),
+  const shapeText = (text: string): ShapedText => {
+    let shapedText = shapedTexts.get(text);
+    if (!shapedText) {
+      shapedText = {hexCode: '', width: 0};
+      for (const character of normaliseText(text)) {
+        const {hexCode, width} = getGlyph(character);
+        shapedText.hexCode += hexCode;
+        shapedText.width += width;
+      }
+      shapedTexts.set(text, shapedText);
+    }
+    return shapedText;
   };
+
+  return {reference: font.ref, shapeText};
 };
