@@ -61,7 +61,7 @@ it('renders 25 of 1,000 rows', async () => {
   await chooseFile(['Date;kg', ...rows].join('\n'));
 
   await screen.findByText('Import 1,000 entries');
-  expect(screen.getAllByText('70.0 kg')).toHaveLength(25);
+  expect(await screen.findAllByText('70.0 kg')).toHaveLength(25);
 });
 
 it('explains a file without readings', async () => {
