@@ -5,6 +5,8 @@ import {assessDoping} from '../../server/src/doping/dopingAssessment';
 import {bfarmImporter} from '../../server/src/products/bfarm/bfarmImporter';
 import {productCsvImporter} from '../../server/src/products/csv/productCsvImporter';
 import {shortageImporter} from '../../server/src/shortages/shortageImporter';
+import {toMedicine} from '../../src/features/medications/comparison/medicineComparison';
+import {matchPack} from '../../src/features/medications/packs/packMatches';
 import {startCatalogueApi} from '../support/catalogueApi';
 import {getRealDataPath} from '../support/realData';
 
@@ -84,6 +86,19 @@ it('has no syrup or patch whose strength is a bare amount', () => {
 
   expect(strengths.length).toBeGreaterThan(500);
   expect(strengths.filter(strength => !/[/%]/.test(strength))).toEqual([]);
+});
+
+it.each([
+  ['Ramipril 5 mg of AbZ and Hexal', '01755640', '00761271', true],
+  ['Metoprolol 100 mg, plain and modified release', '04751513', '03352283', false],
+  ['two ibuprofen syrups without a reference quantity', '16205709', '09731739', false],
+  ['Salofalk enemas of 2 g and 4 g', '08888692', '08888686', false],
+])('decides on a replacement between %s', (_name, formerPzn, scannedPzn, canReplace) => {
+  const [former, scanned] = [formerPzn, scannedPzn].map(pzn => products.find(({id}) => id === pzn));
+
+  const match = matchPack(scanned, {...toMedicine(former), stockUnit: former.doseUnit});
+
+  expect(match).toMatchObject({canReplace});
 });
 
 it('finds a pack by its EAN-13', async () => {

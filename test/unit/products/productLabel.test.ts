@@ -143,6 +143,18 @@ it.each([
 });
 
 describe('the composition key', () => {
+  it.each([{name: 'MUSTER KLYSMEN', form: 'Suspension'}, {form: 'Lösung für einen Vernebler'}])(
+    'distinguishes the volumes of a single dose of $form',
+    product => {
+      const [firstKey, secondKey] = listKeys(
+        {...product, publisher: '2 g/30 ml'},
+        {...product, publisher: '4 g/60 ml'},
+      );
+
+      expect(secondKey).not.toBe(firstKey);
+    },
+  );
+
   it.each([
     ['a coating', {register: '5 mg'}, {form: 'Filmtablette', register: '5 mg'}],
     [
