@@ -5,6 +5,7 @@ import {ACTIVE_PROFILE_SETTING} from '../../src/features/profiles/activeProfileS
 import {saveProfile} from '../../src/features/profiles/profileRepository';
 import {addDays} from '../../src/shared/datetime/localDate';
 import {getCurrentLocalDateTime} from '../../src/shared/datetime/zonedTime';
+import {addSampleCabinet} from './sampleCabinet';
 import {addSampleDiaries} from './sampleDiaries';
 import {addSampleMedications} from './sampleMedications';
 import {addSamplePractices} from './samplePractices';
@@ -22,6 +23,7 @@ export const loadSampleFamily = ({clock, database}: Services): Promise<void> =>
     await writeSetting(transaction, ACTIVE_PROFILE_SETTING, PARENT.id);
     await addSampleMedications(transaction, today, clock);
     await addSamplePractices(transaction, today, clock);
+    await addSampleCabinet(transaction, today);
     await addSampleVaccinations(transaction, today);
     await addSampleDiaries(transaction, {parentId: PARENT.id, childId: CHILD.id}, today);
     await saveReminderSchedule(

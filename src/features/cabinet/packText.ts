@@ -44,7 +44,10 @@ export const summarisePacks = (
     return count ? t(`summary.${status}`, {count}) : [];
   });
   const totalText = packs.length > 0 ? t('packCount', {count: packs.length}) : t('summary.empty');
-  return {text: [totalText, ...statusTexts].join(' · '), needsAttention: groups.has('expired')};
+  return {
+    text: joinTexts([totalText, statusTexts[0]], ' · '),
+    needsAttention: groups.has('expired'),
+  };
 };
 
 /** Names the date of the pack that lasts longest. `packs` is sorted by date, and not empty. */

@@ -3,12 +3,11 @@ import Pill from 'lucide-react-native/icons/pill';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {DOSE_LIMITS, parseAmountInput} from '../../features/medications/amountInput';
-import {formatQuantity, formatUnit} from '../../features/medications/doseFormat';
+import {formatQuantity} from '../../features/medications/doseFormat';
 import {useRestockMedication} from '../../features/medications/stock/stockHooks';
 import {
   type MedicationOverview,
@@ -16,28 +15,24 @@ import {
 } from '../../features/medications/useMedicationOverviews';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {useReminderSetup} from '../../features/reminderSetup/useReminderSetup';
-import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
-import {ChoiceChip} from '../../shared/ui/buttons/ChoiceChip';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
-import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
-import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {MedicationHeading} from '../../widgets/medications/MedicationHeading';
+import {PackAmountField} from '../../widgets/medications/packs/PackAmountField';
+import {RefillScan} from '../../widgets/medications/packs/RefillScan';
 import {RecountButton} from '../../widgets/medications/stock/RecountButton';
 import {RefillPharmacyCard} from '../../widgets/medications/stock/RefillPharmacyCard';
 import {StockFigures} from '../../widgets/medications/stock/StockFigures';
 import {PracticeCard} from '../../widgets/prescriptions/PracticeCard';
 
-const COMMON_PACK_SIZES = ['20', '30', '50', '100'];
-
 export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): ReactElement => {
   const {t} = useTranslation('stock');
   const {t: tMedication} = useTranslation('medications');
-  const {medicationId} = route.params;
+  const {medicationId, pack} = route.params;
   const query = useMedicationOverviews({medicationId});
   const amountSchema = z
     .string()
@@ -47,7 +42,7 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
     resolver: zodResolver(z.object({amount: amountSchema})),
     defaultValues: {amount: ''},
   });
-  const {field: amountField} = useController({control, name: 'amount'});
+  const {field: amountField, fieldState} = useController({control, name: 'amount'});
   const {closeForm} = useDiscardGuard(formState.isDirty);
   const restock = useRestockMedication(medicationId);
   const setUpReminders = useReminderSetup();
@@ -76,27 +71,20 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
         </Card>
         <SectionHeading title={t('refill.newPack')} />
         <Card>
-          <FormTextField
-            control={control}
-            name="amount"
-            label={t('refill.amount')}
-            unit={formatUnit(unit, 2, tMedication)}
-            hint={addedAmount > 0 && !isBusy ? t('refill.newStock', {quantity}) : undefined}
-            keyboardType="decimal-pad"
+          <RefillScan
+            medication={medication}
+            pack={pack}
+            onScan={() => navigation.navigate('Scanner', {purpose: 'refill', medicationId})}
+            onSaved={finishRestock}
           />
-          <WrapRow role="radiogroup">
-            {COMMON_PACK_SIZES.map(size => (
-              <ChoiceChip
-                key={size}
-                role="radio"
-                title={size}
-                label={formatQuantity({amount: Number(size), unit}, tMedication)}
-                isChecked={amountField.value === size}
-                style={styles.chip}
-                onPress={() => amountField.onChange(size)}
-              />
-            ))}
-          </WrapRow>
+          <PackAmountField
+            label={t('refill.amount')}
+            unit={unit}
+            value={amountField.value}
+            error={fieldState.error?.message}
+            hint={addedAmount > 0 && !isBusy ? t('refill.newStock', {quantity}) : undefined}
+            onChangeText={amountField.onChange}
+          />
         </Card>
         <SectionHeading
           title={t('refill.prescription')}
@@ -138,7 +126,3 @@ export const RefillScreen = ({navigation, route}: RootScreenProps<'Refill'>): Re
     </ScrollScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  chip: {flexGrow: 1, minWidth: '22%', paddingHorizontal: SPACING.tight},
-});

@@ -2,11 +2,13 @@ import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useDeletePacks, useSavePack} from '../../features/cabinet/cabinetHooks';
 import type {CabinetPack} from '../../features/cabinet/cabinetPack';
 import {usePackForm} from '../../features/cabinet/usePackForm';
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
+import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {FieldRow} from '../../shared/ui/fields/FieldRow';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
@@ -46,7 +48,7 @@ export const PackEditor = ({pack, isStored, onOpenProduct}: PackEditorProps): Re
     <ScrollScreen
       title={t(isStored ? 'form.editTitle' : 'add.title')}
       footer={<Button title={t('common:save')} isBusy={saving.isBusy} onPress={submitForm} />}>
-      <Card>
+      <Card style={styles.card}>
         <PackIdentityFields form={form} />
         <FieldRow>
           <FormTextField
@@ -87,3 +89,7 @@ export const PackEditor = ({pack, isStored, onOpenProduct}: PackEditorProps): Re
     </ScrollScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.tight, paddingBottom: SPACING.tight},
+});

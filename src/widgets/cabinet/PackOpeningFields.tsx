@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {PERIOD_UNITS} from '../../features/cabinet/cabinetPack';
 import {previewUseByDate} from '../../features/cabinet/packForm';
 import type {PackForm} from '../../features/cabinet/usePackForm';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
+import {SPACING} from '../../shared/theme/metrics';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {FieldRow} from '../../shared/ui/fields/FieldRow';
@@ -23,7 +25,7 @@ export const PackOpeningFields = ({control}: PackOpeningFieldsProps): ReactEleme
   const {field: unitField} = useController({control, name: 'useWithinUnit'});
   const useByDate = useWatch({control, compute: previewUseByDate});
   return (
-    <Card>
+    <Card style={styles.card}>
       <DateTimeField
         mode="date"
         label={t('form.openedDate')}
@@ -60,3 +62,7 @@ export const PackOpeningFields = ({control}: PackOpeningFieldsProps): ReactEleme
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.tight},
+});

@@ -1,9 +1,11 @@
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useCabinetSummary} from '../../features/cabinet/cabinetHooks';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useUnorderedCount} from '../../features/prescriptions/prescriptionHooks';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
@@ -16,6 +18,8 @@ export const ToolShortcuts = ({navigation}: ToolShortcutsProps): ReactElement =>
   const {t} = useTranslation('health');
   const {t: tPrescriptions} = useTranslation('prescriptions');
   const unorderedCount = useUnorderedCount();
+  const {t: tCabinet} = useTranslation('cabinet');
+  const cabinetSummary = useCabinetSummary();
   return (
     <WrapRow style={styles.tiles}>
       <ShortcutTile
@@ -29,6 +33,14 @@ export const ToolShortcuts = ({navigation}: ToolShortcutsProps): ReactElement =>
         icon={ClipboardList}
         hue="indigo"
         onPress={() => navigation.navigate('Prescriptions')}
+      />
+      <ShortcutTile
+        title={tCabinet('title')}
+        summary={cabinetSummary?.text}
+        needsAttention={cabinetSummary?.needsAttention}
+        icon={BriefcaseMedical}
+        hue="green"
+        onPress={() => navigation.navigate('Cabinet')}
       />
       <ShortcutTile
         title={t('report.title')}

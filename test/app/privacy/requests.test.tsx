@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {stubKeyDerivation} from '../../support/backupPhones';
+import {buildDataMatrix, createPrefixRoutes} from '../../support/cabinetBuilders';
 import {
   buildPharmacy,
   buildPharmacyResponse,
@@ -27,6 +28,9 @@ const PERSONAL_VALUES = {
   importedWeight: '84.6',
   serialNumber: 'SN7Q4K2M9X',
   planPzn: '1700001',
+  cabinetPzn: '00761271',
+  cabinetGtin: '7680555000019',
+  batch: 'CH4471X',
   backupPassword: 'Quittenbaum7',
   latitude: '52.532',
   longitude: '13.384',
@@ -35,6 +39,7 @@ const PERSONAL_VALUES = {
 const ROUTES = {
   ...PLAN_ROUTES,
   ...VACCINE_ROUTES,
+  ...createPrefixRoutes([buildProduct({id: PERSONAL_VALUES.cabinetPzn, name: 'Cardiol'})]),
   ...createProductRoutes([buildProduct({id: '17000027', name: 'Dolorin'})]),
   '/pharmacies': buildPharmacyResponse({
     pharmacies: [buildPharmacy({openingHours: buildWeeklyHours('06:00')})],
@@ -82,6 +87,15 @@ const saveScannedPlan = async () => {
   await pressButton('Save plan');
   await pressButton('Save');
   await screen.findByRole('button', {name: /^Ramipril 5 mg, Every day/});
+};
+
+const scanIntoCabinet = async () => {
+  const {cabinetPzn, cabinetGtin, batch, serialNumber} = PERSONAL_VALUES;
+  await pressButton('Scan packs');
+  await scanCode(cabinetGtin);
+  await scanCode(buildDataMatrix({pzn: cabinetPzn, batch, serial: serialNumber}));
+  await screen.findByText('Cardiol 400 mg');
+  await pressButton('Done');
 };
 
 const addScannedVaccination = async () => {
@@ -155,6 +169,7 @@ it('sends no name, note, reading, exact position or serial number from any perso
   await createProfile();
   await runInHealthSection(/^Medication/, addScannedMedication, saveScannedPlan);
   await runInHealthSection(/^Today/, () => pressButton(/^Mark Dolorin.* as taken/));
+  await runInHealthSection(/^Medicine cabinet/, scanIntoCabinet);
   await runInHealthSection(/^Vaccinations/, addScannedVaccination);
   await runInHealthSection(/^Diaries/, () => typeAndImportWeights(app));
   await runInHealthSection(/^Report/, () => shareReport(app));
@@ -174,6 +189,7 @@ it('sends no name, note, reading, exact position or serial number from any perso
     new Set([
       '/pharmacies?lat=52.53&lon=13.38&radiusKm=20',
       '/products/by-barcode/17000027',
+      '/products/by-pzn-prefix/007',
       '/products/by-pzn-prefix/017',
       '/sources',
       '/vaccines',

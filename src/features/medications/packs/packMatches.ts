@@ -1,3 +1,4 @@
+import {isStrengthInName} from '@apobell/contract/nameAmounts';
 import type {ProductSummary} from '@apobell/contract/products';
 
 import type {SqlReader} from '../../../shared/database/database';
@@ -11,7 +12,7 @@ import {
 } from '../comparison/medicineComparison';
 import type {Medication} from '../medication';
 import {listMedications} from '../medicationRepository';
-import {getProductPrefill, PIECE_UNITS} from '../productPrefill';
+import {PIECE_UNITS} from '../productPrefill';
 
 export type MedicationMatch = MedicineMatch<Medication> & {
   /** The pack may be offered as the next pack of `medication`. */
@@ -23,18 +24,26 @@ export type Candidate = Medicine & Pick<Medication, 'id' | 'profileId'>;
 
 const MODIFIED_RELEASE =
   /retard|\bret\b|depot|\b(zo[kt]|nk|long|uno|[smx]r|xl)\b|freisetz|prolong/i;
+const COMBINATION = /\+|[a-z] ?\/ ?[a-z]|\b(plus|comp|duo|hct|jod)/i;
 
 /**
- * Without proof, the user may still compare two packs of tablets or other pieces. That is not
- * offered for a liquid, or where the catalogue knows both products and cannot equate them.
+ * Without proof, the user may still compare the labels of two packs. That is offered only for
+ * tablets and other pieces of one substance, when the medication's name is all that is known of it
+ * and states the pack's strength and release.
  */
-const canCompareByLabel = (product: ProductSummary, medication: Medication): boolean =>
-  (medication.productId === null || medication.formCategory === null) &&
-  PIECE_UNITS.includes(product.doseUnit) &&
-  product.doseUnit === medication.stockUnit &&
-  !getProductPrefill(product).isStrengthMissing &&
-  MODIFIED_RELEASE.test(`${product.name} ${product.form}`) ===
-    MODIFIED_RELEASE.test(medication.name);
+const canCompareByLabel = (product: ProductSummary, medication: Medication): boolean => {
+  const {name, productId, formCategory, stockUnit} = medication;
+  return (
+    (productId === null || formCategory === null) &&
+    product.baseSubstances.length === 1 &&
+    PIECE_UNITS.includes(product.doseUnit) &&
+    product.doseUnit === stockUnit &&
+    product.strength !== null &&
+    isStrengthInName(name, product.strength) &&
+    !COMBINATION.test(name) &&
+    MODIFIED_RELEASE.test(name) === MODIFIED_RELEASE.test(`${product.name} ${product.form}`)
+  );
+};
 
 const canReplaceWith = (
   product: ProductSummary,

@@ -1,4 +1,5 @@
 import {FOLLOW_UP_KIND, INTAKE_KIND} from './doseKinds';
+import {EXPIRY_KIND} from './expiryKind';
 import {MEASUREMENT_KIND} from './measurementKind';
 import {REFILL_KIND} from './refillKind';
 import type {ReminderCategory, ReminderKindDefinition} from './reminderKind';
@@ -11,6 +12,7 @@ export const REMINDER_KINDS = {
   measurement: MEASUREMENT_KIND,
   refill: REFILL_KIND,
   vaccination: VACCINATION_KIND,
+  expiry: EXPIRY_KIND,
 } satisfies Record<string, ReminderKindDefinition>;
 
 export type ReminderKind = keyof typeof REMINDER_KINDS;

@@ -1,11 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
+import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {formatAmountInput} from '../../../features/medications/amountInput';
-import {formatUnit} from '../../../features/medications/doseFormat';
 import {useReplacePack} from '../../../features/medications/packs/packHooks';
 import type {MedicationMatch} from '../../../features/medications/packs/packMatches';
 import {
@@ -24,6 +23,7 @@ import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {RowLayout} from '../../../shared/ui/rows/RowLayout';
 import {FormAvatar} from '../../products/FormAvatar';
 import {PackExpiryBanner} from '../../products/PackExpiryBanner';
+import {PackAmountField} from './PackAmountField';
 
 type PackReplacementFormProps = {
   match: MedicationMatch;
@@ -51,6 +51,7 @@ export const PackReplacementForm = ({
       strength: '',
     },
   });
+  const {field: amountField, fieldState} = useController({control, name: 'amount'});
   const submitForm = handleSubmit(input =>
     replacement.mutate({...input, medicationId: medication.id, product}, {onSuccess: onSaved}),
   );
@@ -90,12 +91,12 @@ export const PackReplacementForm = ({
           autoCapitalize="none"
         />
       )}
-      <FormTextField
-        control={control}
-        name="amount"
+      <PackAmountField
         label={t('replacement.amount')}
-        unit={formatUnit(medication.stockUnit, 2, tMedication)}
-        keyboardType="decimal-pad"
+        unit={medication.stockUnit}
+        value={amountField.value}
+        error={fieldState.error?.message}
+        onChangeText={amountField.onChange}
       />
       <AppText variant="metadata" color="textSecondary" isCentered>
         {joinTexts(
