@@ -37,6 +37,14 @@ describe("the status of today's 08:00 dose", () => {
     expect(await listStatuses()).toEqual([expectedStatus]);
   });
 
+  it('is ended when the schedule is removed at 10:00', async () => {
+    const {services, listStatuses} = await createAgendaFixture();
+
+    await storeMedication(services, {frequency: null});
+
+    expect(await listStatuses()).toEqual(['ended']);
+  });
+
   it('is paused after a pause from 07:55 to 09:05', async () => {
     const {setTime, runAction, listStatuses} = await createAgendaFixture();
     setTime('2027-01-11T07:55');

@@ -2,6 +2,7 @@ import {HOUR_MS, MINUTE_MS} from '../../../shared/datetime/localDate';
 import type {ZonedTime} from '../../../shared/datetime/zonedTime';
 import type {DueDose} from '../intakes/dueDoses';
 import {canPostponeDose, findPostponementError, type Postponements} from '../intakes/postponements';
+import {hasSchedule} from '../regimen/regimen';
 import type {IntakeState, PauseKind} from '../timeline/timeline';
 
 /** An unmarked dose is `due` for this long, and `overdue` afterwards. */
@@ -27,13 +28,16 @@ export const getDueStatus = (dueAt: Date, currentTime: Date): DueStatus => {
 export const isInOvernightPeriod = ({dueAt}: DueDose, currentTime: Date): boolean =>
   currentTime.getTime() - dueAt.getTime() < OVERNIGHT_PERIOD_MS;
 
-/** A course ends at midnight, which must not stop its last dose while that is still open. */
 const findStopKind = (
   dose: DueDose,
   postponements: Postponements,
   currentTime: Date,
 ): PauseKind | null => {
-  const {status} = dose.medication;
+  const {status, currentRegimen} = dose.medication;
+  if (!hasSchedule(currentRegimen)) {
+    return 'ended';
+  }
+  // A course ends at midnight, which must not stop its last dose while that is still open.
   const isStillOpen =
     canPostponeDose(dose) && (isInOvernightPeriod(dose, currentTime) || postponements.has(dose.id));
   if (status === 'active' || isStillOpen) {
