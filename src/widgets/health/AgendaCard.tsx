@@ -49,7 +49,7 @@ export const AgendaCard = ({today, personName, slots, onPress}: AgendaCardProps)
       aria-label={joinTexts([t('title'), personName, progressText], ', ')}
       onPress={onPress}
       style={[styles.card, {backgroundColor: colors.surface}]}>
-      <Decoration minScaledWidth={REGULAR_WIDTH}>
+      <Decoration minScaledWidth={itemCount > 0 ? REGULAR_WIDTH : undefined}>
         <View style={[styles.dateCapsule, {backgroundColor: colors.successTint}]}>
           <AppText variant="caption" color="success" maxFontSizeMultiplier={1.3}>
             {formatDate(today, 'shortWeekday', i18n.language)}

@@ -8,8 +8,12 @@ import {formatSlotTitle} from '../../features/medications/today/doseText';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
+import {useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
 import {STATUS_STYLES, StatusLabel} from '../medications/today/StatusLabel';
+
+/** Below this scaled width, the title moves under the time. */
+const MIN_INLINE_WIDTH = 280;
 
 type AgendaLineProps = {slot: AgendaSlot};
 
@@ -17,17 +21,18 @@ type AgendaLineProps = {slot: AgendaSlot};
 export const AgendaLine = ({slot}: AgendaLineProps): ReactElement => {
   const {t, i18n} = useTranslation('diaries');
   const {colors} = useTheme();
+  const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
   const status = getGroupStatus(listSlotItems(slot));
   const titles = [
     slot.doses.length > 0 && formatSlotTitle(slot.doses, i18n),
     ...slot.measurements.map(({diaryType}) => t(`types.${diaryType}`)),
   ];
   return (
-    <View style={styles.line}>
+    <View style={isInline ? styles.line : styles.stack}>
       <View style={[styles.chip, {backgroundColor: colors[STATUS_STYLES[status].tint]}]}>
         <StatusLabel status={status} text={slot.time} />
       </View>
-      <AppText variant="button" numberOfLines={1} style={styles.title}>
+      <AppText variant="button" numberOfLines={isInline ? 1 : undefined}>
         {joinTexts(titles, ', ')}
       </AppText>
     </View>
@@ -37,5 +42,5 @@ export const AgendaLine = ({slot}: AgendaLineProps): ReactElement => {
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.chip},
   chip: {minWidth: 72, paddingHorizontal: 6, paddingVertical: 3, borderRadius: RADIUS.full},
-  title: {flex: 1},
+  stack: {alignItems: 'flex-start'},
 });

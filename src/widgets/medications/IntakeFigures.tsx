@@ -8,9 +8,9 @@ import {StatisticPill} from '../../shared/ui/StatisticPill';
 type IntakeFiguresProps = {history: IntakeHistory};
 
 export const IntakeFigures = ({history}: IntakeFiguresProps): ReactElement => {
-  const {t} = useTranslation('medications');
-  const {takenShare, takenCount, skippedCount, unrecordedCount, asNeededLogs} = history;
-  if (takenShare === null && asNeededLogs.length === 0) {
+  const {t} = useTranslation(['medications', 'today']);
+  const {doses, takenShare, takenCount, skippedCount, unrecordedCount, asNeededLogs} = history;
+  if (doses.length === 0 && asNeededLogs.length === 0) {
     return (
       <AppText color="textSecondary" isCentered>
         {t('history.empty')}
@@ -20,16 +20,16 @@ export const IntakeFigures = ({history}: IntakeFiguresProps): ReactElement => {
   return (
     <>
       {takenShare !== null && (
-        <>
-          <StatisticPill
-            label={t('history.share')}
-            value={t('history.percent', {percent: Math.round(takenShare * 100)})}
-            progress={takenShare}
-          />
-          <AppText variant="metadata" color="textSecondary" isCentered>
-            {t('history.counts', {takenCount, skippedCount, unrecordedCount})}
-          </AppText>
-        </>
+        <StatisticPill
+          label={t(unrecordedCount > 0 ? 'today:recordedShare' : 'history.share')}
+          value={t('history.percent', {percent: Math.round(takenShare * 100)})}
+          progress={takenShare}
+        />
+      )}
+      {doses.length > 0 && (
+        <AppText variant="metadata" color="textSecondary" isCentered>
+          {t('history.counts', {takenCount, skippedCount, unrecordedCount})}
+        </AppText>
       )}
       {asNeededLogs.length > 0 && (
         <StatisticPill label={t('history.asNeededCount')} value={`${asNeededLogs.length}×`} />

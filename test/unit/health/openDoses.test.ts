@@ -93,6 +93,19 @@ describe('the open doses', () => {
     expect(await describeOpenDoses()).toEqual(expectedDoses);
   });
 
+  it('keep a marked dose while another of the same time is unmarked', async () => {
+    const {services, setTime, describeOpenDoses} = await createAgendaFixture();
+    await storeMedication(services, {id: 'simvastatin', name: 'Simvastatin'});
+    await markDose(services);
+
+    setTime('2027-01-11T11:00');
+
+    expect(await describeOpenDoses()).toEqual([
+      '2027-01-11 08:00 taken',
+      '2027-01-11 08:00 overdue',
+    ]);
+  });
+
   it.each([
     ['a daily medication', {}],
     ['a patch', PATCH],

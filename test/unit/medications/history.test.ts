@@ -25,7 +25,16 @@ describe('the history on 11 January at 10:00', () => {
       takenCount: 2,
       skippedCount: 1,
       unrecordedCount: 1,
-      takenShare: 0.5,
+      takenShare: 2 / 3,
+    });
+  });
+
+  it('has no share taken while no dose is marked', async () => {
+    const {services} = await createMedicationFixture();
+
+    expect(await readHistory(services, 'ramipril')).toMatchObject({
+      unrecordedCount: 4,
+      takenShare: null,
     });
   });
 

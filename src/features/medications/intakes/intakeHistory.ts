@@ -8,7 +8,7 @@ type IntakeCounts = {
   takenCount: number;
   skippedCount: number;
   unrecordedCount: number;
-  /** From 0 to 1. Null when no dose was due. */
+  /** Of the marked doses, from 0 to 1. Null when none is marked. */
   takenShare: number | null;
 };
 
@@ -18,11 +18,12 @@ export type IntakeHistory = IntakeCounts & {doses: DueDose[]; asNeededLogs: AsNe
 const countIntakes = (doses: DueDose[]): IntakeCounts => {
   const takenCount = doses.filter(dose => dose.log?.state === 'taken').length;
   const skippedCount = doses.filter(dose => dose.log?.state === 'skipped').length;
+  const markedCount = takenCount + skippedCount;
   return {
     takenCount,
     skippedCount,
-    unrecordedCount: doses.length - takenCount - skippedCount,
-    takenShare: doses.length > 0 ? takenCount / doses.length : null,
+    unrecordedCount: doses.length - markedCount,
+    takenShare: markedCount > 0 ? takenCount / markedCount : null,
   };
 };
 

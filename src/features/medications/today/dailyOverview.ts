@@ -16,7 +16,7 @@ import {hasSchedule} from '../regimen/regimen';
 import {listTimelineLogs} from './asNeededTimeline';
 import {type DoseSlot, groupIntoSlots} from './doseSlots';
 import {type ListedDose, toListedDose} from './doseStatus';
-import {isOpen, listEarlierOpenDoses} from './openDoses';
+import {listEarlierOpenDoses, listOpenSlotDoses} from './openDoses';
 
 export type AsNeededMedication = AsNeededSummary & {medication: Medication};
 
@@ -53,6 +53,7 @@ export const readDailyOverview = async (
   const doses = (await listDueDoses(reader, dayQuery, now))
     .filter(({hiddenBy, medication}) => !hiddenBy || medication.status === 'active')
     .map(dose => toListedDose(dose, postponements, currentTime));
+  const slots = groupIntoSlots(doses);
   const activeMedications = medications.filter(
     medication =>
       medication.status === 'active' &&
@@ -63,12 +64,12 @@ export const readDailyOverview = async (
   return {
     date,
     medications,
-    slots: groupIntoSlots(doses),
+    slots,
     openDoses:
       date === today
         ? [
             ...(await listEarlierOpenDoses(reader, medications, postponements, now)),
-            ...doses.filter(dose => isOpen(dose, currentTime)),
+            ...listOpenSlotDoses(slots, currentTime),
           ]
         : [],
     postponements,

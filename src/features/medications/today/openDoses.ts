@@ -17,7 +17,14 @@ import {
   type Timeline,
 } from '../timeline/timeline';
 import {selectTimelines} from '../timeline/timelineRepository';
-import {isInOvernightPeriod, isPending, type ListedDose, toListedDose} from './doseStatus';
+import type {DoseSlot} from './doseSlots';
+import {
+  isInOvernightPeriod,
+  isPending,
+  isStopped,
+  type ListedDose,
+  toListedDose,
+} from './doseStatus';
 
 /** A marked dose keeps its row for this long, so that a second tap cannot hit the next row. */
 const MARK_RETENTION_MS = 2 * MINUTE_MS;
@@ -30,7 +37,7 @@ const DAYS_PER_WEEK = 7;
 type LastDose = {dose: DueDose; timeline: Timeline};
 
 /** True from the dose's time until shortly after it is marked. */
-export const isOpen = (dose: ListedDose, currentTime: Date): boolean => {
+const isOpen = (dose: ListedDose, currentTime: Date): boolean => {
   if (!dose.log) {
     return isPending(dose) && dose.dueAt <= currentTime;
   }
@@ -40,6 +47,12 @@ export const isOpen = (dose: ListedDose, currentTime: Date): boolean => {
     Math.abs(currentTime.getTime() - loggedAt.getTime()) < MARK_RETENTION_MS
   );
 };
+
+/** A slot is listed whole until its last dose closes, so that its rows stay while they are marked. */
+export const listOpenSlotDoses = (slots: DoseSlot<ListedDose>[], currentTime: Date): ListedDose[] =>
+  slots
+    .filter(({doses}) => doses.some(dose => isOpen(dose, currentTime)))
+    .flatMap(({doses}) => doses.filter(dose => !isStopped(dose)));
 
 /** True when the dose's phase has a dose on each day of the following week. */
 const isTakenDaily = ({dose, timeline}: LastDose): boolean => {

@@ -55,6 +55,7 @@ export const DoseRow = ({
   const bell = dose.reminderOn && !isStopped(dose) ? enabledBell : 'off';
   const doseText = formatDose(dose, translateMedication);
   const statusText = formatDoseStatus(dose, useCurrentTime(), i18n);
+  const shortStatusText = dose.log ? t(`states.${dose.status}`) : statusText;
   const openDose = (): void => onOpenDose(dose);
 
   return (
@@ -65,7 +66,7 @@ export const DoseRow = ({
       )}
       avatar={<MedicationAvatar medication={dose.medication} size={40} />}
       status={dose.status}
-      statusText={showsTime ? `${time} · ${statusText}` : statusText}
+      statusText={showsTime ? `${time} · ${shortStatusText}` : statusText}
       statusAccessory={!showsTime && <Icon {...BELL_ICONS[bell]} size={15} strokeWidth={1.75} />}
       title={name}
       control={

@@ -58,8 +58,11 @@ export const DoseSheet = ({
   return (
     <Sheet title={dose.medication.name} isOpen={isOpen} onClose={onClose}>
       <View style={styles.summary}>
-        <AppText variant="value" color="textSecondary" isCentered>
-          {joinTexts([profile?.name, timeText, formatDose(dose, translateMedication)], ' · ')}
+        <AppText variant="rowTitle" isCentered>
+          {formatDose(dose, translateMedication)}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {joinTexts([profile?.name, timeText], ' · ')}
         </AppText>
         <StatusLabel status={status} text={formatDoseStatus(dose, now, i18n)} />
         {status === 'overdue' && (
