@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {type ReactElement, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {
@@ -13,13 +13,13 @@ import {
 import {findPractice, type StoredPractice} from '../../features/prescriptions/practiceRepository';
 import {useSetPractice} from '../../features/prescriptions/prescriptionHooks';
 import {createRecordId} from '../../shared/identifiers/recordId';
+import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {FormTextField} from '../../shared/ui/fields/FormTextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {OptionRow} from '../../shared/ui/rows/OptionRow';
-import {RowGroup} from '../../shared/ui/rows/RowGroup';
 
 type PracticeEditorProps = {
   medicationId: string;
@@ -57,18 +57,16 @@ export const PracticeEditor = ({
         <Button title={tCommon('save')} isBusy={saving.isBusy} onPress={() => submitForm()} />
       }>
       {options.length > 1 && (
-        <View role="radiogroup">
-          <RowGroup>
-            {options.map(option => (
-              <OptionRow
-                key={option.id}
-                title={option.name || t('practice.new')}
-                isSelected={option.id === selectedId}
-                onPress={() => reset(toPracticeFormValues(option), {keepDefaultValues: true})}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <Card role="radiogroup" style={styles.options}>
+          {options.map(option => (
+            <OptionRow
+              key={option.id}
+              title={option.name || t('practice.new')}
+              isSelected={option.id === selectedId}
+              onPress={() => reset(toPracticeFormValues(option), {keepDefaultValues: true})}
+            />
+          ))}
+        </Card>
       )}
       <Card>
         {otherMedicationCount > 0 && (
@@ -106,3 +104,7 @@ export const PracticeEditor = ({
     </ScrollScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  options: {gap: 0, paddingVertical: SPACING.chip},
+});

@@ -14,6 +14,7 @@ import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/buttons/Button';
+import {Footnote} from '../../shared/ui/layout/Footnote';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
 
@@ -43,7 +44,7 @@ export const RequestForm = ({group, onOrdered}: RequestFormProps): ReactElement 
   if (showsSelection) {
     return (
       <>
-        <View>
+        <View style={styles.selection}>
           {group.medications.map(({id, name, profileId}) => (
             <SwitchRow
               key={id}
@@ -67,6 +68,7 @@ export const RequestForm = ({group, onOrdered}: RequestFormProps): ReactElement 
       <View style={[styles.preview, {backgroundColor: colors.surfaceMuted}]}>
         <AppText selectable>{message.body}</AppText>
       </View>
+      <Footnote text={t('request.nameHint')} />
       <Button title={t('request.select')} variant="link" onPress={() => setShowsSelection(true)} />
       <WrapRow>
         <Button
@@ -97,6 +99,7 @@ export const RequestForm = ({group, onOrdered}: RequestFormProps): ReactElement 
 };
 
 const styles = StyleSheet.create({
+  selection: {marginHorizontal: -SPACING.gutter},
   preview: {padding: SPACING.row, borderRadius: RADIUS.card},
   action: {flexGrow: 1},
 });

@@ -50,9 +50,12 @@ export const SupplyRow = ({medication, stock, shortage, onPress}: SupplyRowProps
         <MedicationAvatar medication={medication} size={44} />
       </Decoration>
       <View style={styles.texts}>
-        <AppText variant="metadata" color="textSecondary">
-          {ownerName}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="metadata" color="textSecondary">
+            {ownerName}
+          </AppText>
+          <Icon icon={Ellipsis} color="textSecondary" size={20} />
+        </View>
         <AppText variant="rowTitle">{name}</AppText>
         {stockText !== null && <StockLine text={stockText} isLow={stock?.isLow} />}
         {shortageText !== undefined && (
@@ -60,9 +63,6 @@ export const SupplyRow = ({medication, stock, shortage, onPress}: SupplyRowProps
         )}
         {orderDate !== null && <OrderBadge orderDate={orderDate} />}
       </View>
-      <Decoration>
-        <Icon icon={Ellipsis} color="textSecondary" />
-      </Decoration>
     </Touchable>
   );
 };
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.row,
     paddingVertical: SPACING.card,
   },
+  heading: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
   texts: {flex: 1, gap: SPACING.tight},
 });

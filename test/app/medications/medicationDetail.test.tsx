@@ -6,7 +6,13 @@ import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {markDose} from '../../support/medicationBuilders';
 import {buildPharmacy} from '../../support/pharmacyBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
-import {pickDateTime, pressButton, pressTab, typeText} from '../../support/userActions';
+import {
+  pickDateTime,
+  pressButton,
+  pressTab,
+  typeText,
+  updateDevice,
+} from '../../support/userActions';
 import {openMedicationDetail, openMedicationList} from './medicationScreens';
 
 it("lists the active profile's current, paused and ended medications in that order", async () => {
@@ -72,7 +78,34 @@ it('shows the new stock and run-out date after a restock', async () => {
   await pressButton('Add to stock');
 
   expect(await screen.findByLabelText('Left: 23 tablets')).toBeOnTheScreen();
-  expect(await screen.findByLabelText('Runs out: 3 Feb')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Runs out: 4 Feb')).toBeOnTheScreen();
+});
+
+describe('a stock of 20 after five unmarked doses', () => {
+  beforeEach(async () => {
+    const {device} = await openMedicationDetail({stockCount: 20});
+    await updateDevice(device, {currentTime: new Date('2027-01-16T10:00+01:00')});
+    await screen.findByLabelText('Probably left: 15 tablets');
+  });
+
+  it('shows both figures until it is recounted', async () => {
+    expect(screen.getByText(/By the marked doses alone: 20 tablets/)).toBeOnTheScreen();
+    await pressButton('Recount');
+    await typeText('Counted stock (tablets)', '16');
+
+    await pressButton('Save count');
+
+    expect(await screen.findByLabelText('Left: 16 tablets')).toBeOnTheScreen();
+  });
+
+  it('accepts 20 in the form as a new count', async () => {
+    await pressButton('Edit');
+    await typeText('Current stock (tablets)', '20');
+
+    await pressButton('Save');
+
+    expect(await screen.findByLabelText('Left: 20 tablets')).toBeOnTheScreen();
+  });
 });
 
 it('calls the favourite pharmacy from the restock screen', async () => {

@@ -53,10 +53,19 @@ describe('the expected stock', () => {
     expect(await readFigures()).toMatchObject({stockCount: 30, expectedCount: 19});
   });
 
+  it('deducts each of the 731 unmarked doses of two years once', async () => {
+    const {setTime, readFigures} = await createFixture({stockCount: 1000});
+
+    setTime('2028-12-31T10:00');
+
+    expect(await readFigures()).toMatchObject({expectedCount: 269});
+  });
+
   it('does not fall during a pause', async () => {
     const {runAction, setTime, readFigures} = await createFixture();
     await runAction(pauseMedication, 'ramipril');
     setTime('2027-01-21T10:00');
+    expect(await readFigures()).toMatchObject({expectedCount: 19, runOutDate: null});
 
     await runAction(resumeMedication, 'ramipril');
 

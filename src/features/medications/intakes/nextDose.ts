@@ -4,7 +4,7 @@ import {getMinText} from '../../../shared/text/textOrder';
 import type {Medication} from '../medication';
 import {MAX_GAP_DAYS} from '../regimen/phaseKind';
 import {listPhaseSpans} from '../regimen/regimen';
-import {MAX_ZONE_OFFSET_DAYS, type Timeline} from '../timeline/timeline';
+import {findOpenPause, MAX_ZONE_OFFSET_DAYS, type Timeline} from '../timeline/timeline';
 import {type DueDose, listMedicationDoses} from './dueDoses';
 
 /** Most medications have a dose within a week, so a year is searched only if that fails. */
@@ -28,7 +28,7 @@ export const findNextDose = (
   isMatch: (dose: DueDose) => boolean,
 ): DueDose | undefined => {
   const {timeline} = medication;
-  const openPause = timeline.pauses.find(({endsAt}) => endsAt === MAX_WALL_CLOCK_TIME);
+  const openPause = findOpenPause(timeline);
   const stopDate = splitWallClockTime(openPause?.startsAt ?? MAX_WALL_CLOCK_TIME).date;
   const lastDate = addDays(stopDate, MAX_ZONE_OFFSET_DAYS);
   for (const startDate of [

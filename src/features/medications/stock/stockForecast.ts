@@ -131,7 +131,10 @@ export const readStockForecast = async (
   if (medication.stockCount === null) {
     return null;
   }
-  const expectedThousandths = Math.max(await readExpectedThousandths(reader, medication, now), 0);
+  const expectedThousandths =
+    medication.stockCount === 0
+      ? 0
+      : Math.max(await readExpectedThousandths(reader, medication, now), 0);
   const expectedCount = fromThousandths(expectedThousandths);
   if (medication.status !== 'active') {
     return {expectedCount, ...NO_REFILL};

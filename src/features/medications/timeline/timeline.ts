@@ -1,6 +1,7 @@
 import type {LocalDate, LocalTime} from '../../../shared/datetime/localDate';
 import {
   addMinutes,
+  MAX_WALL_CLOCK_TIME,
   toWallClockTime,
   type WallClockTime,
 } from '../../../shared/datetime/wallClockTime';
@@ -62,3 +63,6 @@ export const getTimelineTime = (
 
 export const getVersionAt = ({versions}: Timeline, time: WallClockTime): RegimenVersion =>
   versions.filter(({startsAt}) => startsAt <= time).at(-1) ?? versions[0];
+
+export const findOpenPause = ({pauses}: Timeline): Pause | undefined =>
+  pauses.find(({endsAt}) => endsAt === MAX_WALL_CLOCK_TIME);
