@@ -1,5 +1,9 @@
 import type {Transaction} from '../../shared/database/database';
-import {MIN_WALL_CLOCK_TIME, type WallClockTime} from '../../shared/datetime/wallClockTime';
+import {
+  addMinutes,
+  MIN_WALL_CLOCK_TIME,
+  type WallClockTime,
+} from '../../shared/datetime/wallClockTime';
 import {readZonedTime, type ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Clock} from '../../shared/dependencies/deviceServices';
 import {getMaxText} from '../../shared/text/textOrder';
@@ -15,7 +19,7 @@ import {correctPastDates} from './timeline/dateCorrection';
 import {getVersionAt, type PauseKind} from './timeline/timeline';
 import {
   closePauses,
-  deleteVersionsAfter,
+  deleteVersionsFrom,
   openPause,
   writeFormerName,
   writeVersion,
@@ -45,12 +49,12 @@ const changeRegimen = async (
   const startsAt = options.confirmedStart
     ? getMaxText(options.confirmedStart, stored.timelineTime)
     : chooseChangeStart(timeline, change, now);
-  await deleteVersionsAfter(transaction, stored.id, startsAt);
+  await deleteVersionsFrom(transaction, stored.id, startsAt);
   if (isStrengthChanged) {
     await writeFormerName(transaction, stored.id, stored.name);
   }
   // Returning to the regimen in force only cancels the planned changes.
-  const former = getVersionAt(timeline, startsAt);
+  const former = getVersionAt(timeline, addMinutes(startsAt, -1));
   if (isStrengthChanged || former.formerName || !isSameRegimen(former.regimen, regimen)) {
     const savedAt = now.currentTime.toISOString();
     await writeVersion(transaction, stored.id, {startsAt, regimen, savedAt, formerName: null});

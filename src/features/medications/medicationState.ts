@@ -8,7 +8,13 @@ import {
 import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import type {Medication, MedicationDetails, MedicationInput, MedicationState} from './medication';
 import type {Phase} from './regimen/phase';
-import {findPhaseSpan, hasEndedBefore, listRegimenTimes, type Regimen} from './regimen/regimen';
+import {
+  findPhaseSpan,
+  hasEndedBefore,
+  listRegimenTimes,
+  type Regimen,
+  type WallClockInterval,
+} from './regimen/regimen';
 import {
   containsTime,
   getScheduledAt,
@@ -34,15 +40,24 @@ export const getLatestRegimen = ({currentRegimen, plannedChanges}: Regimens): Re
 export const isCourseOver = (regimens: Regimens, date: LocalDate): boolean =>
   listRegimens(regimens).every(regimen => hasEndedBefore(regimen, date));
 
-/** After travel or a clock change, a closed pause can end in the future. It counts while it hides doses. */
+const hasUnmarkedDose = (timeline: Timeline, interval: WallClockInterval): boolean => {
+  const [startDate, endDate] = [interval.startsAt, interval.endsAt].map(
+    bound => splitWallClockTime(bound).date,
+  );
+  return listTimelineDoses(timeline, {startDate, endDate}).some(
+    dose => !dose.log && containsTime(interval, getScheduledAt(dose)),
+  );
+};
+
+/**
+ * After travel, a clock change or the migration, a pause can start or end in the future. Such a
+ * bound counts as reached once no dose is left before it.
+ */
 const findPauseInForce = (timeline: Timeline, time: WallClockTime): Pause | undefined => {
-  const pause = timeline.pauses.find(interval => containsTime(interval, time));
-  if (!pause || pause.endsAt === MAX_WALL_CLOCK_TIME) {
-    return pause;
-  }
-  const [startDate, endDate] = [time, pause.endsAt].map(bound => splitWallClockTime(bound).date);
-  const doses = listTimelineDoses(timeline, {startDate, endDate});
-  return doses.some(dose => dose.hiddenBy && getScheduledAt(dose) >= time) ? pause : undefined;
+  const isReached = (bound: WallClockTime): boolean =>
+    bound <= time ||
+    (bound !== MAX_WALL_CLOCK_TIME && !hasUnmarkedDose(timeline, {startsAt: time, endsAt: bound}));
+  return timeline.pauses.find(({startsAt, endsAt}) => isReached(startsAt) && !isReached(endsAt));
 };
 
 export const getMedicationState = (timeline: Timeline, now: ZonedTime): MedicationState => {
@@ -56,6 +71,10 @@ export const getMedicationState = (timeline: Timeline, now: ZonedTime): Medicati
   const status = isCourseOver(regimens, today) ? 'ended' : (pause?.kind ?? 'active');
   return {...regimens, status, timelineTime, timeline};
 };
+
+/** Returns today's date in the medication's zone. */
+export const getTimelineDate = ({timelineTime}: Medication): LocalDate =>
+  splitWallClockTime(timelineTime).date;
 
 /** Undefined until the user chooses a schedule. */
 export const findCurrentPhase = ({currentRegimen, timelineTime}: Medication): Phase | undefined =>

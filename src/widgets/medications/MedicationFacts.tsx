@@ -13,8 +13,12 @@ import {
 } from '../../features/medications/regimen/regimenFormat';
 import {formatEffectiveTime} from '../../features/medications/timeline/timeFormat';
 import {useSetRegimenTimeZone} from '../../features/medications/timeline/timelineHooks';
-import {listUpcomingSteps} from '../../features/medications/timeline/upcomingSteps';
+import {
+  formatFormerStrength,
+  listUpcomingSteps,
+} from '../../features/medications/timeline/upcomingSteps';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {SPACING} from '../../shared/theme/metrics';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
@@ -40,7 +44,10 @@ export const MedicationFacts = ({
       {text && (
         <RowLayout
           caption={t('detail.schedule')}
-          title={[text.frequency, ...text.dosageLines].join('\n')}
+          title={joinTexts(
+            [formatFormerStrength(medication, t), text.frequency, ...text.dosageLines],
+            '\n',
+          )}
           subtitle={formatPeriod(currentRegimen, t)}
         />
       )}

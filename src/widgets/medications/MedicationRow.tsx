@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {getCourseProgress} from '../../features/medications/regimen/courseProgress';
 import {hasSchedule} from '../../features/medications/regimen/regimen';
-import {formatPhaseAt} from '../../features/medications/regimen/regimenFormat';
 import {formatStock} from '../../features/medications/stock/stockFormat';
 import {
+  formatCurrentPhase,
   formatUpcomingStep,
   listUpcomingSteps,
 } from '../../features/medications/timeline/upcomingSteps';
@@ -27,7 +27,7 @@ type MedicationRowProps = MedicationOverview & {onPress: () => void};
 export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps): ReactElement => {
   const {t, i18n} = useTranslation('medications');
   const {today} = useCurrentTime();
-  const summary = formatPhaseAt(medication.currentRegimen, medication.timelineTime, t);
+  const summary = formatCurrentPhase(medication, t);
   const isActive = medication.status === 'active';
   const stockText = isActive && stock ? formatStock(medication, stock, today, i18n) : null;
   const nextStep = isActive ? listUpcomingSteps(medication).at(0) : undefined;

@@ -261,6 +261,20 @@ it('keeps the amounts of earlier versions when the start is corrected', async ()
   expect(await describeDay('2027-01-10')).toEqual(['08:00 1 unmarked']);
 });
 
+it('keeps a week between doses when a corrected end comes with another weekday', async () => {
+  const {services, listDoses} = await createMedicationFixture({
+    ...buildWeekly(6),
+    endDate: '2027-01-09',
+  });
+
+  await storeMedication(services, buildWeekly(2), {correctsPast: true});
+
+  expect(listDoseDates(await listDoses('2027-01-09', '2027-01-20'))).toEqual([
+    '2027-01-09',
+    '2027-01-19',
+  ]);
+});
+
 it('offers no correction of the start that would shift the intake days of an interval', async () => {
   const frequency = {kind: 'interval', intervalDays: 7};
   const {services, listDoses} = await createMedicationFixture({frequency, startDate: '2027-01-04'});
@@ -316,15 +330,20 @@ describe('a wrong clock', () => {
     expect(await describeDay('2027-01-12')).toEqual(['09:00 1 unmarked']);
   });
 
-  it('in 1970 rewrites no log, even if the user confirms the date', async () => {
+  it('in 1970 cannot be confirmed', async () => {
+    const {runAction} = await createMedicationFixture();
+
+    await expect(runAction(confirmClock, ['ramipril'], new Date(0))).rejects.toThrow('1970');
+  });
+
+  it('at the creation allows an edit once the user confirms the right date', async () => {
     const {services, setTime, runAction, describeDay} = await createMedicationFixture();
-    await markDose(services, {date: '2027-01-10'});
-    setTime('1970-01-01T10:00');
+    setTime('2026-12-01T10:00');
     await runAction(confirmClock, ['ramipril'], services.clock.getCurrentTime());
 
-    await storeMedication(services, buildDaily({'09:00': 2}));
+    await storeMedication(services, {startDate: '2026-12-01'});
 
-    expect(await describeDay('2027-01-10')).toContain('08:00 1 taken');
+    expect(await describeDay('2026-12-02')).toEqual(['08:00 1 unmarked']);
   });
 });
 
@@ -343,6 +362,40 @@ describe('a 21:00 dose after a flight to New York', () => {
     expect(await fixture.listDoses('2027-01-11')).toMatchObject([{time, dueAt}]);
     expect(await listReminderTimes(fixture)).toContainEqual(dueAt);
   });
+});
+
+it('restores the 21:00 reminder when home time is switched on and off at 17:00 in New York', async () => {
+  const fixture = await createMedicationFixture({times: ['21:00']});
+  fixture.device.updateState({
+    currentTime: new Date('2027-01-11T17:00-05:00'),
+    timeZone: 'America/New_York',
+  });
+
+  await fixture.runAction(setRegimenTimeZone, 'ramipril', 'Europe/Berlin');
+  await fixture.runAction(setRegimenTimeZone, 'ramipril', null);
+
+  expect(await listReminderTimes(fixture)).toContainEqual(new Date('2027-01-11T21:00-05:00'));
+});
+
+it("reminds of today's 08:00 dose in home time after landing in Tokyo at 10:00", async () => {
+  const fixture = await createMedicationFixture({times: ['08:00']});
+  fixture.device.updateState({
+    currentTime: new Date('2027-01-12T10:00+09:00'),
+    timeZone: 'Asia/Tokyo',
+  });
+
+  await fixture.runAction(setRegimenTimeZone, 'ramipril', 'Europe/Berlin');
+
+  expect(await listReminderTimes(fixture)).toContainEqual(new Date('2027-01-12T08:00+01:00'));
+});
+
+it('stays paused when the phone then moves to a zone that is behind', async () => {
+  const {device, runAction, readMedication} = await createMedicationFixture();
+  await runAction(pauseMedication, 'ramipril');
+
+  device.updateState({timeZone: 'Europe/London'});
+
+  expect(await readMedication()).toMatchObject({status: 'paused'});
 });
 
 it('marks a home-time dose that falls on the next date in Tokyo', async () => {

@@ -59,7 +59,7 @@ describe('the form', () => {
   it('requires a new count when the unit of a stock of 7 changes', () => {
     const storedValues = buildValues({stockCount: '7'});
 
-    const values = applyRegimen(storedValues, buildRegimen({doseUnit: 'mg'}));
+    const values = applyRegimen(storedValues, buildRegimen({doseUnit: 'mg'}), null);
 
     expect(values).toMatchObject({stockCount: '', needsRecount: true});
     expect(listErrorPaths(parseValues(values, storedValues))).toEqual(['stockCount']);
@@ -78,7 +78,7 @@ describe('the form', () => {
   ])('saves %j unchanged when nothing was edited', async overrides => {
     const {services, readMedication} = await createMedicationFixture(overrides);
     const medication = await readMedication();
-    const values = toStoredFormValues(medication, 'de');
+    const values = toStoredFormValues(medication, 'de', services.clock.getCurrentTime());
 
     const question = await saveMedicationDraft(services, {draft: parseValues(values, values).data});
 

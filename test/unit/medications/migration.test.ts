@@ -13,7 +13,7 @@ const ONE_TABLET_DAILY = {
   frequency_json: '{"kind":"daily"}',
 };
 
-const migrateMedication = async ({medication = {}, times = [{}], schedules = []}) => {
+const migrateMedication = async ({medication = {}, times = [{}], schedules = [], logs = []}) => {
   const {sqliteDriver} = await createTestStandIns();
   const timeRow = {medication_id: 'm', time: '08:00', dose_thousandths: 1000, reminder_on: 1};
   const period = {anchor_date: '2027-01-01', first_date: '2027-01-01', last_date: '9999-12-31'};
@@ -46,6 +46,19 @@ const migrateMedication = async ({medication = {}, times = [{}], schedules = []}
         transaction,
         'intake_schedules',
         schedules.map((row, id) => ({id, ...timeRow, ...ONE_TABLET_DAILY, ...period, ...row})),
+      );
+      const logRow = {
+        medication_id: 'm',
+        state: 'taken',
+        dose_thousandths: 1000,
+        dose_unit: 'tablet',
+        deducted_thousandths: 0,
+        logged_at: NOW.currentTime.toISOString(),
+      };
+      await insertRows(
+        transaction,
+        'intake_logs',
+        logs.map(row => ({...logRow, ...row})),
       );
     },
   );
@@ -93,6 +106,33 @@ it.each([
   });
 
   expect(medication.status).toBe('paused');
+});
+
+it("keeps the status of a medication that was paused after today's 20:00 dose was marked ahead", async () => {
+  const {medication} = await migrateMedication({
+    medication: {status: 'paused'},
+    times: [{time: '20:00'}],
+    schedules: [{time: '20:00', last_date: '2027-01-11'}],
+    logs: [{date: '2027-01-11', time: '20:00'}],
+  });
+
+  expect(medication.status).toBe('paused');
+});
+
+it('keeps the status of a weekly 20:00 medication that was resumed this morning', async () => {
+  const weekly = {frequency_json: '{"kind":"weekdays","weekdays":[6]}'};
+
+  const {medication} = await migrateMedication({
+    medication: weekly,
+    times: [{time: '20:00'}],
+    schedules: [{last_date: '2027-01-05'}, {first_date: '2027-01-12'}].map(dates => ({
+      ...weekly,
+      ...dates,
+      time: '20:00',
+    })),
+  });
+
+  expect(medication.status).toBe('active');
 });
 
 it('shows an edit that was made with the clock a year ahead as a planned change', async () => {

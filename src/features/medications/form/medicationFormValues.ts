@@ -1,13 +1,15 @@
 import type {Product} from '@apobell/contract/products';
 
 import type {LocalDate} from '../../../shared/datetime/localDate';
+import {splitWallClockTime} from '../../../shared/datetime/wallClockTime';
 import type {FileInfo} from '../../../shared/dependencies/fileServices';
 import {formatAmountInput} from '../amountInput';
 import type {DoseUnit, Medication, MedicationDetails, MedicationInput} from '../medication';
-import {toMedicationInput} from '../medicationState';
+import {getTimelineDate, toMedicationInput} from '../medicationState';
 import {getProductPrefill} from '../productPrefill';
-import type {Regimen} from '../regimen/regimen';
+import {isSameRegimen, type Regimen} from '../regimen/regimen';
 import {clearStockAmounts, type StockFormValues, toStockFormValues} from '../stock/stockForm';
+import {isMisdated} from '../timeline/clockCheck';
 
 type TextFieldName = 'name' | 'reason' | 'intakeAdvice' | 'notes';
 
@@ -37,17 +39,42 @@ export const toFormValues = (input: MedicationInput, language: string): Medicati
   pickedPhoto: null,
 });
 
+/** The form edits the planned regimen, which must not start any earlier for that. */
+const findPlannedDate = (medication: Medication, currentTime: Date): LocalDate | null => {
+  const change = medication.plannedChanges.at(-1);
+  if (!change || isMisdated(change, currentTime)) {
+    return null;
+  }
+  const {date} = splitWallClockTime(change.startsAt);
+  return date > getTimelineDate(medication) ? date : null;
+};
+
 export const toStoredFormValues = (
   medication: Medication,
   language: string,
-): MedicationFormValues =>
-  toFormValues({...toMedicationInput(medication), stockCount: medication.stockCount}, language);
+  currentTime: Date,
+): MedicationFormValues => ({
+  ...toFormValues({...toMedicationInput(medication), stockCount: medication.stockCount}, language),
+  changeDate: findPlannedDate(medication, currentTime),
+});
 
+/** Other doses with a later start mean "from that date". A later start alone postpones the course. */
+const startsOtherDosesLater = (stored: Medication, regimen: Regimen): boolean => {
+  const {startDate, phases} = stored.currentRegimen;
+  const today = getTimelineDate(stored);
+  return (
+    startDate < today && today < regimen.startDate && !isSameRegimen(regimen, {...regimen, phases})
+  );
+};
+
+/** `stored` is null for a new medication. */
 export const applyRegimen = (
   values: MedicationFormValues,
   regimen: Regimen,
+  stored: Medication | null,
 ): MedicationFormValues => ({
   ...values,
+  ...(stored && startsOtherDosesLater(stored, regimen) && {changeDate: regimen.startDate}),
   ...(regimen.doseUnit !== values.regimen.doseUnit && clearStockAmounts(values)),
   regimen,
 });

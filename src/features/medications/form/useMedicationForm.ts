@@ -33,7 +33,9 @@ export const useMedicationForm = (
   const {language} = i18n;
   const {clock, fileStorage} = useDependencies();
   const activeProfile = useActiveProfile();
-  const [storedValues] = useState(() => medication && toStoredFormValues(medication, language));
+  const [storedValues] = useState(
+    () => medication && toStoredFormValues(medication, language, clock.getCurrentTime()),
+  );
   const [defaultValues] = useState(() => {
     const today = getCurrentLocalDateTime(clock).date;
     const blankMedication = createBlankMedication(profileId ?? activeProfile.id, today);
@@ -62,9 +64,9 @@ export const useMedicationForm = (
 
   useEffect(() => {
     if (regimen) {
-      reset(applyRegimen(getValues(), regimen), {keepDefaultValues: true});
+      reset(applyRegimen(getValues(), regimen, medication), {keepDefaultValues: true});
     }
-  }, [getValues, regimen, reset]);
+  }, [getValues, medication, regimen, reset]);
 
   const pickedPath = useWatch({control, name: 'pickedPhoto'})?.path;
   useEffect(() => {

@@ -7,10 +7,11 @@ import {
 } from '../../../shared/datetime/wallClockTime';
 import type {ZonedTime} from '../../../shared/datetime/zonedTime';
 import {getMaxText} from '../../../shared/text/textOrder';
+import {haveOtherStrengths} from '../comparison/medicineComparison';
 import {type DueDose, toDueDose} from '../intakes/dueDoses';
-import type {Medication, MedicationDetails, MedicationInput} from '../medication';
+import type {Medication, MedicationInput} from '../medication';
 import {getScopeCondition} from '../medicationRepository';
-import {getLatestRegimen} from '../medicationState';
+import {getLatestRegimen, getTimelineDate} from '../medicationState';
 import {isSameRegimen} from '../regimen/regimen';
 import {
   applyChange,
@@ -19,6 +20,7 @@ import {
   reducesStartDay,
   type RegimenChange,
 } from './changeStart';
+import {isMisdated} from './clockCheck';
 import {MAX_ZONE_OFFSET_DAYS, type Timeline} from './timeline';
 import {listTimelineDoses, type TimelineDose} from './timelineDoses';
 import {selectTimelines} from './timelineRepository';
@@ -43,30 +45,22 @@ export type ChangeReview = {
   alternatives: StartOption[];
 };
 
-const STATED_STRENGTH = /\d[\d.,/ ]*(mg|[µμu]g|mcg|mikrog|g\b|%|i\.? ?e\b)/gi;
-
 /** The number of intake days from the requested start that a `StartOption` shows. */
 const PREVIEW_DAY_COUNT = 2;
-
-const getStatedStrength = ({name}: MedicationDetails): string | undefined =>
-  name.match(STATED_STRENGTH)?.join().replace(/\s/g, '').replaceAll(',', '.').toLowerCase();
-
-const statesOtherStrength = (stored: MedicationDetails, input: MedicationDetails): boolean => {
-  const [storedStrength, strength] = [stored, input].map(getStatedStrength);
-  return storedStrength !== undefined && strength !== undefined && storedStrength !== strength;
-};
 
 /** Returns null when saving `input` needs no new version. */
 export const findRegimenChange = (
   stored: Medication,
   input: MedicationInput,
   now: ZonedTime,
-  {isStrengthChanged = statesOtherStrength(stored, input), earliestDate}: ChangeOptions,
+  {isStrengthChanged = haveOtherStrengths(stored.name, input.name), earliestDate}: ChangeOptions,
 ): RegimenChange | null => {
   // Saving again repairs a change that is planned only because the clock was set ahead.
-  const isMisdated = stored.plannedChanges.some(({savedAt}) => new Date(savedAt) > now.currentTime);
+  const needsRepair = stored.plannedChanges.some(version => isMisdated(version, now.currentTime));
   const isChanged = isStrengthChanged || !isSameRegimen(getLatestRegimen(stored), input.regimen);
-  return isChanged || isMisdated ? {regimen: input.regimen, isStrengthChanged, earliestDate} : null;
+  return isChanged || needsRepair
+    ? {regimen: input.regimen, isStrengthChanged, earliestDate}
+    : null;
 };
 
 /** Reads as much of the timeline as `chooseChangeStart` needs. */
@@ -110,7 +104,7 @@ export const reviewChange = async (
   }
   const timeline = await readChangeTimeline(reader, stored, change);
   const proposedStart = chooseChangeStart(timeline, change, now);
-  const today = splitWallClockTime(stored.timelineTime).date;
+  const today = getTimelineDate(stored);
   const requestedDate = getMaxText(today, change.earliestDate ?? today);
   const requestedStart = getMaxText(stored.timelineTime, getDayStart(requestedDate));
   const radiusDays = getChangeRadiusDays(change.regimen);

@@ -1,12 +1,11 @@
 import type {Transaction} from '../../../shared/database/transaction';
 import {addDays, countDaysBetween, type LocalDate} from '../../../shared/datetime/localDate';
-import {splitWallClockTime} from '../../../shared/datetime/wallClockTime';
 import {readZonedTime} from '../../../shared/datetime/zonedTime';
 import type {Clock} from '../../../shared/dependencies/deviceServices';
 import type {Medication} from '../medication';
 import {resumeMedication, saveMedication} from '../medicationActions';
 import {getMedication} from '../medicationRepository';
-import {getLatestRegimen, toMedicationInput} from '../medicationState';
+import {getLatestRegimen, getTimelineDate, toMedicationInput} from '../medicationState';
 import type {Regimen} from '../regimen/regimen';
 import {getScheduledAt} from './timeline';
 import {listRegimenDoses} from './timelineDoses';
@@ -20,7 +19,7 @@ export const getRepeatedCourse = (medication: Medication): Regimen => {
     endDate:
       regimen.endDate && addDays(startDate, countDaysBetween(regimen.startDate, regimen.endDate)),
   });
-  const today = splitWallClockTime(medication.timelineTime).date;
+  const today = getTimelineDate(medication);
   const todayDoses = listRegimenDoses(moveTo(today), {startDate: today, endDate: today});
   const hasPassedDose = todayDoses.some(dose => getScheduledAt(dose) < medication.timelineTime);
   return moveTo(hasPassedDose ? addDays(today, 1) : today);

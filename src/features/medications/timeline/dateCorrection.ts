@@ -1,13 +1,9 @@
 import type {Transaction} from '../../../shared/database/database';
 import {addDays, type LocalDate, MAX_DATE} from '../../../shared/datetime/localDate';
-import {
-  MAX_WALL_CLOCK_TIME,
-  splitWallClockTime,
-  type WallClockTime,
-} from '../../../shared/datetime/wallClockTime';
+import {MAX_WALL_CLOCK_TIME, type WallClockTime} from '../../../shared/datetime/wallClockTime';
 import {getMaxText, getMinText} from '../../../shared/text/textOrder';
 import type {Medication} from '../medication';
-import {getLatestRegimen} from '../medicationState';
+import {getLatestRegimen, getTimelineDate} from '../medicationState';
 import {MAX_GAP_DAYS} from '../regimen/phaseKind';
 import {
   getLastDate,
@@ -16,10 +12,9 @@ import {
   listPhaseSpans,
   type Regimen,
 } from '../regimen/regimen';
+import {setCourseEnd} from '../regimen/regimenEdits';
 import {listRegimenDoses} from './timelineDoses';
-import {deleteVersionsAfter, readRegimenHistory, writeVersion} from './timelineRepository';
-
-const getToday = ({timelineTime}: Medication): LocalDate => splitWallClockTime(timelineTime).date;
+import {deleteVersionsFrom, readRegimenHistory, writeVersion} from './timelineRepository';
 
 /** True when `regimen` has an intake day, within both courses, that `former` does not have. */
 const shiftsIntakeDays = (former: Regimen, regimen: Regimen): boolean => {
@@ -42,7 +37,7 @@ const movesPastStart = (stored: Medication, regimen: Regimen): boolean => {
   const former = getLatestRegimen(stored);
   return (
     regimen.startDate !== former.startDate &&
-    getMinText(regimen.startDate, former.startDate) < getToday(stored) &&
+    getMinText(regimen.startDate, former.startDate) < getTimelineDate(stored) &&
     isSameRegimen(regimen, {...regimen, phases: former.phases}) &&
     !shiftsIntakeDays(former, regimen)
   );
@@ -51,7 +46,7 @@ const movesPastStart = (stored: Medication, regimen: Regimen): boolean => {
 const movesPastEnd = (stored: Medication, regimen: Regimen): boolean => {
   const storedDate = getLastDate(getLatestRegimen(stored)) ?? MAX_DATE;
   const lastDate = getLastDate(regimen) ?? MAX_DATE;
-  return lastDate !== storedDate && getMinText(lastDate, storedDate) < getToday(stored);
+  return lastDate !== storedDate && getMinText(lastDate, storedDate) < getTimelineDate(stored);
 };
 
 const getEnd = (regimen: Regimen): WallClockTime =>
@@ -91,6 +86,21 @@ const correctStart = async (
   }
 };
 
+/** Moves only the end. Other doses or intake days are a change, which starts like any other. */
+const correctEnd = async (
+  transaction: Transaction,
+  stored: Medication,
+  edited: Regimen,
+  savedAt: string,
+): Promise<void> => {
+  const former = {...getLatestRegimen(stored), startDate: edited.startDate};
+  const hasSameDoses = isSameRegimen(setCourseEnd(former, {}), setCourseEnd(edited, {}));
+  const regimen = hasSameDoses ? edited : setCourseEnd(former, {endDate: getLastDate(edited)});
+  const startsAt = getMinText(getEnd(getLatestRegimen(stored)), getEnd(edited));
+  await deleteVersionsFrom(transaction, stored.id, startsAt);
+  await writeVersion(transaction, stored.id, {startsAt, regimen, savedAt, formerName: null});
+};
+
 /** Applies the start and end of `regimen` to past days. No other action changes a past dose. */
 export const correctPastDates = async (
   transaction: Transaction,
@@ -105,8 +115,6 @@ export const correctPastDates = async (
     await correctStart(transaction, stored, regimen.startDate);
   }
   if (movesPastEnd(stored, regimen)) {
-    const startsAt = getMinText(getEnd(getLatestRegimen(stored)), getEnd(regimen));
-    await deleteVersionsAfter(transaction, stored.id, startsAt);
-    await writeVersion(transaction, stored.id, {startsAt, regimen, savedAt, formerName: null});
+    await correctEnd(transaction, stored, regimen, savedAt);
   }
 };

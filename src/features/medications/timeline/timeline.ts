@@ -45,21 +45,23 @@ export const getScheduledAt = ({scheduledDate, scheduledTime}: ScheduledTime): W
 export const containsTime = ({startsAt, endsAt}: WallClockInterval, time: WallClockTime): boolean =>
   startsAt <= time && time < endsAt;
 
-/**
- * Returns "now" on the timeline: the first minute whose doses are not yet due, in the zone of the
- * regimen in force. After a change to a zone that is behind, it stays at the start of that change.
- */
-export const getTimelineTime = (
-  {versions}: Timeline,
+/** Returns the first minute whose doses are not yet due. A null `regimenZone` follows the phone. */
+export const getNextMinute = (
+  regimenZone: string | null,
   {currentTime, timeZone}: ZonedTime,
 ): WallClockTime =>
-  versions.reduce((time, {startsAt, regimen}) => {
-    if (startsAt > time) {
-      return time;
-    }
-    const zoneTime = toWallClockTime(toLocalDateTime(currentTime, regimen.timeZone ?? timeZone));
-    return getMaxText(startsAt, addMinutes(zoneTime, 1));
-  }, versions[0].startsAt);
+  addMinutes(toWallClockTime(toLocalDateTime(currentTime, regimenZone ?? timeZone)), 1);
+
+/**
+ * Returns "now" on the timeline: the next minute in the zone of the regimen in force. After a
+ * change to a zone that is behind, it stays at the start of that change.
+ */
+export const getTimelineTime = ({versions}: Timeline, now: ZonedTime): WallClockTime =>
+  versions.reduce(
+    (time, {startsAt, regimen}) =>
+      startsAt > time ? time : getMaxText(startsAt, getNextMinute(regimen.timeZone, now)),
+    versions[0].startsAt,
+  );
 
 export const getVersionAt = ({versions}: Timeline, time: WallClockTime): RegimenVersion =>
   versions.filter(({startsAt}) => startsAt <= time).at(-1) ?? versions[0];

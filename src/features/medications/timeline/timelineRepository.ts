@@ -111,13 +111,13 @@ export const listFirstStartDates = async (
   return versions.map(({regimen}) => regimen.startDate);
 };
 
-export const deleteVersionsAfter = async (
+export const deleteVersionsFrom = async (
   transaction: Transaction,
   medicationId: string,
   time: WallClockTime,
 ): Promise<void> => {
   await transaction.executeStatement(
-    'DELETE FROM regimen_versions WHERE medication_id = ? AND starts_at > ?',
+    'DELETE FROM regimen_versions WHERE medication_id = ? AND starts_at >= ?',
     [medicationId, time],
   );
 };

@@ -1,10 +1,12 @@
 import type {TFunction} from 'i18next';
 
 import {MAX_WALL_CLOCK_TIME, type WallClockTime} from '../../../shared/datetime/wallClockTime';
+import {joinTexts} from '../../../shared/text/joinTexts';
 import type {Medication} from '../medication';
 import {listPhaseSpans, type Regimen} from '../regimen/regimen';
 import {formatPhaseAt} from '../regimen/regimenFormat';
 import {formatEffectiveTime} from './timeFormat';
+import {getVersionAt} from './timeline';
 
 /** A later phase or a planned change: from `startsAt`, the phase of `regimen` at that time applies. */
 export type UpcomingStep = {startsAt: WallClockTime; regimen: Regimen};
@@ -25,6 +27,24 @@ export const listUpcomingSteps = ({
       return [startsAt, ...phaseStarts].map(time => ({startsAt: time, regimen}));
     })
     .slice(1);
+
+/** Until a new strength starts, the current amounts do not refer to the medication's name. */
+export const formatFormerStrength = (
+  {timeline, timelineTime}: Medication,
+  t: TFunction<'medications'>,
+): string | null => {
+  const {formerName} = getVersionAt(timeline, timelineTime);
+  return formerName && t('schedule.formerStrength', {name: formerName});
+};
+
+export const formatCurrentPhase = (medication: Medication, t: TFunction<'medications'>): string =>
+  joinTexts(
+    [
+      formatFormerStrength(medication, t),
+      formatPhaseAt(medication.currentRegimen, medication.timelineTime, t),
+    ],
+    ' · ',
+  );
 
 export const formatUpcomingStep = (
   {startsAt, regimen}: UpcomingStep,

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import {useDependencies} from '../../../shared/dependencies/DependenciesContext';
+import {useShowToast} from '../../../shared/ui/feedback/ToastProvider';
 import {useConfirmation} from '../../../shared/ui/overlays/ConfirmationProvider';
 import {usePersonalMutation} from '../../core/storage/usePersonalMutation';
 import type {Medication} from '../medication';
-import {confirmClock, isClockBeforeCreation} from './clockCheck';
+import {confirmClock, isClockBeforeCreation, isClockReset} from './clockCheck';
 import {formatInstant} from './timeFormat';
 
 /** Call the result before changing stored medications, and continue only if it resolves to true. */
@@ -12,6 +13,7 @@ export const useClockCheck = (): ((medications: Medication[]) => Promise<boolean
   const {t} = useTranslation('medications');
   const {clock} = useDependencies();
   const requestConfirmation = useConfirmation();
+  const showToast = useShowToast();
   const {mutateAsync} = usePersonalMutation(({database}, ids: string[]) =>
     database.runTransaction(transaction => confirmClock(transaction, ids, clock.getCurrentTime())),
   );
@@ -21,6 +23,10 @@ export const useClockCheck = (): ((medications: Medication[]) => Promise<boolean
     const laterMedications = medications.filter(item => isClockBeforeCreation(item, currentTime));
     if (laterMedications.length === 0) {
       return true;
+    }
+    if (isClockReset(currentTime)) {
+      showToast(t('clockCheck.reset', {year: currentTime.getUTCFullYear()}), 'warning');
+      return false;
     }
     const [{name, createdAt}] = laterMedications;
     const isConfirmed = await requestConfirmation({
