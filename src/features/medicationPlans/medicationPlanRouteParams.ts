@@ -7,5 +7,8 @@ export type MedicationPlanReviewParams = {
   edits?: RowEdits;
 };
 
-export type MedicationPlanRowParams = Pick<RowReview, 'row' | 'rowIndex' | 'medication'> &
+export type MedicationPlanRowParams = Pick<
+  RowReview,
+  'row' | 'rowIndex' | 'medication' | 'stepRegimen'
+> &
   MedicationPlanReviewParams;

@@ -12,8 +12,13 @@ export type PeriodTimes = Record<DayPeriod, LocalTime>;
 const MINUTES_PER_DAY = 24 * 60;
 /** A dose before this time is the previous evening's last. */
 const NIGHT_END_TIME = '04:00';
-/** A stored time that is nearer than this to a period's time can stand for that period. */
-const PERIOD_RADIUS_MINUTES = 4 * 60;
+/** The hours in which a stored time can stand for a period, although another period's is nearer. */
+const PERIOD_HOURS: Record<DayPeriod, number[]> = {
+  morning: [4, 5, 6, 7, 8, 9, 10, 11],
+  noon: [10, 11, 12, 13, 14, 15],
+  evening: [15, 16, 17, 18, 19, 20, 21, 22, 23, 0],
+  night: [20, 21, 22, 23, 0, 1, 2, 3],
+};
 
 export const PERIOD_TIMES_SETTING: Setting<PeriodTimes> = {
   name: 'medicationPlanTimes',
@@ -59,10 +64,10 @@ export const toIntakeTimes = (
   const clockTimes = sortFromMorning(storedTimes);
   const wasPeriod: TimeRule = (time, period) => earlierPeriods[clockTimes.indexOf(time)] === period;
   const isNearest: TimeRule = (time, period) => findNearestPeriod(time, times) === period;
-  const isNear: TimeRule = (time, period) =>
-    getDistanceMinutes(time, times[period]) < PERIOD_RADIUS_MINUTES;
+  const isInPeriod: TimeRule = (time, period) =>
+    PERIOD_HOURS[period].includes(Math.floor(getMinuteOfDay(time) / 60));
   const rules =
-    earlierPeriods.length === clockTimes.length ? [wasPeriod, isNearest] : [isNearest, isNear];
+    earlierPeriods.length === clockTimes.length ? [wasPeriod, isNearest] : [isNearest, isInPeriod];
 
   const keptTimes: Partial<PeriodTimes> = {};
   for (const isMatch of rules) {

@@ -84,6 +84,10 @@ const getFrequency = ({weekday, sectionTitle = ''}: PlanMedication): PlanFrequen
   return {kind: AS_NEEDED_SECTION.test(sectionTitle) ? 'asNeeded' : 'daily'};
 };
 
+/** True for a row with amounts in its four columns that is neither weekly nor as needed. */
+export const isDailyRow = (row: PlanMedication): boolean =>
+  !isWeeklyRow(row) && getFrequency(row).kind === 'daily' && parseDoses(row).length > 0;
+
 const findUnscheduledReason = (
   row: PlanMedication,
   {name, substances}: Medicine,

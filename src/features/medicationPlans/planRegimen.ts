@@ -1,13 +1,20 @@
 import type {IntakeTime} from '../medications/regimen/intakeTimes';
+import {AS_NEEDED_KIND} from '../medications/regimen/kinds/asNeeded';
 import {listWeekdays} from '../medications/regimen/kinds/weekdays';
 import type {Phase} from '../medications/regimen/phase';
 import {getLastDate, listRegimenTimes, type Regimen} from '../medications/regimen/regimen';
+import {setCourseEnd} from '../medications/regimen/regimenEdits';
 import {type PeriodTimes, toIntakeTimes} from './periodTimes';
 import {getDoseUnit, parseDoses, type PlanDosing} from './planDosing';
 import {isReplacement} from './rowDetails';
 import type {MatchedRow} from './rowMatching';
 
-const listPlanPhases = ({frequency}: PlanDosing, intakeTimes: IntakeTime[]): Phase[] => {
+/** An as-needed `storedPhase` keeps its limits, which a plan cannot state. */
+const listPlanPhases = (
+  {frequency}: PlanDosing,
+  intakeTimes: IntakeTime[],
+  storedPhase?: Phase,
+): Phase[] => {
   switch (frequency?.kind) {
     case undefined:
       return [];
@@ -20,8 +27,8 @@ const listPlanPhases = ({frequency}: PlanDosing, intakeTimes: IntakeTime[]): Pha
       return [{dayCount: null, kind: 'weekdays', intakeTimes: weekdayTimes}];
     }
     case 'asNeeded': {
-      const limits = {minIntervalHours: null, maxAmountPer24Hours: null};
-      return [{dayCount: null, kind: 'asNeeded', amount: intakeTimes[0].amount, ...limits}];
+      const phase = AS_NEEDED_KIND.createPhase({dayCount: null, intakeTimes});
+      return [storedPhase?.kind === 'asNeeded' ? {...storedPhase, amount: phase.amount} : phase];
     }
   }
 };
@@ -40,13 +47,22 @@ export const getPlanRegimen = (
     : [];
   const intakeTimes = toIntakeTimes(dosing.doses, times, storedTimes, earlierPeriods);
   const storedUnit = stored && !isReplacement(matchedRow) ? base.doseUnit : undefined;
-  return {
-    ...base,
-    doseUnit: getDoseUnit(row, product, storedUnit),
-    endDate: getLastDate(base),
-    phases: listPlanPhases(dosing, intakeTimes),
-    suggestedTimes: dosing.frequency ? [] : intakeTimes,
-  };
+  const doseUnit = getDoseUnit(row, product, storedUnit);
+  const storedPhase = base.phases.length === 1 ? base.phases[0] : undefined;
+  const phases = listPlanPhases(
+    dosing,
+    intakeTimes,
+    doseUnit === storedUnit ? storedPhase : undefined,
+  );
+  // A date cannot express the partial last day of a course that began in the afternoon.
+  const end =
+    storedPhase && dosing.frequency
+      ? {dayCount: storedPhase.dayCount, endDate: base.endDate}
+      : {endDate: getLastDate(base)};
+  return setCourseEnd(
+    {...base, doseUnit, phases, suggestedTimes: dosing.frequency ? [] : intakeTimes},
+    end,
+  );
 };
 
 /** The intake times remain as a prefill for the form. */

@@ -16,6 +16,7 @@ import {
   type SavedPlan,
   type SourcedMedication,
 } from './planRepository';
+import {mergeSteps} from './planSteps';
 import type {RowEdit} from './rowEdit';
 import {matchRows, resolveRow} from './rowMatching';
 import {type Answers, isUnanswered, type RowQuestion} from './rowQuestions';
@@ -101,7 +102,7 @@ const listOverlaps = (
   rows: RowReview[],
   continued: Medication[],
 ): SubstanceOverlap[] => {
-  // One product in several rows is one prescription, such as a tapering course.
+  // One product in several rows is one prescription, such as a daily and an as-needed dose.
   const otherRows = rows.filter(
     other =>
       other !== review &&
@@ -131,15 +132,16 @@ export const reviewPlan = (
   const resolvedRows = plan.rows.flatMap((row, rowIndex) =>
     row.kind === 'note' ? [] : resolveRow(row, rowIndex, products),
   );
-  const rows = matchRows(resolvedRows, medications, answers).map(matchedRow =>
-    reviewRow(matchedRow, {
-      profileId: profile.id,
-      planRows: plan.rows,
-      times,
-      today,
-      answers,
-      edit: edits[matchedRow.rowIndex],
-    }),
+  const rows = matchRows(mergeSteps(resolvedRows, medications), medications, answers).map(
+    matchedRow =>
+      reviewRow(matchedRow, {
+        profileId: profile.id,
+        planRows: plan.rows,
+        times,
+        today,
+        answers,
+        edit: edits[matchedRow.rowIndex],
+      }),
   );
   const unpaired = medications.filter(({id}) => !rows.some(({stored}) => stored?.id === id));
   const omissions = listOmissions(unpaired, planImport);

@@ -52,11 +52,13 @@ export const getFallbackName = ({pzn, reason}: PlanMedication): string =>
 export const hasFallbackName = ({name, source}: SourcedMedication): boolean =>
   source !== undefined && name === getFallbackName(source.row);
 
+/** A free-text heading can hold the dates of a course. Undefined for a standard heading. */
+export const getCustomTitle = ({sectionTitle}: PlanMedication): string | undefined =>
+  [...SECTION_TITLES.values()].some(title => title === sectionTitle) ? undefined : sectionTitle;
+
 const listAdviceLines = (row: PlanMedication): string[] => {
-  // A free-text heading can hold the dates of a course, which tell rows of one medicine apart.
-  const hasStandardTitle = [...SECTION_TITLES.values()].some(title => title === row.sectionTitle);
   const texts = [
-    hasStandardTitle ? undefined : row.sectionTitle,
+    getCustomTitle(row),
     row.dosingText && formatPlanDosage(row),
     row.instructions,
     row.additionalText,

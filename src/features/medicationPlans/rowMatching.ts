@@ -27,6 +27,8 @@ export type ResolvedRow = {
   product?: ProductSummary;
   /** Its `name` is empty when neither the plan nor the catalogue has one. */
   medicine: Medicine;
+  /** Set by `mergeSteps`: the printed rows for which `row` stands. */
+  steps?: PlanMedication[];
 };
 
 export type MatchedRow = ResolvedRow & {stored?: SourcedMedication; questions: RowQuestion[]};

@@ -11,7 +11,7 @@ import {
   type Regimen,
 } from '../medications/regimen/regimen';
 import {needsWeeklyWarning} from '../medications/regimen/weeklyRule';
-import type {PlanMedication, PlanRow} from './medicationPlan';
+import type {PlanRow} from './medicationPlan';
 import type {PeriodTimes} from './periodTimes';
 import {
   getDosingKey,
@@ -22,7 +22,8 @@ import {
 } from './planDosing';
 import {getPlanRegimen, hasSameDosage, hasSameFrequency, removeSchedule} from './planRegimen';
 import {listConditions, listRelatedNotes, listRemarks} from './planRemarks';
-import {findRowName, getFallbackName} from './planWording';
+import {getStepRegimen} from './planSteps';
+import {getFallbackName} from './planWording';
 import {type AskQuestion, decideRegimen, type DecisionFacts} from './regimenDecision';
 import {applyRowDetails, isReplacement} from './rowDetails';
 import {findEditedRegimen, type RowEdit} from './rowEdit';
@@ -45,6 +46,8 @@ type RowFacts = DecisionFacts & {
   isStrengthChanged: boolean;
   /** Set while `proposal` has no schedule. */
   unscheduledReason?: UnscheduledReason;
+  /** Prefills the form of a row that stands for several steps. */
+  stepRegimen?: Regimen;
 };
 
 export type RowReview = MatchedRow &
@@ -64,24 +67,15 @@ type RowContext = {
   edit?: RowEdit;
 };
 
-const isInOtherSection = (row: PlanMedication, planRows: PlanRow[]): boolean =>
-  planRows.some(
-    other =>
-      other.kind === 'medication' &&
-      other.sectionTitle !== row.sectionTitle &&
-      other.pzn === row.pzn &&
-      findRowName(other) === findRowName(row),
-  );
-
 const collectFacts = (
   matchedRow: MatchedRow,
   details: MedicationInput,
   {planRows, times, today}: RowContext,
 ): RowFacts => {
-  const {row, rowIndex, product, medicine, stored} = matchedRow;
+  const {row, rowIndex, product, medicine, stored, steps} = matchedRow;
   const adviceRemarks = listRemarks(row, listRelatedNotes(planRows, rowIndex, details));
   const remarks = [...adviceRemarks, ...listConditions(row)];
-  const hasRemarks = remarks.length > 0;
+  const hasRemarks = remarks.length > 0 || steps !== undefined;
   const dosingKey = getDosingKey(row, adviceRemarks);
   const isStrengthChanged =
     stored !== undefined &&
@@ -95,16 +89,15 @@ const collectFacts = (
   const rowDosing = getPlanDosing(row, details, product);
   const isRestart =
     stored?.status === 'ended' && !isDosingUnchanged && !(isNowLongTerm && rowDosing.frequency);
-  // Daily schedules for all steps of a tapering course would add up.
-  const isStep =
-    hasRemarks && rowDosing.frequency?.kind === 'daily' && isInOtherSection(row, planRows);
-  const dosing: PlanDosing = isStep
+  const dosing: PlanDosing = steps
     ? {doses: rowDosing.doses, frequency: null, unscheduledReason: 'steps'}
     : rowDosing;
   const base = isRestart ? {...details.regimen, startDate: today, endDate: null} : details.regimen;
   const isKnownPack = stored && hasSamePzn(matchedRow, stored) && stored.substances.length > 0;
+  const proposal = getPlanRegimen(matchedRow, dosing, base, times);
   return {
-    proposal: getPlanRegimen(matchedRow, dosing, base, times),
+    proposal,
+    stepRegimen: steps && getStepRegimen(steps, proposal.doseUnit, times, today),
     storedRegimen: stored && details.regimen,
     unscheduledReason: dosing.unscheduledReason,
     isUnresolved: medicine.name === '' && !isKnownPack,

@@ -68,6 +68,7 @@ export const MedicationPlanReviewScreen = ({
           row: rowReview.row,
           rowIndex: rowReview.rowIndex,
           medication: rowReview.medication,
+          stepRegimen: rowReview.stepRegimen,
         })
       }
     />

@@ -5,6 +5,7 @@ import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import {isWeeklyRow} from '../../features/medicationPlans/planDosing';
 import {mergeRowEdit} from '../../features/medicationPlans/rowEdit';
 import {MAX_NAME_LENGTH} from '../../features/medications/form/medicationFormSchema';
+import {hasSchedule} from '../../features/medications/regimen/regimen';
 import {useRegimenDraft} from '../../features/medications/regimen/useRegimenDraft';
 import {useWeeklyWarning} from '../../features/medications/regimen/useWeeklyWarning';
 import {needsWeeklyWarning} from '../../features/medications/regimen/weeklyRule';
@@ -26,16 +27,18 @@ export const MedicationPlanRowScreen = ({
   route,
 }: RootScreenProps<'MedicationPlanRow'>): ReactElement => {
   const {t} = useTranslation('medicationPlans');
-  const {row, rowIndex, medication, pageTexts, edits = {}} = route.params;
+  const {row, rowIndex, medication, stepRegimen, pageTexts, edits = {}} = route.params;
   const showToast = useShowToast();
   const {t: tMedication} = useTranslation('medications');
   const confirmFrequency = useWeeklyWarning();
   const [nameText, setNameText] = useState(medication.name);
   const [hasIntakeReminders, setHasIntakeReminders] = useState(medication.hasIntakeReminders);
   const name = nameText.trim();
+  const initialRegimen =
+    stepRegimen && !hasSchedule(medication.regimen) ? stepRegimen : medication.regimen;
   const draft = useRegimenDraft({
-    regimen: medication.regimen,
-    storedStartDate: medication.regimen.startDate,
+    regimen: initialRegimen,
+    storedStartDate: initialRegimen.startDate,
   });
   const {releaseGuard} = useDiscardGuard(draft.isDirty || name !== medication.name);
 

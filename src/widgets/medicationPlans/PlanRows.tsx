@@ -16,12 +16,15 @@ type PlanRowsProps = {
 /** Every row of the plan, in printed order under the plan's headings. */
 export const PlanRows = ({rows, reviews, renderRow}: PlanRowsProps): ReactElement => {
   const {t} = useTranslation('medicationPlans');
+  // The later steps of a taper have no review: the first one's row stands for them.
+  const items = rows.flatMap((row, rowIndex) => {
+    const review = reviews.find(candidate => candidate.rowIndex === rowIndex);
+    return review || row.kind === 'note' ? {row: review?.row ?? row, rowIndex, review} : [];
+  });
   return (
     <>
-      {rows.map((row, rowIndex) => {
-        const review = reviews.find(candidate => candidate.rowIndex === rowIndex);
-        const startsSection =
-          rowIndex === 0 || rows[rowIndex - 1].sectionTitle !== row.sectionTitle;
+      {items.map(({row, rowIndex, review}, index) => {
+        const startsSection = index === 0 || items[index - 1].row.sectionTitle !== row.sectionTitle;
         return (
           <Fragment key={rowIndex}>
             {startsSection && (
