@@ -99,6 +99,13 @@ it.each([
   expect(await readScheduleLines()).toEqual(expectedLines);
 });
 
+it('names the last dose of a course that ends during a day', async () => {
+  const phases = [buildDailyPhase({'08:00': 1, '20:00': 1}, 5)];
+  await storeMedication(services, {startDate: '2027-01-11', startTime: '20:00', phases});
+
+  expect((await readRows())[0]).toContain('Last dose: 16 Jan 2027 at 08:00');
+});
+
 it('gives a paused medication no doses in the grid', async () => {
   await storeMedication(services);
   await services.database.runTransaction(transaction =>
@@ -139,6 +146,12 @@ it.each(['de', 'en'])('fits twelve medicines with long names on one page in %s',
   await storeMedicationList(services, LONG_MEDICATION_LIST);
 
   expect(await renderPages(language)).toHaveLength(1);
+});
+
+it('keeps a long substance name whole in the largest type', async () => {
+  await storeMedication(services, {substances: ['Hydrochlorothiazid']});
+
+  expect((await renderPages())[0]).toContain('Hydrochlorothiazid');
 });
 
 it('repeats the title and the header when the list needs another page', async () => {

@@ -215,6 +215,8 @@ it.each([
 it.each([
   ['one two three', ['one two', 'three']],
   ['Beta-Blocker', ['Beta-', 'Blocker']],
+  ['Delix 5 mg', ['Delix', '5 mg']],
+  ['16 mg/12,5 mg', ['16 mg/', '12,5 mg']],
   ['abcdefghijk', ['abcdefgh', 'ijk']],
 ])('wraps %j to eight characters', (text, expectedLines) => {
   expect(wrapLines(text, 8, line => line.length)).toEqual(expectedLines);

@@ -2,93 +2,33 @@ import type {TFunction} from 'i18next';
 
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDate} from '../../../shared/datetime/dateFormat';
-import type {LocalDate} from '../../../shared/datetime/localDate';
-import {getDayStart, getWallDate, splitWallClockTime} from '../../../shared/datetime/wallClockTime';
 import {joinTexts} from '../../../shared/text/joinTexts';
-import {getMaxText} from '../../../shared/text/textOrder';
 import {readSetting} from '../../core/settings/settingsRepository';
 import {DAY_PERIODS} from '../../medicationPlans/medicationPlan';
 import {PERIOD_TIMES_SETTING, type PeriodTimes} from '../../medicationPlans/periodTimes';
 import type {SourcedMedication} from '../../medicationPlans/planRepository';
-import {formatPlanDosage} from '../../medicationPlans/planWording';
 import {formatDoseAmount, formatUnit} from '../../medications/doseFormat';
 import type {DoseUnit, Medication} from '../../medications/medication';
-import {findCurrentPhase, getLatestRegimen} from '../../medications/medicationState';
+import {findCurrentPhase} from '../../medications/medicationState';
 import type {IntakeTime} from '../../medications/regimen/intakeTimes';
-import {
-  findPhaseSpan,
-  getLastDate,
-  hasEndedBefore,
-  hasSchedule,
-} from '../../medications/regimen/regimen';
-import {formatPhaseAt} from '../../medications/regimen/regimenFormat';
-import {
-  formatUpcomingStep,
-  listUpcomingSteps,
-  type UpcomingStep,
-} from '../../medications/timeline/upcomingSteps';
 import {groupByPeriod} from '../../pillBox/compartments';
 import {listCurrentMedications} from '../reportOverview';
 import type {ReportScope} from '../reportScope';
 import {formatProductCells} from './productCells';
-import type {MedicationSheet, Paragraph, TableCell} from './reportBlocks';
+import type {MedicationSheet, TableCell} from './reportBlocks';
+import {
+  hasConstantSchedule,
+  listAdviceParagraphs,
+  listScheduleParagraphs,
+  type SheetTranslators,
+} from './scheduleParagraphs';
 
 const NO_DOSE = '–';
 
 /** The form column names these units, so a dose cell omits them. */
 const IMPLIED_UNITS: DoseUnit[] = ['tablet', 'capsule'];
 
-type RowContext = {
-  t: TFunction<'reports'>;
-  tMedication: TFunction<'medications'>;
-  periodTimes: PeriodTimes;
-};
-
-/** Without a schedule, the plan's wording is all that is known about the dose. */
-const listPlanWording = (medication: SourcedMedication, t: TFunction<'reports'>): string[] => {
-  const {source} = medication;
-  if (hasSchedule(getLatestRegimen(medication)) || !source?.isListed) {
-    return [];
-  }
-  const {row} = source;
-  const wording = joinTexts([row.sectionTitle, formatPlanDosage(row)], '\n');
-  return wording
-    ? [t(row.weekday ? 'pdf.weeklyPlanWording' : 'pdf.planWording'), ...wording.split('\n')]
-    : [];
-};
-
-/** True once the course has started, unless a step or change is ahead. */
-const hasConstantSchedule = (medication: Medication): boolean =>
-  medication.currentRegimen.startDate <= getWallDate(medication.timelineTime) &&
-  listUpcomingSteps(medication).length === 0;
-
-/** Omits the current year, which the title states, so that a step fits on one line. */
-const formatStep = (step: UpcomingStep, today: LocalDate, t: TFunction<'medications'>): string => {
-  const {date, time} = splitWallClockTime(step.startsAt);
-  return time === '00:00' && date.slice(0, 4) === today.slice(0, 4)
-    ? t('schedule.fromDate', {
-        date: formatDate(date, 'dayAndMonth', t('languageCode')),
-        text: formatPhaseAt(step.regimen, step.startsAt, t),
-      })
-    : formatUpcomingStep(step, t);
-};
-
-/** With steps ahead, the current one is dated too: the page will still be read after it has ended. */
-const listScheduleLines = (medication: Medication, t: TFunction<'medications'>): string[] => {
-  const {currentRegimen: regimen, timelineTime} = medication;
-  const today = getWallDate(timelineTime);
-  if (hasConstantSchedule(medication)) {
-    return [formatPhaseAt(regimen, timelineTime, t)];
-  }
-  const startsAt = getMaxText(
-    findPhaseSpan(regimen, timelineTime)?.startsAt ?? '',
-    getDayStart(today),
-  );
-  const currentSteps = hasEndedBefore(regimen, today) ? [] : [{startsAt, regimen}];
-  return [...currentSteps, ...listUpcomingSteps(medication)].map(step =>
-    formatStep(step, today, t),
-  );
-};
+type RowContext = SheetTranslators & {periodTimes: PeriodTimes};
 
 /**
  * A reader takes four amounts to apply every day until the course ends. Returns null for any other
@@ -126,38 +66,6 @@ const createDoseCell = (
     {text: time, style: 'caption'},
   ],
 });
-
-/** A plan's free-text heading and dosage are also stored as advice, and are not printed twice. */
-const listAdviceParagraphs = (
-  medication: SourcedMedication,
-  {t, tMedication}: RowContext,
-): Paragraph[] => {
-  const planWording = listPlanWording(medication, t);
-  const adviceLines = (medication.intakeAdvice ?? '')
-    .split('\n')
-    .filter(line => !planWording.includes(line));
-  const lastDate = getLastDate(getLatestRegimen(medication));
-  const date = lastDate && formatDate(lastDate, 'medium', tMedication('languageCode'));
-  return [
-    {text: date ? t('sheet.until', {date}) : '', style: 'emphasis'},
-    {text: joinTexts(adviceLines, ' · '), style: 'body'},
-  ];
-};
-
-const listScheduleParagraphs = (
-  medication: SourcedMedication,
-  {t, tMedication}: RowContext,
-): Paragraph[] => {
-  const planWording = listPlanWording(medication, t);
-  const lines = planWording.length > 0 ? planWording : listScheduleLines(medication, tMedication);
-  const schedule = lines.join('\n');
-  return medication.status === 'paused'
-    ? [
-        {text: tMedication('status.paused'), style: 'emphasis'},
-        {text: t('sheet.beforePause', {schedule}), style: 'body'},
-      ]
-    : [{text: schedule, style: 'emphasis'}];
-};
 
 const createDosageCells = (medication: SourcedMedication, context: RowContext): TableCell[] => {
   const gridDoses = findGridDoses(medication, context.periodTimes);

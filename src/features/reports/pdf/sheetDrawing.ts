@@ -9,7 +9,7 @@ const SUBTITLE = {y: 48, fontSize: 10};
 const FONT_SIZES = [14, 13, 12, 11, 10];
 const MULTI_PAGE_FONT_SIZE = 11;
 /** A longer word is broken, so that it cannot take the width of the other columns. */
-const MAX_WORD_WIDTH = 125;
+const MAX_WORD_WIDTH_EM = 14;
 
 const sumValues = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 
@@ -42,7 +42,9 @@ const listMinimumWidths = (
       columnIndex += getColumnSpan(cell);
     }
   }
-  return widths.map(width => Math.min(width, MAX_WORD_WIDTH) + 2 * metrics.horizontalPadding);
+  return widths.map(
+    width => Math.min(width, MAX_WORD_WIDTH_EM * metrics.fontSize) + 2 * metrics.horizontalPadding,
+  );
 };
 
 type SheetLayout = {table: TableBlock; metrics: TableMetrics; fitsPage: boolean};
