@@ -3,18 +3,19 @@ import type {i18n as Translator} from 'i18next';
 import {groupItems} from '../../shared/collections/groupItems';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
-import {formatDoseAmount} from '../medications/doseFormat';
+import {formatDose, formatDoseAmount} from '../medications/doseFormat';
 import {countPieces, WEEK_DAY_COUNT, type WeekPlan, type WeekRow} from './weekPlan';
 
 /** `cells` has a text for each of `DAY_PERIODS`, which is empty for an empty compartment. */
 export type GridLine = {dates: LocalDate[]; cells: string[]};
 
-/** Two doses in one compartment read `1 + 1`, never as one dose of 2. */
-export const listDayLines = ({days}: WeekRow, translator: Translator): GridLine[] => {
+/** Two doses in one compartment read `1 + 1`, never as one dose of 2. `10 mg` never reads `10`. */
+export const listDayLines = ({days, remarks}: WeekRow, translator: Translator): GridLine[] => {
   const t = translator.getFixedT(null, 'medications');
+  const formatCellDose = remarks.includes('measuredUnit') ? formatDose : formatDoseAmount;
   return days.map(({date, compartments}) => ({
     dates: [date],
-    cells: compartments.map(doses => doses.map(dose => formatDoseAmount(dose, t)).join(' + ')),
+    cells: compartments.map(doses => doses.map(dose => formatCellDose(dose, t)).join(' + ')),
   }));
 };
 

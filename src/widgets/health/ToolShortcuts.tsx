@@ -1,6 +1,7 @@
 import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -17,6 +18,7 @@ type ToolShortcutsProps = Pick<TabScreenProps<'MyHealth'>, 'navigation'>;
 export const ToolShortcuts = ({navigation}: ToolShortcutsProps): ReactElement => {
   const {t} = useTranslation('health');
   const {t: tPrescriptions} = useTranslation('prescriptions');
+  const {t: tPillBox} = useTranslation('pillBox');
   const unorderedCount = useUnorderedCount();
   const {t: tCabinet} = useTranslation('cabinet');
   const cabinetSummary = useCabinetSummary();
@@ -41,6 +43,13 @@ export const ToolShortcuts = ({navigation}: ToolShortcutsProps): ReactElement =>
         icon={BriefcaseMedical}
         hue="green"
         onPress={() => navigation.navigate('Cabinet')}
+      />
+      <ShortcutTile
+        title={tPillBox('title')}
+        summary={tPillBox('summary')}
+        icon={Grid}
+        hue="yellow"
+        onPress={() => navigation.navigate('PillBox')}
       />
       <ShortcutTile
         title={t('report.title')}

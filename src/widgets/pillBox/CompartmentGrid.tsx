@@ -4,7 +4,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {DAY_PERIODS} from '../../features/medicationPlans/medicationPlan';
 import {formatLineDates, type GridLine} from '../../features/pillBox/gridLines';
@@ -19,7 +19,10 @@ const PERIOD_ICONS = {morning: Sunrise, noon: Sun, evening: Sunset, night: Moon}
 
 /** Below this scaled width, the days are named above their compartments. */
 const MIN_INLINE_WIDTH = 300;
+const LABEL_WIDTH = 60;
 const MAX_HEADER_SCALE = 1.2;
+/** At a larger scale, `12,5` would break across lines. */
+const MAX_AMOUNT_SCALE = 1.5;
 
 type CompartmentGridProps = {lines: GridLine[]; hasIcons?: boolean};
 
@@ -28,6 +31,7 @@ export const CompartmentGrid = ({lines, hasIcons = false}: CompartmentGridProps)
   const {t, i18n} = useTranslation(['pillBox', 'medicationPlans']);
   const {colors} = useTheme();
   const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
+  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
   const periodNames = DAY_PERIODS.map(period => t(`medicationPlans:times.${period}`));
 
   const getLineLabel = ({dates, cells}: GridLine): string => {
@@ -40,7 +44,7 @@ export const CompartmentGrid = ({lines, hasIcons = false}: CompartmentGridProps)
 
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={[styles.cells, isInline && styles.inlineHeader]}>
+      <View aria-hidden style={[styles.cells, isInline && {marginLeft: labelWidth}]}>
         {DAY_PERIODS.map((period, index) => (
           <View key={period} style={styles.headerCell}>
             {hasIcons && <Icon icon={PERIOD_ICONS[period]} size={20} />}
@@ -60,7 +64,7 @@ export const CompartmentGrid = ({lines, hasIcons = false}: CompartmentGridProps)
           accessible
           aria-label={getLineLabel(line)}
           style={isInline && styles.inlineLine}>
-          <AppText variant="button" style={isInline && styles.inlineLabel}>
+          <AppText variant="button" style={isInline && {width: labelWidth}}>
             {formatLineDates(line.dates, 'shortWeekday', i18n)}
           </AppText>
           <View style={[styles.cells, isInline && styles.inlineCells]}>
@@ -74,6 +78,7 @@ export const CompartmentGrid = ({lines, hasIcons = false}: CompartmentGridProps)
                 <AppText
                   variant={cell ? 'navigationTitle' : 'body'}
                   color={cell ? 'accent' : 'textSecondary'}
+                  maxFontSizeMultiplier={MAX_AMOUNT_SCALE}
                   isCentered>
                   {cell || '–'}
                 </AppText>
@@ -86,8 +91,6 @@ export const CompartmentGrid = ({lines, hasIcons = false}: CompartmentGridProps)
   );
 };
 
-const LABEL_WIDTH = 60;
-
 const styles = StyleSheet.create({
   grid: {gap: SPACING.tight},
   cells: {flexDirection: 'row', gap: SPACING.tight},
@@ -99,8 +102,6 @@ const styles = StyleSheet.create({
     minHeight: 40,
     borderRadius: RADIUS.cell,
   },
-  inlineHeader: {marginLeft: LABEL_WIDTH},
   inlineLine: {flexDirection: 'row', alignItems: 'center'},
-  inlineLabel: {width: LABEL_WIDTH},
   inlineCells: {flex: 1},
 });

@@ -27,7 +27,7 @@ export const WeekSelector = ({startDate, today, onChange}: WeekSelectorProps): R
   const {t, i18n} = useTranslation('pillBox', {keyPrefix: 'week'});
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [start, end] = [startDate, addDays(startDate, WEEK_DAY_COUNT - 1)].map(date =>
-    formatDate(date, 'shortWeekdayAndDate', i18n.language),
+    formatDate(date, 'shortWeekdayAndDate', i18n.language).replaceAll(' ', '\u00A0'),
   );
   const previousStartDate = addDays(startDate, -WEEK_DAY_COUNT);
   const hasPreviousWeek = previousStartDate >= today;

@@ -83,6 +83,12 @@ describe('the grid', () => {
     expect(await readGrid()).toEqual(['Daily: 1 + 1-1-0-0']);
   });
 
+  it('states the unit of tablets that are dosed in mg', async () => {
+    await storeMedication(services, {doseUnit: 'mg', phases: [buildDailyPhase({'08:00': 10})]});
+
+    expect(await readGrid()).toEqual(['Daily: 10 mg-0-0-0']);
+  });
+
   it("uses the user's times of day", async () => {
     const times = {morning: '11:00', noon: '15:00', evening: '21:00', night: '01:00'};
     await services.database.runTransaction(transaction =>
