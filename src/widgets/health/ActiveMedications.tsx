@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Medication} from '../../features/medications/medication';
 import {getCourseProgress} from '../../features/medications/regimen/courseProgress';
-import {formatPhaseAt} from '../../features/medications/regimen/regimenFormat';
+import {formatCurrentPhase} from '../../features/medications/timeline/upcomingSteps';
 import {SPACING} from '../../shared/theme/metrics';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {ActionRow} from '../../shared/ui/rows/ActionRow';
@@ -45,8 +45,8 @@ export const ActiveMedications = ({
   };
 
   const renderMedication = (medication: Medication): ReactElement => {
-    const {id, name, currentRegimen, timelineTime} = medication;
-    const schedule = formatPhaseAt(currentRegimen, timelineTime, translateMedication);
+    const {id, name} = medication;
+    const schedule = formatCurrentPhase(medication, translateMedication);
     return (
       <View key={id}>
         <ActionRow
