@@ -43,6 +43,15 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
   // The keys contain serial numbers. They stay in memory and are discarded with the session.
   const packIdsByText = new Map<string, string>();
   const dataMatrixPackIds = new Set<string>();
+  const pznsByGtin = new Map<string | undefined, string>();
+
+  /** Returns the PZN first. A DataMatrix with both codes links a pack's EAN-13 to its PZN. */
+  const resolveCodes = ({pzn, gtin}: PackBarcode): string[] => {
+    if (pzn && gtin) {
+      pznsByGtin.set(gtin, pzn);
+    }
+    return [pzn ?? pznsByGtin.get(gtin), gtin].flatMap(code => code ?? []);
+  };
 
   const storeScan = async (
     transaction: Transaction,
@@ -50,7 +59,7 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
     barcode: PackBarcode,
   ): Promise<ScanOutcome | null> => {
     const {batch = null, expiryDate = null} = barcode;
-    const codes = [barcode.pzn, barcode.gtin].flatMap(code => code ?? []);
+    const codes = resolveCodes(barcode);
     const productPacks = await listPacksByCode(transaction, codes);
     const sessionIds = new Set(packIdsByText.values());
     const sessionPacks = isOtherPack ? [] : productPacks.filter(({id}) => sessionIds.has(id));
@@ -65,12 +74,15 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
     }
     const pack =
       sessionPacks.find(sessionPack => !hasPackDetails(sessionPack)) ??
-      createPack({
-        productCode: codes[0],
-        isLookupPending: true,
-        medicationId: await findMedicationId(transaction, barcode, clock),
-      });
-    await savePack(transaction, {...pack, batch, expiryDate});
+      createPack({medicationId: await findMedicationId(transaction, barcode, clock)});
+    const isLookupPending = pack.productId === null;
+    await savePack(transaction, {
+      ...pack,
+      productCode: codes[0],
+      isLookupPending,
+      batch,
+      expiryDate,
+    });
     packIdsByText.set(text, pack.id);
     if (hasPackDetails(barcode)) {
       dataMatrixPackIds.add(pack.id);

@@ -9,6 +9,8 @@ import {createTestServices} from '../../support/testServices';
 const CODE_39 = '-17000010';
 const FIRST_PACK = buildDataMatrix({serial: 'SN7Q4K2M9X'});
 const SECOND_PACK = buildDataMatrix({serial: 'SN7Q4K2M9Y'});
+const EAN_13 = '7680555000019';
+const PACK_WITH_EAN = `010${EAN_13}1728030071017000010`;
 
 let services;
 let session;
@@ -40,6 +42,7 @@ it.each([
   ['two packs that differ only by serial number', [FIRST_PACK, SECOND_PACK, FIRST_PACK], 2],
   ['the plain barcode before the DataMatrix', [CODE_39, FIRST_PACK, CODE_39], 1],
   ['the plain barcode after the DataMatrix', [FIRST_PACK, CODE_39], 1],
+  ['an EAN-13 around a DataMatrix that adds the PZN', [EAN_13, PACK_WITH_EAN, EAN_13], 1],
   ['both codes of two packs', [CODE_39, FIRST_PACK, CODE_39, SECOND_PACK], 2],
 ])('counts %s', async (_name, texts, expectedCount) => {
   await scanTexts(...texts);
