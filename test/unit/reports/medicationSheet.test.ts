@@ -106,6 +106,16 @@ it('names the last dose of a course that ends during a day', async () => {
   expect((await readRows())[0]).toContain('Last dose: 16 Jan 2027 at 08:00');
 });
 
+it('names the former strength until a planned one starts', async () => {
+  await storeMedication(services, {name: 'Ramipril 5 mg', phases: [buildDailyPhase({'08:00': 2})]});
+  await storeMedication(services, {name: 'Ramipril 10 mg'}, {earliestDate: '2027-01-14'});
+
+  expect(await readScheduleLines()).toEqual([
+    'From 11 Jan · Every day: 2 tablets at 08:00 · Still with Ramipril 5 mg',
+    'From 14 Jan · Every day: 1 tablet at 08:00',
+  ]);
+});
+
 it('gives a paused medication no doses in the grid', async () => {
   await storeMedication(services);
   await services.database.runTransaction(transaction =>

@@ -19,6 +19,7 @@ import {
 import {formatPhaseAt} from '../../medications/regimen/regimenFormat';
 import {listRegimenDoses} from '../../medications/timeline/timelineDoses';
 import {
+  formatFormerStrength,
   formatUpcomingStep,
   listUpcomingSteps,
   type UpcomingStep,
@@ -68,9 +69,13 @@ const listScheduleLines = (medication: Medication, t: TFunction<'medications'>):
     getDayStart(today),
   );
   const currentSteps = hasEndedBefore(regimen, today) ? [] : [{startsAt, regimen}];
-  return [...currentSteps, ...listUpcomingSteps(medication)].map(step =>
-    formatStep(step, today, t),
-  );
+  return [...currentSteps, ...listUpcomingSteps(medication)].map(step => {
+    const medicationAtStep = {...medication, timelineTime: getMaxText(step.startsAt, timelineTime)};
+    return joinTexts(
+      [formatStep(step, today, t), formatFormerStrength(medicationAtStep, t)],
+      ' · ',
+    );
+  });
 };
 
 /** A course that starts during a day also ends during one, so its last dose is named. */
