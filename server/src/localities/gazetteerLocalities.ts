@@ -1,5 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {estimateDistanceKm, findMedoid, type Position} from '../geography/position';
-import {groupItems} from './grouping';
 import type {LocalityRecord} from './postalLocalities';
 import {getSearchKey, removeQualifier} from './searchWords';
 
@@ -35,14 +36,19 @@ const findNearestLocality = (
 
 /** Pairs by name first. Alternate names then pair those that GeoNames has in English. */
 const findCounterparts = (localities: LocalityRecord[], places: GazetteerPlace[]): Counterparts => {
-  const localitiesByKey = groupItems(localities, ({name, otherNames}) =>
-    getNameKey(otherNames[0] ?? name),
+  const localitiesByKey = groupItems(localities, ({name, town}) =>
+    town ? getSearchKey(name) : getNameKey(name),
+  );
+  const boroughsByKey = groupItems(
+    localities.filter(({otherNames}) => otherNames.length > 0),
+    ({otherNames}) => getNameKey(otherNames[0]),
   );
   const counterparts: Counterparts = new Map();
   const pairedLocalities = new Set<LocalityRecord>();
   const pairPlace = (place: GazetteerPlace, names: string[]): void => {
     const namesakes = names
-      .flatMap(name => localitiesByKey.get(getNameKey(name)) ?? [])
+      .map(getNameKey)
+      .flatMap(key => [...(localitiesByKey.get(key) ?? []), ...(boroughsByKey.get(key) ?? [])])
       .filter(locality => !pairedLocalities.has(locality));
     const findCounterpart = (candidates: LocalityRecord[]): LocalityRecord | undefined =>
       findNearestLocality(candidates, place, MAX_COUNTERPART_DISTANCE_KM);

@@ -10,14 +10,20 @@ const FORMAT = {name: 'postal code', columnCount: 12};
 
 const HAMBURG = {lat: 53.55, lon: 10, radiusKm: 30};
 
+/** The 2026 edition has this district in English. */
+const GERMAN_DISTRICT_NAMES = new Map([['Nuremberg', 'Nürnberg']]);
+
+/** GeoNames prefixes a borough with its town, also in `Goslar Goslar` and `Stuttgart Stuttgart-Ost`. */
+const removeRepeatedTown = (name: string): string => name.replace(/^(.+) \1([- ]|$)/, '$1 ').trim();
+
 const parseArea = (cells: string[]): PostalArea & PostalRow => {
   const [, postcode, name, stateName, stateCode, , regionCode, district, districtKey, lat, lon] =
     cells;
   const area = {
     postcode,
-    name,
+    name: removeRepeatedTown(name),
     regionCode,
-    district: district || stateName,
+    district: GERMAN_DISTRICT_NAMES.get(district) ?? (district || stateName),
     stateCode: STATE_CODES[Number(districtKey.slice(0, 2)) - 1] ?? stateCode,
     lat: Number(lat),
     lon: Number(lon),

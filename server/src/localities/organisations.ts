@@ -1,4 +1,4 @@
-import {groupItems} from './grouping';
+import {groupItems} from '@apobell/contract/groupItems';
 
 export type PostalRow = {postcode: string; name: string; stateCode: string; regionCode: string};
 
@@ -42,9 +42,11 @@ export const findOrganisationRows = <Row extends PostalRow>(rows: Row[]): Set<Ro
     (!regionCode && statesWithCodes.has(stateCode)) ||
     (!NO_REGION_PATTERN.test(regionCode) && isOrganisationName(name));
   // A postcode is assigned either to an area or to organisations, whose names may look like any.
+  // Only a row that has an area's region code is certain to name a town.
   return new Set(
     [...groupItems(rows, row => row.postcode).values()]
       .filter(group => group.filter(isOrganisation).length >= group.length * MIN_ORGANISATION_SHARE)
-      .flat(),
+      .flat()
+      .filter(row => !NO_REGION_PATTERN.test(row.regionCode)),
   );
 };

@@ -1,5 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {estimateDistanceKm, findMedoid, type Position} from '../geography/position';
-import {groupItems} from './grouping';
 
 export type PostalArea = Position & {
   postcode: string | null;

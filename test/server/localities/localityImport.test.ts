@@ -20,6 +20,17 @@ it('does not give a pharmacy the postcode and name of a firm next to it', async 
   expect(await api.listPharmacies()).toMatchObject([{postcode: '10115', town: 'Berlin'}]);
 });
 
+it.each([
+  ['Goslar Goslar', 'Goslar'],
+  ['Goslar Goslar-Nord', 'Goslar Nord'],
+])('does not repeat the town in "%s"', async (name, expectedName) => {
+  const row = buildGeoNamesFile([['38640', name, 'NI', 'Goslar', 51.9, 10.43]]);
+
+  await importPostalFile(buildGeoNamesFile() + row);
+
+  expect(await findLocalities('38640')).toMatchObject([{name: expectedName}]);
+});
+
 it('keeps the boroughs when the postal file is imported again', async () => {
   await api.importLocalities();
 

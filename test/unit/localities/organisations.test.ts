@@ -38,3 +38,12 @@ it('takes a row without the region code of its state for an organisation', () =>
 
   expect(listOrganisations(rows)).toEqual(['Huber']);
 });
+
+it("keeps a town's row that shares its postcode with a firm", () => {
+  const rows = [
+    buildRow('Potsdam', {postcode: '14461', stateCode: 'BB', regionCode: '00'}),
+    buildRow('Muster AG', {postcode: '14461', stateCode: 'BB', regionCode: ''}),
+  ];
+
+  expect(listOrganisations(rows)).toEqual(['Muster AG']);
+});
