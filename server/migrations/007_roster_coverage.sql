@@ -83,7 +83,7 @@ WHERE (duties.pharmacy_id, duties.ends_at, duties.starts_at, duties.kind)
   AND duties.source_name > other.source_name;
 ALTER TABLE duties DROP CONSTRAINT duties_pkey,
   ADD PRIMARY KEY (pharmacy_id, ends_at, starts_at, kind),
-  -- The main chamber area of the roster that listed the duty, if known.
+  -- The duty's chamber area if its roster covered it, else that roster's main area, if known.
   ADD COLUMN roster_area text;
 DROP INDEX duties_state_end;
 

@@ -104,6 +104,25 @@ it.each([
   expect(await countDuties()).toBe(storedCount);
 });
 
+it("refuses Bavaria's roster without its southernmost 4%", async () => {
+  const rows = listRowsOf('BY').toSorted((first, second) => second.lat - first.lat);
+
+  await expect(importRows(rows.slice(0, rows.length * 0.96))).rejects.toThrow('--allow-deletions');
+});
+
+it("does not renew Berlin's expired roster by a correction of two rows", async () => {
+  vi.setSystemTime('2027-02-09T12:00:00+01:00');
+
+  await importRows(
+    listRowsOf('BE')
+      .slice(0, 2)
+      .map(row => moveToDay(row, 15)),
+  );
+
+  const {body} = await api.getJson('/pharmacies?q=10115');
+  expect(body.dutyRosterValidUntil).toBe('2027-02-09T07:30:00.000Z');
+});
+
 it.each([
   ['a mistyped year', {start: '2028-01-25 08:30', end: '2028-01-26 08:30'}],
   ['an unreadable date', {start: 'Montag'}],

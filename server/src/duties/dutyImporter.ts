@@ -84,7 +84,7 @@ export const dutyImporter: Importer = {
       ...new Set([...file.pharmaciesOfUnreadableRows, ...file.duties.map(duty => duty.pharmacy)]),
     ]);
     const sourceName = options.source ?? format.defaultSourceName;
-    const {rejectedDuties, isExcerpt} = await saveRoster(context, {
+    const {rejectedDuties, isExcerpt, losses} = await saveRoster(context, {
       duties: file.duties.map(({rowNumber, pharmacy, start, end, kind}) => ({
         rowNumber,
         pharmacyId: getPharmacyId(pharmacy),
@@ -103,6 +103,7 @@ export const dutyImporter: Importer = {
     return {
       importedRowCount: file.duties.length - rejectedDuties.length,
       isIncomplete: isExcerpt || file.unreadableRowCount > 0,
+      losses,
       source: {name: sourceName, date: file.date},
     };
   },

@@ -1,3 +1,5 @@
+import {groupItems} from '@apobell/contract/groupItems';
+
 /** A further chamber area is covered from this share of the main area's duties per pharmacy. */
 const MIN_AREA_DENSITY_SHARE = 1 / 4;
 /** A day is covered from this share of the duties on the area's typical day. */
@@ -6,6 +8,8 @@ const MIN_DAY_SHARE = 1 / 3;
 const MIN_WHOLE_AREA_SHARE = 3 / 4;
 /** A roster that covers most of the 17 chamber areas is national, and no area's neighbour. */
 const MIN_NATIONAL_AREA_COUNT = 9;
+/** Less than any complete roster has per night, and more than a correction of single rows. */
+const MIN_DUTIES_PER_PHARMACY = 1 / 100;
 
 export type District = {chamberArea: string; district: string; pharmacyCount: number};
 
@@ -20,7 +24,8 @@ export type RosterCoverage = {
   mainArea: string | null;
   /** True when the roster covers only some districts of an area, or nothing. */
   isExcerpt: boolean;
-  districtDays: (DistrictDay & {isOwnChamber: boolean})[];
+  /** Without `isComplete`, a day replaces the stored duties but does not extend the validity. */
+  districtDays: (DistrictDay & {isOwnChamber: boolean; isComplete: boolean})[];
 };
 
 type Area = {chamberArea: string; counts: DutyCount[]; districts: District[]};
@@ -34,17 +39,14 @@ const sumPharmacies = (districts: District[]): number =>
 const getDensity = ({counts, districts}: Area): number =>
   sumDuties(counts) / sumPharmacies(districts);
 
-const groupCounts = (counts: DutyCount[], key: keyof DistrictDay): Map<string, DutyCount[]> => {
-  const groups = new Map<string, DutyCount[]>(counts.map(count => [count[key], []]));
-  counts.forEach(count => groups.get(count[key])?.push(count));
-  return groups;
-};
-
 const listCoveredDays = ({counts}: Area): string[] => {
-  const days = Array.from(groupCounts(counts, 'day'), ([day, group]) => ({
-    day,
-    dutyCount: sumDuties(group),
-  }));
+  const days = Array.from(
+    groupItems(counts, count => count.day),
+    ([day, group]) => ({
+      day,
+      dutyCount: sumDuties(group),
+    }),
+  );
   // The median over duties, unlike that over days, is not lowered by many stray rows.
   const dayCountsByDuty = days
     .flatMap(({dutyCount}) => Array<number>(dutyCount).fill(dutyCount))
@@ -67,7 +69,7 @@ const listDistrictDays = (area: Area): DistrictDay[] => {
   if (isWholeArea(area)) {
     return districts.flatMap(({district}) => days.map(day => ({chamberArea, district, day})));
   }
-  return [...groupCounts(counts, 'district')].flatMap(([district, group]) => {
+  return [...groupItems(counts, count => count.district)].flatMap(([district, group]) => {
     const listedDays = group.map(({day}) => day).sort();
     return days
       .filter(day => listedDays[0] <= day && day <= listedDays[listedDays.length - 1])
@@ -75,16 +77,29 @@ const listDistrictDays = (area: Area): DistrictDay[] => {
   });
 };
 
+const hasEnoughDuties = ({counts, districts}: Area, districtDays: DistrictDay[]): boolean => {
+  const daysByDistrict = groupItems(districtDays, ({district}) => district);
+  const pharmacyNightCount = districts.reduce(
+    (sum, {district, pharmacyCount}) =>
+      sum + pharmacyCount * (daysByDistrict.get(district)?.length ?? 0),
+    0,
+  );
+  return sumDuties(counts) >= MIN_DUTIES_PER_PHARMACY * pharmacyNightCount;
+};
+
 /**
  * Returns the districts and days for which a roster lists all duties. No format states them, and
  * a row across the border or with a mistyped date must not extend them.
  */
 export const inferCoverage = (counts: DutyCount[], districts: District[]): RosterCoverage => {
-  const areas = Array.from(groupCounts(counts, 'chamberArea'), ([chamberArea, group]) => ({
-    chamberArea,
-    counts: group,
-    districts: districts.filter(district => district.chamberArea === chamberArea),
-  })).sort((first, second) => sumDuties(second.counts) - sumDuties(first.counts));
+  const areas = Array.from(
+    groupItems(counts, count => count.chamberArea),
+    ([chamberArea, group]) => ({
+      chamberArea,
+      counts: group,
+      districts: districts.filter(district => district.chamberArea === chamberArea),
+    }),
+  ).sort((first, second) => sumDuties(second.counts) - sumDuties(first.counts));
   const [mainArea] = areas;
   if (!mainArea) {
     return {mainArea: null, isExcerpt: true, districtDays: []};
@@ -96,11 +111,11 @@ export const inferCoverage = (counts: DutyCount[], districts: District[]): Roste
   return {
     mainArea: mainArea.chamberArea,
     isExcerpt: !coveredAreas.every(isWholeArea),
-    districtDays: coveredAreas.flatMap(area =>
-      listDistrictDays(area).map(districtDay => ({
-        ...districtDay,
-        isOwnChamber: isNational || area === mainArea,
-      })),
-    ),
+    districtDays: coveredAreas.flatMap(area => {
+      const districtDays = listDistrictDays(area);
+      const isOwnChamber = isNational || area === mainArea;
+      const isComplete = hasEnoughDuties(area, districtDays);
+      return districtDays.map(districtDay => ({...districtDay, isOwnChamber, isComplete}));
+    }),
   };
 };

@@ -22,7 +22,8 @@ const CREATE_TABLES_SQL = `
     starts_at timestamptz, ends_at timestamptz, kind text, days daterange, chamber_area text,
     district text) ON COMMIT DROP;
   CREATE TEMPORARY TABLE staged_coverage (chamber_area text, district text, day date,
-    is_own_chamber boolean, PRIMARY KEY (chamber_area, district, day)) ON COMMIT DROP`;
+    is_own_chamber boolean, is_complete boolean, PRIMARY KEY (chamber_area, district, day))
+    ON COMMIT DROP`;
 
 const STAGE_DUTIES_SQL = `
   INSERT INTO staged_duties
@@ -51,7 +52,8 @@ const DISTRICTS_SQL = `
 
 const STAGE_COVERAGE_SQL = `
   INSERT INTO staged_coverage SELECT * FROM json_to_recordset($1)
-    AS input("chamberArea" text, district text, day date, "isOwnChamber" boolean)`;
+    AS input("chamberArea" text, district text, day date, "isOwnChamber" boolean,
+      "isComplete" boolean)`;
 
 /** Loads a roster and its coverage into the temporary tables above, which last until the commit. */
 export const stageRoster = async (client: Client, duties: DutyInput[]): Promise<RosterCoverage> => {

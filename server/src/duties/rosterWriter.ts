@@ -1,6 +1,7 @@
 import type {Client} from 'pg';
 
 import type {WriteContext} from '../imports/batchWriter';
+import {findReplacementLosses, type LocatedDuty} from './replacementLosses';
 import {type DutyInput, stageRoster} from './rosterStaging';
 
 const MAX_DAYS_OUTSIDE_COVERAGE = 14;
@@ -67,10 +68,15 @@ const rejectOutrankedDuties = async (client: Client, roster: Roster): Promise<Re
 
 /**
  * Deletes the stored duties of the covered districts and days, whatever their source. A duty of
- * several days that began earlier is deleted only if the roster reaches back to its start.
+ * several days that began earlier is deleted only if the roster reaches back to its start. Another
+ * source's file of partial duties, which has no `roster_area`, supplements the roster and is kept.
  */
-const deleteCoveredDuties = async (client: Client, retainedIds: string[]): Promise<number> => {
-  const {rowCount} = await client.query(
+const deleteCoveredDuties = async (
+  client: Client,
+  sourceName: string,
+  retainedIds: string[],
+): Promise<LocatedDuty[]> => {
+  const {rows} = await client.query<LocatedDuty>(
     `DELETE FROM duties USING pharmacy_districts located JOIN (
        SELECT chamber_area, district, range_agg(daterange(day, day, '[]')) AS days
        FROM staged_coverage GROUP BY chamber_area, district
@@ -81,10 +87,13 @@ const deleteCoveredDuties = async (client: Client, retainedIds: string[]): Promi
          OR covered.days @> lower(get_roster_days(starts_at, ends_at)))
        AND (duties.pharmacy_id <> ALL ($1)
          OR (duties.pharmacy_id, get_roster_days(starts_at, ends_at))
-           IN (SELECT pharmacy_id, days FROM staged_duties WHERE pharmacy_id = ANY ($1)))`,
-    [retainedIds],
+           IN (SELECT pharmacy_id, days FROM staged_duties WHERE pharmacy_id = ANY ($1)))
+       AND (roster_area IS NOT NULL OR source_name = $2
+         OR EXISTS (SELECT FROM list_duty_nights(duties.starts_at, duties.ends_at)))
+     RETURNING duties.pharmacy_id AS "pharmacyId", district`,
+    [retainedIds, sourceName],
   );
-  return rowCount ?? 0;
+  return rows;
 };
 
 /** Deletes what earlier rosters of `mainArea` listed across its border on the covered days. */
@@ -108,16 +117,25 @@ const deleteCrossBorderDuties = async (
 };
 
 /** Deletes the source's duties that end before midnight, in the staged duties' areas and days. */
-const deletePartialDuties = async (client: Client, sourceName: string): Promise<number> => {
-  const {rowCount} = await client.query(
+const deletePartialDuties = async (client: Client, sourceName: string): Promise<LocatedDuty[]> => {
+  const {rows} = await client.query<LocatedDuty>(
     `DELETE FROM duties USING pharmacy_districts located
      WHERE located.pharmacy_id = duties.pharmacy_id AND source_name = $1
        AND (chamber_area, get_roster_days(starts_at, ends_at))
          IN (SELECT chamber_area, days FROM staged_duties)
-       AND NOT EXISTS (SELECT FROM list_duty_nights(duties.starts_at, duties.ends_at))`,
+       AND NOT EXISTS (SELECT FROM list_duty_nights(duties.starts_at, duties.ends_at))
+     RETURNING duties.pharmacy_id AS "pharmacyId", district`,
     [sourceName],
   );
-  return rowCount ?? 0;
+  return rows;
+};
+
+const listStagedDuties = async (client: Client): Promise<LocatedDuty[]> => {
+  const {rows} = await client.query<LocatedDuty>(
+    `SELECT pharmacy_id AS "pharmacyId", district FROM staged_duties
+     GROUP BY pharmacy_id, district, starts_at, ends_at, kind`,
+  );
+  return rows;
 };
 
 const insertStagedRoster = async (
@@ -128,7 +146,8 @@ const insertStagedRoster = async (
   await client.query(
     `INSERT INTO duties (pharmacy_id, starts_at, ends_at, kind, state_code, lat, lon, source_name,
        roster_area)
-     SELECT pharmacy_id, starts_at, ends_at, kind, state_code, lat, lon, $1, $2
+     SELECT pharmacy_id, starts_at, ends_at, kind, state_code, lat, lon, $1,
+       CASE WHEN chamber_area IN (SELECT chamber_area FROM staged_coverage) THEN chamber_area ELSE $2 END
      FROM staged_duties JOIN pharmacies ON id = pharmacy_id
      ON CONFLICT DO NOTHING`,
     [sourceName, mainArea],
@@ -140,6 +159,7 @@ const insertStagedRoster = async (
        SELECT chamber_area, day, min(starts_at) AS starts_at, max(ends_at) AS ends_at
        FROM staged_nights GROUP BY chamber_area, day
      ) periods USING (chamber_area, day)
+     WHERE is_complete
      ON CONFLICT (chamber_area, district, day) DO UPDATE SET starts_at = excluded.starts_at,
        ends_at = excluded.ends_at, is_own_chamber = excluded.is_own_chamber,
        source_name = excluded.source_name, imported_at = excluded.imported_at`,
@@ -150,8 +170,10 @@ const insertStagedRoster = async (
 
 const describeCoverage = async (client: Client): Promise<string[]> => {
   const {rows} = await client.query<{description: string}>(
-    `SELECT format('Covers %s districts of %s on %s days from %s to %s', count(DISTINCT district),
-       chamber_area, count(DISTINCT day), min(day), max(day)) AS description
+    `SELECT format('Covers %s districts of %s on %s days from %s to %s%s', count(DISTINCT district),
+       chamber_area, count(DISTINCT day), min(day), max(day),
+       CASE WHEN NOT every(is_complete) THEN ', with too few duties to extend the roster' END)
+       AS description
      FROM staged_coverage GROUP BY chamber_area ORDER BY chamber_area`,
   );
   return rows.map(row => row.description);
@@ -161,7 +183,7 @@ const describeCoverage = async (client: Client): Promise<string[]> => {
 export const saveRoster = async (
   {client, reportProgress}: WriteContext,
   roster: Roster,
-): Promise<{rejectedDuties: RejectedDuty[]; isExcerpt: boolean}> => {
+): Promise<{rejectedDuties: RejectedDuty[]; isExcerpt: boolean; losses: string[]}> => {
   const {mainArea, isExcerpt} = await stageRoster(client, roster.duties);
   const misdatedDuties = await rejectMisdatedDuties(client);
   const outrankedDuties = await rejectOutrankedDuties(client, roster);
@@ -171,15 +193,18 @@ export const saveRoster = async (
     ...roster.retainedPharmacyIds,
     ...misdatedDuties.map(duty => duty.pharmacyId),
   ];
-  let deletedCount = mainArea
-    ? await deleteCoveredDuties(client, retainedIds)
+  const replaced = mainArea
+    ? await deleteCoveredDuties(client, roster.sourceName, retainedIds)
     : await deletePartialDuties(client, roster.sourceName);
-  if (mainArea && !isExcerpt) {
-    deletedCount += await deleteCrossBorderDuties(client, mainArea, retainedIds);
-  }
-  reportProgress(`Replacing ${deletedCount} duties`);
+  const crossBorderCount =
+    mainArea && !isExcerpt ? await deleteCrossBorderDuties(client, mainArea, retainedIds) : 0;
+  reportProgress(`Replacing ${replaced.length + crossBorderCount} duties`);
   await insertStagedRoster(client, roster, mainArea);
-  return {rejectedDuties: [...misdatedDuties, ...outrankedDuties], isExcerpt};
+  return {
+    rejectedDuties: [...misdatedDuties, ...outrankedDuties],
+    isExcerpt,
+    losses: findReplacementLosses({replaced, supplied: await listStagedDuties(client)}, isExcerpt),
+  };
 };
 
 /** Deletes the duties and the coverage of a source, and returns the number of duties. */

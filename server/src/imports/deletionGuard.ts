@@ -29,21 +29,26 @@ const buildLossQuery = (recordsSql: string): string =>
    WHERE "deletedCount" - "addedCount" > greatest($1::float8 * "storedCount", $2)
    ORDER BY "deletedCount" DESC, scope`;
 
-const describeLosses = (losses: ScopeLoss[]): string => {
-  const deletedCount = losses.reduce((sum, loss) => sum + loss.deletedCount, 0);
-  const addedCount = losses.reduce((sum, loss) => sum + loss.addedCount, 0);
+const describeRefusal = (summary: string, losses: string[]): string => {
   const unlistedCount = losses.length - MAX_LISTED_SCOPE_COUNT;
   return [
-    `The import would delete ${deletedCount} records and add ${addedCount} in their place:`,
-    ...losses
-      .slice(0, MAX_LISTED_SCOPE_COUNT)
-      .map(
-        loss =>
-          `  ${loss.scope}: ${loss.deletedCount} of ${loss.storedCount}, such as ${loss.examples.join('; ')}`,
-      ),
+    summary,
+    ...losses.slice(0, MAX_LISTED_SCOPE_COUNT).map(loss => `  ${loss}`),
     ...(unlistedCount > 0 ? [`  and ${unlistedCount} more groups`] : []),
     'Nothing was changed. If the file is complete, repeat the command with --allow-deletions.',
   ].join('\n');
+};
+
+const describeLosses = (losses: ScopeLoss[]): string => {
+  const deletedCount = losses.reduce((sum, loss) => sum + loss.deletedCount, 0);
+  const addedCount = losses.reduce((sum, loss) => sum + loss.addedCount, 0);
+  return describeRefusal(
+    `The import would delete ${deletedCount} records and add ${addedCount} in their place:`,
+    losses.map(
+      loss =>
+        `${loss.scope}: ${loss.deletedCount} of ${loss.storedCount}, such as ${loss.examples.join('; ')}`,
+    ),
+  );
 };
 
 /**
@@ -64,6 +69,9 @@ export const guardDeletions = async (
   const {rows: losses} = await client.query<ScopeLoss>(buildLossQuery(recordsSql), tolerance);
   if (losses.length > 0) {
     throw new Error(describeLosses(losses));
+  }
+  if (result.losses?.length) {
+    throw new Error(describeRefusal('The import would lose records:', result.losses));
   }
   return result;
 };

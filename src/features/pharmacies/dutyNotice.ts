@@ -4,8 +4,8 @@ import {canServeNearby, type PharmacyEntry} from './pharmacyList';
 export type DutyNotice = 'dutyUnknown' | 'noneServing';
 
 /**
- * Returns the reason to refer to the duty line, if any. A valid roster may cover only some districts
- * of its state, so a pharmacy on duty beyond the search radius need not be the nearest.
+ * Returns the reason to refer to the duty line, if any. The roster is valid only for the searched
+ * district, so a pharmacy on duty beyond the search radius need not be the nearest.
  */
 export const getDutyNotice = (
   entries: PharmacyEntry[],

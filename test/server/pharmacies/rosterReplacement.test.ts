@@ -93,6 +93,14 @@ describe('a file that lacks stored duties', () => {
     expect(await countDuties('Hamburg')).toBe(90 - 10 + 2);
   });
 
+  it('is refused when it lists as many duties, but of other pharmacies', async () => {
+    const secondPage = listIndexes(DUTIES_PER_DAY).map(index =>
+      buildDuty('Hamburg', 20 + index, 0),
+    );
+
+    await expect(api.importRoster(secondPage)).rejects.toThrow('lacks 5 of their pharmacies');
+  });
+
   it('is applied when it cancels one duty', async () => {
     await api.importRoster(buildRoster('Hamburg', 18).slice(1));
 
@@ -200,6 +208,18 @@ it("ranks the own chamber above a neighbour that lists all of the chamber's duti
   );
 });
 
+it("keeps the other area's duties when one area of a joint roster is imported again", async () => {
+  await api.importRoster([
+    ...buildRoster('Hamburg', 7),
+    ...buildRoster('Kiel', 6),
+    buildDuty('Kiel', 0, 6),
+  ]);
+
+  await api.importRoster(buildRoster('Hamburg', 7));
+
+  expect(await countDuties('Kiel')).toBe(31);
+});
+
 it('replaces the duties and the credit of a source that was spelled another way', async () => {
   await api.importRoster(buildRoster('Hamburg', 1), {source: 'AK Hamburg'});
 
@@ -260,6 +280,14 @@ describe('a file of duties from 20:00 to 22:00', () => {
     await api.importRoster([eveningDuty]);
 
     expect(await listNamesOnDuty('Hamburg')).toEqual(['Hamburg 29']);
+  });
+
+  it("survives the next import of another source's roster", async () => {
+    await api.importRoster([eveningDuty], {source: 'Evening duties'});
+
+    await api.importRoster(buildRoster('Hamburg', 1));
+
+    expect(await listNamesOnDuty('Hamburg')).toContain('Hamburg 29');
   });
 
   it('is no roster for the night', async () => {
