@@ -66,14 +66,14 @@ export const PharmaciesScreen = ({navigation}: TabScreenProps<'Pharmacies'>): Re
   const refreshProps = useManualRefresh({...query, refetchData});
   usePeriodicReload({...query, refetchData});
 
-  const openDetail = ({pharmacy, distanceKm, snapshot}: PharmacyEntry): void =>
+  const openDetail = ({pharmacy, distanceKm, isSearched, snapshot}: PharmacyEntry): void =>
     navigation.navigate('PharmacyDetail', {
       ...(snapshot ?? {
         pharmacy,
         dutyRosterValidUntil: result?.dutyRosterValidUntil,
         cachedAt: query.failure ? query.fetchedAt : undefined,
       }),
-      distanceKm,
+      distanceKm: isSearched ? undefined : distanceKm,
       laterTime: laterTime?.toISOString(),
     });
 

@@ -17,6 +17,8 @@ import {LaterTimeForm} from './LaterTimeForm';
 
 /** The bar does not scroll, so larger chips would take the list's height. */
 const MAX_CHIP_SCALE = 1.3;
+/** Below this scaled width, only shorter chips fit on one line. */
+const COMPACT_WIDTH = 280;
 
 type PharmacyFiltersProps = {
   isFiltered: boolean;
@@ -32,7 +34,10 @@ export const PharmacyFilters = ({
   onChangeLaterTime,
 }: PharmacyFiltersProps): ReactElement => {
   const context = useFormatContext();
-  const isNarrow = useScaledWidth() < REGULAR_WIDTH;
+  const scaledWidth = useScaledWidth();
+  const isNarrow = scaledWidth < REGULAR_WIDTH;
+  const isCompact = scaledWidth < COMPACT_WIDTH;
+  const chipStyle = isCompact ? styles.compactChip : styles.chip;
   const [openSheet, setOpenSheet] = useState<'time' | 'emergency' | null>(null);
   const {t} = context;
   const time = laterTime && formatInstant(laterTime, context);
@@ -43,10 +48,10 @@ export const PharmacyFilters = ({
       <WrapRow style={styles.chips}>
         <ChoiceChip
           role="checkbox"
-          title={t(time ? 'filter.later' : 'filter.now')}
+          title={t(time || isCompact ? 'filter.later' : 'filter.now')}
           isChecked={isFiltered}
           maxFontScale={MAX_CHIP_SCALE}
-          style={styles.chip}
+          style={chipStyle}
           onPress={() => onChangeFilter(!isFiltered)}
         />
         <Chip
@@ -55,7 +60,7 @@ export const PharmacyFilters = ({
           aria-label={time ? t('time.change', {time}) : t('time.choose')}
           variant={time ? 'selected' : 'neutral'}
           maxFontScale={MAX_CHIP_SCALE}
-          style={styles.chip}
+          style={chipStyle}
           onPress={() => setOpenSheet('time')}
         />
       </WrapRow>
@@ -74,7 +79,7 @@ export const PharmacyFilters = ({
           aria-label={t('emergency.title')}
           variant="danger"
           maxFontScale={MAX_CHIP_SCALE}
-          style={styles.chip}
+          style={chipStyle}
           onPress={() => setOpenSheet('emergency')}
         />
       )}
@@ -97,5 +102,6 @@ export const PharmacyFilters = ({
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.gutter},
   chip: {paddingHorizontal: 10},
+  compactChip: {paddingHorizontal: 7},
   chips: {flex: 1, padding: SPACING.chip, paddingLeft: SPACING.gutter},
 });

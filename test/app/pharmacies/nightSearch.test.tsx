@@ -56,6 +56,16 @@ it('lists the pharmacies of a doubtful place after it is confirmed', async () =>
   expect(await screen.findByText('Near 01778 Geising')).toBeOnTheScreen();
 });
 
+it('shows no distance for the pharmacy that was searched by name', async () => {
+  await renderPharmacies({localities: [buildLocality({pharmacyId: buildPharmacy().id})]});
+  await searchPlace('Stadt-Apotheke Berlin');
+
+  await pressButton(/^Stadt-Apotheke, Your search/);
+
+  await screen.findByRole('button', {name: 'Directions'});
+  expect(screen.queryByText(/in a straight line/)).toBeNull();
+});
+
 it('says that a name was corrected', async () => {
   await renderPharmacies({
     localities: [buildLocality({correction: 'corrected'})],
