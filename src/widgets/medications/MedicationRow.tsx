@@ -9,6 +9,7 @@ import {formatStock} from '../../features/medications/stock/stockFormat';
 import {
   formatCurrentPhase,
   formatUpcomingStep,
+  formatVaryingDose,
   listUpcomingSteps,
 } from '../../features/medications/timeline/upcomingSteps';
 import type {MedicationOverview} from '../../features/medications/useMedicationOverviews';
@@ -30,6 +31,7 @@ export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps):
   const summary = formatCurrentPhase(medication, t);
   const isActive = medication.status === 'active';
   const stockText = isActive && stock ? formatStock(medication, stock, today, i18n) : null;
+  const todayText = isActive && formatVaryingDose(medication, t);
   const nextStep = isActive ? listUpcomingSteps(medication).at(0) : undefined;
   const nextStepText = nextStep && formatUpcomingStep(nextStep, t);
   const progress =
@@ -43,6 +45,7 @@ export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps):
       aria-label={joinTexts(
         [
           medication.name,
+          todayText,
           summary,
           nextStepText,
           progressText,
@@ -58,6 +61,7 @@ export const MedicationRow = ({medication, stock, onPress}: MedicationRowProps):
       </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{medication.name}</AppText>
+        {todayText && <Badge text={todayText} />}
         {isActive && !hasSchedule(medication.currentRegimen) ? (
           <Badge text={summary} icon={CalendarClock} color="warning" fill="warningTint" />
         ) : (

@@ -11,6 +11,7 @@ import {
   toStoredFormValues,
 } from '../../../src/features/medications/form/medicationFormValues';
 import {formatRegimen} from '../../../src/features/medications/regimen/regimenFormat';
+import {formatVaryingDose} from '../../../src/features/medications/timeline/upcomingSteps';
 import {
   buildDailyPhase,
   buildIntakeTime,
@@ -128,6 +129,19 @@ describe('a product', () => {
 });
 
 describe('wording', () => {
+  it("states today's amount of a dose that differs by weekday", async () => {
+    const intakeTimes = [0.75, 1].map((amount, index) => ({
+      weekday: index + 1,
+      time: '18:00',
+      amount,
+    }));
+    const {readMedication} = await createMedicationFixture({
+      phases: [{kind: 'weekdays', dayCount: null, intakeTimes}],
+    });
+
+    expect(formatVaryingDose(await readMedication(), english)).toBe('Today: ¾ tablet');
+  });
+
   it.each([
     [0.5, 'tablet', '½ tablet', '½ Tablette'],
     [0.333, 'tablet', '⅓ tablet', '⅓ Tablette'],

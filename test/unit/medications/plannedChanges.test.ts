@@ -5,6 +5,7 @@ import {
   applyRegimen,
   toStoredFormValues,
 } from '../../../src/features/medications/form/medicationFormValues';
+import {removePhase} from '../../../src/features/medications/regimen/regimenEdits';
 import {formatCurrentPhase} from '../../../src/features/medications/timeline/upcomingSteps';
 import {buildDailyPhase, buildRegimen} from '../../support/medicationBuilders';
 import {createMedicationFixture, saveDraft} from './medicationFixture';
@@ -48,6 +49,14 @@ it('keeps the former doses until the later start date of a new dose', async () =
 
   expect(await fixture.describeDay('2027-01-14')).toEqual(['08:00 1 unmarked']);
   expect(await fixture.describeDay('2027-01-15')).toEqual(['08:00 2 unmarked']);
+});
+
+it('keeps the current step when the finished first step of a taper is removed', async () => {
+  const phases = [40, 20, 10].map(amount => buildDailyPhase({'08:00': amount}, 7));
+
+  await editInForm(removePhase(buildRegimen({phases}), 0, '2027-01-11'));
+
+  expect(await fixture.describeDay('2027-01-12')).toEqual(['08:00 20 unmarked']);
 });
 
 it('does not keep the date of a change that was saved with the clock a year ahead', async () => {

@@ -1,5 +1,11 @@
 import {groupItems} from '../../../shared/collections/groupItems';
-import {type LocalDate, type LocalTime, toLocalTime} from '../../../shared/datetime/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  type LocalDate,
+  type LocalTime,
+  toLocalTime,
+} from '../../../shared/datetime/localDate';
 import type {IntakeTime} from './intakeTimes';
 import {getPhaseKind, listPhaseTimes, type Phase, type PhaseKindName} from './phase';
 import type {Regimen} from './regimen';
@@ -59,11 +65,22 @@ export const appendPhase = (regimen: Regimen): Regimen => {
   };
 };
 
-export const removePhase = (regimen: Regimen, phaseIndex: number): Regimen => {
+/** Once the first phase is over, the others keep their dates without it. */
+const getStartWithoutFirstPhase = (
+  {startDate, phases: [{dayCount}]}: Regimen,
+  today: LocalDate,
+): LocalDate =>
+  dayCount && dayCount <= countDaysBetween(startDate, today)
+    ? addDays(startDate, dayCount)
+    : startDate;
+
+export const removePhase = (regimen: Regimen, phaseIndex: number, today: LocalDate): Regimen => {
+  const startDate =
+    phaseIndex === 0 ? getStartWithoutFirstPhase(regimen, today) : regimen.startDate;
   const phases = regimen.phases.filter((_, index) => index !== phaseIndex);
   const lastPhase = phases[phases.length - 1];
   const dayCount = Number.isNaN(lastPhase.dayCount) ? null : lastPhase.dayCount;
-  return replacePhase({...regimen, phases}, phases.length - 1, {...lastPhase, dayCount});
+  return replacePhase({...regimen, startDate, phases}, phases.length - 1, {...lastPhase, dayCount});
 };
 
 /** A course ends either after the days of its last phase or on a date, so each clears the other. */

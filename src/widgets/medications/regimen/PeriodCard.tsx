@@ -39,7 +39,7 @@ export const PeriodCard = ({draft}: PeriodCardProps): ReactElement => {
             <DurationField draft={draft} phaseIndex={0} />
           </>
         )}
-        <FieldRow minFieldWidth={165}>
+        <FieldRow minFieldWidth={185}>
           <DateTimeField
             mode="date"
             label={t('regimen.startDate')}

@@ -13,6 +13,7 @@ import {
 import type {RegimenDraft} from '../../../features/medications/regimen/useRegimenDraft';
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../../shared/datetime/localDate';
+import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../../shared/theme/metrics';
 import {ChoiceChip} from '../../../shared/ui/buttons/ChoiceChip';
 import {FieldRow} from '../../../shared/ui/fields/FieldRow';
@@ -32,6 +33,7 @@ type PhaseCardProps = {
 
 export const PhaseCard = ({draft, phaseIndex, firstDate}: PhaseCardProps): ReactElement => {
   const {t, i18n} = useTranslation('medications');
+  const {today} = useCurrentTime();
   const {regimen, errors, setRegimen} = draft;
   // An imported unit with its own text stays selectable.
   const [units] = useState(() => [...new Set([...DOSE_UNITS, regimen.doseUnit])]);
@@ -53,7 +55,7 @@ export const PhaseCard = ({draft, phaseIndex, firstDate}: PhaseCardProps): React
           action={{
             title: t('regimen.remove'),
             label: t('regimen.removeStep', {number}),
-            onPress: () => setRegimen(removePhase(regimen, phaseIndex)),
+            onPress: () => setRegimen(removePhase(regimen, phaseIndex, today)),
           }}
         />
       ) : (
