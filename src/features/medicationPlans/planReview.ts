@@ -148,12 +148,17 @@ export const reviewPlan = (
   const continued = omissions.filter(item => item.isContinued).map(({medication}) => medication);
   const ended = unpaired.filter(medication => !continued.includes(medication));
   return {
-    rows: rows.map(review => ({
-      ...review,
-      overlaps: listOverlaps(review, rows, continued),
-      predecessors: listMedicineMatches(review.medication, ended).map(match => match.medication),
-      omitsPassedDoses: omissions.some(({isContinued}) => !isContinued),
-    })),
+    rows: rows.map(review => {
+      const related = listMedicineMatches(review.medication, medications).map(
+        match => match.medication,
+      );
+      return {
+        ...review,
+        overlaps: listOverlaps(review, rows, continued),
+        predecessors: related.filter(medication => ended.includes(medication)),
+        omitsPassedDoses: related.length > 0 || omissions.some(({isContinued}) => !isContinued),
+      };
+    }),
     omissions,
     medications,
     warnings: listWarnings(planImport, records.savedPlan),

@@ -24,7 +24,7 @@ const formatStep = (row: PlanMedication): string => {
     [formatPlanDosage({...row, unit: undefined}), row.instructions, row.additionalText],
     ', ',
   );
-  return joinTexts([getCustomTitle(row), text], ': ');
+  return `• ${joinTexts([getCustomTitle(row), text], ': ')}`;
 };
 
 const mergeRows = (rows: ResolvedRow[]): ResolvedRow => {

@@ -56,7 +56,9 @@ export const resolveRow = (
 };
 
 export const hasSameWording: Matcher = ({row}, {source}) =>
-  row.pzn === source?.row.pzn && JSON.stringify(row) === JSON.stringify(source?.row);
+  row.pzn === source?.row.pzn &&
+  row.name === source?.row.name &&
+  JSON.stringify(row) === JSON.stringify(source?.row);
 
 export const hasSamePzn: Matcher = ({row: {pzn}}, {productId, source}) =>
   pzn !== undefined && (pzn === productId || pzn === source?.row.pzn);
@@ -66,12 +68,16 @@ const hasSamePznAndSection: Matcher = (resolvedRow, medication) =>
   resolvedRow.row.sectionTitle === medication.source?.row.sectionTitle;
 
 /** Two plans that prescribe by name, strength and form, with no PZN. */
-const hasSamePlanName: Matcher = ({row, medicine}, {source}) =>
-  source !== undefined &&
-  !row.pzn &&
-  !source.row.pzn &&
-  row.form === source.row.form &&
-  medicine.name === findRowName(source.row);
+const createPlanNameMatcher = (medications: SourcedMedication[]): Matcher => {
+  const planNames = new Map(
+    medications.map(({id, source}) => [id, source && findRowName(source.row)]),
+  );
+  return ({row, medicine}, {id, source}) =>
+    !row.pzn &&
+    !source?.row.pzn &&
+    row.form === source?.row.form &&
+    medicine.name === planNames.get(id);
+};
 
 const createRelationMatcher =
   (relation: MedicineRelation): Matcher =>
@@ -95,8 +101,6 @@ const resemblesUnnamed: Matcher = ({row, medicine}, medication) => {
   return row.reason === medication.reason || (mayBeWeekly && isTakenWeekly(medication));
 };
 
-const CERTAIN_MATCHERS = [hasSameWording, hasSamePznAndSection, hasSamePzn, hasSamePlanName];
-
 const SAME_MEDICINE_MATCHERS = [
   createRelationMatcher('sameComposition'),
   createRelationMatcher('possiblySame'),
@@ -104,7 +108,7 @@ const SAME_MEDICINE_MATCHERS = [
 
 /**
  * Pairs rows with stored medications one to one. The strictest matcher runs over all rows first,
- * because one PZN can fill several rows, as in a tapering course.
+ * because one PZN can fill several rows, such as a daily and an as-needed one.
  */
 export const matchRows = (
   resolvedRows: ResolvedRow[],
@@ -142,15 +146,21 @@ export const matchRows = (
     }
   };
 
+  const certainMatchers = [
+    hasSameWording,
+    hasSamePznAndSection,
+    hasSamePzn,
+    createPlanNameMatcher(medications),
+  ];
   const listed = medications.filter(({source}) => source?.isListed);
   const current = medications.filter(({status}) => status !== 'ended');
   pairRows(listed, hasSameWording);
-  CERTAIN_MATCHERS.forEach(isMatch => pairRows(current, isMatch));
+  certainMatchers.forEach(isMatch => pairRows(current, isMatch));
   SAME_MEDICINE_MATCHERS.forEach(isMatch => pairRows(current, isMatch, 'sameMedicine'));
   pairRows(current, createRelationMatcher('sharedSubstance'), 'replacement');
   pairRows(current, resemblesUnnamed, 'sameMedicine');
   // Ended medications come last: restarting one beside a current one would double the dose.
-  CERTAIN_MATCHERS.forEach(isMatch => pairRows(medications, isMatch));
+  certainMatchers.forEach(isMatch => pairRows(medications, isMatch));
   SAME_MEDICINE_MATCHERS.forEach(isMatch => pairRows(medications, isMatch, 'sameMedicine'));
   return rows;
 };

@@ -92,7 +92,9 @@ const collectFacts = (
   const dosing: PlanDosing = steps
     ? {doses: rowDosing.doses, frequency: null, unscheduledReason: 'steps'}
     : rowDosing;
-  const base = isRestart ? {...details.regimen, startDate: today, endDate: null} : details.regimen;
+  const base = isRestart
+    ? {...details.regimen, startDate: today, startTime: '00:00', endDate: null}
+    : details.regimen;
   const isKnownPack = stored && hasSamePzn(matchedRow, stored) && stored.substances.length > 0;
   const proposal = getPlanRegimen(matchedRow, dosing, base, times);
   return {

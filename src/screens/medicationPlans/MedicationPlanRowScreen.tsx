@@ -43,7 +43,8 @@ export const MedicationPlanRowScreen = ({
   const {releaseGuard} = useDiscardGuard(draft.isDirty || name !== medication.name);
 
   const applyDraft = async (): Promise<void> => {
-    const regimen = draft.validateRegimen();
+    // Untouched steps have no durations yet, which must not prevent naming the row.
+    const regimen = draft.isDirty ? draft.validateRegimen() : medication.regimen;
     if (!regimen || !name) {
       return showToast(t('row.invalid'), 'warning');
     }

@@ -4,7 +4,7 @@ import {buildDailyPhase} from '../../support/medicationBuilders';
 import {buildPlanXml, buildRow, buildSection} from '../../support/planBuilders';
 import {setUpPlanFixture} from './planFixture';
 
-const {app, confirmPlan, readMedications, readReview, describeDoses, storeRamipril} =
+const {app, confirmPlan, readMedications, readReview, describeDoses, setTime, storeRamipril} =
   setUpPlanFixture();
 
 const TAPER = {sections: [3, 2, 1].map(m => buildSection([buildRow({m})], {t: `Woche ${4 - m}`}))};
@@ -24,7 +24,7 @@ it('keeps the wording of every step in the intake advice', async () => {
   await confirmPlan(TAPER);
 
   const [{intakeAdvice}] = await readMedications();
-  expect(intakeAdvice).toMatch(/^Woche 1: 3 .*\nWoche 2: 2 .*\nWoche 3: 1 /);
+  expect(intakeAdvice).toMatch(/^• Woche 1: 3 .*\n• Woche 2: 2 .*\n• Woche 3: 1 /);
 });
 
 it('prefills one phase for each step, and no duration', async () => {
@@ -51,6 +51,15 @@ it('schedules a morning row and an evening row of one medicine', async () => {
   await confirmPlan({rows: [buildRow(), buildRow({m: undefined, v: '2'})]});
 
   expect(await describeDoses()).toEqual(['11 08:00 1', '11 18:00 2']);
+});
+
+it("does not repeat today's passed evening dose when a plan moves it to a row of its own", async () => {
+  await confirmPlan({rows: [buildRow({v: '1'})]});
+  setTime('2027-01-11T19:00');
+
+  await confirmPlan({rows: [buildRow(), buildRow({m: undefined, v: '2'})]});
+
+  expect(await describeDoses()).toEqual(['11 08:00 1', '11 18:00 1']);
 });
 
 it('keeps the entries that release 1.0.0 stored for each of the rows', async () => {

@@ -96,6 +96,17 @@ const isSafeSplice = (formerDoses, newDoses, doses, now) => {
   );
 };
 
+/** Returns `date amount unit` for each dose that a plan row's attributes prescribe on `dates`. */
+export const describePlanDoses = ({m, v, h, wo, du}, dates) =>
+  DAYS.filter(({date, weekday}) => dates.includes(date) && weekday === (wo ?? weekday)).flatMap(
+    ({date}) =>
+      [m, v, h]
+        .filter(Boolean)
+        .map(
+          amount => `${date} ${amount === '1/2' ? 0.5 : amount} ${du === 'v' ? 'mg' : 'tablet'}`,
+        ),
+  );
+
 /** Each action takes the phone's `{currentTime, timeZone}`. */
 export const createTimelineModel = initialRegimen => {
   let doses = expandRegimen(initialRegimen);

@@ -1,7 +1,8 @@
 import {containsTime, getScheduledAt} from '../../../src/features/medications/timeline/timeline';
 import {listRegimenDoses} from '../../../src/features/medications/timeline/timelineDoses';
+import {listDates} from '../../../src/shared/datetime/localDate';
 import {MAX_WALL_CLOCK_TIME} from '../../../src/shared/datetime/wallClockTime';
-import {MODEL_RANGE} from './timelineModel';
+import {describePlanDoses, MODEL_RANGE} from './timelineModel';
 import {MODELLED_ACTIONS, runScenarios} from './timelineScenarios';
 
 const describeAmount = dose => `${getScheduledAt(dose)} ${dose.amount} ${dose.unit}`;
@@ -22,6 +23,25 @@ it('has the doses of the model, which starts each change at the earliest safe ti
   modelledSteps.forEach(({after, modelDoses, action}, index) =>
     expect(after.doses.map(describeDose), `step ${index}, ${action}`).toEqual(modelDoses),
   );
+});
+
+it('has the amounts, unit and weekday of a scanned plan once its change has started', () => {
+  const lastWeek = listDates({startDate: '2027-03-25', endDate: MODEL_RANGE.endDate});
+  const describeRow = ({planRow}) => JSON.stringify({...planRow, p: undefined});
+  // A plan that repeats the former one keeps the user's own schedule.
+  const steps = allSteps
+    .filter(({action, clockError}) => action === 'scanPlan' && clockError !== 'beforeCreation')
+    .filter(
+      (step, index, scans) => index === 0 || describeRow(step) !== describeRow(scans[index - 1]),
+    );
+
+  expect(steps).not.toHaveLength(0);
+  for (const {after, planRow} of steps) {
+    const doses = after.doses
+      .filter(({scheduledDate}) => lastWeek.includes(scheduledDate))
+      .map(({scheduledDate, amount, unit}) => `${scheduledDate} ${amount} ${unit}`);
+    expect(doses.sort()).toEqual(describePlanDoses(planRow, lastWeek).sort());
+  }
 });
 
 it('shows as current the regimen whose doses are due next', () => {

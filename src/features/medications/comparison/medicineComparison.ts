@@ -42,6 +42,7 @@ type ParsedMedicine = ParsedName & {
   brandKey: string;
   /** Display names by `getSubstanceKey`. */
   substances: Map<string, string>;
+  substanceKeys: string[];
   /** False when all that is known comes from the name. */
   hasStoredSubstances: boolean;
   substanceCount: number;
@@ -58,6 +59,7 @@ const parseMedicine = ({name, substances}: Medicine): ParsedMedicine => {
     ...parsedName,
     brandKey: foldText(parsedName.brandName),
     substances: new Map(knownNames.map(item => [getSubstanceKey(item), item])),
+    substanceKeys: knownNames.map(getSubstanceKey),
     hasStoredSubstances: substances.length > 0,
     // `Ramipril comp 5/25` names one substance of two, but has an amount for each.
     substanceCount: substances.length || Math.max(1, listAmounts(name).length),
@@ -77,15 +79,21 @@ const findSubstanceOverlap = (
   first: ParsedMedicine,
   second: ParsedMedicine,
 ): SubstanceOverlap | null => {
-  const substances = new Map([...first.substances, ...second.substances]);
-  const sharedSubstances = [...substances]
-    .filter(([key]) => containsSubstance(first, key) && containsSubstance(second, key))
-    .map(([, name]) => name);
+  const sharedKeys = [...first.substanceKeys, ...second.substanceKeys].filter(
+    key => containsSubstance(first, key) && containsSubstance(second, key),
+  );
   const isMatchedByBrand =
     !(first.hasStoredSubstances && second.hasStoredSubstances) &&
     first.brandKey !== '' &&
     first.brandKey === second.brandKey;
+  if (sharedKeys.length === 0 && !isMatchedByBrand) {
+    return null;
+  }
 
+  const substances = new Map([...first.substances, ...second.substances]);
+  const sharedSubstances = [...substances]
+    .filter(([key]) => sharedKeys.includes(key))
+    .map(([, name]) => name);
   if (sharedSubstances.length > 0) {
     const hasSameSubstances =
       sharedSubstances.length === substances.size ||
@@ -93,7 +101,7 @@ const findSubstanceOverlap = (
     return {sharedSubstances, hasSameSubstances};
   }
   const brandSubstances = substances.size > 0 ? [...substances.values()] : [first.brandName];
-  return isMatchedByBrand ? {sharedSubstances: brandSubstances, hasSameSubstances: true} : null;
+  return {sharedSubstances: brandSubstances, hasSameSubstances: true};
 };
 
 /** True when `text` contains the medicine's brand name or one of its substances. */
