@@ -155,6 +155,15 @@ export const toVaccinationDraft = (
   return {vaccination, reminder, suggestion};
 };
 
+/** True for a dose numbered 1 that would count as a booster without its number. */
+export const isPossibleBooster = (
+  vaccination: Vaccination,
+  context: VaccinationFormContext,
+): boolean =>
+  vaccination.doseNumber === 1 &&
+  suggestReminder({...vaccination, doseNumber: null}, toSuggestionContext(context))?.row.kind ===
+    'booster';
+
 /** Returns the open reminders of other records that saving `vaccination` would complete. */
 export const listRemindersCompletedBy = (
   vaccination: Vaccination,

@@ -24,6 +24,7 @@ export const VaccineInfoScreen = ({route}: RootScreenProps<'VaccineInfo'>): Reac
   const profile = useActiveProfile();
   const {vaccines, recommendations} = useVaccineCatalogue();
   const recommendation = recommendations.find(({code}) => code === selectedCode);
+  const isDiseasePage = route.params.vaccineName === '' && diseaseCodes.length === 1;
   const description = vaccines.find(({code}) => code === vaccineCode)?.description;
 
   return (
@@ -53,7 +54,7 @@ export const VaccineInfoScreen = ({route}: RootScreenProps<'VaccineInfo'>): Reac
       </Card>
       {recommendation ? (
         <RecommendationCards
-          diseaseName={t(`diseases.${selectedCode}`)}
+          heading={t(isDiseasePage ? 'info.disease' : `diseases.${selectedCode}`)}
           recommendation={recommendation}
           profile={profile}
         />

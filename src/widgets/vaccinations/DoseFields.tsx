@@ -14,9 +14,17 @@ import {TextField} from '../../shared/ui/fields/TextField';
 import {Card} from '../../shared/ui/layout/Card';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
-type DoseFieldsProps = {form: VaccinationFormMethods; vaccination: Vaccination};
+type DoseFieldsProps = {
+  form: VaccinationFormMethods;
+  vaccination: Vaccination;
+  canBeBooster: boolean;
+};
 
-export const DoseFields = ({form: {control}, vaccination}: DoseFieldsProps): ReactElement => {
+export const DoseFields = ({
+  form: {control},
+  vaccination,
+  canBeBooster,
+}: DoseFieldsProps): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
   const date = useController({control, name: 'dateText', rules: {deps: 'reminderDate'}});
   const doseNumber = useController({control, name: 'doseNumber'});
@@ -48,6 +56,12 @@ export const DoseFields = ({form: {control}, vaccination}: DoseFieldsProps): Rea
           selectTextOnFocus
           onChangeText={doseNumber.field.onChange}
         />
+        {canBeBooster && doseNumber.field.value === null && (
+          <Banner
+            message={t('edit.firstDoseAssumed')}
+            action={{title: t('edit.markAsBooster'), onPress: () => doseNumber.field.onChange('')}}
+          />
+        )}
         <FormTextField
           control={control}
           name="batch"

@@ -37,6 +37,7 @@ export const OverviewDiseaseRow = ({
   const noteText = joinTexts(
     [
       row.hasImpliedDoses && t('overview.impliedDoses'),
+      Boolean(row.excludedCount) && t('overview.excludedDoses', {count: row.excludedCount}),
       reminderDate &&
         t('overview.reminderDate', {date: formatDate(reminderDate, 'medium', i18n.language)}),
     ],

@@ -14,13 +14,13 @@ import {RecommendationSource} from './RecommendationSource';
 import {VaccinationCalendarRow} from './VaccinationCalendarRow';
 
 type RecommendationCardsProps = {
-  diseaseName: string;
+  heading: string;
   recommendation: Recommendation;
   profile: Profile;
 };
 
 export const RecommendationCards = ({
-  diseaseName,
+  heading,
   recommendation,
   profile,
 }: RecommendationCardsProps): ReactElement => {
@@ -32,7 +32,7 @@ export const RecommendationCards = ({
     <>
       <Card style={styles.card}>
         <AppText role="heading" variant="rowTitle">
-          {diseaseName}
+          {heading}
         </AppText>
         <AppText>{selectTranslation(information, i18n.language)}</AppText>
         <AppText role="heading" variant="rowTitle" style={styles.secondHeading}>

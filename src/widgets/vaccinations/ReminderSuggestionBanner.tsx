@@ -16,23 +16,27 @@ type ReminderSuggestionBannerProps = {
 };
 
 export const ReminderSuggestionBanner = ({
-  suggestion: {row, date, doseNumber, diseaseCodes},
+  suggestion: {row, date, doseNumber, diseaseCodes, isBelowSeasonalAge},
   hasBirthDate,
   onAccept,
 }: ReminderSuggestionBannerProps): ReactElement => {
   const {t, i18n} = useTranslation('vaccinations');
+  const diseases = formatDiseaseNames(diseaseCodes, t);
+  const doseName = doseNumber ? t('history.dose', {doseNumber}) : formatCalendarDose(row, t);
   const sentences = [
-    t('edit.suggestion', {
-      diseases: formatDiseaseNames(diseaseCodes, t),
-      rule: formatCalendarRow(row, t, i18n.language),
-    }),
+    isBelowSeasonalAge
+      ? t('edit.seasonalRiskGroups', {
+          diseases,
+          age: t(`calendar.${row.age.unit}`, {count: row.age.from}),
+        })
+      : t('edit.suggestion', {diseases, rule: formatCalendarRow(row, t, i18n.language)}),
     row.kind === 'booster' && t('edit.boosterCondition'),
     !hasBirthDate && t('edit.ageAssumed'),
   ];
   return (
     <Banner
       icon={CalendarClock}
-      title={doseNumber ? t('history.dose', {doseNumber}) : formatCalendarDose(row, t)}
+      title={isBelowSeasonalAge ? t('edit.nextSeason') : doseName}
       message={joinTexts(sentences, ' ')}
       action={{
         title: t('edit.acceptSuggestion', {date: formatDate(date, 'medium', i18n.language)}),

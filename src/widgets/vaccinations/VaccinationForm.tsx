@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 
 import {useVaccinationForm} from '../../features/vaccinations/useVaccinationForm';
 import {
+  isPossibleBooster,
   toVaccinationDraft,
   type VaccinationFormContext,
 } from '../../features/vaccinations/vaccinationForm';
@@ -88,7 +89,11 @@ export const VaccinationForm = ({
         onPick={pickVaccine}
         {...vaccineActions}
       />
-      <DoseFields form={form} vaccination={draft.vaccination} />
+      <DoseFields
+        form={form}
+        vaccination={draft.vaccination}
+        canBeBooster={isPossibleBooster(draft.vaccination, context)}
+      />
       <ReminderFields form={form} draft={draft} context={context} />
       <Card style={styles.card}>
         <FormTextField control={control} name="vaccinationLocation" label={t('edit.location')} />

@@ -270,6 +270,18 @@ describe('Vaccination edit', () => {
     );
   });
 
+  it("moves a new booster's accepted reminder when its date is corrected", async () => {
+    await openVaccinations();
+    await startRecord('Choose from the list');
+    await pickVaccine('Boostrix');
+    await pressButton('It was a booster');
+    await pressButton('Use 11 Jan 2037');
+
+    await typeText('Date of vaccination', '11.1.19');
+
+    expect(screen.getByLabelText('Reminder for the next dose, 11 Jan 2029')).toBeOnTheScreen();
+  });
+
   it("keeps a booster's diseases when its date is moved", async () => {
     const dueDiseaseCodes = ['tetanus', 'diphtheria'];
     const {database} = await openVaccinations([

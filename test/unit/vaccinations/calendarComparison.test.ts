@@ -113,6 +113,30 @@ describe('children', () => {
       'tetanus',
       '3 of 4, next 2026-01-01',
     ],
+    [
+      'MMR at 7 and 11 months',
+      '2024-12-01',
+      buildDoses('priorix', '2025-07-07', '2025-11-03'),
+      'measles',
+      '1 of 2, next 2026-03-01',
+    ],
+    [
+      'MMR at 9 and 12 months',
+      '2024-12-01',
+      buildDoses('priorix', '2025-09-01', '2025-12-01'),
+      'measles',
+      '2 of 2, next none',
+    ],
+    [
+      'a booster just before the fifth birthday',
+      '2020-11-01',
+      [
+        ...buildDoses('hexyon', '2021-01-04', '2021-03-08', '2021-10-04'),
+        ...buildDoses('boostrix', '2025-10-20'),
+      ],
+      'tetanus',
+      '4 of 4, next 2030-10-20',
+    ],
     ['no Hib dose by two', '2024-12-01', [], 'hib', '0 of 1, next 2025-12-01'],
     [
       'one Hib dose as a baby and one at 14 months',
@@ -216,6 +240,12 @@ describe('adults', () => {
       enteredCount: 1,
       hasImpliedDoses: true,
     });
+  });
+
+  it('reports an entry with a superseded vaccine as excluded', () => {
+    const rows = listRows('1964-05-20', [{vaccineCode: 'zostavax'}]);
+
+    expect(findRow(rows, 'herpesZoster').excludedCount).toBe(1);
   });
 
   it('asks for no polio booster after one in adolescence', () => {

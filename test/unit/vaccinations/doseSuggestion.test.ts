@@ -43,11 +43,22 @@ describe('the reminder after a dose on 5 January 2027', () => {
 
   it.each([
     ['influvac', '1950-05-20', '2027-10-01'],
+    ['influvac', '1967-12-20', '2027-10-01'],
+    ['influvac', '1986-01-05', '2027-10-01'],
+    ['fluenz', '2020-09-03', '2027-10-01'],
     ['influvac', null, '2027-10-01'],
     ['comirnaty', '1950-05-20', '2027-09-01'],
+    ['comirnaty', '1964-05-20', '2027-09-01'],
     ['comirnaty', null, '2027-09-01'],
   ])('follows the season for %s and the birth date %s', (vaccineCode, birthDate, expectedDate) => {
     expect(getSuggestion({vaccineCode}, birthDate).date).toBe(expectedDate);
+  });
+
+  it.each([
+    ['influvac', false],
+    ['comirnaty', true],
+  ])('of %s at 62 has isBelowSeasonalAge %s', (vaccineCode, expected) => {
+    expect(getSuggestion({vaccineCode}, '1964-05-20').isBelowSeasonalAge).toBe(expected);
   });
 
   it('is tetanus and diphtheria ten years after a four-fold booster', () => {
@@ -64,7 +75,7 @@ describe('the reminder after a dose on 5 January 2027', () => {
   it.each([
     ['the last dose of a series', {vaccineCode: 'shingrix', doseNumber: 2}, '1964-05-20'],
     ["an adult's measles dose", {vaccineCode: 'priorix', doseNumber: 1}, '1985-04-02'],
-    ['influenza at 40', {vaccineCode: 'influvac'}, '1986-01-05'],
+    ["a baby's RSV antibody", {vaccineCode: 'beyfortus'}, '2027-01-02'],
     ['a pneumococcal dose at an unknown age', {vaccineCode: 'prevenar-13'}, null],
     ['a disease outside the calendar', {vaccineCode: 'encepur-erwachsene'}, null],
   ])('is absent for %s', (_description, dose, birthDate) => {

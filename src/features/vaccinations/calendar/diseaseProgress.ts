@@ -1,6 +1,6 @@
 import type {CalendarRow} from '@apobell/contract/vaccines';
 
-import {countDaysBetween} from '../../../shared/datetime/localDate';
+import {countDaysBetween, type LocalDate} from '../../../shared/datetime/localDate';
 import {
   addAgeUnits,
   addDuration,
@@ -29,6 +29,8 @@ export type DiseaseProgress = {
   seasonYear?: number;
   /** A dose number or a booster stands for earlier doses that have no entry. */
   hasImpliedDoses?: boolean;
+  /** The entries that were given too early, or with a superseded vaccine. */
+  excludedCount?: number;
   nextDose?: NextDose;
 };
 
@@ -42,6 +44,9 @@ const isUnnumberedBooster = (dose: CountedDose, doses: CountedDose[]): boolean =
     other =>
       other === dose || Math.abs(countDaysBetween(other.date, dose.date)) > MIN_BOOSTER_GAP_DAYS,
   );
+
+const getBoosterCountStartDate = (row: CalendarRow, birthDate: LocalDate): LocalDate =>
+  row.countsFromAge ? addDuration(birthDate, row.countsFromAge) : getRowStartDate(row, birthDate);
 
 /** A missed booster is not made up for once the next one's age is reached. */
 const findNextBooster = (
@@ -57,9 +62,7 @@ const findNextBooster = (
       return {row, date: getLatestDate(startDate, lastDate && addDuration(lastDate, interval))};
     })
     .find(({row, date}, index) => {
-      const countsFromDate = row.countsFromAge
-        ? addDuration(birthDate, row.countsFromAge)
-        : getRowStartDate(row, birthDate);
+      const countsFromDate = getBoosterCountStartDate(row, birthDate);
       const isEntered = !row.intervalYears && boosters.some(dose => dose.date >= countsFromDate);
       const nextRow = boosterRows.at(index + 1);
       const isSuperseded =
@@ -77,7 +80,7 @@ const getCourseAndBoosterProgress = (
   const course = getCourseProgress(calendar, history);
   const courseEndDate = getCourseEndDate(calendar, birthDate);
   const boosterRows = calendar.filter(({kind}) => kind === 'booster');
-  const firstBoosterDate = boosterRows[0] && getRowStartDate(boosterRows[0], birthDate);
+  const firstBoosterDate = boosterRows[0] && getBoosterCountStartDate(boosterRows[0], birthDate);
   const boosters = doses
     .filter(({date}) => firstBoosterDate && date >= firstBoosterDate)
     .filter(
@@ -211,6 +214,7 @@ export const getDiseaseProgress = (
     .map(dose => addDuration(dose.date, getWaitingInterval(dose)));
   return {
     ...counts,
+    excludedCount: history.doses.length - doses.length,
     nextDose: nextDose && {...nextDose, date: getLatestDate(nextDose.date, ...waitingEndDates)},
   };
 };

@@ -1,14 +1,19 @@
 import type {VaccineCatalogue} from '@apobell/contract/vaccineCatalogue';
+import type {CalendarRow} from '@apobell/contract/vaccines';
 
 import type {LocalDate} from '../../../shared/datetime/localDate';
 import type {Vaccination} from '../vaccination';
 import {compareWithCalendar} from './calendarComparison';
-import {addAgeUnits} from './calendarDates';
+import {addAgeUnits, isRowForAge} from './calendarDates';
 import {type CountedDose, groupDosesByDisease} from './doseHistory';
 import type {NextDose} from './primaryCourse';
 
-/** `diseaseCodes` are the diseases that are due on `date`. */
-export type ReminderSuggestion = NextDose & {diseaseCodes: string[]};
+export type ReminderSuggestion = NextDose & {
+  /** The diseases that are due on `date`. */
+  diseaseCodes: string[];
+  /** The calendar names this seasonal dose only for older people. */
+  isBelowSeasonalAge: boolean;
+};
 
 export type SuggestionContext = {
   /** The person's other records. */
@@ -44,6 +49,15 @@ const estimateBirthDate = (
     : addAgeUnits(dose.date, -ASSUMED_ADULT_AGE_YEARS, 'years');
 };
 
+const listCalendarRows = (
+  diseaseCodes: string[],
+  {recommendations}: VaccineCatalogue,
+): CalendarRow[] =>
+  recommendations.filter(({code}) => diseaseCodes.includes(code)).flatMap(({calendar}) => calendar);
+
+const isRepeatedEachSeason = ({season, intervalYears}: CalendarRow): boolean =>
+  season !== undefined && intervalYears !== undefined;
+
 /** Returns the calendar's next dose after `vaccination`, for its diseases that have no later entry. */
 export const suggestReminder = (
   vaccination: Vaccination,
@@ -58,10 +72,15 @@ export const suggestReminder = (
   if (!firstDose) {
     return null;
   }
+  // Risk groups repeat a seasonal vaccination at any age.
+  const isSeasonal = listCalendarRows(openCodes, catalogue).every(isRepeatedEachSeason);
   const candidates = compareWithCalendar(
     {
       vaccinations: history,
-      birthDate: birthDate ?? estimateBirthDate(firstDose, openCodes[0], catalogue),
+      birthDate:
+        birthDate && !isSeasonal
+          ? birthDate
+          : estimateBirthDate(firstDose, openCodes[0], catalogue),
       today: date,
     },
     catalogue.recommendations.filter(({code}) => openCodes.includes(code)),
@@ -75,7 +94,12 @@ export const suggestReminder = (
   }
   const [{nextDose}] = candidates;
   const dueCandidates = candidates.filter(candidate => candidate.nextDose.date === nextDose.date);
-  return {...nextDose, diseaseCodes: dueCandidates.map(({code}) => code)};
+  return {
+    ...nextDose,
+    diseaseCodes: dueCandidates.map(({code}) => code),
+    isBelowSeasonalAge:
+      isSeasonal && birthDate !== null && !isRowForAge(nextDose.row, birthDate, nextDose.date),
+  };
 };
 
 /**
@@ -87,9 +111,7 @@ export const suggestDoseNumber = (
   context: SuggestionContext,
 ): number | null => {
   const {diseaseCodes, date} = vaccination;
-  const isSeasonal = context.catalogue.recommendations.some(
-    ({code, calendar}) => diseaseCodes.includes(code) && calendar.some(row => row.season),
-  );
+  const isSeasonal = listCalendarRows(diseaseCodes, context.catalogue).some(row => row.season);
   if (diseaseCodes.length === 0 || isSeasonal) {
     return null;
   }
