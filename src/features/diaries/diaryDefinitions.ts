@@ -1,7 +1,8 @@
 import {BLOOD_PRESSURE_DIARY} from './definitions/bloodPressure';
 import {BLOOD_SUGAR_DIARY} from './definitions/bloodSugar';
-import type {DiaryDefinition} from './definitions/diaryDefinition';
+import type {DiaryDefinition, MeasurementDefinition} from './definitions/diaryDefinition';
 import type {DiaryField} from './definitions/diaryField';
+import type {ImportFormat} from './definitions/importFormat';
 import {MENSTRUAL_DIARY} from './definitions/menstrual';
 import {MIGRAINE_DIARY} from './definitions/migraine';
 import {TEMPERATURE_DIARY} from './definitions/temperature';
@@ -10,17 +11,23 @@ import type {DiaryType, FieldName, MeasurementType} from './diaryEntry';
 import type {GlucoseUnit} from './glucoseUnit';
 import type {MeasurementRange} from './measurementRange';
 
-/** In the order of display. */
-const DIARY_DEFINITIONS: {[Type in DiaryType]: DiaryDefinition<Type>} = {
+const MEASUREMENT_DEFINITIONS: {[Type in MeasurementType]: MeasurementDefinition<Type>} = {
   bloodPressure: BLOOD_PRESSURE_DIARY,
   bloodSugar: BLOOD_SUGAR_DIARY,
   weight: WEIGHT_DIARY,
   temperature: TEMPERATURE_DIARY,
+};
+
+/** In the order of display. */
+const DIARY_DEFINITIONS: {[Type in DiaryType]: DiaryDefinition<Type>} = {
+  ...MEASUREMENT_DEFINITIONS,
   migraine: MIGRAINE_DIARY,
   menstrual: MENSTRUAL_DIARY,
 };
 
 export const DIARY_TYPES = Object.keys(DIARY_DEFINITIONS) as DiaryType[];
+
+export const MEASUREMENT_TYPES = Object.keys(MEASUREMENT_DEFINITIONS) as MeasurementType[];
 
 export type NamedField = DiaryField & {name: FieldName};
 
@@ -28,6 +35,9 @@ export type NumberField = {name: FieldName; range: MeasurementRange};
 
 export const getDiaryDefinition = <Type extends DiaryType>(type: Type): DiaryDefinition<Type> =>
   DIARY_DEFINITIONS[type];
+
+export const getImportFormat = (type: MeasurementType): ImportFormat =>
+  MEASUREMENT_DEFINITIONS[type].importFormat;
 
 export const isMeasurementType = (type: DiaryType): type is MeasurementType =>
   DIARY_DEFINITIONS[type].kind === 'measurement';

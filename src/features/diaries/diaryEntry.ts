@@ -27,6 +27,14 @@ export type FieldName<Type extends DiaryType = DiaryType> = {
   [Key in Type]: keyof DiaryValues[Key];
 }[Type];
 
+type NumberKey<Values> = {
+  [Name in keyof Values]: Values[Name] extends number | null ? Name : never;
+}[keyof Values];
+
+export type NumberFieldName<Type extends DiaryType> = {
+  [Key in Type]: NumberKey<DiaryValues[Key]>;
+}[Type];
+
 /** The values of any diary, for code that iterates over its fields. */
 export type ValuesByField = Partial<Record<FieldName, unknown>>;
 

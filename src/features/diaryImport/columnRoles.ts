@@ -1,49 +1,34 @@
 import {normaliseHeader} from '@apobell/contract/csv/csvTable';
 
 import {GLUCOSE_CONTEXTS, type GlucoseContext} from '../diaries/definitions/bloodSugar';
-import type {MeasurementType} from '../diaries/diaryEntry';
+import {listSpellings} from '../diaries/definitions/importFormat';
+import {getImportFormat, MEASUREMENT_TYPES} from '../diaries/diaryDefinitions';
+import type {MeasurementType, NumberFieldName} from '../diaries/diaryEntry';
 import {CONTEXT_PATTERNS} from './choiceCells';
 
-/** The diary of each column that holds a number. `pressure` holds two, written as `120/80`. */
+/** A column that holds a number. `pressure` holds two, written as `120/80`. */
+export type ValueRole = 'pressure' | NumberFieldName<MeasurementType>;
+
+const FIELD_COLUMNS = MEASUREMENT_TYPES.flatMap(type =>
+  Object.entries<string[]>(getImportFormat(type).headers).map(([name, spellings]) => ({
+    role: name as ValueRole,
+    type,
+    spellings,
+  })),
+);
+
 export const VALUE_ROLE_TYPES = {
   pressure: 'bloodPressure',
-  systolic: 'bloodPressure',
-  diastolic: 'bloodPressure',
-  pulse: 'bloodPressure',
-  glucoseMgPerDl: 'bloodSugar',
-  weightKg: 'weight',
-  temperatureCelsius: 'temperature',
-} as const satisfies Record<string, MeasurementType>;
+  ...Object.fromEntries(FIELD_COLUMNS.map(({role, type}) => [role, type])),
+} as Record<ValueRole, MeasurementType>;
 
-export type ValueRole = keyof typeof VALUE_ROLE_TYPES;
+/** Returns the role of a single column that holds a whole reading of `type`. */
+export const getReadingRole = (type: MeasurementType): ValueRole =>
+  type === 'bloodPressure'
+    ? 'pressure'
+    : (Object.keys(getImportFormat(type).headers)[0] as ValueRole);
 
-/** The role of a single column that holds a diary's whole reading. */
-export const READING_ROLES: Record<MeasurementType, ValueRole> = {
-  bloodPressure: 'pressure',
-  bloodSugar: 'glucoseMgPerDl',
-  weight: 'weightKg',
-  temperature: 'temperatureCelsius',
-};
-
-/** Spells each of the `|`-separated `names` alone and with each of `units`. */
-const listSpellings = (names: string, units: string[] = []): string[] =>
-  names
-    .split('|')
-    .flatMap(name => [name, ...units.flatMap(unit => [`${name} ${unit}`, `${name} in ${unit}`])]);
-
-const listPressureSpellings = (prefix: 'sys' | 'dias', abbreviation: string): string[] =>
-  listSpellings(
-    `${abbreviation}|RR ${abbreviation}|Blutdruck ${abbreviation}|blood pressure ${abbreviation}|
-     ${prefix}tole|${prefix}tolisch|${prefix}tolischer Blutdruck|Blutdruck ${prefix}tolisch|
-     ${prefix}tolic|${prefix}tolic pressure|${prefix}tolic blood pressure|
-     blood pressure ${prefix}tolic`,
-    ['mmHg'],
-  );
-
-const GLUCOSE_UNIT_NAMES = ['mg/dl', 'mmol/L'];
-const WEIGHT_UNIT_NAMES = ['kg', 'lb', 'lbs'];
-
-/** Headers match without case, spaces and punctuation. */
+/** The diaries define the headers of their numbers. Case, spaces and punctuation are ignored. */
 const HEADER_SPELLINGS = {
   date: listSpellings('Datum|Messdatum|date|measurement date|actual date'),
   timestamp: listSpellings(
@@ -52,27 +37,13 @@ const HEADER_SPELLINGS = {
   ),
   time: listSpellings('Uhrzeit|Zeit|Messzeit|time|measurement time'),
   pressure: listSpellings('Blutdruck|RR|blood pressure', ['mmHg']),
-  systolic: listPressureSpellings('sys', 'sys'),
-  diastolic: listPressureSpellings('dias', 'dia'),
-  pulse: listSpellings(
-    'Puls|Pulsschlag|Ruhepuls|Herzfrequenz|Ruheherzfrequenz|pulse|pul|heart rate|resting heart rate',
-    ['/min', '1/min', 'Schläge/min', 'bpm'],
-  ),
-  glucoseMgPerDl: listSpellings(
-    `Blutzucker|Blutzuckerwert|Blutzuckermessung|BZ|Glukose|Glukosewert|Glukosewert-Verlauf|
-     Glukose-Scan|Glukose-Teststreifen|blood sugar|blood sugar measurement|blood glucose|glucose|
-     glucose value|historic glucose|scan glucose|strip glucose|mg/dl|mmol/L`,
-    GLUCOSE_UNIT_NAMES,
-  ),
-  weightKg: listSpellings('Gewicht|Körpergewicht|weight|body weight|kg|lb|lbs', WEIGHT_UNIT_NAMES),
-  temperatureCelsius: listSpellings(
-    'Temperatur|Körpertemperatur|Fieber|temperature|body temperature',
-    ['°C', '°F'],
-  ),
   /** A number whose diary the `measurementName` column names. */
   value: listSpellings('Wert|Messwert|Ergebnis|value|result', [
-    ...GLUCOSE_UNIT_NAMES,
-    ...WEIGHT_UNIT_NAMES,
+    'mg/dl',
+    'mmol/L',
+    'kg',
+    'lb',
+    'lbs',
   ]),
   measurementName: listSpellings('Name|Typ|Art|Messung|Messgröße|Parameter|type|measurement'),
   status: listSpellings('Status'),
@@ -91,7 +62,7 @@ const HEADER_SPELLINGS = {
   ),
 };
 
-export type ColumnRole = keyof typeof HEADER_SPELLINGS;
+export type ColumnRole = ValueRole | keyof typeof HEADER_SPELLINGS;
 
 /** The role of each column of a table. A null column is not imported. */
 export type ColumnRoles = (ColumnRole | null)[];
@@ -107,9 +78,12 @@ export const SELECTABLE_ROLES: ColumnRole[] = [
 ];
 
 const ROLES_BY_SPELLING = new Map(
-  (Object.keys(HEADER_SPELLINGS) as ColumnRole[]).flatMap(role =>
-    HEADER_SPELLINGS[role].map(spelling => [normaliseHeader(spelling), role] as const),
-  ),
+  Object.entries(HEADER_SPELLINGS)
+    .map(([role, spellings]) => ({role: role as ColumnRole, spellings}))
+    .concat(FIELD_COLUMNS)
+    .flatMap(({role, spellings}) =>
+      spellings.map(spelling => [normaliseHeader(spelling), role] as const),
+    ),
 );
 
 export const isValueRole = (role: ColumnRole | null): role is ValueRole =>
@@ -138,6 +112,6 @@ export const hasDateColumn = (roles: ColumnRoles): boolean =>
 
 export const hasRequiredColumns = (roles: ColumnRoles): boolean =>
   hasDateColumn(roles) &&
-  (Object.values(READING_ROLES).some(role => roles.includes(role)) ||
+  (MEASUREMENT_TYPES.some(type => roles.includes(getReadingRole(type))) ||
     (roles.includes('systolic') && roles.includes('diastolic')) ||
     (roles.includes('value') && roles.includes('measurementName')));

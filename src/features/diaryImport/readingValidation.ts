@@ -6,7 +6,8 @@ import type {ClockReading} from '../../shared/datetime/useCurrentTime';
 import {toWallClockTime} from '../../shared/datetime/wallClockTime';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import type {GlucoseContext} from '../diaries/definitions/bloodSugar';
-import {listNumberFields} from '../diaries/diaryDefinitions';
+import type {ImportUnit} from '../diaries/definitions/importFormat';
+import {getImportFormat, listNumberFields} from '../diaries/diaryDefinitions';
 import type {
   DiaryEntryContent,
   DiaryType,
@@ -19,7 +20,7 @@ import {createNoteSchema, createReadingSchema} from '../diaries/form/diaryEntryS
 import type {SchemaOptions} from '../diaries/form/inputSchemas';
 import type {GlucoseUnit} from '../diaries/glucoseUnit';
 import type {MeasurementRange} from '../diaries/measurementRange';
-import {findUnit, IMPORT_UNITS, type ImportUnit} from './importUnits';
+import {findUnit} from './importUnits';
 import {isDateAmbiguous, parseRecordedAt} from './recordedAtCells';
 import type {SourceReading} from './sourceReadings';
 
@@ -73,7 +74,8 @@ const listNamedUnits = (reading: SourceReading): (ImportUnit | undefined)[] => {
 };
 
 export const needsUnit = (reading: SourceReading): boolean =>
-  !IMPORT_UNITS[reading.type].some(unit => unit.isDefault) && listNamedUnits(reading).length === 0;
+  !getImportFormat(reading.type).units.some(unit => unit.isDefault) &&
+  listNamedUnits(reading).length === 0;
 
 /** Rounds to the diary's precision. Text that is no number is left for the schema to refuse. */
 const convertText = (text: string, unit: ImportUnit, range: MeasurementRange): string => {
@@ -116,7 +118,7 @@ export const validateReadings = (
   const t = translator.getFixedT(null, 'diaryImport');
   const latestTime = toWallClockTime(toLocalDateTime(currentTime, timeZone));
   const options = {...createDiaryTextOptions(translator, 'mgPerDl'), latestTime};
-  const units = IMPORT_UNITS[type];
+  const {units} = getImportFormat(type);
   const parsers = units.map(unit => createValuesParser(type, unit, options));
   const noteSchema = createNoteSchema(options);
   const defaultUnit = units.find(unit => unit.isDefault || unit.name === defaults.unitNames[type]);

@@ -2,9 +2,9 @@ import type {MeasurementType} from '../diaries/diaryEntry';
 import {
   type ColumnRole,
   type ColumnRoles,
+  getReadingRole,
   isValueRole,
   parseLabel,
-  READING_ROLES,
   VALUE_ROLE_TYPES,
 } from './columnRoles';
 import {findUnit} from './importUnits';
@@ -19,7 +19,7 @@ const resolveValueColumn = (
   if (isValueRole(role)) {
     return role;
   }
-  return defaultType && READING_ROLES[defaultType];
+  return defaultType && getReadingRole(defaultType);
 };
 
 /** `lb` after `kg` repeats the same reading, whereas a second `kg` is another one. */

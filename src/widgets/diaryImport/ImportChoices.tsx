@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {GLUCOSE_CONTEXTS} from '../../features/diaries/definitions/bloodSugar';
+import {getImportFormat} from '../../features/diaries/diaryDefinitions';
 import type {ImportPreview, ImportRequest} from '../../features/diaryImport/importPreview';
-import {IMPORT_UNITS} from '../../features/diaryImport/importUnits';
 import type {ImportDefaults} from '../../features/diaryImport/readingValidation';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {SwitchRow} from '../../shared/ui/rows/SwitchRow';
@@ -45,7 +45,7 @@ export const ImportChoices = ({preview, onChange}: ImportChoicesProps): ReactEle
           <QuestionCard
             key={type}
             question={t('questions.unit', {diary: t(`diaries:types.${type}`)})}
-            options={IMPORT_UNITS[type].map(({name}) => ({value: name, title: name}))}
+            options={getImportFormat(type).units.map(({name}) => ({value: name, title: name}))}
             value={defaults.unitNames[type]}
             onChange={name => changeDefaults({unitNames: {...defaults.unitNames, [type]: name}})}
           />

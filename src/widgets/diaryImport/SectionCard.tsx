@@ -5,6 +5,7 @@ import {
   type ColumnRole,
   type ColumnRoles,
   hasRequiredColumns,
+  isValueRole,
   SELECTABLE_ROLES,
 } from '../../features/diaryImport/columnRoles';
 import type {ImportSection} from '../../features/diaryImport/importFile';
@@ -21,7 +22,7 @@ type SectionCardProps = {section: ImportSection; onChangeRoles: (roles: ColumnRo
 
 /** Says how the columns of one table are read, and lets the user choose. */
 export const SectionCard = ({section, onChangeRoles}: SectionCardProps): ReactElement => {
-  const {t} = useTranslation('diaryImport');
+  const {t} = useTranslation(['diaryImport', 'diaries']);
   const {headers, roles, samples, rows} = section;
   const isComplete = hasRequiredColumns(roles);
   const [isEditing, setIsEditing] = useState(!isComplete);
@@ -37,12 +38,14 @@ export const SectionCard = ({section, onChangeRoles}: SectionCardProps): ReactEl
   const importedNames = columns.filter(({role}) => role !== null).map(({name}) => name);
   const ignoredNames = columns.filter(({role}) => role === null).map(({name}) => name);
 
+  const formatRole = (role: ColumnRole): string =>
+    role === 'pressure' || !isValueRole(role) ? t(`roles.${role}`) : t(`diaries:columns.${role}`);
   const listOptions = (
     role: ColumnRole | null,
   ): {value: ColumnRole | typeof NO_ROLE; title: string}[] =>
     [...new Set([NO_ROLE, ...SELECTABLE_ROLES, role ?? NO_ROLE] as const)].map(value => ({
       value,
-      title: t(`roles.${value}`),
+      title: value === NO_ROLE ? t('roles.none') : formatRole(value),
     }));
   const changeRole = (columnIndex: number, newRole: ColumnRole | null): void =>
     onChangeRoles(roles.map((role, index) => (index === columnIndex ? newRole : role)));

@@ -4,6 +4,7 @@ import {DEFAULT_CHART_RANGES} from '../diaryPeriod';
 import {appendUnit, describeMean, type DiaryTextOptions, type ValueText} from '../valueText';
 import type {MeasurementDefinition} from './diaryDefinition';
 import {createNumberField, createOptionalNumberField} from './diaryField';
+import {listSpellings} from './importFormat';
 
 export type BloodPressureValues = {systolic: number; diastolic: number; pulse: number | null};
 
@@ -15,6 +16,15 @@ const DAY_PARTS = [
   {name: 'morningMean', startTime: '04:00', endTime: '11:59'},
   {name: 'eveningMean', startTime: '17:00', endTime: '23:59'},
 ] as const;
+
+const listPressureSpellings = (prefix: 'sys' | 'dias', abbreviation: string): string[] =>
+  listSpellings(
+    `${abbreviation}|RR ${abbreviation}|Blutdruck ${abbreviation}|blood pressure ${abbreviation}|
+     ${prefix}tole|${prefix}tolisch|${prefix}tolischer Blutdruck|Blutdruck ${prefix}tolisch|
+     ${prefix}tolic|${prefix}tolic pressure|${prefix}tolic blood pressure|
+     blood pressure ${prefix}tolic`,
+    ['mmHg'],
+  );
 
 const formatValues = (values: number[], {t}: DiaryTextOptions): ValueText => {
   const [systolic, diastolic] = values.map(Math.round);
@@ -45,6 +55,18 @@ export const BLOOD_PRESSURE_DIARY: MeasurementDefinition<'bloodPressure'> = {
   },
   maxReadingCount: 3,
   csvColumns: ['systolic', 'diastolic', 'pulse', 'note'],
+  importFormat: {
+    headers: {
+      systolic: listPressureSpellings('sys', 'sys'),
+      diastolic: listPressureSpellings('dias', 'dia'),
+      pulse: listSpellings(
+        `Puls|Pulsschlag|Ruhepuls|Herzfrequenz|Ruheherzfrequenz|pulse|pul|heart rate|
+         resting heart rate`,
+        ['/min', '1/min', 'Schläge/min', 'bpm'],
+      ),
+    },
+    units: [{name: 'mmHg', pattern: /mm ?hg/i, isDefault: true}],
+  },
   seriesNames: ['systolic', 'diastolic'],
   minAxisSpan: 60,
   chartRanges: DEFAULT_CHART_RANGES,

@@ -4,6 +4,7 @@ import {formatMeasurement} from '../measurementRange';
 import {appendUnit, describeMean, type DiaryTextOptions, type ValueText} from '../valueText';
 import type {MeasurementDefinition} from './diaryDefinition';
 import {createNumberField, createPickerField} from './diaryField';
+import {listSpellings} from './importFormat';
 
 export const GLUCOSE_CONTEXTS = ['fasting', 'beforeMeal', 'afterMeal', 'bedtime'] as const;
 export type GlucoseContext = (typeof GLUCOSE_CONTEXTS)[number];
@@ -33,6 +34,20 @@ export const BLOOD_SUGAR_DIARY: MeasurementDefinition<'bloodSugar'> = {
   },
   formCards: [['glucoseMgPerDl', 'context']],
   csvColumns: ['glucoseMgPerDl', 'context', 'note'],
+  importFormat: {
+    headers: {
+      glucoseMgPerDl: listSpellings(
+        `Blutzucker|Blutzuckerwert|Blutzuckermessung|BZ|Glukose|Glukosewert|Glukosewert-Verlauf|
+         Glukose-Scan|Glukose-Teststreifen|blood sugar|blood sugar measurement|blood glucose|
+         glucose|glucose value|historic glucose|scan glucose|strip glucose|mg/dl|mmol/L`,
+        ['mg/dl', 'mmol/L'],
+      ),
+    },
+    units: [
+      {name: 'mg/dl', pattern: /mg[\W_]*dl/i, glucoseUnit: 'mgPerDl'},
+      {name: 'mmol/L', pattern: /mmol[\W_]*l/i, glucoseUnit: 'mmolPerL'},
+    ],
+  },
   seriesNames: ['glucoseMgPerDl'],
   minAxisSpan: 60,
   chartRanges: DEFAULT_CHART_RANGES,

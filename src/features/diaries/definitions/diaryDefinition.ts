@@ -1,10 +1,17 @@
 import type {DateRange, LocalTime} from '../../../shared/datetime/localDate';
 import type {ChartData} from '../chart/chartSeries';
-import type {DiaryEntryContent, DiaryType, DiaryValues, FieldName} from '../diaryEntry';
+import type {
+  DiaryEntryContent,
+  DiaryType,
+  DiaryValues,
+  FieldName,
+  NumberFieldName,
+} from '../diaryEntry';
 import type {ChartRanges} from '../diaryPeriod';
 import type {DiaryRecords} from '../diaryRecords';
 import type {DiaryTextOptions, StatisticText, TableText, ValueText} from '../valueText';
 import type {DiaryField} from './diaryField';
+import type {ImportFormat} from './importFormat';
 
 /** The main value of an entry and its further details, without the note. */
 export type EntryText = ValueText & {details: string[]};
@@ -33,6 +40,7 @@ type CommonDefinition<Type extends DiaryType> = {
 /** It gets a line chart, a target range, the import, and the mean, extremes and count. */
 export type MeasurementDefinition<Type extends DiaryType = DiaryType> = CommonDefinition<Type> & {
   kind: 'measurement';
+  importFormat: ImportFormat<NumberFieldName<Type>>;
   /** The number fields that are drawn as lines. */
   seriesNames: FieldName<Type>[];
   /** In the stored unit. It keeps a small variation from filling the chart's height. */

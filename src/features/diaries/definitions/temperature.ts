@@ -6,6 +6,7 @@ import {formatMeasurement} from '../measurementRange';
 import {appendUnit, type DiaryTextOptions, type ValueText} from '../valueText';
 import type {MeasurementDefinition} from './diaryDefinition';
 import {createNumberField, createPickerField} from './diaryField';
+import {listSpellings} from './importFormat';
 
 export const TEMPERATURE_SITES = ['ear', 'forehead', 'mouth', 'armpit', 'rectum'] as const;
 export type TemperatureSite = (typeof TEMPERATURE_SITES)[number];
@@ -29,6 +30,18 @@ export const TEMPERATURE_DIARY: MeasurementDefinition<'temperature'> = {
   },
   formCards: [['temperatureCelsius', 'site']],
   csvColumns: ['temperatureCelsius', 'site', 'note'],
+  importFormat: {
+    headers: {
+      temperatureCelsius: listSpellings(
+        'Temperatur|Körpertemperatur|Fieber|temperature|body temperature',
+        ['°C', '°F'],
+      ),
+    },
+    units: [
+      {name: '°C', pattern: /°C|^C$|celsius/i, isDefault: true},
+      {name: '°F', pattern: /°F|^F$|fahrenheit/i, convertValue: degrees => (degrees - 32) / 1.8},
+    ],
+  },
   seriesNames: ['temperatureCelsius'],
   minAxisSpan: 3,
   showsDoses: true,

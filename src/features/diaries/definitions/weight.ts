@@ -3,6 +3,7 @@ import {formatMeasurement} from '../measurementRange';
 import {appendUnit, type DiaryTextOptions, type ValueText} from '../valueText';
 import type {MeasurementDefinition} from './diaryDefinition';
 import {createNumberField} from './diaryField';
+import {listSpellings} from './importFormat';
 
 export type WeightValues = {weightKg: number};
 
@@ -20,6 +21,19 @@ export const WEIGHT_DIARY: MeasurementDefinition<'weight'> = {
   fields: {weightKg: createNumberField({column: 'weight_kg'}, () => RANGE)},
   formCards: [['weightKg']],
   csvColumns: ['weightKg', 'note'],
+  importFormat: {
+    headers: {
+      weightKg: listSpellings('Gewicht|Körpergewicht|weight|body weight|kg|lb|lbs', [
+        'kg',
+        'lb',
+        'lbs',
+      ]),
+    },
+    units: [
+      {name: 'kg', pattern: /kg\b/i},
+      {name: 'lb', pattern: /(\b|_|weight)lbs?\b/i, convertValue: pounds => pounds * 0.45359237},
+    ],
+  },
   seriesNames: ['weightKg'],
   minAxisSpan: 4,
   chartRanges: DEFAULT_CHART_RANGES,
