@@ -33,9 +33,11 @@ const padNumber = (value: number | string): string => String(value).padStart(2, 
 const createIsoDate = (yearText: string, monthText: string, dayText: string): string | null => {
   const year = yearText.length === 2 ? moment.parseTwoDigitYear(yearText) : Number(yearText);
   const month = Number(monthText) || MONTH_NAMES.findIndex(name => name.test(monthText)) + 1;
-  const date = new Date(Date.UTC(year, month - 1, Number(dayText))).toISOString().slice(0, 10);
-  // `Date` carries an impossible day over into the next month.
-  return date === `${year}-${padNumber(month)}-${padNumber(dayText)}` ? date : null;
+  const day = Number(dayText);
+  const date = new Date(Date.UTC(year, month - 1, day));
+  // `Date` carries an impossible day over into the next month, and reads the year 0099 as 1999.
+  const isValid = year >= 1000 && date.getUTCMonth() === month - 1;
+  return isValid ? `${year}-${padNumber(month)}-${padNumber(day)}` : null;
 };
 
 const parseOrderedDate = (text: string, order: DateOrder): string | null => {
@@ -76,7 +78,7 @@ export const isDateCellAmbiguous = (text: string): boolean =>
 /** Returns the order that a column proves, as `25/01/2027` does, unless another cell contradicts it. */
 export const inferDateOrder = (texts: string[]): DateOrder | undefined => {
   const provenOrders = new Set(
-    texts
+    [...new Set(texts)]
       .filter(text => AMBIGUOUS_DATE.test(text))
       .map(text => DATE_ORDERS.filter(order => parseOrderedDate(text, order)))
       .filter(orders => orders.length === 1)
@@ -94,7 +96,7 @@ export const parseTimeCell = (text: string): string | null => {
   }
   const afternoonOffset = suffix === 'pm' ? 12 : 0;
   const hours = hasMeridiem ? (Number(hourText) % 12) + afternoonOffset : hourText;
-  const time = [hours, minutes, seconds].map(padNumber).join(':');
+  const time = `${padNumber(hours)}:${padNumber(minutes)}:${padNumber(seconds)}`;
   return time <= '24:00:00' && Number(minutes) < 60 && Number(seconds) < 60 ? time : null;
 };
 

@@ -96,6 +96,9 @@ const listUnmatchedRows = (
   rows: ValidRow[],
   storedReadings: StoredReading[],
 ): ValidRow[] => {
+  if (storedReadings.length === 0) {
+    return rows;
+  }
   // An export in mmol/L is coarser than the stored value.
   const unit = rows.some(row => row.glucoseUnit === 'mmolPerL') ? 'mmolPerL' : 'mgPerDl';
   const seriesFields = listSeriesFields(type, unit);

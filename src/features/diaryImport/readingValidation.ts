@@ -64,12 +64,11 @@ const getFieldTexts = ({valueTexts}: SourceReading): FieldTexts => {
 
 /** Lists the distinct units in the header, the unit column and the cells. Unknown is undefined. */
 const listNamedUnits = (reading: SourceReading): (ImportUnit | undefined)[] => {
-  const {type, header, unitText, valueTexts} = reading;
+  const {type, headerUnit, unitText, valueTexts} = reading;
   const suffixes = Object.entries(valueTexts).map(([role, text]) =>
     role === 'pulse' ? '' : (NUMBER_WITH_UNIT.exec(text)?.[2] ?? ''),
   );
   const units = [unitText, ...suffixes].filter(Boolean).map(text => findUnit(type, text));
-  const headerUnit = findUnit(type, header);
   return [...new Set(headerUnit ? [headerUnit, ...units] : units)];
 };
 

@@ -15,6 +15,8 @@ import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 const UNIX_TIMESTAMP = /^\d{10}(\d{3})?$/;
 const UTC_OFFSET = /:\d\d(\.\d+)?(Z|[+-]\d\d(:?\d\d)?)$/;
 const TRAILING_TIME = /^(.+?)(?:,| [-–]| um| at)?[T\s]+(\d\d?[:.]\d\d.*)$/;
+/** German or English, as in a spreadsheet's long date format. No month's name starts like one. */
+const LEADING_WEEKDAY = /^(mo|di|mi|do|fr|sa|so|tu|we|th|su)[a-z]*[.,\s]+/i;
 /** An earlier year is a typing error. */
 const MIN_DATE = '1900-01-01';
 
@@ -26,10 +28,11 @@ const splitDateTime = (text: string): {dateText: string; timeText: string} => {
 
 /** Either cell may hold both parts, as when a spreadsheet appends 00:00 to a date. */
 export const joinDateAndTime = (dateCell: string, timeCell: string): string => {
+  const date = dateCell.replace(LEADING_WEEKDAY, '');
   const text =
-    dateCell && timeCell
-      ? `${splitDateTime(dateCell).dateText} ${TRAILING_TIME.exec(timeCell)?.[2] ?? timeCell}`
-      : dateCell || timeCell;
+    date && timeCell
+      ? `${splitDateTime(date).dateText} ${TRAILING_TIME.exec(timeCell)?.[2] ?? timeCell}`
+      : date || timeCell;
   return text.replace(/\s+/g, ' ');
 };
 

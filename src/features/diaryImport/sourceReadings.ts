@@ -3,6 +3,7 @@ import {unescapeFormula} from '@apobell/contract/csv/csvWriter';
 import {groupItems} from '../../shared/collections/groupItems';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {GLUCOSE_CONTEXTS, type GlucoseContext} from '../diaries/definitions/bloodSugar';
+import type {ImportUnit} from '../diaries/definitions/importFormat';
 import type {TemperatureSite} from '../diaries/definitions/temperature';
 import type {MeasurementType} from '../diaries/diaryEntry';
 import {CONTEXT_PATTERNS, parseChoice, SITE_PATTERNS} from './choiceCells';
@@ -14,6 +15,7 @@ import {
   type ValueRole,
 } from './columnRoles';
 import type {ImportSection} from './importFile';
+import {findUnit} from './importUnits';
 import {joinDateAndTime} from './recordedAtCells';
 import type {TableRow} from './tableSections';
 
@@ -30,8 +32,8 @@ export type SourceReading = {
   type: MeasurementType;
   dateText: string;
   valueTexts: Partial<Record<ValueRole, string>>;
-  /** The header of the value's column, which may name the unit. */
-  header: string;
+  /** The unit that the header of the value's column names. */
+  headerUnit?: ImportUnit;
   unitText: string;
   context: GlucoseContext | null;
   site: TemperatureSite | null;
@@ -45,7 +47,7 @@ type ValueColumn = {
   index: number;
   occurrence: number;
   role: ValueRole;
-  header: string;
+  headerUnit?: ImportUnit;
   context: GlucoseContext | null;
 };
 
@@ -92,7 +94,7 @@ const createReading = (
     type,
     dateText: readDateText(row, columns, column.occurrence),
     valueTexts: {},
-    header: column.header,
+    headerUnit: column.headerUnit,
     unitText: column.role === 'pulse' ? '' : readText('unit'),
     context:
       namedContext ??
@@ -110,11 +112,20 @@ const createColumnResolver = (
   {headers, roles}: ImportSection,
   columns: ColumnIndexes,
 ): ((row: TableRow) => ValueColumn[]) => {
+  const findHeaderUnit = (role: ValueRole, index: number): ImportUnit | undefined =>
+    findUnit(VALUE_ROLE_TYPES[role], headers[index]);
   const fixedColumns = roles.flatMap((role, index): ValueColumn[] => {
-    const header = headers[index];
     const occurrence = roles.slice(0, index).filter(other => other === role).length;
     return isValueRole(role)
-      ? [{index, occurrence, role, header, context: parseLabel(header).context}]
+      ? [
+          {
+            index,
+            occurrence,
+            role,
+            headerUnit: findHeaderUnit(role, index),
+            context: parseLabel(headers[index]).context,
+          },
+        ]
       : [];
   });
   const index = roles.indexOf('value');
@@ -126,7 +137,7 @@ const createColumnResolver = (
     const namedColumns = nameIndexes.flatMap((nameIndex): ValueColumn[] => {
       const {role, context} = parseLabel(cells[nameIndex] ?? '');
       return isValueRole(role)
-        ? [{index, occurrence: 0, role, header: headers[index], context}]
+        ? [{index, occurrence: 0, role, headerUnit: findHeaderUnit(role, index), context}]
         : [];
     });
     return [...fixedColumns, ...namedColumns.slice(0, 1)];
@@ -162,18 +173,24 @@ export const listSourceReadings = (section: ImportSection): SourceReading[] => {
   const listValueColumns = createColumnResolver(section, columns);
   const readingsByKey = new Map<string, SourceReading>();
   const valueCounts = new Map<string, number>();
+  const createReadingKey = (row: TableRow, {index, occurrence, role}: ValueColumn): string => {
+    const type = VALUE_ROLE_TYPES[role];
+    if (roles[index] !== 'value') {
+      return `${type} row ${row.rowNumber} ${occurrence}`;
+    }
+    const dateText = readDateText(row, columns, 0);
+    const valueCount = valueCounts.get(`${role} ${dateText}`) ?? 0;
+    valueCounts.set(`${role} ${dateText}`, valueCount + 1);
+    return `${type} ${dateText} ${valueCount}`;
+  };
   for (const row of rows.filter(candidate => isMeasurementRow(candidate, columns))) {
     for (const column of listValueColumns(row)) {
-      const {index, occurrence, role} = column;
+      const {index, role} = column;
       const text = readCell(row.cells[index]);
       if (text === '' || ZERO.test(text)) {
         continue;
       }
-      const position =
-        roles[index] === 'value' ? readDateText(row, columns, 0) : `${row.rowNumber} ${occurrence}`;
-      const valueCount = valueCounts.get(`${role} ${position}`) ?? 0;
-      valueCounts.set(`${role} ${position}`, valueCount + 1);
-      const key = `${VALUE_ROLE_TYPES[role]} ${position} ${valueCount}`;
+      const key = createReadingKey(row, column);
       const reading = readingsByKey.get(key) ?? createReading(row, columns, column);
       readingsByKey.set(key, reading);
       reading.valueTexts[role] = text;

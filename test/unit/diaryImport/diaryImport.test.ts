@@ -27,6 +27,9 @@ it.each([
   ['05.01.2027 7:30', '2027-01-05T07:30'],
   ['5.1.27, 07.30 Uhr', '2027-01-05T07:30'],
   ['5. März 2026 07:30', '2026-03-05T07:30'],
+  ['Di., 05.01.2027', '2027-01-05T00:00'],
+  ['Dienstag, 5. Januar 2027 07:30', '2027-01-05T07:30'],
+  ['Tuesday, January 5, 2027', '2027-01-05T00:00'],
   ['Jan 5, 2027 12:30 AM', '2027-01-05T00:30'],
   ['2027-01-05T06:30:00Z', '2027-01-05T07:30'],
   ['1799130600000', '2027-01-05T07:30'],
@@ -84,6 +87,7 @@ it.each([
     'Datum;Fieber;Messort\n5.1.2027;38,5;Ohr',
     {temperatureCelsius: 38.5, site: 'ear'},
   ],
+  ['temperature', 'Datum;Fieber\n5.1.2027;38,5°', {temperatureCelsius: 38.5}],
   ['temperature', 'Date;Temperature (°F)\n5.1.2027;101.3', {temperatureCelsius: 38.5}],
 ])('reads %s from %j', async (type, text, expectedEntry) => {
   expect(await listAcceptedEntries(type, text)).toMatchObject([expectedEntry]);

@@ -38,7 +38,7 @@ export const TEMPERATURE_DIARY: MeasurementDefinition<'temperature'> = {
       ),
     },
     units: [
-      {name: '°C', pattern: /°C|^C$|celsius/i, isDefault: true},
+      {name: '°C', pattern: /° ?C|^(C|°|Grad)$|celsius/i, isDefault: true},
       {name: '°F', pattern: /°F|^F$|fahrenheit/i, convertValue: degrees => (degrees - 32) / 1.8},
     ],
   },
