@@ -117,7 +117,8 @@ const typeAndImportWeights = async ({device}) => {
   await pressButton(/^Weight,/);
   await pressButton('Import');
   await updateDevice(device, {
-    pickedFile: buildCsvFile(`Date;kg\n5.1.2027;${PERSONAL_VALUES.importedWeight}`),
+    // A second recent weight would draw a chart, and loading its library can exceed the timeout.
+    pickedFile: buildCsvFile(`Date;kg\n5.1.2025;${PERSONAL_VALUES.importedWeight}`),
   });
   await pressButton('Choose file');
   await pressButton('Import 1 entry');
