@@ -65,7 +65,11 @@ export const DiaryContent = ({
   const {records, schedule} = overview.data;
   const entries = history.data;
   const isEmpty = entries.length === 0 && range.endDate === null && !history.isPlaceholderData;
-  const addEntry = (): void => onOpenEntry({type});
+  const addEntry = (): void => {
+    // An earlier range would hide the new entry from the chart and the history.
+    setRange({...range, endDate: null});
+    onOpenEntry({type});
+  };
 
   const header = (
     <View style={styles.header}>

@@ -300,6 +300,17 @@ describe('chart screen', () => {
     expect(await screen.findByLabelText('Average: 81.0 kilograms')).toBeOnTheScreen();
   });
 
+  it('lists an entry that is added while earlier dates are shown', async () => {
+    await openChart('Weight', [buildWeightEntry({recordedAt: '2026-12-01T08:00', weightKg: 80})]);
+    await pressButton('Earlier dates');
+
+    await pressButton('Add entry');
+    await typeText('Weight (kg)', '79.4');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', {name: /^79.4 kilograms/})).toBeOnTheScreen();
+  });
+
   it('draws the extremes when all readings merge into one point', async () => {
     await openChart(
       'Blood sugar',
