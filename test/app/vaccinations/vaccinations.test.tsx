@@ -105,6 +105,22 @@ describe('Vaccinations', () => {
     expect(screen.queryByText(/Overdue since/)).toBeNull();
   });
 
+  it('keeps a new reminder when a past dose is entered afterwards', async () => {
+    await openVaccinations([{date: '2019-03-02'}]);
+    await pressButton(/^Boostrix, /);
+    await pressButton('Use 2 Mar 2029');
+    await pressButton('Save');
+    await pressButton('Keep private');
+
+    await startRecord('Choose from the list');
+    await pickVaccine('Repevax');
+    await typeText('Date of vaccination', '2.5.21');
+    await pressButton('Save');
+
+    await screen.findByLabelText(/^Repevax, 2 May 2021/);
+    expect(screen.getByText('Due 2 Mar 2029')).toBeOnTheScreen();
+  });
+
   it('reopens a reminder that was marked as done by mistake', async () => {
     await openVaccinations([OVERDUE_DOSE]);
 
