@@ -8,7 +8,8 @@ import type {Services} from '../core/services/services';
 import {createI18n, LANGUAGES, resolveLanguage} from '../localisation/i18n';
 import {type DueDose, findDueDose} from '../medications/intakes/dueDoses';
 import {setDoseStates} from '../medications/intakes/intakeLogging';
-import {canPostponeDose, savePostponement} from '../medications/intakes/postponements';
+import {isOutstandingDose} from '../medications/intakes/outstandingDose';
+import {savePostponement} from '../medications/intakes/postponements';
 import {getDoseLabel} from './kinds/doseKinds';
 import type {ReminderTarget} from './kinds/reminderKind';
 import {buildNotificationLabels} from './notificationContent';
@@ -43,7 +44,7 @@ const saveAction = async (
     const {date, time} = splitWallClockTime(target.occurrenceId);
     const key = {medicationId: target.recordId, scheduledDate: date, scheduledTime: time};
     const dose = await findDueDose(transaction, key, now);
-    if (!dose || !canPostponeDose(dose)) {
+    if (!dose || !isOutstandingDose(dose)) {
       continue;
     }
     if (action === 'snooze') {

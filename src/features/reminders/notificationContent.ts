@@ -1,7 +1,12 @@
 import type {i18n} from 'i18next';
 
+import {groupItems} from '../../shared/collections/groupItems';
+import {toWallClockTime} from '../../shared/datetime/wallClockTime';
+import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import type {NotificationContent, NotificationLabels} from '../../shared/dependencies/notifier';
+import {compareText} from '../../shared/text/textOrder';
 import type {Language} from '../localisation/i18n';
+import {formatRelativeTime} from '../medications/today/doseText';
 import type {Profile} from '../profiles/profileRepository';
 import {serialisePayload} from './notificationPayload';
 import {type Notice, type Reminder, type ReminderItem, SNOOZE_MINUTES} from './reminder';
@@ -9,6 +14,7 @@ import {type Notice, type Reminder, type ReminderItem, SNOOZE_MINUTES} from './r
 export type ContentOptions = {
   language: Language;
   translator: i18n;
+  timeZone: string;
   profiles: Profile[];
   showsNames: boolean;
   offersActions: boolean;
@@ -35,6 +41,15 @@ const describeItems = (items: ReminderItem[], people: Profile[], translator: i18
     .join('\n');
 };
 
+/** A time from before the day of the reminder names its day, so that it does not read as a new dose. */
+const formatItemTimes = (items: ReminderItem[], {translator, timeZone}: ContentOptions): string =>
+  [...groupItems(items, toWallClockTime)]
+    .sort(([firstTime], [secondTime]) => compareText(firstTime, secondTime))
+    .map(([, [item]]) =>
+      formatRelativeTime(item, toLocalDateTime(item.dueAt, timeZone).date, translator),
+    )
+    .join(', ');
+
 const chooseActions = (
   items: ReminderItem[],
   people: Profile[],
@@ -56,7 +71,7 @@ export const buildNotificationContent = (
   const people = profiles.filter(profile => items.some(item => item.profileId === profile.id));
   const textValues = {
     people: people.map(person => person.name).join(', '),
-    time: [...new Set(items.map(item => item.time))].sort().join(', '),
+    time: formatItemTimes(items, options),
     count: items.map(({recordCount = 1}) => recordCount).reduce((sum, count) => sum + count, 0),
   };
   return {

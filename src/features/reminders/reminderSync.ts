@@ -40,6 +40,7 @@ const readStoredInput = async (
     contentOptions: {
       language,
       translator: createI18n(language),
+      timeZone: now.timeZone,
       profiles: await listProfiles(database),
       showsNames: getSetting(MEDICINE_NAMES_SETTING) === true,
       offersActions: notifier.canIdentifyResponses,

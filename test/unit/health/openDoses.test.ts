@@ -45,6 +45,14 @@ describe("the status of today's 08:00 dose", () => {
     expect(await listStatuses()).toEqual(['ended']);
   });
 
+  it('is superseded when the medication turns weekly, from Thursday on, at 10:00', async () => {
+    const {services, listStatuses} = await createAgendaFixture();
+
+    await storeMedication(services, {frequency: {kind: 'weekdays', weekdays: [4]}});
+
+    expect(await listStatuses()).toEqual(['superseded']);
+  });
+
   it('is paused after a pause from 07:55 to 09:05', async () => {
     const {setTime, runAction, listStatuses} = await createAgendaFixture();
     setTime('2027-01-11T07:55');
@@ -58,7 +66,8 @@ describe("the status of today's 08:00 dose", () => {
 
   it.each([
     ['11:59', 'postponed'],
-    ['12:00', 'overdue'],
+    ['12:00', 'due'],
+    ['13:00', 'overdue'],
   ])('at %s is %s after a postponement to 12:00', async (time, expectedStatus) => {
     const {setTime, postponeFirstDose, listStatuses} = await createAgendaFixture();
     await postponeFirstDose('2027-01-11T12:00');

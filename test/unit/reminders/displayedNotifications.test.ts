@@ -69,6 +69,50 @@ describe('after the delivery, Metformin is ended and Ramipril is changed to ½',
   });
 });
 
+describe.each([
+  ['amount', HALF_DOSE],
+  ['strength', {name: 'Ramipril 10 mg', ...HALF_DOSE}],
+  ['unit', {doseUnit: 'ml'}],
+  ['time', {times: ['20:00']}],
+])('after the delivery, the %s is changed', (_name, changes) => {
+  const RAMIPRIL = {name: 'Ramipril 5 mg', hasFollowUpReminders: true};
+  let phone;
+  beforeEach(async () => {
+    phone = await createPhoneAfterDelivery({medications: [RAMIPRIL]});
+    await storeMedication(phone.services, {...RAMIPRIL, ...changes});
+    await syncReminders(phone.services);
+    await phone.advanceClock('2027-01-11T08:20+01:00');
+  });
+
+  it('shows the dose that was due in the reminder and its follow-up', () => {
+    expect(phone.listDisplayed().map(({body}) => body)).toEqual([
+      'Ramipril 5 mg (1 tablet)',
+      'Ramipril 5 mg (1 tablet)',
+    ]);
+  });
+
+  it('logs that dose on Taken, as the only one of the day', async () => {
+    await phone.notifier.respondToNotification(MORNING_ID, 'taken');
+
+    expect(await listStoredDoses(phone.services, '2027-01-11')).toMatchObject([
+      {medication: {name: 'Ramipril 5 mg'}, log: {state: 'taken', amount: 1, unit: 'tablet'}},
+    ]);
+  });
+});
+
+it('shows and logs ½ when the change precedes the delivery', async () => {
+  const phone = await createReminderPhone({showsNames: true, reportsDeliveries: false});
+  await storeMedication(phone.services, HALF_DOSE);
+  await syncReminders(phone.services);
+  await phone.advanceClock('2027-01-11T08:05+01:00');
+  const [{body}] = phone.listDisplayed();
+
+  await phone.notifier.respondToNotification(MORNING_ID, 'taken');
+
+  expect(body).toBe('Ramipril (½ tablet)');
+  expect(await listLoggedDoses(phone.services)).toEqual(['08:00 ramipril 0.5']);
+});
+
 it('reports instead of logging a dose whose amount is not the one shown', async () => {
   const {services, listPending, listDisplayed} = await createReminderPhone({showsNames: true});
   const [notification] = listPending();

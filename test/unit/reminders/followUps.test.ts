@@ -29,7 +29,7 @@ it('words a follow-up as a question about the original time', async () => {
   const {listPending} = await createPhone();
 
   expect(listPending('followUp')[0]).toMatchObject({
-    title: 'Anna: was the 08:00 dose taken?',
+    title: 'Anna: was the dose from 08:00 taken?',
     body: 'Ramipril (1 tablet)',
   });
 });
@@ -53,14 +53,36 @@ it.each(['taken', 'skipped'])('removes the follow-ups of a dose marked as %s', a
   expect([...listDisplayed(), ...listPending('followUp-2027-01-11')]).toEqual([]);
 });
 
-it('cancels the follow-ups of a passed dose when the schedule is removed', async () => {
-  const {services, advanceClock, listPending} = await createPhone();
-  await advanceClock('2027-01-11T08:05+01:00');
+describe('when a daily medicine is changed on Monday at 08:05', () => {
+  const listMondayNotifications = async frequency => {
+    const {services, advanceClock, listPending, listDisplayed} = await createPhone();
+    await advanceClock('2027-01-11T08:05+01:00');
+    await storeMedication(services, {hasFollowUpReminders: true, frequency});
+    await syncReminders(services);
+    return [...listDisplayed(), ...listPending('followUp-2027-01-11')];
+  };
 
-  await storeMedication(services, {hasFollowUpReminders: true, frequency: null});
-  await syncReminders(services);
+  it.each([
+    ['no schedule', null],
+    ['as needed', {kind: 'asNeeded'}],
+    ['Thursdays', {kind: 'weekdays', weekdays: [4]}],
+  ])('to %s, the passed dose is no longer reminded', async (_name, frequency) => {
+    expect(await listMondayNotifications(frequency)).toEqual([]);
+  });
 
-  expect(listPending()).toEqual([]);
+  it("to Mondays, the passed dose is still reminded as this week's", async () => {
+    const notifications = await listMondayNotifications({kind: 'weekdays', weekdays: [1]});
+
+    expect(listTimes(notifications)).toEqual(['08:00', '08:15', '08:30', '09:00']);
+  });
+});
+
+it('names the day of the dose in a follow-up after midnight', async () => {
+  const {listPending} = await createPhone({times: ['23:30']});
+
+  expect(listPending('followUp-2027-01-12-00:30')).toMatchObject([
+    {title: 'Anna: was the dose from yesterday, 23:30 taken?'},
+  ]);
 });
 
 it("logs a course's last dose from a follow-up after midnight", async () => {

@@ -63,7 +63,7 @@ it('reminds again 15 minutes after a snooze, also after another synchronisation'
   await advanceClock('2027-01-11T08:20+01:00');
 
   expect(device.getState().displayedNotifications).toMatchObject([
-    {id: 'intake-2027-01-11-08:20', title: 'Anna: medication at 08:00'},
+    {id: 'postponed-2027-01-11-08:20', title: 'Anna: postponed dose from 08:00'},
   ]);
 });
 

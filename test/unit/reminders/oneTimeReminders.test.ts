@@ -2,6 +2,7 @@ import {readSetting} from '../../../src/features/core/settings/settingsRepositor
 import {deleteProfile} from '../../../src/features/dataDeletion/profileDeletion';
 import {DELIVERY_LOG_SETTING} from '../../../src/features/reminders/deliveryLog';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
+import {createFileContent, restoreFile, stubKeyDerivation} from '../../support/backupPhones';
 import {storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 import {storeVaccinations} from '../../support/vaccinationBuilders';
@@ -68,6 +69,18 @@ describe.each(Object.keys(KIND_SETUPS))('a %s reminder for 11 January', kind => 
     await phone.advanceClock('2027-01-14T15:01+01:00');
 
     expect(phone.listDisplayedIds()).toEqual([`${kind}-2027-01-11-09:00`]);
+  });
+
+  it('does not come again after an earlier backup is restored', async () => {
+    const phone = await createPhone();
+    stubKeyDerivation(phone.services);
+    const backupContent = await createFileContent(phone);
+    await phone.advanceClock('2027-01-11T11:00+01:00');
+
+    await restoreFile(phone, backupContent);
+    await syncReminders(phone.services);
+
+    expect(phone.listPending()).toEqual([]);
   });
 
   it('comes at once when travel skips its time', async () => {

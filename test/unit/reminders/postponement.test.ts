@@ -4,10 +4,10 @@ import {
   readPostponements,
 } from '../../../src/features/medications/intakes/postponements';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
-import {listStoredDoses} from '../../support/medicationBuilders';
+import {listStoredDoses, storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
 
-const parseTime = time => new Date(`2027-01-11T${time}+01:00`);
+const parseTime = (time, date = '2027-01-11') => new Date(`${date}T${time}+01:00`);
 
 /** It is 08:05, and the reminder for Ramipril and Simvastatin is displayed. */
 const createPhone = async (ramipril = {}) => {
@@ -21,9 +21,9 @@ const createPhone = async (ramipril = {}) => {
   const {services, device} = phone;
   await phone.advanceClock(parseTime('08:05'));
   const [dose] = await listStoredDoses(services, '2027-01-11');
-  const postponeRamipril = async time => {
+  const postponeRamipril = async (time, date = undefined) => {
     await services.database.runTransaction(transaction =>
-      postponeDose(transaction, dose, time && parseTime(time), device.getState()),
+      postponeDose(transaction, dose, time && parseTime(time, date), device.getState()),
     );
     await syncReminders(services);
   };
@@ -37,9 +37,53 @@ it('reminds of only the postponed dose at the chosen time', async () => {
 
   expect(listPending()[0]).toMatchObject({
     date: parseTime('10:30'),
-    title: 'Anna: medication at 08:00',
+    title: 'Anna: postponed dose from 08:00',
     body: 'Ramipril (1 tablet)',
   });
+});
+
+it("names the day of a dose postponed to the next morning, apart from that morning's doses", async () => {
+  const {postponeRamipril, listPending} = await createPhone({
+    times: ['08:00'],
+    frequency: {kind: 'weekdays', weekdays: [1]},
+  });
+
+  await postponeRamipril('08:00', '2027-01-12');
+
+  expect([...listPending('postponed'), ...listPending('intake-2027-01-12')]).toMatchObject([
+    {title: 'Anna: postponed dose from yesterday, 08:00', body: 'Ramipril (1 tablet)'},
+    {title: 'Anna: medication at 08:00', body: 'Simvastatin (1 tablet)'},
+  ]);
+});
+
+it('logs a postponed dose for its own time on Taken', async () => {
+  const {services, notifier, postponeRamipril, advanceClock} = await createPhone();
+  await postponeRamipril('10:30');
+  await advanceClock(parseTime('10:31'));
+
+  await notifier.respondToNotification('postponed-2027-01-11-10:30', 'taken');
+
+  const doses = await listStoredDoses(services, '2027-01-11');
+  expect(doses.filter(({log}) => log)).toMatchObject([{medicationId: 'ramipril', time: '08:00'}]);
+});
+
+it('omits a snoozed dose whose successor falls due during the snooze', async () => {
+  const {notifier, advanceClock, listPending} = await createPhone();
+  await advanceClock(parseTime('19:50'));
+
+  await notifier.respondToNotification('intake-2027-01-11-08:00', 'snooze');
+
+  expect(listPending('postponed')).toMatchObject([{body: 'Simvastatin (1 tablet)'}]);
+});
+
+it('cancels the reminder when a change puts the next dose before it', async () => {
+  const {services, postponeRamipril, listPending} = await createPhone();
+  await postponeRamipril('19:00');
+
+  await storeMedication(services, {times: ['08:00', '18:00']});
+  await syncReminders(services);
+
+  expect(listPending('postponed')).toEqual([]);
 });
 
 it('removes the postponed dose from the displayed notification', async () => {
@@ -59,7 +103,7 @@ it('moves the follow-ups with the dose', async () => {
     listPending('followUp')
       .slice(0, 3)
       .map(({date}) => date),
-  ).toEqual(['10:45', '11:00', '11:30'].map(parseTime));
+  ).toEqual(['10:45', '11:00', '11:30'].map(time => parseTime(time)));
 });
 
 it('reminds of a postponed dose whose reminder is off', async () => {
@@ -67,7 +111,7 @@ it('reminds of a postponed dose whose reminder is off', async () => {
 
   await postponeRamipril('10:30');
 
-  expect(listPending('intake-2027-01-11-10:30')).toHaveLength(1);
+  expect(listPending('postponed')).toHaveLength(1);
 });
 
 it('cancels the reminder when the postponement is removed', async () => {
@@ -76,7 +120,7 @@ it('cancels the reminder when the postponement is removed', async () => {
 
   await postponeRamipril(null);
 
-  expect(listPending('intake-2027-01-11-10:30')).toEqual([]);
+  expect(listPending('postponed')).toEqual([]);
 });
 
 it("reads a dose's postponement by its id", async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 
 import {listDueDoses} from '../../../src/features/medications/intakes/dueDoses';
+import {isSupersededDose} from '../../../src/features/medications/intakes/outstandingDose';
 import {parsePayload} from '../../../src/features/reminders/notificationPayload';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {addDays} from '../../../src/shared/datetime/localDate';
@@ -46,6 +47,7 @@ const listFollowUps = (doses, currentTime) =>
   doses
     .filter(({medication}) => medication.hasFollowUpReminders)
     .filter(({medication, dueAt}) => medication.status === 'active' || dueAt > currentTime)
+    .filter(dose => !isSupersededDose(dose))
     .flatMap(({id, dueAt}) =>
       [15, 30, 60].map(minutes => ({id, dueAt: new Date(dueAt.getTime() + minutes * 60_000)})),
     );

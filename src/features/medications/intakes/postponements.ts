@@ -2,9 +2,6 @@ import type {SqlReader, Transaction} from '../../../shared/database/database';
 import type {LocalTime} from '../../../shared/datetime/localDate';
 import {getNextLocalDateTime} from '../../../shared/datetime/nextLocalTime';
 import {toInstant, toLocalDateTime, type ZonedTime} from '../../../shared/datetime/zonedTime';
-import {isCourseOver} from '../medicationState';
-import {hasSchedule} from '../regimen/regimen';
-import {containsTime, getScheduledAt} from '../timeline/timeline';
 import {type DoseKey, type DueDose, getDoseId, listMedicationDoses} from './dueDoses';
 
 type Snooze = DoseKey & {snoozedUntil: string};
@@ -31,23 +28,9 @@ export const readPostponements = async (
   return new Map(snoozes.map(snooze => [getDoseId(snooze), new Date(snooze.snoozedUntil)]));
 };
 
-/**
- * True for a passed dose whose medication was paused, ended or left without a schedule since.
- * `status` cannot tell: it is also `ended` for the last dose of a course just after midnight.
- */
-const isStoppedDose = (dose: DueDose): boolean => {
-  const {timeline, timelineTime, currentRegimen} = dose.medication;
-  return (
-    getScheduledAt(dose) < timelineTime &&
-    (timeline.pauses.some(pause => containsTime(pause, timelineTime)) ||
-      !hasSchedule(currentRegimen) ||
-      isCourseOver(dose.medication, dose.scheduledDate))
-  );
-};
-
-/** True for a dose that can have a reminder. */
-export const canPostponeDose = (dose: DueDose): boolean =>
-  !dose.log && !dose.hiddenBy && !isStoppedDose(dose);
+/** Travel to the west can move the due time past the postponement. */
+export const getPostponedDueAt = ({dueAt}: DueDose, postponedUntil: Date = dueAt): Date =>
+  postponedUntil > dueAt ? postponedUntil : dueAt;
 
 const getEarliestInstant = ({dueAt}: DueDose, {currentTime}: ZonedTime): Date =>
   dueAt > currentTime ? dueAt : currentTime;
@@ -59,6 +42,13 @@ export const getPostponementInstant = (dose: DueDose, time: LocalTime, now: Zone
 };
 
 /** A reminder at or after the medication's next dose would prompt a double dose. */
+export const reachesNextDose = (dose: DueDose, until: Date, timeZone: string): boolean => {
+  const range = {startDate: dose.date, endDate: toLocalDateTime(until, timeZone).date};
+  return listMedicationDoses(dose.medication, range, timeZone).some(
+    ({dueAt}) => dose.dueAt < dueAt && dueAt <= until,
+  );
+};
+
 export const findPostponementError = (
   dose: DueDose,
   until: Date,
@@ -67,11 +57,7 @@ export const findPostponementError = (
   if (until <= getEarliestInstant(dose, now)) {
     return 'tooEarly';
   }
-  const range = {startDate: dose.date, endDate: toLocalDateTime(until, now.timeZone).date};
-  const reachesNextDose = listMedicationDoses(dose.medication, range, now.timeZone).some(
-    ({dueAt}) => dose.dueAt < dueAt && dueAt <= until,
-  );
-  return reachesNextDose ? 'afterNextDose' : null;
+  return reachesNextDose(dose, until, now.timeZone) ? 'afterNextDose' : null;
 };
 
 export const savePostponement = async (

@@ -4,7 +4,7 @@ import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
 import {type LocalDateTime, toLocalDateTime} from '../../../shared/datetime/zonedTime';
 import type {DueDose} from '../intakes/dueDoses';
 import {findNextDose} from '../intakes/nextDose';
-import type {Postponements} from '../intakes/postponements';
+import {getPostponedDueAt, type Postponements} from '../intakes/postponements';
 import type {Medication} from '../medication';
 import {listRegimens} from '../medicationState';
 import {listRegimenTimes} from '../regimen/regimen';
@@ -29,7 +29,7 @@ export const listNextSlots = (
   postponements: Postponements,
   {currentTime, timeZone, today}: ClockReading,
 ): DoseSlot[] => {
-  const getDueAt = (dose: DueDose): Date => postponements.get(dose.id) ?? dose.dueAt;
+  const getDueAt = (dose: DueDose): Date => getPostponedDueAt(dose, postponements.get(dose.id));
   const isAhead = (dose: DueDose): boolean => getDueAt(dose) > currentTime;
   const nextDoses = medications
     .filter(({status}) => status === 'active')

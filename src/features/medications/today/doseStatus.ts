@@ -1,7 +1,12 @@
 import {HOUR_MS, MINUTE_MS} from '../../../shared/datetime/localDate';
 import type {ZonedTime} from '../../../shared/datetime/zonedTime';
 import type {DueDose} from '../intakes/dueDoses';
-import {canPostponeDose, findPostponementError, type Postponements} from '../intakes/postponements';
+import {isOutstandingDose, isSupersededDose} from '../intakes/outstandingDose';
+import {
+  findPostponementError,
+  getPostponedDueAt,
+  type Postponements,
+} from '../intakes/postponements';
 import {hasSchedule} from '../regimen/regimen';
 import type {IntakeState, PauseKind} from '../timeline/timeline';
 
@@ -13,7 +18,9 @@ const OVERNIGHT_PERIOD_MS = 6 * HOUR_MS;
 
 export type DueStatus = 'planned' | 'due' | 'overdue';
 
-export type DoseStatus = DueStatus | 'postponed' | PauseKind | IntakeState;
+type StopKind = PauseKind | 'superseded';
+
+export type DoseStatus = DueStatus | 'postponed' | StopKind | IntakeState;
 
 /** `postponedUntil` is set only while `status` is `postponed`. */
 export type ListedDose = DueDose & {status: DoseStatus; postponedUntil: Date | null};
@@ -32,18 +39,19 @@ const findStopKind = (
   dose: DueDose,
   postponements: Postponements,
   currentTime: Date,
-): PauseKind | null => {
+): StopKind | null => {
   const {status, currentRegimen} = dose.medication;
   if (!hasSchedule(currentRegimen)) {
     return 'ended';
   }
   // A course ends at midnight, which must not stop its last dose while that is still open.
   const isStillOpen =
-    canPostponeDose(dose) && (isInOvernightPeriod(dose, currentTime) || postponements.has(dose.id));
-  if (status === 'active' || isStillOpen) {
-    return dose.hiddenBy && 'paused';
+    isOutstandingDose(dose) &&
+    (isInOvernightPeriod(dose, currentTime) || postponements.has(dose.id));
+  if (status !== 'active' && !isStillOpen) {
+    return status;
   }
-  return status;
+  return isSupersededDose(dose) ? 'superseded' : dose.hiddenBy && 'paused';
 };
 
 export const toListedDose = (
@@ -58,14 +66,14 @@ export const toListedDose = (
   }
   return {
     ...dose,
-    status: closedStatus ?? getDueStatus(dose.dueAt, currentTime),
+    status: closedStatus ?? getDueStatus(getPostponedDueAt(dose, postponedUntil), currentTime),
     postponedUntil: null,
   };
 };
 
 /** Such a dose is neither offered nor counted, but its sheet can still record it. */
 export const isStopped = ({status}: ListedDose): boolean =>
-  status === 'paused' || status === 'ended';
+  status === 'paused' || status === 'ended' || status === 'superseded';
 
 export const isPending = (dose: ListedDose): boolean => !dose.log && !isStopped(dose);
 
@@ -83,6 +91,7 @@ const STATUS_PRIORITY: DoseStatus[] = [
   'skipped',
   'taken',
   'paused',
+  'superseded',
 ];
 
 /** Returns the status that stands for a group: the one that needs attention first. */

@@ -6,7 +6,13 @@ import {toLocalDateTime, type ZonedTime} from '../../../shared/datetime/zonedTim
 import {formatDose} from '../../medications/doseFormat';
 import {type DueDose, findDueDose, listMedicationDoses} from '../../medications/intakes/dueDoses';
 import {findNextDose} from '../../medications/intakes/nextDose';
-import {canPostponeDose, listSnoozes} from '../../medications/intakes/postponements';
+import {isOutstandingDose} from '../../medications/intakes/outstandingDose';
+import {
+  getPostponedDueAt,
+  listSnoozes,
+  reachesNextDose,
+  readPostponements,
+} from '../../medications/intakes/postponements';
 import type {Medication} from '../../medications/medication';
 import {listMedications, selectMedications} from '../../medications/medicationRepository';
 import {getScheduledAt} from '../../medications/timeline/timeline';
@@ -20,24 +26,21 @@ import {
 
 const FOLLOW_UP_DELAYS_MINUTES = [15, 30, 60];
 
-type DoseOccurrence = ReminderOccurrence & {dueAt: Date};
-
 export const getDoseLabel = (dose: DueDose, translator: i18n): string =>
   `${dose.medication.name} (${formatDose(dose, translator.getFixedT(null, 'medications'))})`;
 
-const toOccurrence = (dose: DueDose, postponedUntil: Date = dose.dueAt): DoseOccurrence => ({
+const toOccurrence = (dose: DueDose): ReminderOccurrence => ({
   profileId: dose.profileId,
   recordId: dose.medicationId,
   occurrenceId: getScheduledAt(dose),
   date: dose.date,
   time: dose.time,
   dose: {amount: dose.amount, unit: dose.unit},
-  // Travel to the west can move the due time past the postponement.
-  dueAt: postponedUntil > dose.dueAt ? postponedUntil : dose.dueAt,
+  dueAt: dose.dueAt,
   getLabel: translator => getDoseLabel(dose, translator),
 });
 
-const needsReminder = (dose: DueDose): boolean => dose.reminderOn && canPostponeDose(dose);
+const needsReminder = (dose: DueDose): boolean => dose.reminderOn && isOutstandingDose(dose);
 
 /** Returns the doses of the first date after `endDate` that has an unmarked dose with a reminder. */
 const listLaterDoses = (
@@ -55,31 +58,35 @@ const listLaterDoses = (
     : [];
 };
 
-/** A postponed dose can be of any date, and is reminded even if its reminder is off. */
-const readPostponedOccurrences = async (
-  reader: SqlReader,
-  medications: Medication[],
-  now: ZonedTime,
-): Promise<Map<string, DoseOccurrence>> => {
-  const occurrencesByDoseId = new Map<string, DoseOccurrence>();
-  for (const snooze of await listSnoozes(reader, new Date(now.currentTime.getTime() - DAY_MS))) {
-    const isInScope = medications.some(({id}) => id === snooze.medicationId);
-    const dose = isInScope && (await findDueDose(reader, snooze, now));
-    if (dose && canPostponeDose(dose)) {
-      occurrencesByDoseId.set(dose.id, toOccurrence(dose, new Date(snooze.snoozedUntil)));
+/** The notification of a postponement that ended earlier is no longer displayed. */
+const getEarliestPostponement = ({currentTime}: ZonedTime): Date =>
+  new Date(currentTime.getTime() - DAY_MS);
+
+/**
+ * Returns the postponed doses of any date with their new `dueAt`, also those whose reminder is off.
+ * Snooze or a later change can put the next dose first, which cancels the reminder.
+ */
+const listPostponedDoses = async (reader: SqlReader, now: ZonedTime): Promise<DueDose[]> => {
+  const doses: DueDose[] = [];
+  for (const snooze of await listSnoozes(reader, getEarliestPostponement(now))) {
+    const dose = await findDueDose(reader, snooze, now);
+    const until = new Date(snooze.snoozedUntil);
+    if (dose && isOutstandingDose(dose) && !reachesNextDose(dose, until, now.timeZone)) {
+      doses.push({...dose, dueAt: getPostponedDueAt(dose, until)});
     }
   }
-  return occurrencesByDoseId;
+  return doses;
 };
 
-const listDoseOccurrences = async (
+/** Returns the doses that are reminded at their own time. */
+const listScheduledDoses = async (
   reader: SqlReader,
   medications: Medication[],
   now: ZonedTime,
-): Promise<DoseOccurrence[]> => {
+): Promise<DueDose[]> => {
   const today = toLocalDateTime(now.currentTime, now.timeZone).date;
   const range = {startDate: addDays(today, -1), endDate: addDays(today, PLANNED_DAY_COUNT)};
-  const postponedOccurrences = await readPostponedOccurrences(reader, medications, now);
+  const postponements = await readPostponements(reader, getEarliestPostponement(now));
   const nearDoses = medications
     .flatMap(item => listMedicationDoses(item, range, now.timeZone))
     .filter(needsReminder);
@@ -88,10 +95,9 @@ const listDoseOccurrences = async (
   if (laterDoses.length > 0 && nearDoses.every(({dueAt}) => dueAt <= now.currentTime)) {
     laterDoses.push(...listLaterDoses(medications, laterDoses[0].date, now.timeZone));
   }
-  const doses = [...nearDoses, ...laterDoses.filter(needsReminder)].filter(
-    ({id}) => !postponedOccurrences.has(id),
+  return [...nearDoses, ...laterDoses.filter(needsReminder)].filter(
+    ({id}) => !postponements.has(id),
   );
-  return [...postponedOccurrences.values(), ...doses.map(dose => toOccurrence(dose))];
 };
 
 const getTodayRoute = (targets: ReminderTarget[]): ReminderRoute => {
@@ -102,8 +108,16 @@ const getTodayRoute = (targets: ReminderTarget[]): ReminderRoute => {
 
 export const INTAKE_KIND: ReminderKindDefinition = {
   category: 'recurring',
-  listOccurrences: async (reader, now) =>
-    listDoseOccurrences(reader, await listMedications(reader, {}, now), now),
+  listOccurrences: async (reader, now) => {
+    const medications = await listMedications(reader, {}, now);
+    return (await listScheduledDoses(reader, medications, now)).map(toOccurrence);
+  },
+  getRoute: getTodayRoute,
+};
+
+export const POSTPONED_KIND: ReminderKindDefinition = {
+  category: 'recurring',
+  listOccurrences: async (reader, now) => (await listPostponedDoses(reader, now)).map(toOccurrence),
   getRoute: getTodayRoute,
 };
 
@@ -112,10 +126,14 @@ export const FOLLOW_UP_KIND: ReminderKindDefinition = {
   listOccurrences: async (reader, now) => {
     const condition = {sql: 'has_follow_up_reminders = 1', parameters: []};
     const medications = await selectMedications(reader, condition, now);
-    return (await listDoseOccurrences(reader, medications, now)).flatMap(occurrence =>
+    const postponedDoses = await listPostponedDoses(reader, now);
+    return [
+      ...postponedDoses.filter(({medication}) => medication.hasFollowUpReminders),
+      ...(await listScheduledDoses(reader, medications, now)),
+    ].flatMap(dose =>
       FOLLOW_UP_DELAYS_MINUTES.map(delayMinutes => ({
-        ...occurrence,
-        dueAt: new Date(occurrence.dueAt.getTime() + delayMinutes * MINUTE_MS),
+        ...toOccurrence(dose),
+        dueAt: new Date(dose.dueAt.getTime() + delayMinutes * MINUTE_MS),
       })),
     );
   },

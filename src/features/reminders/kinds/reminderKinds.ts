@@ -1,4 +1,4 @@
-import {FOLLOW_UP_KIND, INTAKE_KIND} from './doseKinds';
+import {FOLLOW_UP_KIND, INTAKE_KIND, POSTPONED_KIND} from './doseKinds';
 import {EXPIRY_KIND} from './expiryKind';
 import {MEASUREMENT_KIND} from './measurementKind';
 import {REFILL_KIND} from './refillKind';
@@ -8,6 +8,7 @@ import {VACCINATION_KIND} from './vaccinationKind';
 /** Each key needs its text under `notifications` in reminders.json, which the compiler checks. */
 export const REMINDER_KINDS = {
   intake: INTAKE_KIND,
+  postponed: POSTPONED_KIND,
   followUp: FOLLOW_UP_KIND,
   measurement: MEASUREMENT_KIND,
   refill: REFILL_KIND,

@@ -25,6 +25,7 @@ export const STATUS_STYLES: Record<DoseStatus, StatusStyle> = {
   postponed: {icon: Redo, color: 'accent', tint: 'accentTint'},
   paused: {icon: Pause, color: 'textSecondary', tint: 'surfaceMuted'},
   ended: {icon: Ban, color: 'textSecondary', tint: 'surfaceMuted'},
+  superseded: {icon: Ban, color: 'textSecondary', tint: 'surfaceMuted'},
   taken: {icon: Check, color: 'success', tint: 'successTint'},
   skipped: {icon: X, color: 'textSecondary', tint: 'surfaceMuted'},
 };
