@@ -24,6 +24,7 @@ const PERSONAL_VALUES = {
   profileName: 'Wilhelmine',
   birthDate: '19520317',
   note: 'Dizziness',
+  practiceName: 'Sauerbruch',
   typedWeight: '83.7',
   importedWeight: '84.6',
   serialNumber: 'SN7Q4K2M9X',
@@ -44,6 +45,7 @@ const ROUTES = {
   '/pharmacies': buildPharmacyResponse({
     pharmacies: [buildPharmacy({openingHours: buildWeeklyHours('06:00')})],
   }),
+  '/shortages': [],
   '/vaccines/by-barcode/02042959': [getVaccine('repevax')],
 };
 
@@ -96,6 +98,19 @@ const scanIntoCabinet = async () => {
   await scanCode(buildDataMatrix({pzn: cabinetPzn, batch, serial: serialNumber}));
   await screen.findByText('Cardiol 400 mg');
   await pressButton('Done');
+};
+
+const requestPrescription = async () => {
+  await pressButton(/Ramipril 5 mg/);
+  await typeText(/^Amount bought/, '5');
+  await pressButton('Add to stock');
+  await pressButton(/^Ramipril 5 mg.*Running low/);
+  await pressButton('Choose or edit the practice');
+  await typeText('Name of the practice', PERSONAL_VALUES.practiceName);
+  await pressButton('Save');
+  await pressButton(`Request, ${PERSONAL_VALUES.practiceName}`);
+  await pressButton('Share');
+  await pressButton('Mark as ordered');
 };
 
 const addScannedVaccination = async () => {
@@ -174,6 +189,7 @@ it('sends no name, note, reading, exact position or serial number from any perso
   await runInHealthSection(/^Vaccinations/, addScannedVaccination);
   await runInHealthSection(/^Diaries/, () => typeAndImportWeights(app));
   await runInHealthSection(/^Report/, () => shareReport(app));
+  await runInHealthSection(/^Repeat prescriptions/, requestPrescription);
   await pressTab('Pharmacies');
   await screen.findByText('Stadt-Apotheke');
   await pressTab('More');
@@ -192,6 +208,7 @@ it('sends no name, note, reading, exact position or serial number from any perso
       '/products/by-barcode/17000027',
       '/products/by-pzn-prefix/007',
       '/products/by-pzn-prefix/017',
+      '/shortages',
       '/sources',
       '/vaccines',
       '/vaccines/by-barcode/02042959',
