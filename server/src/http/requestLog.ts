@@ -14,6 +14,6 @@ export const logRequests =
       durationMs: Math.round(performance.now() - startTime),
       cause: context.res.status === 503 ? context.error?.message : undefined,
     };
-    // The write is synchronous, so it is deferred until the response has been sent.
+    // Formatting the line is deferred until the response has been sent.
     setImmediate(() => logger.info(entry));
   };

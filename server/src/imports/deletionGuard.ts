@@ -21,7 +21,7 @@ const buildLossQuery = (recordsSql: string): string =>
        count(*) FILTER (WHERE imported.label IS NULL)::integer AS "deletedCount",
        count(*) FILTER (WHERE stored.label IS NULL)::integer AS "addedCount",
        (array_agg(label ORDER BY label) FILTER (WHERE imported.label IS NULL))[:3] AS examples
-     FROM stored_records stored
+     FROM (SELECT DISTINCT * FROM stored_records) stored
      FULL JOIN (SELECT DISTINCT scope::text, label::text FROM (${recordsSql}) records) imported
        USING (scope, label)
      GROUP BY scope
@@ -62,9 +62,12 @@ export const guardDeletions = async (
 ): Promise<ImportResult> => {
   await client.query(
     `CREATE TEMPORARY TABLE stored_records ON COMMIT DROP AS
-     SELECT DISTINCT scope::text, label::text FROM (${recordsSql}) records`,
+     SELECT scope::text, label::text FROM (${recordsSql}) records`,
   );
   const result = await writeRecords();
+  if (result.isUnchanged) {
+    return result;
+  }
   const tolerance = result.isIncomplete ? [0, 0] : [MAX_LOST_SHARE, MAX_LOST_COUNT];
   const {rows: losses} = await client.query<ScopeLoss>(buildLossQuery(recordsSql), tolerance);
   if (losses.length > 0) {

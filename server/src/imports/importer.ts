@@ -21,6 +21,8 @@ export type ImportResult = {
   importedRowCount: number;
   /** Set when the file is known to lack records. The deletion guard then tolerates no loss. */
   isIncomplete?: boolean;
+  /** Set when the import wrote no record, so the deletion guard has nothing to compare. */
+  isUnchanged?: boolean;
   /** Describes further losses for which the deletion guard must refuse the file. */
   losses?: string[];
   /** `date` is `YYYY-MM-DD` and defaults to the day of the import. */
