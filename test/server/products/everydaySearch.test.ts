@@ -13,6 +13,9 @@ const ROWS = [
   ['Rhinocor', 'Mometasonfuroat', '50 µg', 'Nasenspray'],
   ['Rhinofrei', 'Xylometazolin', '1 mg/ml', 'Nasenspray'],
   ['Laryngin', 'Benzydamin', '3 mg', 'Lutschtablette'],
+  ['Crinacort', 'Clobetasol', '0,5 mg/g', 'Lösung'],
+  ['Ocuprofen', 'Flurbiprofen', '0,3 mg/ml', 'Augentropfen'],
+  ['Pharyngol direkt', 'Flurbiprofen', '8,75 mg', 'Mundspray'],
   ['Lindavit', 'Lindenblüten', '', 'Arzneitee'],
   ['Postinella', 'Levonorgestrel', '1,5 mg', 'Tablette'],
   ['Minigest', 'Levonorgestrel', '0,03 mg', 'Tablette'],
@@ -55,6 +58,14 @@ describe('everyday words', () => {
 
     expect(results).toMatchObject([{name}]);
     expect(results[0]).not.toHaveProperty('correctedQuery');
+  });
+
+  it('does not take a solution of unknown route for a syrup', async () => {
+    expect(await api.searchProducts('Clobetasol Saft')).toMatchObject([{ignoredWords: ['saft']}]);
+  });
+
+  it('ranks the eye drops of a substance behind its other forms', async () => {
+    expect((await searchNames('Halsschmerzen')).at(-1)).toBe('Ocuprofen');
   });
 
   it('finds only the emergency strength of levonorgestrel as Pille danach', async () => {

@@ -77,6 +77,8 @@ describe('the strength', () => {
     ['5600 I.E.', {name: "Muster 5'600 IE"}],
     ['5 mg', {register: '5 mg'}],
     ['10 mg', {register: '0,01 g'}],
+    ['75 µg', {register: '0,075 mg'}],
+    ['0,07 mg', {name: 'MUSTER 0.07MG', register: '0,07 mg'}],
     ['20 mg/ml', {form: SYRUP, register: '2 g', publisher: '20mg / ml'}],
     [
       '5 mg + 10 mg',
@@ -121,6 +123,28 @@ describe('the strength', () => {
     expect(strength).toBeNull();
   });
 
+  it.each([
+    ['unit', 'Augentropfen', '50 mg/ml', '50 µg/ml'],
+    ['decimal point', 'Hartkapsel', '25 mg', '1 mg'],
+  ])('is unknown when the register has the wrong %s', (_description, form, outlier, register) => {
+    expect(listStrengths({form, register: outlier}, {form, register}, {form, register})).toEqual([
+      null,
+      register,
+      register,
+    ]);
+  });
+
+  it('has one spelling for insulin units', () => {
+    const insulin = {form: INJECTION, substances: ['Insulin lispro']};
+
+    expect(
+      listStrengths(
+        {...insulin, register: '100 Einheiten/ml'},
+        {...insulin, register: '100 I.E./ml'},
+      ),
+    ).toEqual(['100 I.E./ml', '100 I.E./ml']);
+  });
+
   it('has one spelling', () => {
     expect(
       listStrengths({register: '75 Mikrogramm'}, {register: '0,075 mg'}, {name: 'MUSTER 75UG'}),
@@ -137,9 +161,23 @@ it.each([
   ['Hartkapsel mit Pulver zur Inhalation', 'Tiotropium', 'inhaler', 'capsule'],
   ['Augentropfen, Lösung', 'Timolol', 'eye', 'drop'],
   ['Gel zur Anwendung in der Mundhöhle', 'Miconazol', 'mouth', 'unit'],
+  ['Lösung', '2-Propanol', 'liquid', 'unit'],
+  ['Lösung zum Einnehmen', 'Ambroxol', 'liquid', 'ml'],
+  ['Lösung zum Auftropfen', 'Ciclopirox', 'topical', 'unit'],
+  ['Lösung zur Inhalation', 'Tiotropium', 'inhaler', 'puff'],
+  ['Granulat', 'Indische Flohsamenschalen', 'powder', 'unit'],
   ['Streukügelchen', 'Arnika', 'other', 'unit'],
 ])('classifies %s of %s as %s, dosed in %s', (form, substance, formCategory, doseUnit) => {
   expect(createLabels({form, substances: [substance]})).toMatchObject([{formCategory, doseUnit}]);
+});
+
+it.each([
+  ['MUSTER NASENSPRAY', 'spray'],
+  ['MUSTER TROPFEN', 'drop'],
+  ['MUSTER SAFT', 'ml'],
+  ['MUSTER LOESUNG', 'unit'],
+])('gives a Lösung named %s the dose unit %s', (name, doseUnit) => {
+  expect(createLabels({name, form: 'Lösung'})).toMatchObject([{doseUnit}]);
 });
 
 describe('the composition key', () => {

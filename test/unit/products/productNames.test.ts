@@ -10,6 +10,8 @@ it.each([
   ['MUSTER D3 20.000IE FILMTABL', 'Muster D3 20.000 I.E. Filmtabletten'],
   ['MUSTER SCHME10MG/G', 'Muster Schme 10 mg/g'],
   ['FOLSAEURE BLUEWALD', 'Folsäure Bluewald'],
+  ['MUSTEROLHCL MIGRAENE SUP', 'Musterol HCl Migräne Zäpfchen'],
+  ['MUSTER 70MG 1XWOECHENTL', 'Muster 70 mg 1 x Wöchentl'],
   ['MUSTER Auwald Tabl 5 mg', 'Muster Auwald Tabl 5 mg'],
   ['ASS-auwald PROTECT', 'ASS-auwald PROTECT'],
 ])('writes the name %s as %s', (name, expected) => {

@@ -6,6 +6,7 @@ import {
   getStrengthKey,
   isMassUnit,
   parseStrengths,
+  reduceReference,
   type Strength,
 } from './strengths';
 
@@ -19,6 +20,9 @@ const ROUND_DIGITS = /^([1-8]|12|15|16|24|25|32|75|125|375|625)$/;
 const OTHER_MEASURE_SUBSTANCE =
   /^(calcium|magnesium|eisen|zink|natrium|kalium)(?!.*-Ion$).|embonat$|^pankrea|lipase|lösung|konzentrat/i;
 const UNRELATED_STRENGTH = '';
+/** An error in the register affects the pack sizes of one product. */
+const MAX_OUTLIER_ROW_COUNT = 3;
+const OUTLIER_RATIO = 20;
 
 type Tally = Map<string, Map<string, number>>;
 
@@ -27,8 +31,10 @@ export type CatalogueEvidence = {
   addProduct: (product: ProductFacts) => void;
   /** Returns what the pack of a tablet, capsule or suppository says, or null when that is unknown. */
   inferPieceStrengths: (product: ProductFacts) => Strength[] | null;
-  /** Converts a mass to the unit in which most packs of `substance` state such an amount. */
-  convertToUsualUnit: (strength: Strength, substance: string) => Strength;
+  /** True when a register amount is far from the others of its substance: `50 mg/ml` for `50 µg/ml`. */
+  hasOutlier: (product: ProductFacts) => boolean;
+  /** Converts each mass to the unit in which most packs with these substances state such an amount. */
+  convertToUsualUnits: (product: ProductFacts, strengths: Strength[]) => Strength[];
 };
 
 const addVote = (tally: Tally, key: string, choice: string, weight = 1): void => {
@@ -58,19 +64,43 @@ const listComponentKeys = ({activeIngredients}: ProductFacts, register: Strength
   return activeIngredients.map(substance => `${substance} in ${composition}`);
 };
 
-/** One substance can have a unit for each magnitude: 500 mg and 3 g. */
-const getMagnitudeKey = (strength: Strength, substance: string): string =>
+/** A substance can have a unit for each magnitude (500 mg and 3 g), and another in combinations. */
+const getMagnitudeKey = (
+  {labelSubstances}: ProductFacts,
+  strength: Strength,
+  index: number,
+): string =>
   [
-    substance,
+    labelSubstances[index],
+    labelSubstances.length > 1,
     strength.reference?.unit,
     Math.floor(Math.log10(getComparableValue(strength)) / 3),
   ].join();
+
+/** Returns the register's amounts that other products can be compared with: per piece, ml, g or hour. */
+const listComparableAmounts = (product: ProductFacts): {key: string; amount: number}[] =>
+  (product.registerStrengths ?? []).flatMap((strength, index) => {
+    const {value, unit, reference} = convertMass(reduceReference(strength), 'µg');
+    const key = [product.labelSubstances[index], unit, reference?.unit].join();
+    return product.isPiece || reference ? {key, amount: value} : [];
+  });
+
+/** The register writes `0,01 g` and `0,075 mg` where a pack of one substance has `10 mg` and `75 µg`. */
+const getPrintedUnit = (strength: Strength, {isPiece, registerStrengths}: ProductFacts): string => {
+  const {value, unit} = strength;
+  const isOnlyRegisterAmount = registerStrengths?.length === 1 && registerStrengths[0] === strength;
+  if (isPiece && isOnlyRegisterAmount && unit === 'mg' && value < 0.1) {
+    return 'µg';
+  }
+  return unit === 'g' && value < 1 ? 'mg' : unit;
+};
 
 export const createCatalogueEvidence = (): CatalogueEvidence => {
   const statedByComponent: Tally = new Map();
   const agreementBySubstance: Tally = new Map();
   const roundnessBySubstance: Tally = new Map();
   const unitsByMagnitude: Tally = new Map();
+  const amountsBySubstance: Tally = new Map();
 
   const addUnitVotes = (
     product: ProductFacts,
@@ -78,10 +108,9 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
     weight: number,
   ): void =>
     strengths?.forEach((strength, index) => {
-      const substance = product.labelSubstances[index];
-      if (substance && isMassUnit(strength.unit)) {
-        const unit = strength.unit === 'g' && strength.value < 1 ? 'mg' : strength.unit;
-        addVote(unitsByMagnitude, getMagnitudeKey(strength, substance), unit, weight);
+      if (product.labelSubstances[index] && isMassUnit(strength.unit)) {
+        const unit = getPrintedUnit(strength, product);
+        addVote(unitsByMagnitude, getMagnitudeKey(product, strength, index), unit, weight);
       }
     });
 
@@ -121,6 +150,9 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
       const stated = readNameStrengths(product) ?? publisherStrengths;
       addUnitVotes(product, stated, STATED_UNIT_WEIGHT);
       addUnitVotes(product, registerStrengths, 1);
+      for (const {key, amount} of listComparableAmounts(product)) {
+        addVote(amountsBySubstance, key, String(amount));
+      }
       if (isPiece && registerStrengths?.length === activeIngredients.length) {
         addPieceVotes(product, registerStrengths, stated);
       }
@@ -141,10 +173,22 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
         ? registerStrengths
         : null;
     },
-    convertToUsualUnit: (strength, substance) =>
-      convertMass(
-        strength,
-        findWinner(unitsByMagnitude, getMagnitudeKey(strength, substance), 0) ?? strength.unit,
-      ),
+    hasOutlier: product =>
+      listComparableAmounts(product).some(({key, amount}) => {
+        const rowCounts = {near: 0, far: 0};
+        for (const [otherAmount, rowCount] of amountsBySubstance.get(key) ?? []) {
+          const ratio = Number(otherAmount) / amount;
+          rowCounts[Math.max(ratio, 1 / ratio) < OUTLIER_RATIO ? 'near' : 'far'] += rowCount;
+        }
+        return rowCounts.near <= Math.min(rowCounts.far, MAX_OUTLIER_ROW_COUNT);
+      }),
+    convertToUsualUnits: (product, strengths) =>
+      strengths.map((strength, index) => {
+        const unit = findWinner(unitsByMagnitude, getMagnitudeKey(product, strength, index), 0);
+        // The register gives the same insulin in `E.` and in `I.E.`.
+        return product.isInsulin && strength.unit === 'E.'
+          ? {...strength, unit: 'I.E.'}
+          : convertMass(strength, unit ?? strength.unit);
+      }),
   };
 };

@@ -56,6 +56,9 @@ const inferStrengths = (product: ProductFacts, evidence: CatalogueEvidence): Str
   if (product.publisherStrength) {
     return product.publisherStrengths;
   }
+  if (evidence.hasOutlier(product)) {
+    return null;
+  }
   return product.isPiece
     ? evidence.inferPieceStrengths(product)
     : readRegisterConcentrations(product);
@@ -74,12 +77,11 @@ export const createProductLabel = (
   product: ProductFacts,
   evidence: CatalogueEvidence,
 ): ProductLabel => {
-  const {id, tradeName, publisherStrength, formCategory, doseUnit, labelSubstances} = product;
+  const {id, tradeName, publisherStrength, formCategory, doseUnit} = product;
   // A publisher's strength can add the reference quantity that the name leaves out.
   const stated = publisherStrength && !product.isPiece ? null : readNameStrengths(product);
-  const strengths = (stated ?? inferStrengths(product, evidence))?.map((strength, index) =>
-    evidence.convertToUsualUnit(strength, labelSubstances[index]),
-  );
+  const knownStrengths = stated ?? inferStrengths(product, evidence);
+  const strengths = knownStrengths && evidence.convertToUsualUnits(product, knownStrengths);
   const strengthText = strengths
     ? formatStrengths(strengths)
     : publisherStrength && normaliseUnits(publisherStrength);

@@ -37,6 +37,7 @@ const SPELLINGS = new Map([
     REK: 'Retardkapseln',
     RET: 'retard',
     SMT: 'Schmelztabletten',
+    SUP: 'Zäpfchen',
     TAB: 'Tabletten',
     WKA: 'Weichkapseln',
   }),
@@ -44,7 +45,7 @@ const SPELLINGS = new Map([
 
 /** Only these stems get their umlaut back: `AERIUS` and `BLUEFISH` never had one. */
 const UMLAUT_STEM =
-  /SAEURE|LOES|ZAEPF|HUEBE|\bFUER\b|KAELT|FLUESS|SPRUEH|STOESS|TAEGL|UEBERZ|OEL\b/g;
+  /SAEU|LOES|ZAEPF|HUEB|\bFUER\b|FUEL|KAELT|FLUESS|SPRUE|STOESS|TAEGL|WOECH|UEBE|BLAEH|MIGRAEN|TRAENK|OEL\b/g;
 const UMLAUTS: Record<string, string> = {AE: 'Ä', OE: 'Ö', UE: 'Ü'};
 
 const capitaliseWord = (word: string): string => word[0] + word.slice(1).toLowerCase();
@@ -61,7 +62,8 @@ const separateNumbers = (name: string): string =>
   name
     .replace(/(\p{L}{2}\.?)(?=\d)/gu, '$1 ')
     .replace(/(?<=\d)([MU]G|ML)(?=\p{L}{2})/gu, '$1 ')
-    .replace(/(?<=\d)X(?=\d)/g, ' x ')
+    .replace(/(?<=\d)X(?=\d|WÖCH)/g, ' x ')
+    .replace(/(?<=\p{L})HCL\b/gu, ' HCL')
     .replace(/(?<=\d)(?=\p{L})/gu, ' ');
 
 /** A point before a group such as `000` separates thousands, unless the number starts with 0. */

@@ -73,6 +73,9 @@ export const createDocumentBuilder = (): ((product: SearchableProduct) => Search
     const ingredients = summary.activeIngredients.map(getWords);
     const baseSubstances = summary.baseSubstances.map(getWords);
     const amounts = getAmounts(summary.strength ?? registerStrength ?? '');
+    // A liquid of unknown route may be a disinfectant, and `Saft` must not find it.
+    const isRouteUnknown = summary.formCategory === 'liquid' && summary.doseUnit !== 'ml';
+    const formCategory = isRouteUnknown ? 'other' : summary.formCategory;
     return {
       nameWordsByTier: [
         hasTradeName && nameWords.length === 1 && nameNumbers.length === 0 ? nameWords : [],
@@ -95,10 +98,10 @@ export const createDocumentBuilder = (): ((product: SearchableProduct) => Search
           words: getEverydayWords(rule.words),
         })),
         {
-          key: `form ${summary.formCategory}`,
+          key: `form ${formCategory}`,
           field: 'form',
           rank: 0,
-          words: getEverydayWords(FORM_WORDS[summary.formCategory]),
+          words: getEverydayWords(FORM_WORDS[formCategory]),
         },
       ],
     };

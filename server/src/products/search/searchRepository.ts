@@ -21,8 +21,8 @@ const PRODUCT_ROWS_QUERY = `
       ORDER BY NOT has_leaflet, id
     ) > 1 AS "isDuplicate"
   FROM products
-  ORDER BY "hasPzn" DESC, cardinality(base_substances) <> 1, NOT has_leaflet, NOT has_trade_name,
-    form_category = 'injection', cardinality(string_to_array(name, ' ')), name COLLATE "C", id`;
+  ORDER BY "hasPzn" DESC, cardinality(base_substances) <> 1, form_category IN ('injection', 'eye'),
+    NOT has_leaflet, NOT has_trade_name, cardinality(string_to_array(name, ' ')), name COLLATE "C", id`;
 
 /** Returns a value that changes with each committed write to the products. */
 export const readCatalogueVersion = async (pool: Pool): Promise<string> => {
