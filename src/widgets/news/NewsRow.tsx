@@ -10,11 +10,14 @@ import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 import {RemoteImage} from '../remote/RemoteImage';
 
 const THUMBNAIL_SIZE = 80;
 /** With less room at the font scale, the headline wraps below the thumbnail. */
 const MIN_HEADLINE_WIDTH = 160;
+/** Above this scale, long German words break in the middle. */
+const MAX_HEADLINE_SCALE = 1.6;
 
 type NewsRowProps = {
   article: NewsSummary;
@@ -41,10 +44,16 @@ export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement
           style={isFeatured ? styles.featuredImage : styles.thumbnail}
         />
       ) : (
-        <Avatar icon={Newspaper} recordId={article.id} shape="square" size={THUMBNAIL_SIZE} />
+        <Decoration>
+          <Avatar icon={Newspaper} recordId={article.id} shape="square" size={THUMBNAIL_SIZE} />
+        </Decoration>
       )}
       <View style={[styles.texts, !isFeatured && {flexBasis: MIN_HEADLINE_WIDTH * fontScale}]}>
-        <AppText variant={isFeatured ? 'navigationTitle' : 'rowTitle'}>{article.title}</AppText>
+        <AppText
+          variant={isFeatured ? 'navigationTitle' : 'rowTitle'}
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}>
+          {article.title}
+        </AppText>
         <AppText variant="metadata" color="textSecondary" numberOfLines={2}>
           {byline}
         </AppText>

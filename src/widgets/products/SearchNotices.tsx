@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {SPACING} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
@@ -37,11 +38,16 @@ export const SearchNotices = ({results}: SearchNoticesProps): ReactElement => {
           message={t('corrected.message')}
         />
       )}
-      {hasGroupMatch && <Banner message={t('groupMatch')} />}
+      {hasGroupMatch && (
+        <AppText variant="metadata" color="textSecondary" style={styles.groupMatch}>
+          {t('groupMatch')}
+        </AppText>
+      )}
     </Gutter>
   );
 };
 
 const styles = StyleSheet.create({
   notices: {gap: SPACING.chip, paddingBottom: SPACING.tight},
+  groupMatch: {paddingHorizontal: SPACING.tight},
 });
