@@ -1,13 +1,17 @@
-import {pino} from 'pino';
+import {destination, pino} from 'pino';
 
 import {parseConfiguration} from '../configuration';
 import {startServer} from '../server';
 import {runCommand} from './runCommand';
 
+/** Writing each line on its own took a fifth of the processor time of a product search. */
+const LOG_BUFFERING = {minLength: 4096, periodicFlush: 1000};
+
 runCommand(async () => {
-  const logger = pino();
+  const logger = pino(destination({sync: false, ...LOG_BUFFERING}));
   const {url, stopServer} = await startServer(parseConfiguration(process.env), logger);
   logger.info({url}, 'Listening');
+  logger.flush();
   await new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
   await stopServer();
 });

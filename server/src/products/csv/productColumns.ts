@@ -1,6 +1,7 @@
 import type {CsvLayout} from '@apobell/contract/csv/csvTable';
 import {getBarcodeKey} from '@apobell/contract/productCodes';
 
+import {memoiseByText} from '../../imports/memoise';
 import type {ProductRecord} from '../productWriter';
 import {
   parseBarcode,
@@ -47,7 +48,7 @@ type CellConverter = (
 /** Each converter returns the record fields that its column sets. An empty cell sets them to null. */
 export const CELL_CONVERTERS: Record<ContentColumn, CellConverter> = {
   name: text => ({name: parseLabelCell('name', text)}),
-  strength: text => ({strength: parseStrengthCell(text)}),
+  strength: memoiseByText(text => ({strength: parseStrengthCell(text)})),
   form: text => ({form: parseLabelCell('form', text)}),
   packSize: text => ({pack_size: parseLabelCell('packSize', text)}),
   manufacturer: text => ({manufacturer: parseLabelCell('manufacturer', text)}),

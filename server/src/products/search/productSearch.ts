@@ -16,6 +16,7 @@ import {selectByPrefix} from './vocabulary';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
 const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
+const [ARRAY_START, COMMA, ARRAY_END] = ['[', ',', ']'].map(text => Buffer.from(text));
 
 type QueryChanges = Pick<ProductSearchResult, 'correctedQuery' | 'ignoredWords'>;
 
@@ -83,8 +84,8 @@ const selectByQuery = (
 };
 
 /** Returns the end of a JSON object that has `fields` as its last members. */
-const serialiseLastFields = (fields: Partial<ProductSearchResult>): string =>
-  Object.keys(fields).length > 0 ? `,${JSON.stringify(fields).slice(1)}` : '}';
+const serialiseLastFields = (fields: Partial<ProductSearchResult>): Buffer =>
+  Buffer.from(Object.keys(fields).length > 0 ? `,${JSON.stringify(fields).slice(1)}` : '}');
 
 /**
  * Returns a page of `ProductSearchResult` as JSON. Parsing and serialising the stored summaries
@@ -93,22 +94,22 @@ const serialiseLastFields = (fields: Partial<ProductSearchResult>): string =>
 export const searchProducts = (
   index: SearchIndex,
   query: ProductQuery & {offset: number},
-): string => {
+): Buffer<ArrayBuffer> => {
   const {selection, queryChanges = {}} = selectByQuery(index, query.q);
   const ending = serialiseLastFields(queryChanges);
   const groupMatchEnding = serialiseLastFields({isGroupMatch: true, ...queryChanges});
-  const results = rankSelection(
+  const parts = rankSelection(
     selection,
     resolveFilters(index, query),
     query.offset + PRODUCT_PAGE_SIZE,
   )
     .slice(query.offset)
-    .map(
-      productIndex =>
-        index.summaryJsons[productIndex].slice(0, -1) +
-        (index.matchTable.groupFlags[productIndex] ? groupMatchEnding : ending),
-    );
-  return `[${results.join(',')}]`;
+    .flatMap(productIndex => [
+      COMMA,
+      index.summaryJsons[productIndex],
+      index.matchTable.groupFlags[productIndex] ? groupMatchEnding : ending,
+    ]);
+  return Buffer.concat([ARRAY_START, ...parts.slice(1), ARRAY_END]);
 };
 
 export const findFilterOptions = (index: SearchIndex, query: ProductQuery): ProductFilterOptions =>

@@ -20,8 +20,11 @@ export type ProductRow = Omit<SearchableProduct, 'summary'> & {
 /** A product index is a position in the order of the rows. The arrays hold one item per product. */
 export type SearchIndex = {
   vocabulary: Vocabulary;
-  /** Text takes half the memory of objects, and the garbage collector need not traverse it. */
-  summaryJsons: string[];
+  /**
+   * Each summary as JSON, without the closing brace. Buffers lie outside the heap, which V8 lets grow
+   * to four times its live size before it collects a replaced index.
+   */
+  summaryJsons: Buffer[];
   /** The products with a German PZN precede all others. */
   pznProductCount: number;
   duplicateFlags: Uint8Array;
@@ -70,7 +73,7 @@ export const buildSearchIndex = async (
     indexesByStrength.set(strength, strengthIndex);
 
     index.ids.push(summary.id);
-    index.summaryJsons.push(row.summaryJson);
+    index.summaryJsons.push(Buffer.from(row.summaryJson.slice(0, -1)));
     index.pznProductCount += Number(row.hasPzn);
     index.duplicateFlags[productIndex] = Number(row.isDuplicate);
     index.formIndexes[productIndex] = FORM_CATEGORIES.indexOf(summary.formCategory);
