@@ -24,7 +24,7 @@ const MINERAL_SALT =
   /^(Calcium|Magnesium|Eisen|Zink|Lithium)(?!.*(fol|dobes|panto)).*(at\)?|id|-Ion)$/;
 /** In these names, the part that looks like a salt is the substance. */
 const INSEPARABLE_NAME =
-  /^((di|mono)?(natrium|kalium)|calcium|magnesium|aluminium|ammonium|barium|kupfer|dimethyl|benzylbenzoat)|hydroxybenzoat|(poly|etil)sulfat|phenylbutyrat| /i;
+  /^((di|mono)?(natrium|kalium)|calcium|magnesium|aluminium|ammonium|barium|kupfer|dimethyl|benzylbenzoat)|hydroxybenzoat|(poly|etil)sulfat|polysuccinat|phenylbutyrat| /i;
 /** Their salts differ in dose, so equal numbers on two packs prove nothing. */
 const SALT_DEPENDENT_SUBSTANCES = ['Betahistin', 'Metoprolol', 'Perindopril', 'Tafamidis'];
 const MIN_BASE_LENGTH = 5;

@@ -44,6 +44,7 @@ describe('everyday words', () => {
   it.each([
     ['a substance group', 'Betablocker', 'Cardiol'],
     ['an English group', 'beta blocker', 'Cardiol'],
+    ['its strength in a larger unit', 'Ibuprofen 1,2 g', 'Dolomin forte'],
     ['a form word', 'Ibuprofen Saft', 'Dolomin junior'],
     ['a compound with a substance', 'ibuprofensaft', 'Dolomin junior'],
     ['a compound with a lay word', 'Fieberzäpfchen', 'Febrex Kinder'],

@@ -36,6 +36,7 @@ it.each([
   'Isosorbiddinitrat',
   'Methyl-4-hydroxybenzoat',
   'Insulin lispro',
+  'Gelatinepolysuccinat',
 ])('keeps %s as its own base substance', name => {
   expect(getBaseSubstance(name)).toBe(name);
 });

@@ -32,6 +32,7 @@ const SPELLINGS = new Map([
     HCL: 'HCl',
     HKP: 'Hartkapseln',
     ILO: 'Injektionslösung',
+    KDR: 'Kinder',
     KTA: 'Kautabletten',
     LSG: 'Lösung',
     REK: 'Retardkapseln',

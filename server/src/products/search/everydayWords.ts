@@ -30,7 +30,7 @@ export const FORM_WORDS: Record<FormCategory, string> = {
   nasal: 'nase nose nasal',
   eye: 'auge eye eyes drops',
   ear: 'ohr ohren ear ears drops',
-  topical: 'salbe creme haut einreiben cream ointment skin',
+  topical: 'salbe creme gel haut einreiben cream ointment skin',
   patch: 'pflaster patch patches',
   rectal: 'zäpfchen suppository suppositories',
   vaginal: 'vaginal scheide',
@@ -83,6 +83,7 @@ const COMPOSITION_WORDS: CompositionWords[] = [
   {words: 'verhütungsring', substances: /Etonogestrel/, forms: ['vaginal']},
   {words: 'mundspülung', substances: /^(Chlorhexidin|Hexetidin)/, forms: ['mouth']},
   {words: 'haarausfall hair loss', substances: /^Minoxidil$/, forms: ['topical']},
+  {words: 'schuppen dandruff', substances: /^Ketoconazol$/, forms: ['topical']},
   {words: 'läuse kopfläuse head lice', substances: /^Dimeticon$/, forms: ['topical']},
   {
     words: 'allergie heuschnupfen allergy hayfever',

@@ -2,6 +2,7 @@ import type {ProductSummary} from '@apobell/contract/products';
 
 import {memoiseByText} from '../../imports/memoise';
 import {findListedSubstance} from '../../substances/substanceGroups';
+import {parseStrengths} from '../labels/strengths';
 import {findCompositionWords, FORM_WORDS, STOP_TERMS} from './everydayWords';
 import {joinHyphenatedStart, type SearchWord, splitFormCompound, tokeniseText} from './searchTerms';
 
@@ -50,6 +51,14 @@ const listEverydayWords = (text: string): SearchWord[] => {
   return [...words.filter(({term}) => !STOP_TERMS.has(term)), ...convertToWords(numbers)];
 };
 
+/** Returns the numbers of a strength, then those in the next larger unit: `1000 mg` is also `1 g`. */
+const listAmountTerms = (strength: string): string[] => [
+  ...tokeniseText(strength).numbers,
+  ...(parseStrengths(strength) ?? [])
+    .filter(({value, unit}) => unit === 'µg' || (unit === 'mg' && value >= 1000))
+    .map(({value}) => String(value / 1000)),
+];
+
 const listGroupSynonyms = (ingredientName: string): SynonymSet[] => {
   const substance = findListedSubstance(ingredientName);
   if (!substance) {
@@ -66,7 +75,7 @@ export const createDocumentBuilder = (): ((product: SearchableProduct) => Search
   const getWords = memoiseByText(listWords);
   const getEverydayWords = memoiseByText(listEverydayWords);
   const getGroupSynonyms = memoiseByText(listGroupSynonyms);
-  const getAmounts = memoiseByText(strength => tokeniseText(strength).numbers);
+  const getAmounts = memoiseByText(listAmountTerms);
 
   return ({summary, manufacturer, registerStrength, hasTradeName}) => {
     const {words: nameWords, numbers: nameNumbers} = tokeniseText(summary.name);
