@@ -11,11 +11,11 @@ const ANIONS =
 const CATIONS =
   'natrium|kalium|calcium|magnesium|zink|trometamol|meglumin|erbumin|arginin|lysin|olamin';
 const SALT = new RegExp(
-  `(${MULTIPLIER}(hydrogen)?(${ANIONS})|\\[.*(${ANIONS})\\]|-(DL-)?${MULTIPLIER}(${CATIONS})(-?salz)?)+$`,
+  `(${MULTIPLIER}(hydrogen)?(${ANIONS})|(bis)?\\[.*(${ANIONS})\\]|-(DL-)?${MULTIPLIER}(${CATIONS})(-?salz)?)+$`,
   'i',
 );
 const ESTER = new RegExp(
-  `(-[\\d,]+-)?${MULTIPLIER}(acetat|acetonid|valerat|propionat|furoat|butanoat|butyrat|aceponat|` +
+  `(-[\\d,]+-)?${MULTIPLIER}(acetat|(hex)?acetonid|valerat|propionat|furoat|butanoat|butyrat|aceponat|` +
     'pivalat|enantat|(un)?decanoat|palmitat)$',
 );
 /** The only ester in which each of these is sold. Packs leave it out of the name. */

@@ -23,6 +23,8 @@ it.each([
   ['Metamizol-Natrium-Monohydrat', 'Metamizol'],
   ['Cetirizindihydrochlorid', 'Cetirizin'],
   ['Fluticason-17-propionat', 'Fluticason'],
+  ['Triamcinolonhexacetonid', 'Triamcinolon'],
+  ['Vinorelbinbis[(R,R)-tartrat]', 'Vinorelbin'],
   ['Candesartancilexetil', 'Candesartan'],
   ['Natriumvalproat', 'Valproinsäure'],
   ['Magnesiumoxid', 'Magnesium'],

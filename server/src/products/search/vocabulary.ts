@@ -1,11 +1,11 @@
 import type {SearchWord} from './searchTerms';
 import {getPhoneticKey, listBigrams, selectCorrection} from './spelling';
 
-const MAX_CANDIDATE_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 6;
 /** The rarest bigrams identify a long word, and have the shortest lists. */
 const MAX_BIGRAM_COUNT = 10;
 /** An edit changes two bigrams, and a transposition three. */
-const MAX_MISSING_BIGRAM_COUNT = 5;
+const MAX_MISSING_BIGRAM_COUNT = 4;
 const MAX_SHARED_COUNT_DEFICIT = 2;
 /** A completion is much longer than the typed word, so length differences count only this far. */
 const MAX_LENGTH_PENALTY = 3;
