@@ -7,8 +7,8 @@ import type {
 } from '../../src/shared/dependencies/sqliteDriver';
 
 /** SQLite is native code on a phone, and `--jitless` has no WebAssembly for sql.js. */
-export const openNativeConnection = (): SqliteConnection => {
-  const database = new NativeDatabase(':memory:');
+export const openNativeConnection = (path = ':memory:'): SqliteConnection => {
+  const database = new NativeDatabase(path);
   return {
     executeSql: async (sql, parameters) => {
       const statement = database.prepare(sql);

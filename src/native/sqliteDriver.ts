@@ -31,7 +31,8 @@ type NativeDatabase = {
     onSuccess: (result: ResultSet) => void,
     onFailure: (failure: Failure) => void,
   ) => void;
-  close: (onSuccess: () => void, onFailure: (failure: Failure) => void) => void;
+  /** The library drops the message of a native failure. */
+  close: (onSuccess: () => void, onFailure: () => void) => void;
 };
 
 const toError = (failure: Failure): Error =>
@@ -63,7 +64,7 @@ export const sqliteDriver: SqliteDriver = {
         ),
       closeConnection: () =>
         new Promise((resolve, reject) =>
-          database.close(resolve, failure => reject(toError(failure))),
+          database.close(resolve, () => reject(new Error(`Closing ${name}.db failed`))),
         ),
     };
   },

@@ -105,6 +105,22 @@ describe('sqliteDriver', () => {
     await expect(openConnection('personal')).rejects.toThrow('Could not open database');
   });
 
+  it.each(['success', 'error'])('closes directly after a statement ends in %s', async type => {
+    stubNativeSqlite({type, result: {}}).close = (_options, onSuccess) => setImmediate(onSuccess);
+    const connection = await openConnection('personal');
+    await Promise.allSettled([connection.executeSql('COMMIT', [])]);
+
+    await expect(connection.closeConnection()).resolves.toBeUndefined();
+  });
+
+  it('rejects when the file cannot be closed', async () => {
+    stubNativeSqlite().close = (_options, _onSuccess, onFailure) =>
+      setImmediate(onFailure, 'Specified db was not open');
+    const connection = await openConnection('personal');
+
+    await expect(connection.closeConnection()).rejects.toThrow('Closing personal.db failed');
+  });
+
   it('sends a statement without an implicit transaction', async () => {
     const nativeModule = stubNativeSqlite({type: 'success', result: {rowsAffected: 2}});
     const connection = await openConnection('personal');

@@ -32,6 +32,17 @@ const settleFiles = async (driver: SqliteDriver, name: DatabaseName): Promise<vo
   }
 };
 
+/** The rename is the commit. The next connection moves the replacement into place. */
+const commitDraft = async (driver: SqliteDriver, name: DatabaseName): Promise<void> => {
+  try {
+    await driver.renameFile(`${name}-draft`, `${name}-replacement`);
+  } catch (error) {
+    // Android copies a file that it cannot rename, and a failed copy leaves a partial file.
+    await driver.deleteFile(`${name}-replacement`);
+    throw error;
+  }
+};
+
 const openMigratedConnection = async (
   driver: SqliteDriver,
   name: DatabaseName,
@@ -91,9 +102,15 @@ export const createDatabase = (
     replaceFile: writeTables =>
       changeFiles(async () => {
         const draft = await driver.openConnection(`${name}-draft`);
-        await changeSchema(draft, migrations.length, writeTables).finally(draft.closeConnection);
-        // This rename is the commit. The next connection moves the file into place.
-        await driver.renameFile(`${name}-draft`, `${name}-replacement`);
+        try {
+          // Only the main file is renamed. In WAL mode, which iOS sets, committed rows reach it at
+          // a checkpoint, and closing does not report one that fails on a full disk.
+          await draft.executeSql('PRAGMA journal_mode = DELETE', []);
+          await changeSchema(draft, migrations.length, writeTables);
+        } finally {
+          await draft.closeConnection();
+        }
+        await commitDraft(driver, name);
       }),
     deleteFile: () => changeFiles(() => driver.deleteFile(name)),
     subscribeToCommits: commits.addListener,
