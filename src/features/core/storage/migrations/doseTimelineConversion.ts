@@ -1,5 +1,7 @@
 // Schema 6 has one row per intake time and validity period. This file converts those rows into
 // regimen versions and pauses that give the same doses. It has its own types, as it must not change.
+import {z} from 'zod';
+
 import {groupItems} from '../../../../shared/collections/groupItems';
 import type {Transaction} from '../../../../shared/database/database';
 import {insertRows} from '../../../../shared/database/rowWriter';
@@ -35,6 +37,14 @@ type Version = {startsAt: string; regimenJson: string};
 
 type Pause = {starts_at: string; ends_at: string; kind: string};
 
+const frequencySchema = z.looseObject({
+  kind: z.enum(['daily', 'weekdays', 'interval', 'cycle', 'asNeeded']),
+  weekdays: z.array(z.int()).optional(),
+});
+
+const parseFrequency = (json: string): z.infer<typeof frequencySchema> =>
+  frequencySchema.parse(JSON.parse(json));
+
 const listPhases = (
   frequencyJson: string | null,
   times: Omit<TimeRow, 'medicationId'>[],
@@ -42,7 +52,7 @@ const listPhases = (
   if (frequencyJson === null) {
     return [];
   }
-  const {weekdays, ...frequency}: {kind: string; weekdays?: number[]} = JSON.parse(frequencyJson);
+  const {weekdays, ...frequency} = parseFrequency(frequencyJson);
   if (frequency.kind === 'asNeeded') {
     const limits = {minIntervalHours: null, maxAmountPer24Hours: null};
     return [{dayCount: null, ...frequency, amount: times[0].amount, ...limits}];
@@ -154,7 +164,7 @@ const convertMedication = (
     return {versions, pauses};
   }
 
-  const isAsNeeded = frequencyJson !== null && JSON.parse(frequencyJson).kind === 'asNeeded';
+  const isAsNeeded = frequencyJson !== null && parseFrequency(frequencyJson).kind === 'asNeeded';
   const isRecurring = frequencyJson !== null && !isAsNeeded;
   const hasOnlyAmount = isAsNeeded || (!isRecurring && times.length === 0);
   const doses = hasOnlyAmount ? [{time: '08:00', amount}] : times;
