@@ -4,7 +4,7 @@ import type {Clock, LifecycleState, Unsubscribe} from '../../shared/dependencies
 import type {DeviceAuthentication} from '../../shared/dependencies/securityServices';
 import {createEmitter} from '../../shared/events/emitter';
 import {type AppPin, createAppPin, deleteAppPin} from './appPin';
-import {getUnlockMethod, isLockPaused, type UnlockMethod} from './unlockMethod';
+import {getPinMethod, getUnlockMethod, isLockPaused, type UnlockMethod} from './unlockMethod';
 
 const BACKGROUND_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -74,11 +74,7 @@ export const createAppLock = (
   };
 
   const refreshMethod = async (): Promise<UnlockMethod> => {
-    // A failed read must not count as a missing PIN, which would pause the lock.
-    const pinMethod = await appPin.hasPin().then(
-      hasPin => (hasPin ? 'pin' : 'missingPin'),
-      () => 'unreadablePin' as const,
-    );
+    const pinMethod = await getPinMethod(appPin);
     const method = await getUnlockMethod(deviceAuthentication, pinMethod);
     updateState({method, hasPin: pinMethod === 'pin'});
     return method;

@@ -1,11 +1,21 @@
 import type {DeviceAuthentication} from '../../shared/dependencies/securityServices';
+import type {AppPin} from './appPin';
 
 /** With `noDeviceLock` and `missingPin`, the phone has no means to identify its owner. */
 export type UnlockMethod = 'device' | 'pin' | 'unreadablePin' | 'noDeviceLock' | 'missingPin';
 
+type PinMethod = Extract<UnlockMethod, 'pin' | 'unreadablePin' | 'missingPin'>;
+
+/** A failed read must not count as a missing PIN, which would pause the lock. */
+export const getPinMethod = (appPin: AppPin): Promise<PinMethod> =>
+  appPin.hasPin().then(
+    hasPin => (hasPin ? 'pin' : 'missingPin'),
+    () => 'unreadablePin',
+  );
+
 export const getUnlockMethod = async (
   deviceAuthentication: DeviceAuthentication,
-  pinMethod: Extract<UnlockMethod, 'pin' | 'unreadablePin' | 'missingPin'>,
+  pinMethod: PinMethod,
 ): Promise<UnlockMethod> => {
   // A failed query must not count as a phone without a lock.
   const availability = await deviceAuthentication

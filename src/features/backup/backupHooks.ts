@@ -79,10 +79,10 @@ export const useRestoreBackup = (backup: DecryptedBackup, onRestore: () => void)
   return useSubmitGuard(
     useMutation({
       mutationFn: async () => {
-        const {hasReminders, hasDeviceSettings} = await restoreBackup(services, backup);
+        const {hasReminders, hasEnabledAppLock} = await restoreBackup(services, backup);
         showToast(t('review.succeeded'), 'success');
-        if (!hasDeviceSettings) {
-          showToast(t('review.lockReset'), 'warning');
+        if (hasEnabledAppLock) {
+          showToast(t('review.lockEnabled'), 'warning');
         }
         onRestore();
         if (hasReminders) {

@@ -3,7 +3,11 @@ import {insertRows} from '../../shared/database/rowWriter';
 import {ForeignKeyError} from '../../shared/database/schema';
 import type {FileStorage} from '../../shared/dependencies/fileServices';
 import type {SqlValue} from '../../shared/dependencies/sqliteDriver';
+import {APP_LOCK_SETTING} from '../appLock/appLockSetting';
+import {createAppPin} from '../appLock/appPin';
+import {getPinMethod, getUnlockMethod, isLockPaused} from '../appLock/unlockMethod';
 import type {Services} from '../core/services/services';
+import {writeSetting} from '../core/settings/settingsRepository';
 import {PERSONAL_MIGRATIONS} from '../core/storage/personalMigrations';
 import {deleteUnreferencedPhotos, getPhotoPath} from '../medications/medicationPhotos';
 import {readPickedDocument} from '../sharing/pickedDocument';
@@ -44,17 +48,13 @@ export const decryptBackup = async (
  * A stored photo never changes and has a unique name, so no current photo is overwritten. A file
  * with the same name and another size is the result of an interrupted write.
  */
-const writeMissingPhotos = async (
+const listMissingPhotos = async (
   fileStorage: FileStorage,
   photos: BackupPhoto[],
-): Promise<void> => {
+): Promise<BackupPhoto[]> => {
   const files = await fileStorage.listFiles(fileStorage.photoDirectory);
   const byteCountsByName = new Map(files.map(file => [file.name, file.byteCount]));
-  for (const {name, content} of photos) {
-    if (byteCountsByName.get(name) !== content.length) {
-      await fileStorage.writeFile(getPhotoPath(fileStorage, name), content);
-    }
-  }
+  return photos.filter(({name, content}) => byteCountsByName.get(name) !== content.length);
 };
 
 /** Also counts reminders that are too distant to be scheduled yet. */
@@ -64,6 +64,7 @@ const hasStoredReminders = async (reader: SqlReader): Promise<boolean> => {
      WHERE has_intake_reminders = 1 OR (refill_reminder = 1 AND stock_thousandths IS NOT NULL)
      UNION ALL SELECT 1 FROM vaccination_reminders WHERE is_completed = 0
      UNION ALL SELECT 1 FROM measurement_reminders
+     UNION ALL SELECT 1 FROM cabinet_packs WHERE expiry_date IS NOT NULL OR use_within_count IS NOT NULL
      LIMIT 1`,
   );
   return rows.length > 0;
@@ -75,27 +76,47 @@ const readDeviceSettings = (reader: SqlReader): Promise<Record<string, SqlValue>
     .selectRows<Record<string, SqlValue>>(`SELECT * FROM settings WHERE NOT ${IS_PORTABLE_SETTING}`)
     .catch(() => null);
 
+const canLockApp = async (services: Services): Promise<boolean> =>
+  !isLockPaused(
+    await getUnlockMethod(
+      services.deviceAuthentication,
+      await getPinMethod(createAppPin(services)),
+    ),
+  );
+
 /**
- * Replaces all records and photos, or nothing. Photos are only added before the swap and only
- * deleted after it, so the records have their photos whenever the process ends.
+ * Replaces all records and photos, or nothing. Photos are only added before the swap and the old
+ * ones only deleted after it, so the records have their photos whenever the process ends.
  */
 export const restoreBackup = async (
   services: Services,
   backup: DecryptedBackup,
-): Promise<{hasReminders: boolean; hasDeviceSettings: boolean}> => {
-  const deviceSettings = await readDeviceSettings(services.database);
+): Promise<{hasReminders: boolean; hasEnabledAppLock: boolean}> => {
+  const {database, fileStorage} = services;
+  const deviceSettings = await readDeviceSettings(database);
+  // The lock may have been on, and damage must not remove it.
+  const hasEnabledAppLock = deviceSettings === null && (await canLockApp(services));
+  const missingPhotos = await listMissingPhotos(fileStorage, backup.photos);
   let hasReminders = false;
   try {
-    await services.database.replaceFile(async transaction => {
+    await database.replaceFile(async transaction => {
       await importTables(transaction, backup, PERSONAL_MIGRATIONS);
       await insertRows(transaction, 'settings', deviceSettings ?? []);
-      await writeMissingPhotos(services.fileStorage, backup.photos);
+      if (hasEnabledAppLock) {
+        await writeSetting(transaction, APP_LOCK_SETTING, true);
+      }
+      for (const {name, content} of missingPhotos) {
+        await fileStorage.writeFile(getPhotoPath(fileStorage, name), content);
+      }
       hasReminders = await hasStoredReminders(transaction);
     });
-    return {hasReminders, hasDeviceSettings: deviceSettings !== null};
   } catch (error) {
+    // A damaged or empty database cannot tell which photos are in use.
+    await Promise.allSettled(
+      missingPhotos.map(({name}) => fileStorage.deleteFile(getPhotoPath(fileStorage, name))),
+    );
     throw error instanceof ForeignKeyError ? new BackupError('damagedFile', error.message) : error;
-  } finally {
-    await deleteUnreferencedPhotos(services);
   }
+  await deleteUnreferencedPhotos(services);
+  return {hasReminders, hasEnabledAppLock};
 };

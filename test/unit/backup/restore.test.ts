@@ -158,6 +158,23 @@ describe('restoreBackup', () => {
     expect(await restoreFile(target, content)).toMatchObject({hasReminders: false});
   });
 
+  it('reports reminders for a backup whose only record is a pack with an expiry date', async () => {
+    const phone = await createPhone();
+    const pack = {
+      id: 'pack',
+      is_lookup_pending: 0,
+      use_within_unit: 'days',
+      expiry_date: '2028-05-31',
+    };
+    await phone.services.database.runTransaction(transaction =>
+      insertRows(transaction, 'cabinet_packs', [pack]),
+    );
+
+    expect(await restoreFile(target, await createFileContent(phone))).toMatchObject({
+      hasReminders: true,
+    });
+  });
+
   it('leaves foreign keys in force', async () => {
     await restoreFile(target, await createFileContent(source));
 
