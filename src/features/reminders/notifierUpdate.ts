@@ -5,15 +5,22 @@ import {excludeIds, listIds} from './reminder';
 export type NotifierContents = {pending: NotificationRequest[]; displayed: NotificationContent[]};
 
 // The date is left out: scheduling an unchanged late request again would delay it further.
-const serialiseContent = ({id, title, body, actions, data}: NotificationContent): string =>
-  JSON.stringify([id, title, body, actions, data.dueAt, data.targets]);
+const isSameContent = (first: NotificationContent, second: NotificationContent): boolean =>
+  first.title === second.title &&
+  first.body === second.body &&
+  first.actions === second.actions &&
+  first.data.dueAt === second.data.dueAt &&
+  first.data.targets === second.data.targets;
 
 const filterChanged = <Content extends NotificationContent>(
   expected: Content[],
   actual: Content[],
 ): Content[] => {
-  const actualKeys = new Set(actual.map(serialiseContent));
-  return expected.filter(content => !actualKeys.has(serialiseContent(content)));
+  const actualById = new Map(actual.map(content => [content.id, content]));
+  return expected.filter(content => {
+    const actualContent = actualById.get(content.id);
+    return !actualContent || !isSameContent(actualContent, content);
+  });
 };
 
 /** Applies the difference between `actual` and `expected`, and returns the ids that were refused. */

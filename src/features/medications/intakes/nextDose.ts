@@ -7,8 +7,8 @@ import {listPhaseSpans} from '../regimen/regimen';
 import {findOpenPause, MAX_ZONE_OFFSET_DAYS, type Timeline} from '../timeline/timeline';
 import {type DueDose, listMedicationDoses} from './dueDoses';
 
-/** Most medications have a dose within a week, so a year is searched only if that fails. */
-const SEARCH_DAY_COUNTS = [7, MAX_GAP_DAYS + 2 * MAX_ZONE_OFFSET_DAYS];
+/** Most medications have a dose within days, so each longer range is searched only if that fails. */
+const SEARCH_DAY_COUNTS = [2, 14, MAX_GAP_DAYS + 2 * MAX_ZONE_OFFSET_DAYS];
 
 /** Returns the dates from which doses can appear after a gap of any length. */
 const listOnsetDates = ({versions, pauses}: Timeline): LocalDate[] =>
