@@ -72,19 +72,25 @@ export const listSlotItems = ({
 const isMarked = ({status}: ListedDose | ListedMeasurement): boolean =>
   status === 'taken' || status === 'skipped';
 
-/** Selects up to `maxSlotCount` consecutive slots, from the first that has an unmarked item. */
-export const summariseSlots = (slots: AgendaSlot[], maxSlotCount: number): AgendaSummary => {
+/**
+ * Selects consecutive slots for `maxLineCount` lines, from the first that has an unmarked item.
+ * The count of later slots takes a line of its own.
+ */
+export const summariseSlots = (slots: AgendaSlot[], maxLineCount: number): AgendaSummary => {
   const countedSlots = slots
     .map(slot => ({...slot, doses: slot.doses.filter(dose => !isStopped(dose))}))
     .filter(slot => listSlotItems(slot).length > 0);
   const items = countedSlots.flatMap(listSlotItems);
   const pendingIndex = countedSlots.findIndex(slot => !listSlotItems(slot).every(isMarked));
-  const leadingSlots =
-    pendingIndex < 0 ? countedSlots : countedSlots.slice(0, pendingIndex + maxSlotCount);
+  const hasLaterSlots = pendingIndex >= 0 && countedSlots.length - pendingIndex > maxLineCount;
+  const slotCount = hasLaterSlots ? maxLineCount - 1 : maxLineCount;
+  const leadingSlots = hasLaterSlots
+    ? countedSlots.slice(0, pendingIndex + slotCount)
+    : countedSlots;
   return {
     itemCount: items.length,
     markedCount: items.filter(isMarked).length,
-    visibleSlots: leadingSlots.slice(-maxSlotCount),
+    visibleSlots: leadingSlots.slice(-slotCount),
     laterSlotCount: countedSlots.length - leadingSlots.length,
   };
 };

@@ -36,3 +36,8 @@ export const readHealthSummary = async (
     latestDiaryEntry: entries[0],
   };
 };
+
+export const hasRecords = (summary: HealthSummary): boolean =>
+  summary.medicationCount > 0 ||
+  summary.vaccinationCount > 0 ||
+  summary.latestDiaryEntry !== undefined;

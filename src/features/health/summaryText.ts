@@ -7,6 +7,7 @@ import type {HealthSummary} from './healthSummary';
 
 export const describeHealthSummary = (
   {
+    medicationCount,
     activeMedications,
     lowStockCount,
     vaccinationCount,
@@ -15,7 +16,7 @@ export const describeHealthSummary = (
   }: HealthSummary,
   today: LocalDate,
   translator: i18n,
-): {medication: string; vaccinations: string; diaries?: string} => {
+): {medication: string; vaccinations: string; diaries: string} => {
   const t = translator.getFixedT(null, 'health');
   const reminderText =
     nextVaccination &&
@@ -26,20 +27,27 @@ export const describeHealthSummary = (
   return {
     medication: joinTexts(
       [
-        t('medication.summary', {count: activeMedications.length}),
+        medicationCount > 0
+          ? t('medication.summary', {count: activeMedications.length})
+          : t('medication.empty'),
         lowStockCount > 0 && t('medication.lowStock', {count: lowStockCount}),
       ],
       ' · ',
     ),
     vaccinations: joinTexts(
-      [t('vaccinations.summary', {count: vaccinationCount}), reminderText],
+      [
+        vaccinationCount > 0
+          ? t('vaccinations.summary', {count: vaccinationCount})
+          : t('vaccinations.empty'),
+        reminderText,
+      ],
       ' · ',
     ),
-    diaries:
-      latestDiaryEntry &&
-      t('diaries.summary', {
-        type: translator.t(`types.${latestDiaryEntry.type}`, {ns: 'diaries'}),
-        date: formatDate(latestDiaryEntry.recordedAt.slice(0, 10), 'medium', translator.language),
-      }),
+    diaries: latestDiaryEntry
+      ? t('diaries.summary', {
+          type: translator.t(`types.${latestDiaryEntry.type}`, {ns: 'diaries'}),
+          date: formatDate(latestDiaryEntry.recordedAt.slice(0, 10), 'medium', translator.language),
+        })
+      : t('diaries.empty'),
   };
 };

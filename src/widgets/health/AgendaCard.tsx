@@ -17,7 +17,7 @@ import {Decoration} from '../../shared/ui/layout/Decoration';
 import {WrapRow} from '../../shared/ui/layout/WrapRow';
 import {AgendaLine} from './AgendaLine';
 
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 type AgendaCardProps = {
   today: LocalDate;

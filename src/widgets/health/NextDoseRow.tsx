@@ -14,17 +14,11 @@ const PEEK_WIDTH = 28;
 type NextDoseRowProps = {overview: DailyOverview; onOpenSlot: (slot: DoseSlot) => void};
 
 /** Each person's next dose, in a row that extends over the gutter of its parent. */
-export const NextDoseRow = ({
-  overview: {medications, postponements},
-  onOpenSlot,
-}: NextDoseRowProps): ReactElement | null => {
+export const NextDoseRow = ({overview, onOpenSlot}: NextDoseRowProps): ReactElement | null => {
   const profiles = useProfiles();
   const now = useCurrentTime();
   const {width} = useWindowDimensions();
-  const slots = useMemo(
-    () => listNextSlots(medications, postponements, now),
-    [medications, postponements, now],
-  );
+  const slots = useMemo(() => listNextSlots(overview, now), [overview, now]);
   if (slots.length === 0) {
     return null;
   }

@@ -4,7 +4,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {HealthSummary} from '../../features/health/healthSummary';
+import {hasRecords, type HealthSummary} from '../../features/health/healthSummary';
 import {describeHealthSummary} from '../../features/health/summaryText';
 import type {TabScreenProps} from '../../features/navigation/routes';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
@@ -25,6 +25,8 @@ export const RecordShortcuts = ({
   const {t, i18n} = useTranslation('health');
   const {today} = useCurrentTime();
   const texts = summary && describeHealthSummary(summary, today, i18n);
+  // Many people never use all three lists, so the add buttons end with the first record.
+  const isProfileEmpty = summary && !hasRecords(summary);
   return (
     <RowGroup>
       <ShortcutRow
@@ -32,11 +34,10 @@ export const RecordShortcuts = ({
         summary={texts?.medication}
         icon={Pill}
         hue="blue"
-        emptyState={
-          summary?.medicationCount === 0 && {
-            message: t('medication.empty'),
+        addAction={
+          isProfileEmpty && {
             label: t('medication.add'),
-            onAdd: () => navigation.navigate('MedicationEdit', {profileId}),
+            onPress: () => navigation.navigate('MedicationEdit', {profileId}),
           }
         }
         onPress={() => navigation.navigate('MedicationList')}
@@ -46,11 +47,10 @@ export const RecordShortcuts = ({
         summary={texts?.vaccinations}
         icon={Syringe}
         hue="teal"
-        emptyState={
-          summary?.vaccinationCount === 0 && {
-            message: t('vaccinations.empty'),
+        addAction={
+          isProfileEmpty && {
             label: t('vaccinations.add'),
-            onAdd: () => navigation.navigate('VaccinationEdit', {}),
+            onPress: () => navigation.navigate('VaccinationEdit', {}),
           }
         }
         onPress={() => navigation.navigate('Vaccinations')}
@@ -60,12 +60,10 @@ export const RecordShortcuts = ({
         summary={texts?.diaries}
         icon={Activity}
         hue="magenta"
-        emptyState={
-          summary &&
-          !summary.latestDiaryEntry && {
-            message: t('diaries.empty'),
+        addAction={
+          isProfileEmpty && {
             label: t('diaries.add'),
-            onAdd: () => navigation.navigate('Diaries'),
+            onPress: () => navigation.navigate('Diaries'),
           }
         }
         onPress={() => navigation.navigate('Diaries')}

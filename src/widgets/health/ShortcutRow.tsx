@@ -16,8 +16,8 @@ type ShortcutRowProps = {
   summary?: string;
   icon: LucideIcon;
   hue: Hue;
-  /** Set while the list behind the row has no records. */
-  emptyState?: {message: string; label: string; onAdd: () => void} | false;
+  /** Moves `summary` into an empty state with this button. */
+  addAction?: {label: string; onPress: () => void} | false;
   onPress: () => void;
 };
 
@@ -26,7 +26,7 @@ export const ShortcutRow = ({
   summary,
   icon,
   hue,
-  emptyState,
+  addAction,
   onPress,
 }: ShortcutRowProps): ReactElement => {
   const {t} = useTranslation('common');
@@ -34,16 +34,16 @@ export const ShortcutRow = ({
     <View>
       <ActionRow
         title={title}
-        subtitle={emptyState ? undefined : summary}
+        subtitle={addAction ? undefined : summary}
         leading={<Avatar icon={icon} hue={hue} shape="square" size={44} />}
         onPress={onPress}
       />
-      {emptyState && (
+      {addAction && summary !== undefined && (
         <Gutter style={styles.emptyState}>
           <InlineEmptyState
             icon={Plus}
-            message={emptyState.message}
-            action={{title: t('add'), label: emptyState.label, onPress: emptyState.onAdd}}
+            message={summary}
+            action={{title: t('add'), ...addAction}}
           />
         </Gutter>
       )}

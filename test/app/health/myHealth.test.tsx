@@ -22,6 +22,14 @@ it('offers an add button for each empty list', async () => {
   ).toHaveLength(3);
 });
 
+it('names an empty list in its row, without an add button, once the person has a record', async () => {
+  await openMyHealth();
+
+  await findButton('Vaccinations, No vaccinations yet');
+
+  expect(screen.queryByRole('button', {name: 'Add a vaccination'})).toBeNull();
+});
+
 it('counts down to the next dose', async () => {
   await openMyHealth([{times: ['12:30']}]);
 

@@ -27,9 +27,9 @@ describe('the summary of a day', () => {
 
   it.each([
     [0, ['06:00', '09:00', '12:00'], 2],
-    [1, ['09:00', '12:00', '18:00'], 1],
-    [4, ['12:00', '18:00', '22:00'], 0],
-    [5, ['12:00', '18:00', '22:00'], 0],
+    [1, ['09:00', '12:00', '18:00', '22:00'], 0],
+    [4, ['09:00', '12:00', '18:00', '22:00'], 0],
+    [5, ['09:00', '12:00', '18:00', '22:00'], 0],
   ])(
     'with %i of 5 doses marked shows %j and counts %i later slots',
     async (markedCount, expectedTimes, laterSlotCount) => {
@@ -38,7 +38,7 @@ describe('the summary of a day', () => {
         await markDose(services, {time});
       }
 
-      expect(summariseSlots((await readToday()).slots, 3)).toMatchObject({
+      expect(summariseSlots((await readToday()).slots, 4)).toMatchObject({
         markedCount,
         visibleSlots: expectedTimes.map(time => ({time})),
         laterSlotCount,
@@ -51,6 +51,6 @@ describe('the summary of a day', () => {
 
     await runAction(endMedication, 'ramipril');
 
-    expect(summariseSlots((await readToday()).slots, 3).itemCount).toBe(0);
+    expect(summariseSlots((await readToday()).slots, 4).itemCount).toBe(0);
   });
 });

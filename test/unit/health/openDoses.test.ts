@@ -228,12 +228,17 @@ it('offers no postponement for a dose whose successor is already due', async () 
 });
 
 describe('the next doses', () => {
-  const describeNextSlots = async ({readToday, getNow}) => {
-    const {medications, postponements} = await readToday();
-    return listNextSlots(medications, postponements, getNow()).map(
+  const describeNextSlots = async ({readToday, getNow}) =>
+    listNextSlots(await readToday(), getNow()).map(
       ({profileId, date, time, doses}) => `${profileId} ${date} ${time} ${doses.length}`,
     );
-  };
+
+  it.each([
+    [['08:00'], []],
+    [['08:00', '18:00'], ['anna 2027-01-11 18:00 1']],
+  ])('for the times %j are %j while the 08:00 dose is open', async (times, expectedSlots) => {
+    expect(await describeNextSlots(await createAgendaFixture({times}))).toEqual(expectedSlots);
+  });
 
   it("are each person's earliest time slot, however distant", async () => {
     const fixture = await createAgendaFixture({times: ['18:00', '22:00']});

@@ -14,6 +14,12 @@ export type SlotKey = LocalDateTime & {profileId: string};
 /** The doses of one person at one time. */
 export type DoseSlot<SlotDose = DueDose> = SlotKey & {doses: SlotDose[]};
 
+type NextSlotInput = {
+  medications: Medication[];
+  postponements: Postponements;
+  openDoses: DueDose[];
+};
+
 export const getSlotId = ({date, time, profileId}: SlotKey): string =>
   `${date} ${time} ${profileId}`;
 
@@ -23,10 +29,12 @@ export const groupIntoSlots = <SlotDose extends DueDose>(doses: SlotDose[]): Dos
     return {date, time, profileId, doses: group};
   });
 
-/** Returns each person's next unmarked doses, earliest first. A postponed dose has its new time. */
+/**
+ * Returns each person's next unmarked doses, earliest first. A postponed dose has its new time.
+ * A later day's are omitted while one of today is open, since they suggest that today is done.
+ */
 export const listNextSlots = (
-  medications: Medication[],
-  postponements: Postponements,
+  {medications, postponements, openDoses}: NextSlotInput,
   {currentTime, timeZone, today}: ClockReading,
 ): DoseSlot[] => {
   const getDueAt = (dose: DueDose): Date => getPostponedDueAt(dose, postponements.get(dose.id));
@@ -38,5 +46,9 @@ export const listNextSlots = (
     .map(dose => ({...dose, dueAt: getDueAt(dose), ...toLocalDateTime(getDueAt(dose), timeZone)}))
     .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
   const slotsByProfile = groupItems(groupIntoSlots(nextDoses), ({profileId}) => profileId);
-  return [...slotsByProfile.values()].map(([firstSlot]) => firstSlot);
+  const hasOpenDoseToday = (profileId: string): boolean =>
+    openDoses.some(dose => dose.profileId === profileId && dose.date === today);
+  return [...slotsByProfile.values()]
+    .map(([firstSlot]) => firstSlot)
+    .filter(({date, profileId}) => date === today || !hasOpenDoseToday(profileId));
 };
