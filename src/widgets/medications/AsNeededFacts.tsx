@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {formatDose} from '../../features/medications/doseFormat';
 import {useAsNeededSummary} from '../../features/medications/intakes/asNeededHooks';
 import type {Medication} from '../../features/medications/medication';
-import {formatPhaseAt} from '../../features/medications/regimen/regimenFormat';
 import {formatInstant} from '../../features/medications/timeline/timeFormat';
+import {formatCurrentPhase} from '../../features/medications/timeline/upcomingSteps';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {Banner} from '../../shared/ui/feedback/Banner';
@@ -18,7 +18,7 @@ export const AsNeededFacts = ({medication}: AsNeededFactsProps): ReactElement =>
   const {t} = useTranslation('medications');
   const {timeZone} = useCurrentTime();
   const query = useAsNeededSummary(medication.id);
-  const {currentRegimen, timelineTime, intakeAdvice} = medication;
+  const {intakeAdvice} = medication;
   return (
     <QueryContent query={query}>
       {({lastLog, countIn24Hours}) => (
@@ -34,7 +34,7 @@ export const AsNeededFacts = ({medication}: AsNeededFactsProps): ReactElement =>
           message={joinTexts(
             [
               countIn24Hours > 0 && t('asNeeded.recentCount', {count: countIn24Hours}),
-              formatPhaseAt(currentRegimen, timelineTime, t),
+              formatCurrentPhase(medication, t),
               intakeAdvice,
             ],
             '\n',

@@ -39,7 +39,7 @@ const findButton = name => screen.findByRole('button', {name});
 it('collects pages in any order and refuses a page of another plan', async () => {
   await openScanner();
 
-  await scanText(buildPlanXml({a: 2, z: 2}));
+  await scanText(buildPlanXml({a: 2, z: 2, ...METHOTREXATE_PLAN}));
   await scanText(buildPlanXml({a: 1, z: 2, U: 'B'.repeat(32)}));
 
   expect(await screen.findByText('This page belongs to another plan')).toBeOnTheScreen();

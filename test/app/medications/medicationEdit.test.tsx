@@ -118,13 +118,22 @@ it('saves daily methotrexate only after a warning is confirmed', async () => {
   expect(await listStoredMedications(services)).toHaveLength(1);
 });
 
-it('asks to check the date before saving with the clock in 1970', async () => {
+it('asks to check the date before saving with the clock before the creation', async () => {
+  const {device} = await openStoredForm();
+  await updateDevice(device, {currentTime: new Date('2026-06-01T12:00Z')});
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^Your phone says 1 Jun 2026/)).toBeOnTheScreen();
+});
+
+it('refuses to save with the clock in 1970', async () => {
   const {device} = await openStoredForm();
   await updateDevice(device, {currentTime: new Date(0)});
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/^Your phone says 1 Jan 1970/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not saved: your phone says it is 1970/)).toBeOnTheScreen();
 });
 
 it('preselects no frequency and refuses to save without one', async () => {
