@@ -39,13 +39,14 @@ export const DiaryImportScreen = ({
       params: {screen: 'DiaryChart', params: result ?? {type}, pop: true},
     });
 
+  const emptyPreviewKey = preview?.duplicate.length ? 'nothingNew' : 'nothingAccepted';
   const mainAction = preview?.accepted.length
     ? {
         title: t('submit', {count: preview.accepted.length}),
         onPress: () => saving.mutate(preview, {onSuccess: showResult}),
       }
     : {
-        title: t(preview ? 'nothingNew' : 'chooseFile'),
+        title: t(preview ? emptyPreviewKey : 'chooseFile'),
         isDisabled: preview !== null,
         onPress: chooseFile,
       };
