@@ -45,7 +45,7 @@ export const prepareDatabase = async (
   await applyMigrations(databaseUrl, migrationCount);
 };
 
-export type TemporaryDatabase = {databaseUrl: string; dropDatabase: () => Promise<unknown>};
+type TemporaryDatabase = {databaseUrl: string; dropDatabase: () => Promise<unknown>};
 
 /** Creates an empty, migrated database beside the development database, for a test or benchmark. */
 export const createTemporaryDatabase = async (

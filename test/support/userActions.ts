@@ -17,6 +17,8 @@ export const pickDateTime = async (label, value) => {
   await pressButton('Done');
 };
 
+export const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
+
 export const updateDevice = (device, changes) => act(async () => device.updateState(changes));
 
 export const pickOption = async (label, value) => {

@@ -5,7 +5,7 @@ import type {ProductSummary} from '@apobell/contract/products';
 import {parseDecimalInput} from '../../shared/numbers/decimalInput';
 import type {StandardDoseUnit} from './medication';
 
-export type ProductPrefill = {
+type ProductPrefill = {
   /** Includes `strength`. */
   name: string;
   doseUnit: StandardDoseUnit;

@@ -15,26 +15,39 @@ const openTodayWith = async overrides => {
   return app;
 };
 
-it('shows the last dose and the advice, and asks before an as-needed limit is passed', async () => {
-  const {services} = await openTodayWith({
-    frequency: {kind: 'asNeeded', minIntervalHours: 6},
-    intakeAdvice: 'After a meal',
+describe('an as-needed dose within the minimum interval', () => {
+  const openLogSheet = async () => {
+    const {services} = await openTodayWith({
+      frequency: {kind: 'asNeeded', minIntervalHours: 6},
+      intakeAdvice: 'After a meal',
+    });
+    const {clock, database} = services;
+    const intake = {medicationId: 'ramipril', takenAt: new Date('2027-01-11T07:00+01:00')};
+    await database.runTransaction(transaction => logAsNeededDose(transaction, intake, clock));
+    await pressButton(/^Log a dose of Ramipril/);
+    return services;
+  };
+
+  it('shows the last dose and the advice', async () => {
+    await openLogSheet();
+
+    expect(await screen.findByText('Last dose: 1 tablet, 11 Jan 2027, 07:00')).toBeOnTheScreen();
+    expect(screen.getByText(/at least 6 h apart\sAfter a meal/)).toBeOnTheScreen();
   });
-  const {clock, database} = services;
-  const listLogs = () =>
-    listAsNeededLogs(database, {startDate: '2027-01-11', endDate: '2027-01-11'});
-  const intake = {medicationId: 'ramipril', takenAt: new Date('2027-01-11T07:00+01:00')};
-  await database.runTransaction(transaction => logAsNeededDose(transaction, intake, clock));
 
-  await pressButton(/^Log a dose of Ramipril/);
-  expect(await screen.findByText('Last dose: 1 tablet, 11 Jan 2027, 07:00')).toBeOnTheScreen();
-  expect(screen.getByText(/at least 6 h apart\sAfter a meal/)).toBeOnTheScreen();
-  await pressButton('Log dose');
-  await screen.findByText('This passes a limit that you entered');
-  expect(await listLogs()).toHaveLength(1);
+  it('is logged only after a confirmation', async () => {
+    const {database} = await openLogSheet();
+    const listLogs = () =>
+      listAsNeededLogs(database, {startDate: '2027-01-11', endDate: '2027-01-11'});
+    await screen.findByText(/^Last dose: 1 tablet, 11 Jan/);
 
-  await pressButton('Record anyway');
-  await waitFor(async () => expect(await listLogs()).toHaveLength(2));
+    await pressButton('Log dose');
+    await screen.findByText('This passes a limit that you entered');
+    expect(await listLogs()).toHaveLength(1);
+
+    await pressButton('Record anyway');
+    await waitFor(async () => expect(await listLogs()).toHaveLength(2));
+  });
 });
 
 it('lets a medication keep home time after the phone moves to New York', async () => {

@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {buildProduct, createProductRoutes} from '../../support/productBuilders';
 import {renderApp} from '../../support/renderApp';
-import {pressButton, pressTab, typeText, updateDevice} from '../../support/userActions';
+import {pressButton, pressTab, scanCode, typeText, updateDevice} from '../../support/userActions';
 
 const KNOWN_EAN = '4150170000105';
 const UNKNOWN_EAN = '4150017000183';
@@ -19,8 +19,6 @@ const openScanner = async (deviceState = {}) => {
   await pressButton('Scan a pack');
   return app;
 };
-
-const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
 
 const findHeading = name => screen.findByRole('heading', {name});
 

@@ -1,4 +1,3 @@
-import {readIntakeHistory} from '../../../src/features/medications/intakes/intakeHistory';
 import {setDoseStates} from '../../../src/features/medications/intakes/intakeLogging';
 import {
   pauseMedication,
@@ -6,28 +5,17 @@ import {
 } from '../../../src/features/medications/medicationActions';
 import {toMedicationInput} from '../../../src/features/medications/medicationState';
 import {confirmClock} from '../../../src/features/medications/timeline/clockCheck';
-import {
-  continueCourse,
-  getRepeatedCourse,
-} from '../../../src/features/medications/timeline/courseContinuation';
-import {setRegimenTimeZone} from '../../../src/features/medications/timeline/homeTime';
 import {readDailyOverview} from '../../../src/features/medications/today/dailyOverview';
-import {syncReminders} from '../../../src/features/reminders/reminderSync';
-import {HOUR_MS} from '../../../src/shared/datetime/localDate';
 import {readZonedTime} from '../../../src/shared/datetime/zonedTime';
-import {buildDailyPhase, markDose, storeMedication} from '../../support/medicationBuilders';
-import {createMedicationFixture, saveDraft} from './medicationFixture';
-
-const buildDaily = amountsByTime => ({phases: [buildDailyPhase(amountsByTime)]});
-
-const buildWeekly = weekday => ({frequency: {kind: 'weekdays', weekdays: [weekday]}});
-
-const listDoseDates = doses => doses.map(({date}) => date);
-
-const listReminderTimes = async ({services, device}) => {
-  await syncReminders(services);
-  return device.getState().pendingNotifications.map(({date}) => date);
-};
+import {markDose, storeMedication} from '../../support/medicationBuilders';
+import {
+  buildDaily,
+  buildWeekly,
+  createMedicationFixture,
+  listDoseDates,
+  listReminderTimes,
+  saveDraft,
+} from './medicationFixture';
 
 describe('a change from tomorrow, followed by a pause and a resume', () => {
   const changeAndPause = async (storedAmounts, newAmounts) => {
@@ -200,109 +188,6 @@ describe('a pause', () => {
   });
 });
 
-describe('a course that was taken from 1 to 3 March, edited on the 6th', () => {
-  const COURSE = {startDate: '2027-03-01'};
-  let fixture;
-  const readHistory = () =>
-    readIntakeHistory(
-      fixture.services.database,
-      {startDate: '2027-02-01', endDate: '2027-03-31'},
-      fixture.device.getState(),
-    );
-
-  beforeEach(async () => {
-    fixture = await createMedicationFixture(COURSE);
-    fixture.setTime('2027-03-06T07:00');
-    await fixture.runAction(
-      setDoseStates,
-      await fixture.listDoses('2027-03-01', '2027-03-03'),
-      'taken',
-    );
-  });
-
-  it('asks whether an end on the 3rd is a correction', async () => {
-    expect(await saveDraft(fixture.services, {...COURSE, endDate: '2027-03-03'})).toEqual({
-      kind: 'correction',
-      date: 'end',
-    });
-  });
-
-  it.each([
-    [true, 0],
-    [false, 2],
-  ])('has, with correctsPast %s, %i unrecorded doses', async (correctsPast, unrecordedCount) => {
-    await saveDraft(fixture.services, {...COURSE, endDate: '2027-03-03'}, {correctsPast});
-
-    expect(await readHistory()).toMatchObject({takenCount: 3, unrecordedCount});
-  });
-
-  it('keeps the logs outside the corrected dates', async () => {
-    await saveDraft(
-      fixture.services,
-      {startDate: '2027-03-02', endDate: '2027-03-02'},
-      {correctsPast: true},
-    );
-
-    expect(await readHistory()).toMatchObject({takenCount: 3, unrecordedCount: 0});
-  });
-});
-
-it('keeps the amounts of earlier versions when the start is corrected', async () => {
-  const {services, describeDay} = await createMedicationFixture();
-  await storeMedication(services, buildDaily({'08:00': 2}));
-
-  await storeMedication(
-    services,
-    {...buildDaily({'08:00': 2}), startDate: '2026-12-30'},
-    {correctsPast: true},
-  );
-
-  expect(await describeDay('2026-12-30')).toEqual(['08:00 1 unmarked']);
-  expect(await describeDay('2027-01-10')).toEqual(['08:00 1 unmarked']);
-});
-
-it('keeps a week between doses when a corrected end comes with another weekday', async () => {
-  const {services, listDoses} = await createMedicationFixture({
-    ...buildWeekly(6),
-    endDate: '2027-01-09',
-  });
-
-  await storeMedication(services, buildWeekly(2), {correctsPast: true});
-
-  expect(listDoseDates(await listDoses('2027-01-09', '2027-01-20'))).toEqual([
-    '2027-01-09',
-    '2027-01-19',
-  ]);
-});
-
-it('offers no correction of the start that would shift the intake days of an interval', async () => {
-  const frequency = {kind: 'interval', intervalDays: 7};
-  const {services, listDoses} = await createMedicationFixture({frequency, startDate: '2027-01-04'});
-  await markDose(services);
-
-  await storeMedication(services, {frequency, startDate: '2027-01-05'}, {correctsPast: true});
-
-  expect(listDoseDates(await listDoses('2027-01-11', '2027-01-20'))).toEqual([
-    '2027-01-11',
-    '2027-01-19',
-  ]);
-});
-
-it('repeats a finished course in full, from tomorrow once a dose of today has passed', async () => {
-  const {runAction, readMedication, listDoses} = await createMedicationFixture({
-    endDate: '2027-01-02',
-  });
-
-  await runAction(continueCourse, 'ramipril', getRepeatedCourse(await readMedication()));
-
-  expect(listDoseDates(await listDoses('2027-01-01', '2027-02-28'))).toEqual([
-    '2027-01-01',
-    '2027-01-02',
-    '2027-01-12',
-    '2027-01-13',
-  ]);
-});
-
 describe('a wrong clock', () => {
   it('a year ahead is repaired by saving the same edit again', async () => {
     const {services, setTime, describeDay, readMedication} = await createMedicationFixture();
@@ -345,69 +230,4 @@ describe('a wrong clock', () => {
 
     expect(await describeDay('2026-12-02')).toEqual(['08:00 1 unmarked']);
   });
-});
-
-describe('a 21:00 dose after a flight to New York', () => {
-  it.each([
-    [null, '21:00', 30],
-    ['Europe/Berlin', '15:00', 24],
-  ])('with the zone %s is due at %s, %s hours after the last', async (homeZone, time, gapHours) => {
-    const fixture = await createMedicationFixture({times: ['21:00']});
-    const [lastDose] = await fixture.listDoses('2027-01-10');
-    const dueAt = new Date(lastDose.dueAt.getTime() + gapHours * HOUR_MS);
-    fixture.device.updateState({timeZone: 'America/New_York'});
-
-    await fixture.runAction(setRegimenTimeZone, 'ramipril', homeZone);
-
-    expect(await fixture.listDoses('2027-01-11')).toMatchObject([{time, dueAt}]);
-    expect(await listReminderTimes(fixture)).toContainEqual(dueAt);
-  });
-});
-
-it('restores the 21:00 reminder when home time is switched on and off at 17:00 in New York', async () => {
-  const fixture = await createMedicationFixture({times: ['21:00']});
-  fixture.device.updateState({
-    currentTime: new Date('2027-01-11T17:00-05:00'),
-    timeZone: 'America/New_York',
-  });
-
-  await fixture.runAction(setRegimenTimeZone, 'ramipril', 'Europe/Berlin');
-  await fixture.runAction(setRegimenTimeZone, 'ramipril', null);
-
-  expect(await listReminderTimes(fixture)).toContainEqual(new Date('2027-01-11T21:00-05:00'));
-});
-
-it("reminds of today's 08:00 dose in home time after landing in Tokyo at 10:00", async () => {
-  const fixture = await createMedicationFixture({times: ['08:00']});
-  fixture.device.updateState({
-    currentTime: new Date('2027-01-12T10:00+09:00'),
-    timeZone: 'Asia/Tokyo',
-  });
-
-  await fixture.runAction(setRegimenTimeZone, 'ramipril', 'Europe/Berlin');
-
-  expect(await listReminderTimes(fixture)).toContainEqual(new Date('2027-01-12T08:00+01:00'));
-});
-
-it('stays paused when the phone then moves to a zone that is behind', async () => {
-  const {device, runAction, readMedication} = await createMedicationFixture();
-  await runAction(pauseMedication, 'ramipril');
-
-  device.updateState({timeZone: 'Europe/London'});
-
-  expect(await readMedication()).toMatchObject({status: 'paused'});
-});
-
-it('marks a home-time dose that falls on the next date in Tokyo', async () => {
-  const {device, runAction, listDoses} = await createMedicationFixture({
-    times: ['21:00'],
-    timeZone: 'Europe/Berlin',
-  });
-  device.updateState({timeZone: 'Asia/Tokyo'});
-
-  await runAction(setDoseStates, await listDoses('2027-01-11'), 'taken');
-
-  expect(await listDoses('2027-01-11')).toMatchObject([
-    {time: '05:00', scheduledDate: '2027-01-10', log: {state: 'taken'}},
-  ]);
 });

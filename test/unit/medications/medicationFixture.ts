@@ -1,7 +1,13 @@
 import {saveMedicationDraft} from '../../../src/features/medications/form/medicationEditing';
 import {getMedication} from '../../../src/features/medications/medicationRepository';
+import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {readZonedTime} from '../../../src/shared/datetime/zonedTime';
-import {buildMedication, listStoredDoses, storeMedication} from '../../support/medicationBuilders';
+import {
+  buildDailyPhase,
+  buildMedication,
+  listStoredDoses,
+  storeMedication,
+} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {createTestServices} from '../../support/testServices';
 
@@ -36,3 +42,14 @@ export const createMedicationFixture = async (overrides = {}) => {
 
 export const saveDraft = (services, overrides, answers = undefined) =>
   saveMedicationDraft(services, {draft: buildMedication(overrides), answers});
+
+export const buildDaily = amountsByTime => ({phases: [buildDailyPhase(amountsByTime)]});
+
+export const buildWeekly = weekday => ({frequency: {kind: 'weekdays', weekdays: [weekday]}});
+
+export const listDoseDates = doses => doses.map(({date}) => date);
+
+export const listReminderTimes = async ({services, device}) => {
+  await syncReminders(services);
+  return device.getState().pendingNotifications.map(({date}) => date);
+};

@@ -33,18 +33,25 @@ it('reads a foreign EAN-13 as a GTIN-14', () => {
   expect(parsePackBarcode('7680555000019')).toEqual({gtin: SWISS_GTIN});
 });
 
-it.each([
+describe.each([
   ['GS1', `01${NTIN}1728022910AB17${GS}21SERIAL`],
   ['GS1 with a leading separator', `${GS}01${NTIN}21SERIAL${GS}10AB17${GS}17280229`],
   ['GS1 with the GTIN last', `]d221SERIAL${GS}10AB17${GS}1728020001${NTIN}`],
   ['human-readable GS1', `(01)${NTIN} (17)280229 (10)AB17 (21)SERIAL`],
   ['PPN', `[)>\x1E06${GS}9N${PPN}${GS}SSERIAL${GS}1TAB17${GS}D280200\x1E\x04`],
   ['PPN without its envelope', `9N${PPN}${GS}1TAB17${GS}D280229${GS}SSERIAL`],
-])('reads batch and expiry date, and drops the serial number, in %s', (_format, text) => {
-  const barcode = parsePackBarcode(text);
+])('%s', (_format, text) => {
+  it('yields the batch and the expiry date', () => {
+    expect(parsePackBarcode(text)).toMatchObject({
+      pzn: PZN,
+      batch: 'AB17',
+      expiryDate: '2028-02-29',
+    });
+  });
 
-  expect(barcode).toMatchObject({pzn: PZN, batch: 'AB17', expiryDate: '2028-02-29'});
-  expect(JSON.stringify(barcode)).not.toContain('SERIAL');
+  it('yields no serial number', () => {
+    expect(JSON.stringify(parsePackBarcode(text))).not.toContain('SERIAL');
+  });
 });
 
 it('reads the PZN of a multi-market pack from identifier 710', () => {

@@ -20,7 +20,7 @@ import {
   toStoredFormValues,
 } from './medicationFormValues';
 
-export type MedicationForm = UseFormReturn<MedicationFormValues, unknown, MedicationDraft>;
+type MedicationForm = UseFormReturn<MedicationFormValues, unknown, MedicationDraft>;
 
 export type MedicationControl = Control<MedicationFormValues, unknown, MedicationDraft>;
 

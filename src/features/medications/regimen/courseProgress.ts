@@ -8,7 +8,7 @@ import {containsTime} from '../timeline/timeline';
 import {getLastDate, listPhaseSpans, type Regimen} from './regimen';
 
 /** `intake` and `break` are the two parts of a cycle. `day` counts from 1. */
-export type CourseProgress = {part: 'course' | 'intake' | 'break'; day: number; dayCount: number};
+type CourseProgress = {part: 'course' | 'intake' | 'break'; day: number; dayCount: number};
 
 /** A day lasts 24 hours from `startsAt`, so a week from 14:00 has seven days and not eight. */
 const getDayNumber = (startsAt: WallClockTime, time: WallClockTime): number => {

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {joinTexts} from '../../text/joinTexts';
 import {SPACING} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
@@ -20,7 +21,7 @@ export type RowContent = {
 };
 
 export const getRowLabel = ({caption, title, subtitle}: RowContent): string =>
-  [caption, title, subtitle].filter(Boolean).join(', ');
+  joinTexts([caption, title, subtitle], ', ');
 
 type RowLayoutProps = RowContent & {trailing?: ReactNode; isCompact?: boolean};
 

@@ -7,7 +7,7 @@ import {useTheme} from '../../theme/ThemeContext';
 import {Touchable} from '../buttons/Touchable';
 import {type RowContent, RowLayout} from './RowLayout';
 
-const KNOB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 type SwitchRowProps = RowContent & {
   label?: string;
@@ -24,13 +24,13 @@ export const SwitchRow = ({
   ...content
 }: SwitchRowProps): ReactElement => {
   const {colors} = useTheme();
-  const targetOffset = isOn ? KNOB_TRAVEL : 0;
+  const targetOffset = isOn ? THUMB_OFFSET : 0;
   const offset = useSharedValue(targetOffset);
   useEffect(
     () => offset.set(withTiming(targetOffset, {duration: TRANSITION_DURATION_MS})),
     [offset, targetOffset],
   );
-  const knobPosition = useAnimatedStyle(
+  const thumbPosition = useAnimatedStyle(
     () => ({transform: [{translateX: offset.get()}]}),
     [offset],
   );
@@ -52,9 +52,9 @@ export const SwitchRow = ({
           <View style={[styles.track, trackColors]}>
             <Animated.View
               style={[
-                styles.knob,
+                styles.thumb,
                 {backgroundColor: isOn ? colors.surface : colors.controlBorder},
-                knobPosition,
+                thumbPosition,
               ]}
             />
           </View>
@@ -66,5 +66,5 @@ export const SwitchRow = ({
 
 const styles = StyleSheet.create({
   track: {width: 48, height: 28, padding: 2, borderWidth: 1, borderRadius: RADIUS.full},
-  knob: {width: 22, height: 22, borderRadius: RADIUS.full},
+  thumb: {width: 22, height: 22, borderRadius: RADIUS.full},
 });
