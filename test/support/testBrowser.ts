@@ -31,7 +31,8 @@ export const startTestBrowser = async (apiUrl: string) => {
       );
       page.on('pageerror', error => consoleErrors.push(error.message));
       page.setDefaultTimeout(60_000);
-      await page.goto(resolvedUrls.local[0]);
+      // With a cold cache, the first load includes bundling the libraries.
+      await page.goto(resolvedUrls.local[0], {timeout: 120_000});
       return {
         page,
         consoleErrors,

@@ -27,7 +27,17 @@ it.each([
   ['Backup', [/Open Apobell once/, /Use a screen lock/, 'Total']],
   ['About Apobell', [/^Version \d/]],
   ['Legal notice', [/Beispiel GmbH.*Musterstraße 1/, 'Erika Mustermann', /HRB/, /^DE0/]],
-  ['Privacy', [/Beispiel GmbH/, /first three digits/, /Mapbox receives/, /YouTube/, /ML Kit/]],
+  [
+    'Privacy',
+    [
+      /Beispiel GmbH/,
+      /plan is read .* first three digits/,
+      /your packs .* first three digits/,
+      /Mapbox receives/,
+      /YouTube/,
+      /ML Kit/,
+    ],
+  ],
   [
     'Terms of use',
     [

@@ -22,6 +22,7 @@ describe('deleting a profile', () => {
     await markDose(services);
     const expectedTables = await readAllTables(services.database);
     await loadSampleFamily(services);
+    const householdPacks = (await readAllTables(services.database)).cabinet_packs;
 
     const profiles = await listProfiles(services.database);
     for (const {id} of profiles.filter(profile => profile.id !== ANNA.id)) {
@@ -30,11 +31,12 @@ describe('deleting a profile', () => {
 
     expect(await readAllTables(services.database)).toEqual({
       ...expectedTables,
+      cabinet_packs: householdPacks.map(pack => ({...pack, medication_id: null})),
       settings: expect.anything(),
     });
   });
 
-  it('cascades to every table except the settings', async () => {
+  it('cascades to every table except those of the whole household', async () => {
     const {database} = (await createTestServices()).services;
 
     const tablesWithoutCascade = [];
@@ -45,7 +47,7 @@ describe('deleting a profile', () => {
       }
     }
 
-    expect(tablesWithoutCascade).toEqual(['settings', 'profiles']);
+    expect(tablesWithoutCascade).toEqual(['settings', 'profiles', 'practices', 'cabinet_packs']);
   });
 
   it("removes its photos and keeps another profile's", async () => {
