@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   '@notifee',
   '@noble',
   'lucide-react-native',
-  'victory',
   'uuid',
 ];
 
@@ -20,10 +19,15 @@ module.exports = {
   transform: {
     '\\.(m?js|tsx?)$': '<rootDir>/test/support/lazyImportTransformer.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    // Compiled parts of those packages.
+    'node_modules/.+/(lib/commonjs|Renderer/implementations)/.+\\.js$',
+  ],
   moduleNameMapper: {
     '^lucide-react-native/icons/': '<rootDir>/test/support/emptyIcon.ts',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    '^(victory-[a-z-]+)/es$': '$1',
   },
   testTimeout: 180_000,
   maxWorkers: '100%',
