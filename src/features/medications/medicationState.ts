@@ -53,7 +53,7 @@ const hasUnmarkedDose = (timeline: Timeline, interval: WallClockInterval): boole
  * After travel, a clock change or the migration, a pause can start or end in the future. Such a
  * bound counts as reached once no dose is left before it.
  */
-const findPauseInForce = (timeline: Timeline, time: WallClockTime): Pause | undefined => {
+export const findPauseInForce = (timeline: Timeline, time: WallClockTime): Pause | undefined => {
   const isReached = (bound: WallClockTime): boolean =>
     bound <= time ||
     (bound !== MAX_WALL_CLOCK_TIME && !hasUnmarkedDose(timeline, {startsAt: time, endsAt: bound}));

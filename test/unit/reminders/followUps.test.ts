@@ -1,3 +1,4 @@
+import {pauseMedication} from '../../../src/features/medications/medicationActions';
 import {syncReminders} from '../../../src/features/reminders/reminderSync';
 import {listStoredDoses, markDose, storeMedication} from '../../support/medicationBuilders';
 import {createReminderPhone} from '../../support/reminderPhone';
@@ -75,6 +76,19 @@ describe('when a daily medicine is changed on Monday at 08:05', () => {
 
     expect(listTimes(notifications)).toEqual(['08:00', '08:15', '08:30', '09:00']);
   });
+});
+
+it('does not remind of a paused medicine when travel sets the clock back before the pause', async () => {
+  const {device, services, advanceClock, listPending} = await createPhone();
+  await advanceClock('2027-01-11T09:05+01:00');
+  await services.database.runTransaction(transaction =>
+    pauseMedication(transaction, 'ramipril', services.clock),
+  );
+
+  device.updateState({timeZone: 'Europe/London'});
+  await syncReminders(services);
+
+  expect(listPending()).toEqual([]);
 });
 
 it('names the day of the dose in a follow-up after midnight', async () => {

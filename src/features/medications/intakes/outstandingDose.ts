@@ -1,8 +1,8 @@
 import {addDays, DAY_MS} from '../../../shared/datetime/localDate';
-import {isCourseOver} from '../medicationState';
+import {findPauseInForce, isCourseOver} from '../medicationState';
 import {getPhaseKind, listPhaseTimes} from '../regimen/phase';
 import {findPhaseSpan, hasSchedule} from '../regimen/regimen';
-import {containsTime, getScheduledAt} from '../timeline/timeline';
+import {getScheduledAt} from '../timeline/timeline';
 import {listTimelineDoses} from '../timeline/timelineDoses';
 import type {DueDose} from './dueDoses';
 
@@ -14,7 +14,7 @@ const isStoppedDose = (dose: DueDose): boolean => {
   const {timeline, timelineTime, currentRegimen} = dose.medication;
   return (
     getScheduledAt(dose) < timelineTime &&
-    (timeline.pauses.some(pause => containsTime(pause, timelineTime)) ||
+    (findPauseInForce(timeline, timelineTime) !== undefined ||
       !hasSchedule(currentRegimen) ||
       isCourseOver(dose.medication, dose.scheduledDate))
   );
