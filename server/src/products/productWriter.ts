@@ -1,4 +1,5 @@
 import {type WriteContext, writeInBatches} from '../imports/batchWriter';
+import type {ImportResult} from '../imports/importer';
 import {saveProductLabels} from './labels/labelWriter';
 
 type TextColumn =
@@ -52,12 +53,12 @@ async function* collectColumns(
 
 /**
  * Adds or updates `records`, whose ids must be distinct. A column that no record has keeps its
- * values. Returns the number of records.
+ * values.
  */
 export const saveProducts = async (
   context: WriteContext,
   records: ProductRecords,
-): Promise<number> => {
+): Promise<Pick<ImportResult, 'importedRowCount' | 'isUnchanged'>> => {
   const {client} = context;
   const columns = new Set(['id']);
   const listColumns = (prefix = ''): string =>
@@ -68,7 +69,7 @@ export const saveProducts = async (
      SET LOCAL jit = off;
      CREATE TEMPORARY TABLE imported_products (LIKE product_records)`,
   );
-  const recordCount = await writeInBatches(
+  const importedRowCount = await writeInBatches(
     context,
     'INSERT INTO imported_products SELECT * FROM json_populate_recordset(NULL::product_records, $1)',
     collectColumns(records, columns),
@@ -88,5 +89,5 @@ export const saveProducts = async (
     await saveProductLabels(context);
   }
   await client.query('DROP TABLE imported_products, changed_products');
-  return recordCount;
+  return {importedRowCount, isUnchanged: changedCount === 0};
 };

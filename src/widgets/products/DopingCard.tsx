@@ -10,6 +10,7 @@ import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
 import {Card} from '../../shared/ui/layout/Card';
+import {Decoration} from '../../shared/ui/layout/Decoration';
 
 type DopingCardProps = {product: Product};
 
@@ -20,7 +21,9 @@ export const DopingCard = ({product}: DopingCardProps): ReactElement => {
   const isWarning = product.dopingWarning && !hasRouteException(product);
   return (
     <Card style={styles.card}>
-      {isWarning ? <Icon icon={TriangleAlert} color="danger" /> : <Icon icon={Info} />}
+      <Decoration>
+        {isWarning ? <Icon icon={TriangleAlert} color="danger" /> : <Icon icon={Info} />}
+      </Decoration>
       <View style={styles.texts}>
         <AppText variant="rowTitle">{t(`doping.${status}.title`)}</AppText>
         {product.dopingSubstances.length > 0 && (

@@ -119,9 +119,9 @@ export const bfarmImporter: Importer = {
     const editionDate = await stageProducts(context, archive);
     await stageSubstances(context, archive);
     context.reportProgress('Saving the products');
-    const importedRowCount = await saveProducts(context, generateRecords(context));
+    const result = await saveProducts(context, generateRecords(context));
     return {
-      importedRowCount,
+      ...result,
       source: {
         name: 'BfArM Referenzdatenbank',
         licence: 'dl-de/by-2-0',

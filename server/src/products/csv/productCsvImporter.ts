@@ -78,9 +78,9 @@ export const productCsvImporter: Importer = {
     'photo_urls',
   ]),
   importFile: async context => {
-    const importedRowCount = await saveProducts(context, generateRecords(context));
+    const result = await saveProducts(context, generateRecords(context));
     await deleteUnreferencedDocuments(context.client);
     await deleteUnreferencedMedia(context.client);
-    return {importedRowCount, source: {name: path.basename(context.filePath)}};
+    return {...result, source: {name: path.basename(context.filePath)}};
   },
 };
