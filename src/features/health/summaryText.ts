@@ -2,6 +2,7 @@ import type {i18n} from 'i18next';
 
 import {formatDate} from '../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../shared/datetime/localDate';
+import {getWallDate} from '../../shared/datetime/wallClockTime';
 import {joinTexts} from '../../shared/text/joinTexts';
 import type {HealthSummary} from './healthSummary';
 
@@ -46,7 +47,7 @@ export const describeHealthSummary = (
     diaries: latestDiaryEntry
       ? t('diaries.summary', {
           type: translator.t(`types.${latestDiaryEntry.type}`, {ns: 'diaries'}),
-          date: formatDate(latestDiaryEntry.recordedAt.slice(0, 10), 'medium', translator.language),
+          date: formatDate(getWallDate(latestDiaryEntry.recordedAt), 'medium', translator.language),
         })
       : t('diaries.empty'),
   };

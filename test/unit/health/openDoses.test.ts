@@ -66,8 +66,7 @@ describe("the status of today's 08:00 dose", () => {
 
   it.each([
     ['11:59', 'postponed'],
-    ['12:00', 'due'],
-    ['13:00', 'overdue'],
+    ['12:00', 'overdue'],
   ])('at %s is %s after a postponement to 12:00', async (time, expectedStatus) => {
     const {setTime, postponeFirstDose, listStatuses} = await createAgendaFixture();
     await postponeFirstDose('2027-01-11T12:00');

@@ -1,21 +1,9 @@
-import type {UseMutationResult, UseQueryResult} from '@tanstack/react-query';
+import type {UseMutationResult} from '@tanstack/react-query';
 
-import {useCurrentTime} from '../../../shared/datetime/useCurrentTime';
 import {readZonedTime} from '../../../shared/datetime/zonedTime';
 import {usePersonalMutation} from '../../core/storage/usePersonalMutation';
-import {usePersonalQuery} from '../../core/storage/usePersonalQuery';
 import type {DueDose} from './dueDoses';
-import {postponeDose, type Postponements, readPostponements} from './postponements';
-
-/** Returns the postponements that are still ahead. */
-export const usePostponements = (): UseQueryResult<Postponements> => {
-  const {currentTime} = useCurrentTime();
-  return usePersonalQuery(
-    ['postponements', currentTime],
-    reader => readPostponements(reader, currentTime),
-    {keepsPreviousData: true},
-  );
-};
+import {postponeDose} from './postponements';
 
 export const usePostponeDose = (): UseMutationResult<
   void,

@@ -38,11 +38,11 @@ export const listNextSlots = (
   {currentTime, timeZone, today}: ClockReading,
 ): DoseSlot[] => {
   const getDueAt = (dose: DueDose): Date => getPostponedDueAt(dose, postponements.get(dose.id));
-  const isAhead = (dose: DueDose): boolean => getDueAt(dose) > currentTime;
+  const isUpcoming = (dose: DueDose): boolean => getDueAt(dose) > currentTime;
   const nextDoses = medications
     .filter(({status}) => status === 'active')
     .filter(medication => listRegimens(medication).flatMap(listRegimenTimes).length > 0)
-    .flatMap(medication => findNextDose(medication, addDays(today, -1), timeZone, isAhead) ?? [])
+    .flatMap(medication => findNextDose(medication, addDays(today, -1), timeZone, isUpcoming) ?? [])
     .map(dose => ({...dose, dueAt: getDueAt(dose), ...toLocalDateTime(getDueAt(dose), timeZone)}))
     .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
   const slotsByProfile = groupItems(groupIntoSlots(nextDoses), ({profileId}) => profileId);

@@ -2,11 +2,7 @@ import {HOUR_MS, MINUTE_MS} from '../../../shared/datetime/localDate';
 import type {ZonedTime} from '../../../shared/datetime/zonedTime';
 import type {DueDose} from '../intakes/dueDoses';
 import {isOutstandingDose, isSupersededDose} from '../intakes/outstandingDose';
-import {
-  findPostponementError,
-  getPostponedDueAt,
-  type Postponements,
-} from '../intakes/postponements';
+import {findPostponementError, type Postponements} from '../intakes/postponements';
 import {hasSchedule} from '../regimen/regimen';
 import type {IntakeState, PauseKind} from '../timeline/timeline';
 
@@ -64,9 +60,10 @@ export const toListedDose = (
   if (!closedStatus && postponedUntil && postponedUntil > currentTime) {
     return {...dose, status: 'postponed', postponedUntil};
   }
+  // An expired postponement does not make the dose `due` again, which would advise making it up.
   return {
     ...dose,
-    status: closedStatus ?? getDueStatus(getPostponedDueAt(dose, postponedUntil), currentTime),
+    status: closedStatus ?? getDueStatus(dose.dueAt, currentTime),
     postponedUntil: null,
   };
 };
