@@ -1,10 +1,12 @@
 import {analyseDiary} from '../../src/features/diaries/diaryAnalysis';
+import {createPeriod} from '../../src/features/diaries/diaryPeriod';
 import {readDiaryRecords} from '../../src/features/diaries/diaryRecords';
 import {listEntriesInPeriod, saveDiaryEntry} from '../../src/features/diaries/diaryRepository';
 import {createDiaryTextOptions} from '../../src/features/diaries/diaryText';
 import {saveDiaryForm} from '../../src/features/diaries/form/saveDiaryForm';
 import {createI18n} from '../../src/features/localisation/i18n';
 import {createRecordId} from '../../src/shared/identifiers/recordId';
+import {createTestServices} from './testServices';
 
 const createEntryBuilder =
   defaults =>
@@ -90,4 +92,14 @@ export const readAnalysis = async ({database}, type, period, currentTime = '2027
     entries: records.entries,
     statistics: Object.fromEntries(statistics.map(({label, value}) => [label, value])),
   };
+};
+
+export const analyseEntries = async (
+  entries,
+  period = createPeriod('2027-01-31', 90),
+  currentTime,
+) => {
+  const {services} = await createTestServices();
+  await seedDiaryEntries(services, entries);
+  return readAnalysis(services, entries[0].type, period, currentTime);
 };

@@ -2,10 +2,12 @@ import {groupItems} from '../../shared/collections/groupItems';
 import type {SqlReader} from '../../shared/database/database';
 import {addDays, MINUTE_MS} from '../../shared/datetime/localDate';
 import {
+  getDayStart,
   getWallDate,
   toWallTimestamp,
   type WallClockTime,
 } from '../../shared/datetime/wallClockTime';
+import {compareText} from '../../shared/text/textOrder';
 import {listEntryDates} from '../diaries/aggregation';
 import {listNumberFields, listSeriesFields} from '../diaries/diaryDefinitions';
 import type {Diary, ValuesByField} from '../diaries/diaryEntry';
@@ -55,7 +57,7 @@ const TIME_RULES: TimeRule[] = [
   },
   // Release 1.0.0 stored midnight where it did not recognise the time column.
   {
-    getRowKey: row => `${getWallDate(row.entry.recordedAt)}T00:00`,
+    getRowKey: row => getDayStart(getWallDate(row.entry.recordedAt)),
     getStoredKey: reading => (reading.hasUnknownOrigin ? reading.recordedAt : null),
   },
 ];
@@ -87,9 +89,6 @@ const listStoredReadings = async (
   });
 };
 
-const compareTimes = (first: WallClockTime, second: WallClockTime): number =>
-  Number(first > second) - Number(first < second);
-
 /** Each stored entry accounts for one row, so two equal readings with different notes both import. */
 const listUnmatchedRows = (
   {type}: Diary,
@@ -118,11 +117,9 @@ const listUnmatchedRows = (
   const matchedIds = new Set<string>();
   // In time order, a rule that allows an offset pairs each row with its own reading.
   const sortedReadings = [...storedReadings].sort((a, b) =>
-    compareTimes(a.recordedAt, b.recordedAt),
+    compareText(a.recordedAt, b.recordedAt),
   );
-  let unmatchedRows = [...rows].sort((a, b) =>
-    compareTimes(a.entry.recordedAt, b.entry.recordedAt),
-  );
+  let unmatchedRows = [...rows].sort((a, b) => compareText(a.entry.recordedAt, b.entry.recordedAt));
   for (const {getRowKey, getStoredKey, isMatch} of TIME_RULES) {
     const readingsByKey = groupItems(
       sortedReadings.filter(reading => !matchedIds.has(reading.id)),

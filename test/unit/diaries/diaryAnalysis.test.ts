@@ -1,23 +1,15 @@
 import {createPeriod} from '../../../src/features/diaries/diaryPeriod';
 import {
+  analyseEntries,
   buildBloodPressureEntry,
   buildBloodSugarEntry,
   buildMenstrualEntry,
   buildMigraineEntry,
   buildWeightEntry,
-  readAnalysis,
-  seedDiaryEntries,
 } from '../../support/diaryBuilders';
-import {createTestServices} from '../../support/testServices';
 
 const YEAR = createPeriod('2027-01-31', 365);
 const WEEK = {startDate: '2027-01-11', endDate: '2027-01-17'};
-
-const analyseEntries = async (entries, period = createPeriod('2027-01-31', 90), currentTime) => {
-  const {services} = await createTestServices();
-  await seedDiaryEntries(services, entries);
-  return readAnalysis(services, entries[0].type, period, currentTime);
-};
 
 const readStatistics = async (...parameters) => (await analyseEntries(...parameters)).statistics;
 

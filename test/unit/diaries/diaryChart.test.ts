@@ -8,22 +8,14 @@ import {createPeriod} from '../../../src/features/diaries/diaryPeriod';
 import {DAY_MS, listDates} from '../../../src/shared/datetime/localDate';
 import {addMinutes} from '../../../src/shared/datetime/wallClockTime';
 import {
+  analyseEntries,
   buildBloodSugarEntry,
   buildMigraineEntry,
   buildWeightEntry,
-  readAnalysis,
-  seedDiaryEntries,
 } from '../../support/diaryBuilders';
-import {createTestServices} from '../../support/testServices';
 
 const YEAR = createPeriod('2027-01-31', 365);
 const WEEK = {startDate: '2027-01-11', endDate: '2027-01-17'};
-
-const analyseEntries = async (entries, period = createPeriod('2027-01-31', 90), currentTime) => {
-  const {services} = await createTestServices();
-  await seedDiaryEntries(services, entries);
-  return readAnalysis(services, entries[0].type, period, currentTime);
-};
 
 it('orders points and spaces them by time across the turn of the year', async () => {
   const dates = ['2027-01-02', '2026-12-01', '2026-12-31'];
