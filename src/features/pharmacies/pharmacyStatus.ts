@@ -1,8 +1,10 @@
 import type {Pharmacy} from '@apobell/contract/pharmacies';
 
 import {MINUTE_MS} from '../../shared/datetime/localDate';
+import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {findDutyAt, listDutyPeriods} from './dutyPeriods';
-import {findOpeningPeriod} from './openingHours';
+import {findOpeningPeriod, PHARMACY_TIME_ZONE} from './openingHours';
+import {isUncertainHoliday} from './publicHolidays';
 
 const CLOSING_SOON_MINUTES = 30;
 const OPENING_SOON_MINUTES = 60;
@@ -27,8 +29,9 @@ export const getScheduledStatus = (pharmacy: Pharmacy, time: Date): PharmacyStat
   if (activeDuty) {
     return {kind: activeDuty.kind, dutyEndsAt: activeDuty.end};
   }
+  const {date} = toLocalDateTime(time, PHARMACY_TIME_ZONE);
   return {
-    kind: pharmacy.openingHours ? 'closed' : 'unknown',
+    kind: pharmacy.openingHours && !isUncertainHoliday(pharmacy, date) ? 'closed' : 'unknown',
     opensAt: opening?.start,
     dutyStartsAt: duties.find(duty => !opening || duty.start < opening.start)?.start,
   };

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {listHoursOnDate, PHARMACY_TIME_ZONE} from '../../features/pharmacies/openingHours';
-import {isPublicHoliday} from '../../features/pharmacies/publicHolidays';
+import {isPublicHoliday, isUncertainHoliday} from '../../features/pharmacies/publicHolidays';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {addDays, type LocalDate} from '../../shared/datetime/localDate';
@@ -21,9 +21,10 @@ export const OpeningHoursCard = ({pharmacy}: OpeningHoursCardProps): ReactElemen
 
   const renderDay = (date: LocalDate): ReactElement => {
     const weekday = formatDate(date, 'weekday', language);
+    const isUncertain = isUncertainHoliday(pharmacy, date);
     const remarks = [
       date === today && t('hours.today'),
-      isPublicHoliday(pharmacy, date) && t('hours.holiday'),
+      isPublicHoliday(pharmacy, date) && !isUncertain && t('hours.holiday'),
     ].filter(Boolean);
     const ranges = listHoursOnDate(pharmacy, date).map(({from, to}) => `${from}–${to}`);
     const textProps = date === today ? ({variant: 'button', color: 'accent'} as const) : {};
@@ -33,7 +34,7 @@ export const OpeningHoursCard = ({pharmacy}: OpeningHoursCardProps): ReactElemen
           {remarks.length > 0 ? `${weekday} (${remarks.join(', ')})` : weekday}
         </AppText>
         <AppText {...textProps} style={styles.ranges}>
-          {ranges.join('\n') || t('hours.closed')}
+          {ranges.join('\n') || t(isUncertain ? 'status.unknown' : 'hours.closed')}
         </AppText>
       </WrapRow>
     );

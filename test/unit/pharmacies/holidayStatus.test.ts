@@ -45,6 +45,40 @@ describe('public holidays', () => {
     expect(status.kind).toBe(expectedKind);
   });
 
+  it.each([
+    ['TH', '37308', 'Heilbad Heiligenstadt', 'closed'],
+    ['TH', '36419', 'Geisa', 'closed'],
+    ['TH', '99084', 'Erfurt', 'open'],
+    ['SN', '02997', 'Wittichenau', 'closed'],
+    ['SN', '01920', 'Panschwitz-Kuckau', 'closed'],
+    ['SN', '01920', 'Elstra', 'open'],
+  ])('on Corpus Christi, %s %s %s is %s', (stateCode, postcode, town, expectedKind) => {
+    const pharmacy = buildPharmacy({stateCode, postcode, town});
+
+    expect(getPharmacyStatus(pharmacy, new Date('2027-05-27T10:00Z')).kind).toBe(expectedKind);
+  });
+
+  it.each([
+    ['90402', 'Nürnberg', 'open'],
+    ['97070', 'Würzburg', 'closed'],
+    ['94032', 'Passau', 'closed'],
+    ['91083', 'Baiersdorf', 'unknown'],
+  ])('on Assumption Day, %s %s is %s', (postcode, town, expectedKind) => {
+    const pharmacy = buildPharmacy({stateCode: 'BY', postcode, town});
+
+    expect(getPharmacyStatus(pharmacy, new Date('2028-08-15T10:00Z')).kind).toBe(expectedKind);
+  });
+
+  it.each([
+    ['2028-06-17', 'BE', 'closed'],
+    ['2028-06-17', 'BB', 'open'],
+    ['2027-06-17', 'BE', 'open'],
+  ])('applies a one-time holiday: on %s, %s is %s', (date, stateCode, expectedKind) => {
+    const status = getPharmacyStatus(buildPharmacy({stateCode}), new Date(`${date}T10:00Z`));
+
+    expect(status.kind).toBe(expectedKind);
+  });
+
   it('applies the nationwide holidays to an unknown state code', () => {
     const status = getPharmacyStatus(
       buildPharmacy({stateCode: 'XX'}),
