@@ -53,7 +53,7 @@ export const pharmacySchema = z.object({
   /** Null when the hours are unknown. */
   openingHours: z.array(openingIntervalSchema).nullable(),
   holidayHours: z.array(timeRangeSchema),
-  /** The dates on which the pharmacy opens for less than its weekday's hours, or not at all. */
+  /** By date, the ranges that replace the weekday's. Despite the name, they can also be longer. */
   reducedHours: z.record(z.iso.date(), z.array(timeRangeSchema)).nullish(),
   openingHoursNote: z.string().nullish(),
   duties: z.array(dutySchema),

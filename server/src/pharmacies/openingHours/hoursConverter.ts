@@ -10,6 +10,8 @@ import {parseExpression, type SampleDay, type SampleDays} from './sampleDays';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const SOLAR_TIME_PATTERN = /sunrise|sunset|dawn|dusk/;
+/** School holidays differ by state, and an expression is evaluated without its pharmacy's state. */
+const SCHOOL_HOLIDAY_PATTERN = /\bSH\b/;
 /** Captures the times of a rule such as `PH,Su 10:00-12:00,17:00-18:00`. */
 const HOLIDAY_TIMES_PATTERN = /\bPH(?:[,-][A-Z][a-z])*:? ((?:,?\d\d:\d\d-\d\d:\d\d)+)/;
 
@@ -77,8 +79,8 @@ const getHolidayHours = (
   return intersectRanges(statedRanges, listCommonRanges(hours, holidays));
 };
 
-/** Returns the hours of those `days` on which a rule such as `Dec 24 off` cuts `weeklyHours`. */
-const getReducedHours = (
+/** Returns the hours of those `days` on which a seasonal or dated rule changes `weeklyHours`. */
+const getDatedHours = (
   hours: OpeningHours,
   weeklyHours: OpeningInterval[],
   days: SampleDay[],
@@ -87,15 +89,17 @@ const getReducedHours = (
     const weekdayRanges = weeklyHours
       .filter(({weekday}) => weekday === day.weekday)
       .map(({from, to}) => ({from, to}));
-    const ranges = intersectRanges(weekdayRanges, listCommonRanges(hours, [day]));
-    return isDeepStrictEqual(ranges, weekdayRanges) ? [] : [[day.date, ranges] as const];
+    const ranges = listCommonRanges(hours, [day]);
+    return isDeepStrictEqual(ranges, weekdayRanges) || ranges.some(isImplausibleAtNight)
+      ? []
+      : [[day.date, ranges] as const];
   });
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 };
 
 /**
- * Converts an OpenStreetMap `opening_hours` value into the hours that hold in every week. The other
- * rules become the note, and so does a value that cannot be evaluated.
+ * Converts an OpenStreetMap `opening_hours` value into the hours that hold in every week, and the
+ * dates that differ. Rules that are not weekly become the note, as does a value that is not evaluated.
  */
 export const convertOpeningHours = (value: string, sampleDays: SampleDays): PharmacyHours => {
   const unknownHours = {
@@ -120,8 +124,8 @@ export const convertOpeningHours = (value: string, sampleDays: SampleDays): Phar
       openingHours,
       holidayHours: getHolidayHours(hours, expression, sampleDays.holidays),
       reducedHours:
-        isIrregular && openingHours
-          ? getReducedHours(hours, openingHours, sampleDays.specialDays)
+        isIrregular && openingHours && !SCHOOL_HOLIDAY_PATTERN.test(expression)
+          ? getDatedHours(hours, openingHours, sampleDays.nonHolidays)
           : undefined,
       openingHoursNote: formatHoursNote(irregularRules),
     };

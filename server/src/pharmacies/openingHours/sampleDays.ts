@@ -7,15 +7,15 @@ export type SampleDays = {
   ordinaryWeek: SampleDay[];
   /** Every day of a year that is unaffected by holidays. */
   ordinaryYear: SampleDay[];
-  /** The year's days that are neither ordinary nor a public holiday, such as Christmas Eve. */
-  specialDays: SampleDay[];
+  /** Every day of the year except the public holidays. */
+  nonHolidays: SampleDay[];
   /** The year's public holidays that fall on Monday to Friday. */
   holidays: SampleDay[];
 };
 
 const SAMPLED_DAY_COUNT = 53 * 7;
 
-// `PH` and `SH` need a state. Any state will do, since only the hours that always hold are kept.
+// `PH` and `SH` need a state. Any will do, since only their hours that always hold are kept.
 const HOLIDAY_REGION = {lat: 50.6, lon: 9, address: {country_code: 'de', state: 'Hessen'}};
 
 // A rule for a regional holiday or Christmas Eve must not shorten its weekday for the whole year.
@@ -27,7 +27,7 @@ export const parseExpression = (expression: string): OpeningHours =>
 /**
  * Lists the days on which expressions are evaluated. opening_hours reads a Date's local fields, so
  * local dates stand for German wall-clock time. Days around a clock change of the process's time
- * zone are left out, which makes the result the same in every zone.
+ * zone are not ordinary, which makes the weekly hours the same in every zone.
  */
 export const listSampleDays = (currentTime: Date): SampleDays => {
   const year = currentTime.getUTCFullYear();
@@ -56,7 +56,7 @@ export const listSampleDays = (currentTime: Date): SampleDays => {
   return {
     ordinaryWeek: [...new Map(ordinaryYear.map(day => [day.weekday, day])).values()],
     ordinaryYear,
-    specialDays: days.filter(day => !isOrdinary(day) && !isHoliday(day)),
+    nonHolidays: days.filter(day => !isHoliday(day)),
     holidays: daysWithoutClockChange.filter(day => day.weekday <= 5 && isHoliday(day)),
   };
 };
