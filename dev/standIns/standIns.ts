@@ -28,5 +28,6 @@ export const createStandIns = (device: Device, options: StandInOptions): StandIn
   httpOptions: createHttpOptions(device, options.httpOptions),
   notifier: createNotifier(device),
   publisher: SAMPLE_PUBLISHER,
+  clearMapCache: async () => {},
   sqliteDriver: createSqliteDriver(device, options.sqlJs),
 });

@@ -24,6 +24,7 @@ import {sqliteDriver} from './sqliteDriver';
 import {createDateTimePicker} from './views/dateTime/dateTimePicker';
 import {LinearGradient} from './views/LinearGradient';
 import {createMapView} from './views/map/createMapView';
+import {clearMapCache} from './views/map/mapbox';
 import {BarcodeScanner} from './views/scanner/BarcodeScanner';
 import {SheetTextInput} from './views/SheetTextInput';
 import {WebContent} from './views/WebContent';
@@ -31,6 +32,7 @@ import {WebContent} from './views/WebContent';
 export const createNativeDependencies = (): Dependencies => ({
   appLifecycle,
   cameraPermission,
+  clearMapCache: () => clearMapCache(MAPBOX_ACCESS_TOKEN),
   clock,
   deviceAuthentication,
   documentPicker,

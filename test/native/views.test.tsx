@@ -1,10 +1,11 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
+import {clearData, setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 import {act, render, renderHook, screen, waitFor} from '@testing-library/react-native';
 import {AppState, PixelRatio, Platform} from 'react-native';
 
 import {createDateTimePicker} from '../../src/native/views/dateTime/dateTimePicker';
 import {createMapView} from '../../src/native/views/map/createMapView';
+import {clearMapCache} from '../../src/native/views/map/mapbox';
 import {BarcodeScanner} from '../../src/native/views/scanner/BarcodeScanner';
 import {useScannerOutput as useAndroidScannerOutput} from '../../src/native/views/scanner/useScannerOutput.android';
 import {WebContent} from '../../src/native/views/WebContent';
@@ -15,6 +16,7 @@ jest.mock('@rnmapbox/maps', () => ({
   MapView: 'MapView',
   ShapeSource: 'ShapeSource',
   SymbolLayer: 'SymbolLayer',
+  clearData: jest.fn(),
   setAccessToken: jest.fn(),
   setTelemetryEnabled: jest.fn(),
 }));
@@ -41,6 +43,20 @@ const getProps = (type: string) => screen.UNSAFE_getByType(type).props;
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+describe('clearMapCache', () => {
+  it("clears Mapbox's data", async () => {
+    await clearMapCache('pk.token');
+
+    expect(clearData).toHaveBeenCalled();
+  });
+
+  it('calls no Mapbox code without a token', async () => {
+    await clearMapCache(undefined);
+
+    expect(clearData).not.toHaveBeenCalled();
+  });
 });
 
 describe('MapView', () => {

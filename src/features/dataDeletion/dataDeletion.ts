@@ -27,6 +27,7 @@ export const deleteAllData = async (services: Services): Promise<'complete' | 'i
       fileStorage.clearSystemCaches,
     ),
     responseCache.deleteAllResponses(),
+    services.clearMapCache(),
     deleteAppPin(secureStorage),
     removeAllNotifications(services),
   ]);

@@ -44,6 +44,8 @@ export type Publisher = {
 export type Dependencies = Views & {
   appLifecycle: AppLifecycle;
   cameraPermission: CameraPermission;
+  /** Deletes the stored map tiles, which show where the user has looked. */
+  clearMapCache: () => Promise<void>;
   clock: Clock;
   deviceAuthentication: DeviceAuthentication;
   documentPicker: DocumentPicker;

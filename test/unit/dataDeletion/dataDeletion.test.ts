@@ -34,6 +34,15 @@ describe('deleteAllData', () => {
     expect(Object.values(await readAllTables(services.database)).flat()).toEqual([]);
   });
 
+  it('deletes the stored map tiles', async () => {
+    const {services} = await createUsedPhone();
+    const clearMapCache = vi.spyOn(services, 'clearMapCache');
+
+    await deleteAllData(services);
+
+    expect(clearMapCache).toHaveBeenCalled();
+  });
+
   it('leaves no deleted text in either database file', async () => {
     const {device, services} = await createUsedPhone();
     expect(listFilesContaining(device, 'Sertralin')).toHaveLength(2);

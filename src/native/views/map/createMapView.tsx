@@ -1,17 +1,8 @@
-import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 import {type ComponentType, type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 
 import type {MapViewProps} from '../../../shared/dependencies/views';
+import {configureMapbox} from './mapbox';
 import {MapboxMap} from './MapboxMap';
-
-// On Android a map without a token crashes the process, and `setTelemetryEnabled` creates a map.
-const configureMapbox = async (accessToken: string | undefined): Promise<void> => {
-  if (!accessToken?.startsWith('pk.')) {
-    throw new Error('accessToken must be a public Mapbox token, which starts with "pk."');
-  }
-  await setAccessToken(accessToken);
-  setTelemetryEnabled(false);
-};
 
 /** Mapbox is configured when the first map is shown, so the app does not contact it before. */
 export const createMapView = (accessToken: string | undefined): ComponentType<MapViewProps> => {
