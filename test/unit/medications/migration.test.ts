@@ -153,3 +153,20 @@ it('adds no dose to a course that was resumed on its last day, after its last do
   expect(doses).toEqual([]);
   expect(medication.status).toBe('active');
 });
+
+it.each([
+  [0, '2027-01-09T07:05:00.000Z'],
+  [1000, '2027-01-01T06:00:00.000Z'],
+])(
+  'dates a stock whose last log deducted %d thousandths to %s',
+  async (deducted_thousandths, stockCountedAt) => {
+    const logged_at = '2027-01-09T07:05:00.000Z';
+
+    const {medication} = await migrateMedication({
+      medication: {stock_thousandths: 20_000},
+      logs: [{date: '2027-01-09', time: '08:00', logged_at, deducted_thousandths}],
+    });
+
+    expect(medication).toMatchObject({stockCountedAt});
+  },
+);

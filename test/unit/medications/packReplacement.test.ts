@@ -2,6 +2,7 @@ import {resolvePendingLookups} from '../../../src/features/medicationPlans/pendi
 import {toMedicine} from '../../../src/features/medications/comparison/medicineComparison';
 import {listOverlaps} from '../../../src/features/medications/packs/packMatches';
 import {getPackAmount, replacePack} from '../../../src/features/medications/packs/packReplacement';
+import {setOrderDate} from '../../../src/features/medications/stock/stock';
 import {readZonedTime} from '../../../src/shared/datetime/zonedTime';
 import {createPrefixRoutes} from '../../support/cabinetBuilders';
 import {
@@ -121,6 +122,17 @@ it('continues the one medication with the new product and adds the pack to its s
       notes: 'From Dr. Kern',
     },
   ]);
+});
+
+it('closes the order of a medication whose stock is not tracked', async () => {
+  const services = await createServices(ABZ);
+  await services.database.runTransaction(transaction =>
+    setOrderDate(transaction, 'ramipril', '2027-01-08'),
+  );
+
+  await replaceWith(services, RAMIPRIL_HEXAL, {amount: null});
+
+  expect(await listStoredMedications(services)).toMatchObject([{orderDate: null}]);
 });
 
 it('changes no dose and no log', async () => {

@@ -68,12 +68,15 @@ it('names the medications that have no stock', async () => {
   });
 });
 
+// The expected stock is 11 below `stockCount`.
 it.each([
-  ['is closed by a restock', restockMedication, 100, null],
-  ['is closed by a count that includes the new pack', countStock, 100, null],
-  ['stays open after a count that is still low', countStock, 3, '2027-01-11'],
-])('an order %s', async (_name, action, amount, orderDate) => {
-  const {runAction, readMedication} = await createMedicationFixture({stockCount: 12});
+  ['is closed by a restock', 12, restockMedication, 100, null],
+  ['is closed by a count of 100 where 1 is expected', 12, countStock, 100, null],
+  ['is closed by a count of 70 where 20 are expected', 31, countStock, 70, null],
+  ['stays open after a count of 3 where 1 is expected', 12, countStock, 3, '2027-01-11'],
+  ['stays open after a count of 11 where 9 are expected', 20, countStock, 11, '2027-01-11'],
+])('an order %s', async (_name, stockCount, action, amount, orderDate) => {
+  const {runAction, readMedication} = await createMedicationFixture({stockCount});
   await runAction(setOrderDate, 'ramipril', '2027-01-11');
 
   await runAction(action, 'ramipril', amount);

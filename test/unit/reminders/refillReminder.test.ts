@@ -136,6 +136,25 @@ describe('a delivered reminder', () => {
     expect(listDisplayedIds()).toEqual([]);
   });
 
+  it('is followed by another after a new pack is counted during a pause', async () => {
+    const {runAction, listRefillIds} = await createRemindedPhone();
+    await runAction(pauseMedication);
+
+    await runAction(countStock, 40);
+    await runAction(resumeMedication);
+
+    expect(await listRefillIds()).toEqual(['refill-2027-02-04-09:00']);
+  });
+
+  it('is followed by another after the count of a new pack that is low from the start', async () => {
+    const {runAction, advanceClock, listRefillIds} = await createRemindedPhone();
+    await advanceClock('2027-01-31T10:00+01:00');
+
+    await runAction(countStock, 14);
+
+    expect(await listRefillIds()).toEqual(['refill-2027-02-01-09:00']);
+  });
+
   it('is not repeated after the update from release 1.0.0', async () => {
     const content = new Uint8Array(readFileSync('test/fixtures/release1/personal.db'));
     const files = {'/databases/personal.db': content};

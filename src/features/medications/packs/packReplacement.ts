@@ -10,7 +10,7 @@ import {toMedicine} from '../comparison/medicineComparison';
 import type {Medication} from '../medication';
 import {getMedication, writeMedicationDetails} from '../medicationRepository';
 import {getProductPrefill} from '../productPrefill';
-import {restockMedication} from '../stock/stock';
+import {restockMedication, setOrderDate} from '../stock/stock';
 import {matchPack} from './packMatches';
 
 const MAX_STRENGTH_LENGTH = 50;
@@ -60,7 +60,9 @@ export const replacePack = async (
     const medicine = toMedicine({...product, strength: strength || product.strength});
     await writeMedicationDetails(transaction, {...stored, ...medicine}, stored.createdAt);
   }
-  if (amount !== null) {
+  if (amount === null) {
+    await setOrderDate(transaction, medicationId, null);
+  } else {
     await restockMedication(transaction, medicationId, amount, clock);
   }
 };

@@ -14,6 +14,9 @@ import {readStockForecast} from './stockForecast';
 /** A restock books older unmarked doses as taken, which limits the history that a forecast reads. */
 const MAX_UNMARKED_AGE_MS = 30 * DAY_MS;
 
+/** A count above this multiple of the expected stock is a new pack, not a correction. */
+const NEW_PACK_RATIO = 1.5;
+
 const writeCount = async (
   transaction: Transaction,
   id: string,
@@ -58,9 +61,7 @@ export const saveStock = async (
   now: ZonedTime,
 ): Promise<void> => {
   const {id, regimen, refillThreshold} = input;
-  const isLow = async (medication: Medication): Promise<boolean> =>
-    (await readStockForecast(transaction, medication, now))?.isLow ?? false;
-  const wasLow = stored !== null && (await isLow(stored));
+  const formerForecast = stored && (await readStockForecast(transaction, stored, now));
   const keepsUnit = stored?.stockUnit === regimen.doseUnit;
   const stockCount = keepsUnit ? input.stockCount : (input.stockCount ?? null);
 
@@ -77,11 +78,13 @@ export const saveStock = async (
     await writeCount(transaction, id, stockThousandths, now.currentTime);
   }
 
-  const isNoLongerLow = wasLow && !(await isLow(await getMedication(transaction, id, now)));
-  if (!keepsUnit || isNoLongerLow || (stockCount ?? 0) > (stored.stockCount ?? 0)) {
+  const saved = await getMedication(transaction, id, now);
+  const isLow = (await readStockForecast(transaction, saved, now))?.isLow;
+  const includesNewPack = (stockCount ?? 0) > NEW_PACK_RATIO * (formerForecast?.expectedCount ?? 0);
+  if (!keepsUnit || includesNewPack || (formerForecast?.isLow && !isLow)) {
     await rearmReminder(transaction, id, now);
   }
-  if (isNoLongerLow && stockCount !== undefined) {
+  if (includesNewPack && !isLow) {
     await setOrderDate(transaction, id, null);
   }
 };

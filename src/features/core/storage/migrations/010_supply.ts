@@ -5,8 +5,13 @@ export const SUPPLY_MIGRATION: Migration = [
   "ALTER TABLE medications ADD COLUMN refill_armed_at TEXT NOT NULL DEFAULT ''",
   'ALTER TABLE medications ADD COLUMN refill_lead_days INTEGER NOT NULL DEFAULT 10',
   'ALTER TABLE medications ADD COLUMN order_date TEXT',
-  // The time of the last count is unknown. The earliest possible one never delays a reminder.
-  'UPDATE medications SET stock_counted_at = created_at, refill_armed_at = created_at',
+  // The time of the last count is unknown, and the earliest possible one never delays a reminder.
+  // A taken dose without a deduction shows that the present stock was entered after it.
+  `UPDATE medications SET refill_armed_at = created_at, stock_counted_at = COALESCE(
+    (SELECT MAX(logged_at) FROM intake_logs
+     WHERE medication_id = medications.id AND state = 'taken' AND deducted_thousandths = 0
+       AND dose_unit = medications.stock_unit),
+    created_at)`,
   `CREATE TABLE practices (
     id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL CHECK (name <> ''),
