@@ -8,9 +8,9 @@ import {createProductRoutes} from '../../support/productBuilders';
 import {pressButton, pressControl, typeText} from '../../support/userActions';
 import {openMedicationList, openRegimenScreen, waitUntilFormCloses} from './medicationScreens';
 
-const openList = () =>
+const openList = (medicine = toMedicine(RAMIPRIL_ABZ)) =>
   openMedicationList({
-    medications: [{...toMedicine(RAMIPRIL_ABZ), stockCount: 4}],
+    medications: [{...medicine, stockCount: 4}],
     routes: createProductRoutes([RAMIPRIL_ABZ, RAMIPRIL_HEXAL, RAMIPRIL_10_MG]),
   });
 
@@ -20,6 +20,13 @@ const scanPack = async fields =>
 const scanIntoNewForm = async fields => {
   await pressButton('Add medication');
   await pressButton(/^Scan the pack/);
+  await scanPack(fields);
+};
+
+const scanOnRefillScreen = async fields => {
+  await pressButton(/^Ramipril/);
+  await pressButton('Restock');
+  await pressButton('Scan the new pack');
   await scanPack(fields);
 };
 
@@ -76,14 +83,22 @@ it('shows an expired pack in the form until another product is chosen', async ()
   expect(screen.queryAllByText(/^This pack expired/)).toHaveLength(0);
 });
 
-it('restocks from a pack that is scanned on the refill screen', async () => {
-  const {services} = await openList();
-  await pressButton(/^Ramipril/);
-  await pressButton('Restock');
-  await pressButton('Scan the new pack');
+it('restocks a typed medication from a scan once its pack is known to be a plain form', async () => {
+  const {services} = await openList({name: 'Ramipril 5 mg'});
+  await scanOnRefillScreen({pzn: RAMIPRIL_HEXAL.id});
 
-  await scanPack({pzn: RAMIPRIL_HEXAL.id});
+  await pressControl('radio', 'No');
   await pressButton('Replace');
 
   await waitUntilReplaced(services);
+});
+
+it('does not replace a typed medication whose pack says "retard" by a plain form', async () => {
+  await openList({name: 'Ramipril 5 mg'});
+  await scanOnRefillScreen({pzn: RAMIPRIL_HEXAL.id});
+
+  await pressControl('radio', 'Yes');
+
+  await screen.findByText(/^Then the new pack is another form/);
+  expect(screen.queryAllByText('Replace')).toHaveLength(0);
 });

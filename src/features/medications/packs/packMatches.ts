@@ -10,7 +10,7 @@ import {
   type MedicineMatch,
   toMedicine,
 } from '../comparison/medicineComparison';
-import type {Medication} from '../medication';
+import type {DoseUnit, Medication} from '../medication';
 import {listMedications} from '../medicationRepository';
 import {PIECE_UNITS} from '../productPrefill';
 
@@ -24,12 +24,13 @@ export type Candidate = Medicine & Pick<Medication, 'id' | 'profileId'>;
 
 const MODIFIED_RELEASE =
   /retard|\bret\b|depot|\b(zo[kt]|nk|long|uno|[smx]r|xl)\b|freisetz|prolong/i;
+const SWALLOWED_UNITS: DoseUnit[] = ['tablet', 'capsule'];
 const COMBINATION = /\+|[a-z] ?\/ ?[a-z]|\b(plus|comp|duo|hct|jod)/i;
 
 /**
  * Without proof, the user may still compare the labels of two packs. That is offered only for
  * tablets and other pieces of one substance, when the medication's name is all that is known of it
- * and states the pack's strength and release.
+ * and states the pack's strength. See also `isReleaseUnknown`.
  */
 const canCompareByLabel = (product: ProductSummary, medication: Medication): boolean => {
   const {name, productId, formCategory, stockUnit} = medication;
@@ -44,6 +45,12 @@ const canCompareByLabel = (product: ProductSummary, medication: Medication): boo
     MODIFIED_RELEASE.test(name) === MODIFIED_RELEASE.test(`${product.name} ${product.form}`)
   );
 };
+
+/** People often omit `retard` from a typed name, so its absence does not prove a plain form. */
+export const isReleaseUnknown = ({relation, medication}: MedicationMatch): boolean =>
+  relation === 'possiblySame' &&
+  SWALLOWED_UNITS.includes(medication.stockUnit) &&
+  !MODIFIED_RELEASE.test(medication.name);
 
 const canReplaceWith = (
   product: ProductSummary,

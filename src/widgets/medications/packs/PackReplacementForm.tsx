@@ -6,7 +6,10 @@ import {View} from 'react-native';
 
 import {formatAmountInput} from '../../../features/medications/amountInput';
 import {useReplacePack} from '../../../features/medications/packs/packHooks';
-import type {MedicationMatch} from '../../../features/medications/packs/packMatches';
+import {
+  isReleaseUnknown,
+  type MedicationMatch,
+} from '../../../features/medications/packs/packMatches';
 import {
   createReplacementSchema,
   getPackAmount,
@@ -24,6 +27,7 @@ import {RowLayout} from '../../../shared/ui/rows/RowLayout';
 import {FormAvatar} from '../../products/FormAvatar';
 import {PackExpiryBanner} from '../../products/PackExpiryBanner';
 import {PackAmountField} from './PackAmountField';
+import {ReleaseQuestion} from './ReleaseQuestion';
 
 type PackReplacementFormProps = {
   match: MedicationMatch;
@@ -35,13 +39,14 @@ type PackReplacementFormProps = {
 
 /** The content of a sheet that confirms a new pack, with both names in view. */
 export const PackReplacementForm = ({
-  match: {medication, relation},
+  match,
   pack: {product, expiryDate},
   note,
   onSaved,
 }: PackReplacementFormProps): ReactElement => {
   const {t, i18n} = useTranslation('packs');
   const {t: tMedication} = useTranslation('medications');
+  const {medication, relation} = match;
   const owner = useProfiles().find(({id}) => id === medication.profileId);
   const replacement = useReplacePack();
   const {control, handleSubmit} = useForm({
@@ -58,28 +63,8 @@ export const PackReplacementForm = ({
   const {name, isStrengthMissing} = getProductPrefill(product);
   const isOtherProduct = relation !== 'sameProduct';
 
-  return (
+  const fields = (
     <>
-      <View accessible>
-        <RowLayout
-          isCompact
-          leading={
-            <FormAvatar category={medication.formCategory} doseUnit={medication.stockUnit} />
-          }
-          caption={isOtherProduct ? t('replacement.former') : undefined}
-          title={medication.name}
-          subtitle={owner?.name}
-        />
-        {isOtherProduct && (
-          <RowLayout
-            isCompact
-            leading={<FormAvatar category={product.formCategory} />}
-            caption={t('replacement.next')}
-            title={name}
-            subtitle={formatPackDescription({...product, name})}
-          />
-        )}
-      </View>
       {relation === 'possiblySame' && <Banner tone="warning" message={t('replacement.unproven')} />}
       {expiryDate && <PackExpiryBanner expiryDate={expiryDate} />}
       {isOtherProduct && isStrengthMissing && (
@@ -113,6 +98,32 @@ export const PackReplacementForm = ({
         isBusy={replacement.isBusy}
         onPress={submitForm}
       />
+    </>
+  );
+
+  return (
+    <>
+      <View accessible>
+        <RowLayout
+          isCompact
+          leading={
+            <FormAvatar category={medication.formCategory} doseUnit={medication.stockUnit} />
+          }
+          caption={isOtherProduct ? t('replacement.former') : undefined}
+          title={medication.name}
+          subtitle={owner?.name}
+        />
+        {isOtherProduct && (
+          <RowLayout
+            isCompact
+            leading={<FormAvatar category={product.formCategory} />}
+            caption={t('replacement.next')}
+            title={name}
+            subtitle={formatPackDescription({...product, name})}
+          />
+        )}
+      </View>
+      {isReleaseUnknown(match) ? <ReleaseQuestion>{fields}</ReleaseQuestion> : fields}
     </>
   );
 };
