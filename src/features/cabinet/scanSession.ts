@@ -5,11 +5,17 @@ import type {Services} from '../core/services/services';
 import {listMedications} from '../medications/medicationRepository';
 import {hasSerialNumber, type PackBarcode, parsePackBarcode} from '../scanner/packBarcode';
 import {type CabinetPack, createPack} from './cabinetPack';
-import {listPacksByCode, savePack} from './cabinetRepository';
+import {deletePacks, findPack, listPacksByCode, savePack} from './cabinetRepository';
 
 export type ScanOutcome =
-  /** `mayBeDuplicate`: the product was stored before the session, with no differing batch. */
-  | {kind: 'added'; packId: string; mayBeDuplicate: boolean}
+  | {
+      kind: 'added';
+      packId: string;
+      /** The product was stored before the session, with no differing batch. */
+      mayBeDuplicate: boolean;
+      /** This code and the previous one may be on one pack; see `mergePair`. */
+      canMerge: boolean;
+    }
   | {kind: 'repeated'; packId: string}
   /** `text` was scanned before and has no serial number, so it may be on a second pack. */
   | {kind: 'ambiguous'; packId: string; text: string}
@@ -21,10 +27,42 @@ export type Scan = {text: string; isOtherPack?: boolean};
 export type ScanSession = {
   /** Stores the scanned pack. Returns null for the plain barcode that follows a DataMatrix. */
   addScan: (scan: Scan) => Promise<ScanOutcome | null>;
+  /** True when `text` is the earlier of two codes that can be merged. */
+  isFirstOfPair: (text: string) => boolean;
+  /** Makes one pack of the last two: a maker's EAN and a PZN, which no code links. */
+  mergePair: () => Promise<ScanOutcome | null>;
 };
+
+type StoredScan = {text: string; barcode: PackBarcode; packId: string; mayBeDuplicate: boolean};
 
 const hasPackDetails = ({batch, expiryDate}: CabinetPack | PackBarcode): boolean =>
   Boolean(batch ?? expiryDate);
+
+const mayShareOnePack = (first: PackBarcode, second: PackBarcode): boolean =>
+  Boolean(first.pzn) !== Boolean(second.pzn) && !(hasPackDetails(first) && hasPackDetails(second));
+
+/** Keeps the first pack, which the user may already have edited. */
+const mergePacks = async (
+  transaction: Transaction,
+  [firstScan, secondScan]: StoredScan[],
+): Promise<CabinetPack | null> => {
+  const first = await findPack(transaction, firstScan.packId);
+  const second = await findPack(transaction, secondScan.packId);
+  if (!first || !second) {
+    return null;
+  }
+  const pack = {
+    ...first,
+    productCode: secondScan.barcode.pzn ?? first.productCode,
+    isLookupPending: first.productId === null,
+    batch: first.batch ?? second.batch,
+    expiryDate: first.expiryDate ?? second.expiryDate,
+    medicationId: first.medicationId ?? second.medicationId,
+  };
+  await savePack(transaction, pack);
+  await deletePacks(transaction, [second.id]);
+  return pack;
+};
 
 /** Returns the medication with this PZN, unless several people take it. */
 const findMedicationId = async (
@@ -44,6 +82,8 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
   const packIdsByText = new Map<string, string>();
   const dataMatrixPackIds = new Set<string>();
   const pznsByGtin = new Map<string | undefined, string>();
+  let previousScan: StoredScan | null = null;
+  let mergeablePair: StoredScan[] | null = null;
 
   /** Returns the PZN first. A DataMatrix with both codes links a pack's EAN-13 to its PZN. */
   const resolveCodes = ({pzn, gtin}: PackBarcode): string[] => {
@@ -90,7 +130,32 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
     const mayBeDuplicate = productPacks.some(
       other => !sessionIds.has(other.id) && (!batch || !other.batch || other.batch === batch),
     );
-    return {kind: 'added', packId: pack.id, mayBeDuplicate};
+    const scan = {text, barcode, packId: pack.id, mayBeDuplicate};
+    mergeablePair =
+      previousScan && !sessionIds.has(pack.id) && mayShareOnePack(previousScan.barcode, barcode)
+        ? [previousScan, scan]
+        : null;
+    previousScan = scan;
+    return {kind: 'added', packId: pack.id, mayBeDuplicate, canMerge: mergeablePair !== null};
+  };
+
+  const storeMerge = async (
+    transaction: Transaction,
+    scans: StoredScan[],
+  ): Promise<ScanOutcome | null> => {
+    const pack = await mergePacks(transaction, scans);
+    if (!pack?.productCode) {
+      return null;
+    }
+    for (const {text, barcode} of scans) {
+      packIdsByText.set(text, pack.id);
+      pznsByGtin.set(barcode.gtin, pack.productCode);
+      if (hasPackDetails(barcode)) {
+        dataMatrixPackIds.add(pack.id);
+      }
+    }
+    const mayBeDuplicate = scans.some(scan => scan.mayBeDuplicate);
+    return {kind: 'added', packId: pack.id, mayBeDuplicate, canMerge: false};
   };
 
   return {
@@ -99,6 +164,13 @@ export const createScanSession = ({clock, database}: Services): ScanSession => {
       return barcode
         ? database.runTransaction(transaction => storeScan(transaction, scan, barcode))
         : {kind: 'unreadable'};
+    },
+    isFirstOfPair: text => mergeablePair?.[0].text === text,
+    mergePair: async () => {
+      const scans = mergeablePair;
+      mergeablePair = null;
+      previousScan = null;
+      return scans && database.runTransaction(transaction => storeMerge(transaction, scans));
     },
   };
 };

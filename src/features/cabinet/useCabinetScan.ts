@@ -15,6 +15,8 @@ type CabinetScan = {
   handleScan: (text: string) => void;
   /** Adds a further pack with a code that was already scanned. */
   addOtherPack: (text: string) => void;
+  /** Makes one pack of the last two codes. */
+  mergePair: () => void;
 };
 
 export const useCabinetScan = (): CabinetScan => {
@@ -34,6 +36,9 @@ export const useCabinetScan = (): CabinetScan => {
   const scanning = usePersonalMutation((_services, scan: Scan) =>
     session.addScan(scan).then(showOutcome),
   );
+  const merging = usePersonalMutation((_services, _input: void) =>
+    session.mergePair().then(showOutcome),
+  );
 
   return {
     packs: packIds.flatMap(packId => storedPacks.find(({id}) => id === packId) ?? []),
@@ -41,8 +46,12 @@ export const useCabinetScan = (): CabinetScan => {
     handleScan: text => {
       if (scanFilter.acceptScan(text, services.clock.getCurrentTime())) {
         scanning.mutate({text});
+      } else if (session.isFirstOfPair(text)) {
+        // The earlier code stayed in view while the later one appeared, so both are on one pack.
+        merging.mutate();
       }
     },
     addOtherPack: text => scanning.mutate({text, isOtherPack: true}),
+    mergePair: () => merging.mutate(),
   };
 };

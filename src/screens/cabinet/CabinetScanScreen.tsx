@@ -20,7 +20,7 @@ import {ScannerCamera} from '../../widgets/scanner/ScannerCamera';
 export const CabinetScanScreen = ({navigation}: RootScreenProps<'CabinetScan'>): ReactElement => {
   const {t} = useTranslation(['cabinet', 'common']);
   const {today} = useCurrentTime();
-  const {packs, lastOutcome, handleScan, addOtherPack} = useCabinetScan();
+  const {packs, lastOutcome, handleScan, addOtherPack, mergePair} = useCabinetScan();
 
   return (
     <ScrollScreen
@@ -43,6 +43,7 @@ export const CabinetScanScreen = ({navigation}: RootScreenProps<'CabinetScan'>):
           packs={packs}
           today={today}
           onAddOtherPack={addOtherPack}
+          onMerge={mergePair}
         />
       </Gutter>
       {packs.length > 0 && (

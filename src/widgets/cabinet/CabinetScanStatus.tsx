@@ -16,6 +16,7 @@ type CabinetScanStatusProps = {
   packs: StoredPack[];
   today: LocalDate;
   onAddOtherPack: (text: string) => void;
+  onMerge: () => void;
 };
 
 export const CabinetScanStatus = ({
@@ -23,6 +24,7 @@ export const CabinetScanStatus = ({
   packs,
   today,
   onAddOtherPack,
+  onMerge,
 }: CabinetScanStatusProps): ReactElement => {
   const {t} = useTranslation('cabinet');
   const deletion = useDeletePacks();
@@ -66,6 +68,7 @@ export const CabinetScanStatus = ({
       tone={isExpired ? 'danger' : 'success'}
       title={title}
       message={t(pack.useByDate ? 'scan.next' : 'scan.dateMissing')}
+      action={outcome.canMerge ? {title: t('scan.merge'), onPress: onMerge} : undefined}
     />
   );
 };

@@ -11,6 +11,8 @@ import {
   listCabinetItems,
 } from '../../features/cabinet/cabinetList';
 import type {StoredPack} from '../../features/cabinet/cabinetRepository';
+import {EXPIRY_REMINDER_SETTING} from '../../features/cabinet/expiryReminderSetting';
+import {useSetting} from '../../features/core/settings/useSetting';
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {SPACING} from '../../shared/theme/metrics';
 import {ADD_BUTTON_CLEARANCE} from '../../shared/ui/buttons/AddButton';
@@ -18,6 +20,7 @@ import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {SectionHeading} from '../../shared/ui/layout/SectionHeading';
 import {useConfirmation} from '../../shared/ui/overlays/ConfirmationProvider';
 import {ReminderPermissionBanner} from '../reminders/ReminderPermissionBanner';
+import {ExpiryReminderSwitch} from './ExpiryReminderSwitch';
 import {PackRow} from './PackRow';
 
 type PackListProps = {packs: StoredPack[]; searchText: string; onSelect: (packId: string) => void};
@@ -27,6 +30,7 @@ export const PackList = ({packs, searchText, onSelect}: PackListProps): ReactEle
   const {today} = useCurrentTime();
   const requestConfirmation = useConfirmation();
   const deletion = useDeletePacks();
+  const hasReminder = useSetting(EXPIRY_REMINDER_SETTING) && packs.some(pack => pack.useByDate);
   const searchPacks = useMemo(() => createPackSearch(packs), [packs]);
 
   const confirmRemoval = async (expiredPacks: StoredPack[]): Promise<void> => {
@@ -71,7 +75,8 @@ export const PackList = ({packs, searchText, onSelect}: PackListProps): ReactEle
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{disabled: true}}
-      ListHeaderComponent={packs.some(pack => pack.useByDate) ? ReminderPermissionBanner : null}
+      ListHeaderComponent={hasReminder ? ReminderPermissionBanner : null}
+      ListFooterComponent={searchText === '' ? ExpiryReminderSwitch : null}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')} />
       }

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {
@@ -12,6 +12,7 @@ import {renderApp} from '../../support/renderApp';
 import {
   pickDateTime,
   pressButton,
+  pressControl,
   pressTab,
   typeText,
   updateDevice,
@@ -47,6 +48,29 @@ it('adds ten packs of one batch offline, with no tap between scans', async () =>
 
   await screen.findByText('10 packs added');
   expect(await listStoredPacks(services)).toHaveLength(10);
+});
+
+it("counts a maker's EAN and a PZN barcode that are in view together as one pack", async () => {
+  const {services} = await openCabinet([], {isConnected: false});
+  await pressButton('Scan packs');
+  const scanner = await screen.findByTestId('scanner');
+  fireEvent(scanner, 'scan', '7680555000019');
+  fireEvent(scanner, 'scan', '-17000010');
+  await screen.findByText('This code is on the previous pack');
+
+  fireEvent(scanner, 'scan', '7680555000019');
+
+  await screen.findByText('1 pack added');
+  expect(await listStoredPacks(services)).toMatchObject([{productCode: '17000010'}]);
+});
+
+it('cancels the monthly reminder when it is switched off', async () => {
+  const {device} = await openCabinet([{expiryDate: '2027-03-31'}]);
+  await waitFor(() => expect(device.getState().pendingNotifications).not.toEqual([]));
+
+  await pressControl('switch', 'Remind me of expiring packs');
+
+  await waitFor(() => expect(device.getState().pendingNotifications).toEqual([]));
 });
 
 it('keeps typed input when the name arrives while the form is open', async () => {

@@ -60,6 +60,29 @@ it.each([CODE_39, buildDataMatrix({serial: null})])(
   },
 );
 
+it.each([
+  [EAN_13, CODE_39, null],
+  [CODE_39, EAN_13, null],
+  [EAN_13, FIRST_PACK, '2028-03-31'],
+])(
+  'merges the unlinked codes %j and %j for the rest of the session',
+  async (first, second, expiryDate) => {
+    await scanTexts(first, second);
+
+    await session.mergePair();
+    await scanTexts(first, second);
+
+    expect(await listStoredPacks(services)).toMatchObject([{productCode: '17000010', expiryDate}]);
+  },
+);
+
+it.each([
+  ['two PZNs', CODE_39, '-17000027'],
+  ['two codes with an expiry date', FIRST_PACK, `010${EAN_13}17280300`],
+])('does not offer to merge %s', async (_name, first, second) => {
+  expect((await scanTexts(first, second))[1]).toMatchObject({kind: 'added', canMerge: false});
+});
+
 it('adds a second pack with the same code once the user confirms it', async () => {
   await scanTexts(CODE_39);
 

@@ -3,7 +3,9 @@ import type {i18n} from 'i18next';
 import {toLocalDateTime} from '../../../shared/datetime/zonedTime';
 import {listPacks, type StoredPack} from '../../cabinet/cabinetRepository';
 import {listExpiryMonths} from '../../cabinet/expiryMonths';
+import {EXPIRY_REMINDER_SETTING} from '../../cabinet/expiryReminderSetting';
 import {formatPackName} from '../../cabinet/packText';
+import {readSetting} from '../../core/settings/settingsRepository';
 import type {ReminderKindDefinition} from './reminderKind';
 
 const EXPIRY_REMINDER_TIME = '09:00';
@@ -19,6 +21,9 @@ const formatPackNames = (packs: StoredPack[], translator: i18n): string => {
 export const EXPIRY_KIND: ReminderKindDefinition = {
   category: 'oneTime',
   listOccurrences: async (reader, {currentTime, timeZone}) => {
+    if (!(await readSetting(reader, EXPIRY_REMINDER_SETTING))) {
+      return [];
+    }
     const today = toLocalDateTime(currentTime, timeZone).date;
     return listExpiryMonths(await listPacks(reader), today).map(({startDate, packs}) => ({
       profileId: null,
