@@ -65,6 +65,14 @@ const PARENT_MEDICATIONS: SampleMedication[] = [
     intakeAdvice: 'Zum Frühstück',
   },
   {
+    name: 'Amoxicillin Farnaumed 1000 mg',
+    // The demo catalogue reports a supply shortage for this product.
+    productId: '90000268',
+    phases: [buildDailyPhase({'08:00': 1, '20:00': 1}, 21)],
+    substances: ['Amoxicillin'],
+    stockCount: 40,
+  },
+  {
     name: 'Paracetamol 500 mg',
     id: 'sample-paracetamol',
     phases: [buildAsNeededPhase(1, 4)],

@@ -24,6 +24,7 @@ const CARDIOLOGY_PRACTICE: Practice = {
 
 const PRACTICES_BY_SUBSTANCE: Record<string, Practice | undefined> = {
   Ramipril: FAMILY_PRACTICE,
+  Amoxicillin: FAMILY_PRACTICE,
   Metformin: FAMILY_PRACTICE,
   Pantoprazol: FAMILY_PRACTICE,
   Fentanyl: FAMILY_PRACTICE,

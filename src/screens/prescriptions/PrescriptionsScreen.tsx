@@ -14,6 +14,7 @@ import {useShortages} from '../../features/products/shortagesApi';
 import {SegmentedTabs} from '../../shared/ui/buttons/SegmentedTabs';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
+import {Footnote} from '../../shared/ui/layout/Footnote';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
 import {ShortageListNotice} from '../../widgets/prescriptions/ShortageListNotice';
@@ -50,6 +51,9 @@ export const PrescriptionsScreen = ({
           onSelect={medication => setSelection({medication, isOpen: true})}
         />
       ))}
+      {groups.some(({dueItems}) => dueItems.some(({medication}) => !medication.productId)) && (
+        <Footnote text={t('shortage.needsProduct')} />
+      )}
       {untrackedMedications.length > 0 && (
         <UntrackedSection medications={untrackedMedications} onSelect={openRefill} />
       )}
