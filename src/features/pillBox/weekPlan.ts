@@ -23,6 +23,7 @@ export type RowRemark =
 
 /** A medication whose strength or unit changes during the week has a row for each. */
 export type WeekRow = {
+  /** Has no name in it, because it is stored in a setting that outlives the medication. */
   id: string;
   medication: Medication;
   days: BoxDay[];
@@ -48,8 +49,7 @@ const sumAmounts = (doses: Dose[]): number => {
   return fromThousandths(toThousandths(amounts.reduce((sum, amount) => sum + amount, 0)));
 };
 
-const getRowId = ({medication, unit}: DueDose): string =>
-  `${medication.id}/${medication.name}/${unit}`;
+const getRowKey = ({medication, unit}: DueDose): string => `${medication.name}/${unit}`;
 
 const isPending = ({log, hiddenBy}: DueDose): boolean => !log && !hiddenBy;
 
@@ -59,7 +59,7 @@ const createRow = (
   doses: DueDose[],
   currentName: string,
   {dates, periodTimes}: WeekLayout,
-): WeekRow => {
+): Omit<WeekRow, 'id'> => {
   const [{medication, unit}] = doses;
   const pendingDoses = doses.filter(isPending);
   const dosesByDate = groupItems(pendingDoses, dose => getCompartmentDate(dose, periodTimes));
@@ -75,7 +75,6 @@ const createRow = (
     doses.some(({log}) => log) && 'recorded',
   ];
   return {
-    id: getRowId(doses[0]),
     medication,
     days,
     total: {amount: sumAmounts(pendingDoses), unit},
@@ -105,9 +104,13 @@ export const readWeekPlan = async (
   );
   const dosesById = groupItems(doses, dose => dose.medicationId);
   const rows = medications.flatMap(({id, name}) =>
-    [...groupItems(dosesById.get(id) ?? [], getRowId).values()]
+    [...groupItems(dosesById.get(id) ?? [], getRowKey).values()]
       .filter(rowDoses => rowDoses.some(isPending))
-      .map(rowDoses => createRow(rowDoses, name, {dates, periodTimes})),
+      .map((rowDoses, index, groups) => ({
+        // Counted from the end, since the first row disappears when its doses have passed.
+        id: `${id}/${groups.length - index}`,
+        ...createRow(rowDoses, name, {dates, periodTimes}),
+      })),
   );
   const isBoxRow = ({medication, total}: WeekRow): boolean => belongsInBox(medication, total.unit);
   return {

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/undo-2';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useDiscardGuard} from '../../features/core/forms/useDiscardGuard';
 import type {RootScreenProps} from '../../features/navigation/routes';
+import {useFillProgress} from '../../features/pillBox/useFillProgress';
 import {useWeekPlan} from '../../features/pillBox/useWeekPlan';
 import {SPACING} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/buttons/Button';
@@ -20,8 +21,9 @@ export const PillBoxFillScreen = ({
   route,
 }: RootScreenProps<'PillBoxFill'>): ReactElement => {
   const {t} = useTranslation(['pillBox', 'common']);
-  const query = useWeekPlan(route.params.profileId, route.params.startDate);
-  const [filledRowIds, setFilledRowIds] = useState<string[]>([]);
+  const {profileId, startDate} = route.params;
+  const query = useWeekPlan(profileId, startDate);
+  const {filledRowIds, saveFilledRowIds} = useFillProgress(profileId, startDate);
   const rows = query.data?.boxRows ?? [];
   const row = rows.find(({id}) => !filledRowIds.includes(id));
   useDiscardGuard(row !== undefined && filledRowIds.length > 0, {
@@ -38,14 +40,18 @@ export const PillBoxFillScreen = ({
           icon={Undo}
           background="surfaceStrong"
           label={t('fill.previous')}
-          onPress={() => setFilledRowIds(filledRowIds.slice(0, -1))}
+          onPress={() => saveFilledRowIds(filledRowIds.slice(0, -1))}
         />
       )}
       <Button
         title={t(row ? 'fill.next' : 'common:done')}
         icon={Check}
         style={styles.mainButton}
-        onPress={() => (row ? setFilledRowIds([...filledRowIds, row.id]) : navigation.goBack())}
+        onPress={() =>
+          row
+            ? saveFilledRowIds([...filledRowIds, row.id])
+            : saveFilledRowIds([], navigation.goBack)
+        }
       />
     </View>
   );

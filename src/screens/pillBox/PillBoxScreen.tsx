@@ -3,6 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {TabScreenProps} from '../../features/navigation/routes';
+import {useFillProgress, useUnfinishedStartDate} from '../../features/pillBox/useFillProgress';
 import {useWeekPlan} from '../../features/pillBox/useWeekPlan';
 import {useActiveProfile} from '../../features/profiles/useProfiles';
 import {addDays} from '../../shared/datetime/localDate';
@@ -23,10 +24,12 @@ export const PillBoxScreen = ({navigation}: TabScreenProps<'PillBox'>): ReactEle
   const {t} = useTranslation('pillBox');
   const profile = useActiveProfile();
   const {today} = useCurrentTime();
+  const unfinishedDate = useUnfinishedStartDate(profile.id, today);
   // Tomorrow is the first day of which no dose has passed.
-  const [chosenDate, setChosenDate] = useState(addDays(today, 1));
+  const [chosenDate, setChosenDate] = useState(unfinishedDate ?? addDays(today, 1));
   const startDate = getMaxText(chosenDate, today);
   const query = useWeekPlan(profile.id, startDate);
+  const {filledRowIds} = useFillProgress(profile.id, startDate);
 
   return (
     <ScrollScreen
@@ -35,7 +38,7 @@ export const PillBoxScreen = ({navigation}: TabScreenProps<'PillBox'>): ReactEle
       footer={
         Boolean(query.data?.boxRows.length) && (
           <Button
-            title={t('fill.start')}
+            title={t(filledRowIds.length > 0 ? 'fill.resume' : 'fill.start')}
             onPress={() => navigation.navigate('PillBoxFill', {profileId: profile.id, startDate})}
           />
         )

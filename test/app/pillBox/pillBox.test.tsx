@@ -59,10 +59,24 @@ describe('Pill box', () => {
     await openPillBox();
     await pressButton('Fill the box');
     await pressButton('Done, next');
+    await screen.findByRole('heading', {name: 'Ramipril'});
 
     await pressButton('Back');
 
     expect(await screen.findByText(/Ramipril is next/)).toBeOnTheScreen();
+  });
+
+  it('resumes a half-filled box with the next medicine', async () => {
+    await openPillBox();
+    await pressButton('Fill the box');
+    await pressButton('Done, next');
+    await screen.findByRole('heading', {name: 'Ramipril'});
+    await pressButton('Back');
+    await pressButton('Stop');
+
+    await pressButton('Resume filling');
+
+    expect(await screen.findByText('Medicine 2 of 2')).toBeOnTheScreen();
   });
 
   it('shares the medication list', async () => {
