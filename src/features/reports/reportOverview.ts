@@ -7,6 +7,8 @@ import {listAsNeededLogs} from '../medications/intakes/asNeededIntakes';
 import {type DoseQuery, listDueDoses} from '../medications/intakes/dueDoses';
 import {getScopeCondition} from '../medications/medicationRepository';
 import {listFirstStartDates} from '../medications/timeline/timelineRepository';
+import {filterOpenReminders} from '../vaccinations/reminderCompletion';
+import {readVaccinationRecords} from '../vaccinations/vaccinationRepository';
 import {type PeriodChoice, resolveReportPeriod} from './reportPeriod';
 import {isDiarySection, type ReportSection} from './reportScope';
 
@@ -58,15 +60,15 @@ export const readReportOverview = async (
     [firstCourseDate, profileId, profileId],
   );
   const {startDate, endDate} = resolveReportPeriod(periodChoice, earliestDate, clockReading.today);
-  const dates = [startDate, endDate];
   const countRows = await reader.selectRows<{section: ReportSection; recordCount: number}>(
     `SELECT diary_type AS section, COUNT(*) AS recordCount FROM diary_entries
-       WHERE profile_id = ? AND substr(recorded_at, 1, 10) BETWEEN ? AND ? GROUP BY diary_type
-     UNION ALL SELECT 'vaccinations', COUNT(*) FROM vaccinations WHERE profile_id = ?`,
-    [profileId, ...dates, profileId],
+       WHERE profile_id = ? AND substr(recorded_at, 1, 10) BETWEEN ? AND ? GROUP BY diary_type`,
+    [profileId, startDate, endDate],
   );
+  const {vaccinations, reminders} = await readVaccinationRecords(reader, profileId);
   const recordCounts = {
     ...Object.fromEntries(countRows.map(row => [row.section, row.recordCount])),
+    vaccinations: vaccinations.length + filterOpenReminders(reminders, vaccinations).length,
     medications: (await listCurrentMedications(reader, profileId, clockReading)).length,
     intakes: await countMedicationsWithIntakes(
       reader,

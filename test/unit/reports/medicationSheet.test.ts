@@ -83,6 +83,19 @@ it.each([
     {times: ['07:00', '10:00']},
     ['Every day: 1 tablet at 07:00 and 10:00'],
   ],
+  [
+    'each amount by weekday on its own line',
+    {
+      phases: [
+        {
+          kind: 'weekdays',
+          dayCount: null,
+          intakeTimes: [1, 2].map(weekday => ({weekday, time: '18:00', amount: weekday})),
+        },
+      ],
+    },
+    ['By weekday: Mon 1 tablet at 18:00', 'Tue 2 tablets at 18:00'],
+  ],
   ['a later start', {startDate: '2027-01-15'}, ['From 15 Jan · Every day: 1 tablet at 08:00']],
   [
     'the remaining steps of a taper',

@@ -3,6 +3,7 @@ import {BUNDLED_CATALOGUE} from '@apobell/contract/vaccineCatalogue';
 import {wrapLines} from '../../../src/features/reports/pdf/lineWrapping';
 import {createPdfFile} from '../../../src/features/reports/reportFiles';
 import {exceedsPdfLimit, readReportOverview} from '../../../src/features/reports/reportOverview';
+import {saveVaccinationReminder} from '../../../src/features/vaccinations/vaccinationRepository';
 import {addDays} from '../../../src/shared/datetime/localDate';
 import {readClock} from '../../../src/shared/datetime/useCurrentTime';
 import {
@@ -159,6 +160,25 @@ describe('the next vaccination date', () => {
 
     expect(await renderText(['vaccinations'])).not.toContain('Next vaccination dates');
   });
+});
+
+it('offers the vaccination section to a person who has only a reminder', async () => {
+  const {clock, database} = services;
+  await database.runTransaction(transaction =>
+    saveVaccinationReminder(transaction, {
+      id: 'tetanus',
+      profileId: ANNA.id,
+      vaccinationId: null,
+      dueDate: '2027-06-01',
+      title: 'Tetanus',
+      diseaseCodes: ['tetanus'],
+      isCompleted: false,
+    }),
+  );
+
+  const {recordCounts} = await readReportOverview(database, ANNA.id, 30, readClock(clock));
+
+  expect(recordCounts.vaccinations).toBe(1);
 });
 
 it('starts with the medication list', async () => {

@@ -62,7 +62,8 @@ const listScheduleLines = (medication: Medication, t: TFunction<'medications'>):
   const {currentRegimen: regimen, timelineTime} = medication;
   const today = getWallDate(timelineTime);
   if (hasConstantSchedule(medication)) {
-    return [formatPhaseAt(regimen, timelineTime, t)];
+    // Amounts by weekday get a line each, so that no amount is read with another's days.
+    return formatPhaseAt(regimen, timelineTime, t).split('; ');
   }
   const startsAt = getMaxText(
     findPhaseSpan(regimen, timelineTime)?.startsAt ?? '',
