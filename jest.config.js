@@ -29,6 +29,8 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^(victory-[a-z-]+)/es$': '$1',
   },
+  // A mocked native component otherwise retains the tree of every earlier test.
+  clearMocks: true,
   testTimeout: 180_000,
   maxWorkers: '100%',
 };

@@ -10,14 +10,8 @@ jest.mock(
 );
 require('@shopify/flash-list/jestSetup');
 
-// Each export of React Native is a getter that calls `require`, which is slow under Jest.
-const reactNative = require('react-native');
-for (const [name, {get}] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
-  if (get) {
-    let value;
-    Object.defineProperty(reactNative, name, {get: () => (value ??= get())});
-  }
-}
+// The preset's mock records each call, and React reads the time for each component.
+performance.now = Date.now;
 
 // With a cold cache, the first render of a screen includes transforming its libraries.
 configure({asyncUtilTimeout: 60_000});

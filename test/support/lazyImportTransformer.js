@@ -4,4 +4,5 @@ const babelJest = require('babel-jest').default;
 module.exports = babelJest.createTransformer({
   presets: [['module:@react-native/babel-preset', {lazyImportExportTransform: () => true}]],
   plugins: ['@babel/plugin-transform-dynamic-import'],
+  overrides: [{test: /node_modules/, sourceMaps: false, inputSourceMap: false}],
 });
