@@ -15,7 +15,7 @@ export const GAZETTEER_PLACES = [
   ['Berlin', 'PPL', '13071078', 0, 53.66, 12.56],
 ];
 
-export const buildGazetteerFile = (places = GAZETTEER_PLACES) =>
+const buildGazetteerFile = (places = GAZETTEER_PLACES) =>
   places
     .map(([name, code, key, population, lat, lon, alternateNames = ''], id) => {
       const featureClass = code.startsWith('PPL') ? 'P' : 'H';

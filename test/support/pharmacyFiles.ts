@@ -77,6 +77,7 @@ export const setUpPharmacyApi = () => {
       api.importContent(dutyImporter, 'roster.csv', buildRosterCsv(rows), options),
     searchPharmacies: async parameters =>
       (await api.getJson(`/pharmacies?${new URLSearchParams(parameters)}`)).body,
+    findLocalities: async q => (await api.searchPharmacies({q})).localities,
     listPharmacies: async (parameters = BERLIN) =>
       (await api.searchPharmacies(parameters)).pharmacies,
   };

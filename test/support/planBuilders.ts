@@ -44,7 +44,7 @@ export const BISOPROLOL = buildProduct({
 export const OTHER_METHOTREXATE = {...METHOTREXATE, id: '01700006', name: 'Arthrexal'};
 export const IBUPROFEN = buildProduct();
 
-export const PLAN_PRODUCTS = [
+const PLAN_PRODUCTS = [
   RAMIPRIL,
   OTHER_RAMIPRIL,
   STRONGER_RAMIPRIL,

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {listStoredMedications} from '../../support/medicationBuilders';
@@ -12,13 +12,17 @@ import {
   RAMIPRIL_COMBINATION,
 } from '../../support/planBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
-import {pickDateTime, pressButton, pressControl, typeText} from '../../support/userActions';
+import {
+  pickDateTime,
+  pressButton,
+  pressControl,
+  scanCode,
+  typeText,
+} from '../../support/userActions';
 import {openMedicationList} from '../medications/medicationScreens';
 
 const METHOTREXATE_PLAN = {rows: [buildRow({p: METHOTREXATE.id})]};
 const WEEKLY_SECTIONS = [buildSection([buildRow({p: METHOTREXATE.id})], {c: 425})];
-
-const scanText = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
 
 const openScanner = async (options = {}) => {
   const app = await openMedicationList({routes: PLAN_ROUTES, ...options});
@@ -29,24 +33,31 @@ const openScanner = async (options = {}) => {
 
 const openReview = async (planOptions = {}, options = {}) => {
   const app = await openScanner(options);
-  await scanText(buildPlanXml(planOptions));
+  await scanCode(buildPlanXml(planOptions));
   await screen.findByRole('button', {name: /^(Save plan|Answer \d)/, disabled: false});
   return app;
 };
 
 const findButton = name => screen.findByRole('button', {name});
 
-it('collects pages in any order and refuses a page of another plan', async () => {
-  await openScanner();
+describe('after page 2 of a plan and page 1 of another', () => {
+  beforeEach(async () => {
+    await openScanner();
+    await scanCode(buildPlanXml({a: 2, z: 2, ...METHOTREXATE_PLAN}));
+    await scanCode(buildPlanXml({a: 1, z: 2, U: 'B'.repeat(32)}));
+  });
 
-  await scanText(buildPlanXml({a: 2, z: 2, ...METHOTREXATE_PLAN}));
-  await scanText(buildPlanXml({a: 1, z: 2, U: 'B'.repeat(32)}));
+  it("refuses the other plan's page", async () => {
+    expect(await screen.findByText('This page belongs to another plan')).toBeOnTheScreen();
+    expect(screen.getByText('Page 1 missing')).toBeOnTheScreen();
+    expect(findAccessibilityViolations()).toEqual([]);
+  });
 
-  expect(await screen.findByText('This page belongs to another plan')).toBeOnTheScreen();
-  expect(screen.getByText('Page 1 missing')).toBeOnTheScreen();
-  expect(findAccessibilityViolations()).toEqual([]);
-  await scanText(buildPlanXml({a: 1, z: 2}));
-  expect(await screen.findByText('New: 2')).toBeOnTheScreen();
+  it('completes the plan with its own page 1', async () => {
+    await scanCode(buildPlanXml({a: 1, z: 2}));
+
+    expect(await screen.findByText('New: 2')).toBeOnTheScreen();
+  });
 });
 
 it("shows every row and note in the plan's wording before anything is saved", async () => {
@@ -148,21 +159,29 @@ it('names a shared substance before saving', async () => {
   expect(await screen.findByText(/and Ramipril both contain Ramipril/)).toBeOnTheScreen();
 });
 
-it('warns of a daily schedule for methotrexate and accepts a weekday', async () => {
-  await openReview(METHOTREXATE_PLAN);
-  await pressButton(/^Edit row 1/);
+describe('a daily schedule for methotrexate', () => {
+  beforeEach(async () => {
+    await openReview(METHOTREXATE_PLAN);
+    await pressButton(/^Edit row 1/);
+    await pressControl('radio', 'Every day');
+    await pressButton('Apply');
+  });
 
-  await pressControl('radio', 'Every day');
-  await pressButton('Apply');
-  expect(await screen.findByText('Really more than once a week?')).toBeOnTheScreen();
-  await pressButton('Cancel');
-  expect(findAccessibilityViolations()).toEqual([]);
-  await pressControl('radio', 'Chosen weekdays');
-  await pressControl('checkbox', 'Friday');
-  await pressButton('Apply');
-  await pressButton('Save plan');
+  it('raises a warning', async () => {
+    expect(await screen.findByText('Really more than once a week?')).toBeOnTheScreen();
+  });
 
-  expect(await findButton(/^Rheumarex 10 mg, Once a week on Friday/)).toBeOnTheScreen();
+  it('can be changed to one weekday after the warning', async () => {
+    await screen.findByText('Really more than once a week?');
+    await pressButton('Cancel');
+    expect(findAccessibilityViolations()).toEqual([]);
+    await pressControl('radio', 'Chosen weekdays');
+    await pressControl('checkbox', 'Friday');
+    await pressButton('Apply');
+    await pressButton('Save plan');
+
+    expect(await findButton(/^Rheumarex 10 mg, Once a week on Friday/)).toBeOnTheScreen();
+  });
 });
 
 it('warns when a saved weekly row is edited to daily', async () => {

@@ -6,8 +6,10 @@ import {buildProduct} from '../../support/productBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {
   pickDateTime,
+  pickOption,
   pressButton,
   pressControl,
+  scanCode,
   typeText,
   updateDevice,
 } from '../../support/userActions';
@@ -85,23 +87,31 @@ it('takes an antibiotic every 8 hours for 7 days from 14:00 in 9 steps, as 21 do
   expect(await listStoredDoses(app.services, '2027-01-01', '2027-01-31')).toHaveLength(21);
 });
 
-it('counts a taper of a running medication from today, and asks for a count in the new unit', async () => {
-  const app = await openStoredForm({times: ['20:00'], stockCount: 7});
+it('counts a taper of a running medication from today', async () => {
+  const app = await openStoredForm({times: ['20:00']});
   await openRegimenScreen();
-  await pressButton(/^Unit, /);
-  fireEvent((await screen.findAllByLabelText('Unit')).at(-1), 'valueChange', 'mg');
-  await pressButton('Done');
+  await pickOption('Unit', 'mg');
   await typeText('Dose 1', '20');
   await pressControl('radio', '3 days');
   await pressButton(/^Add a step/);
   fireEvent.changeText(screen.getAllByLabelText('Dose 1')[1], '10');
   await pressButton('Apply');
+  await saveForm(app);
+
+  const doses = await listStoredDoses(app.services, '2027-01-10', '2027-01-31');
+  expect(doses.map(({amount}) => amount)).toEqual([1, 20, 20, 20, 10, 10, 10]);
+});
+
+it('asks for a stock count in the new unit', async () => {
+  const app = await openStoredForm({times: ['20:00'], stockCount: 7});
+  await openRegimenScreen();
+  await pickOption('Unit', 'mg');
+  await typeText('Dose 1', '20');
+  await pressButton('Apply');
 
   expect(await screen.findByText(/Please count the stock again, in mg/)).toBeOnTheScreen();
   await typeText('Current stock (mg)', '140');
   expect(await saveForm(app)).toMatchObject([{stockCount: 140, stockUnit: 'mg'}]);
-  const doses = await listStoredDoses(app.services, '2027-01-10', '2027-01-31');
-  expect(doses.map(({amount}) => amount)).toEqual([1, 20, 20, 20, 10, 10, 10]);
 });
 
 it('saves daily methotrexate only after a warning is confirmed', async () => {
@@ -224,7 +234,7 @@ it('fills the open form from a scanned pack, asks for its missing strength and k
   await chooseAsNeeded();
 
   await pressButton('Scan the pack');
-  fireEvent(await screen.findByTestId('scanner'), 'scan', '-12345678');
+  await scanCode('-12345678');
   await typeText('Strength on the pack', '20 mg/ml');
 
   expect(await saveForm(app)).toMatchObject([

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {stubKeyDerivation} from '../../support/backupPhones';
 import {buildDataMatrix, createPrefixRoutes} from '../../support/cabinetBuilders';
@@ -15,6 +15,7 @@ import {
   pressButton,
   pressControl,
   pressTab,
+  scanCode,
   typeText,
   updateDevice,
 } from '../../support/userActions';
@@ -48,8 +49,6 @@ const ROUTES = {
   '/shortages': [],
   '/vaccines/by-barcode/02042959': [getVaccine('repevax')],
 };
-
-const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
 
 const scanPack = gtin => scanCode(`01${gtin}1728033121${PERSONAL_VALUES.serialNumber}`);
 
@@ -132,7 +131,6 @@ const typeAndImportWeights = async ({device}) => {
   await pressButton(/^Weight,/);
   await pressButton('Import');
   await updateDevice(device, {
-    // A second recent weight would draw a chart, and loading its library can exceed the timeout.
     pickedFile: buildCsvFile(`Date;kg\n5.1.2025;${PERSONAL_VALUES.importedWeight}`),
   });
   await pressButton('Choose file');

@@ -9,8 +9,6 @@ import {
 
 const api = setUpPharmacyApi();
 
-const findLocalities = async q => (await api.searchPharmacies({q})).localities;
-
 beforeEach(() => importGazetteer(api));
 
 it.each([
@@ -24,14 +22,14 @@ it.each([
   ['Blücherhof', {town: 'Klocksin', district: 'Seenplatte'}],
   ['17194 Klocksin OT Blücherhof', {name: 'Blücherhof', postcode: '17194'}],
 ])('resolves "%s" to one uncorrected hit', async (q, expected) => {
-  const localities = await findLocalities(q);
+  const localities = await api.findLocalities(q);
 
   expect(localities).toMatchObject([expected]);
   expect(localities[0].correction).toBeUndefined();
 });
 
 it('offers boroughs of one name with their towns', async () => {
-  expect(await findLocalities('Altstadt')).toMatchObject([{town: 'Berlin'}, {town: 'München'}]);
+  expect(await api.findLocalities('Altstadt')).toMatchObject([{town: 'Berlin'}, {town: 'München'}]);
 });
 
 it('prefers a city to a hamlet of the same name, which it suggests', async () => {
@@ -42,7 +40,9 @@ it('prefers a city to a hamlet of the same name, which it suggests', async () =>
 });
 
 it('corrects a typing error in a city and says so', async () => {
-  expect(await findLocalities('Brelin')).toMatchObject([{name: 'Berlin', correction: 'corrected'}]);
+  expect(await api.findLocalities('Brelin')).toMatchObject([
+    {name: 'Berlin', correction: 'corrected'},
+  ]);
 });
 
 it('only suggests a corrected village', async () => {
@@ -55,7 +55,7 @@ it('only suggests a corrected village', async () => {
 it.each(['Berlin Alexanderplatz', 'Friedrichstraße 100, Berlin', 'Phantasie-Apotheke Berlin'])(
   'marks the city as a shortened hit for "%s"',
   async q => {
-    expect(await findLocalities(q)).toMatchObject([{name: 'Berlin', correction: 'shortened'}]);
+    expect(await api.findLocalities(q)).toMatchObject([{name: 'Berlin', correction: 'shortened'}]);
   },
 );
 
@@ -82,12 +82,12 @@ describe('a pharmacy by name', () => {
     ['Adler Apotheke Berlin Spandau', [2]],
     ['Adler Apotheke Berlin', [1, 2]],
   ])('finds for "%s" the pharmacies %j', async (q, nodeIds) => {
-    expect(await findLocalities(q)).toMatchObject(
+    expect(await api.findLocalities(q)).toMatchObject(
       nodeIds.map(id => ({pharmacyId: `osm-node-${id}`})),
     );
   });
 
   it('does not take the name of a pharmacy for a village', async () => {
-    expect(await findLocalities('Jabel-Apotheke')).toEqual([]);
+    expect(await api.findLocalities('Jabel-Apotheke')).toEqual([]);
   });
 });

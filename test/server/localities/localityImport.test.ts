@@ -5,8 +5,6 @@ import {buildGeoNamesFile, buildOsmNode, setUpPharmacyApi} from '../../support/p
 
 const api = setUpPharmacyApi();
 
-const findLocalities = async q => (await api.searchPharmacies({q})).localities;
-
 const importPostalFile = content => api.importContent(localityImporter, 'DE.txt', content);
 
 beforeEach(() => importGazetteer(api));
@@ -28,33 +26,33 @@ it.each([
 
   await importPostalFile(buildGeoNamesFile() + row);
 
-  expect(await findLocalities('38640')).toMatchObject([{name: expectedName}]);
+  expect(await api.findLocalities('38640')).toMatchObject([{name: expectedName}]);
 });
 
 it('keeps the boroughs when the postal file is imported again', async () => {
   await api.importLocalities();
 
-  expect(await findLocalities('Spandau')).toMatchObject([{town: 'Berlin'}]);
+  expect(await api.findLocalities('Spandau')).toMatchObject([{town: 'Berlin'}]);
 });
 
 it.each(['LK', 'PPLQ'])('ignores a gazetteer row with the feature code %s', async code => {
   await importGazetteer(api, [...GAZETTEER_PLACES, ['Wüstung', code, '13071078', 0, 53.6, 12.5]]);
 
-  expect(await findLocalities('Wüstung')).toEqual([]);
+  expect(await api.findLocalities('Wüstung')).toEqual([]);
 });
 
 it('refuses a postal file that lacks a state, and keeps its localities', async () => {
   const partialFile = buildGeoNamesFile([['80331', 'München', 'BY', 'München', 48.14, 11.57]]);
 
   await expect(importPostalFile(partialFile)).rejects.toThrow('--allow-deletions');
-  expect(await findLocalities('10115')).toHaveLength(1);
+  expect(await api.findLocalities('10115')).toHaveLength(1);
 });
 
 it('refuses a gazetteer that lacks a state, and keeps its boroughs', async () => {
   await expect(importGazetteer(api, GAZETTEER_PLACES.slice(0, 4))).rejects.toThrow(
     '--allow-deletions',
   );
-  expect(await findLocalities('Schwabing')).toHaveLength(1);
+  expect(await api.findLocalities('Schwabing')).toHaveLength(1);
 });
 
 it('refuses the postal file as a gazetteer', async () => {

@@ -2,8 +2,6 @@ import {buildOsmNode, moveNorth, MUNICH, setUpPharmacyApi} from '../../support/p
 
 const api = setUpPharmacyApi();
 
-const findLocalities = async q => (await api.searchPharmacies({q})).localities;
-
 it.each([
   ['10115', 'Berlin'],
   ['10115 Berlin', 'Berlin'],
@@ -28,7 +26,7 @@ it.each([
   ['Ulmer Straße, Hamburg', 'Hamburg'],
   ['Hauptstr. 5 17194 Klocksin', 'Klocksin'],
 ])('resolves "%s" to the single locality %s', async (query, name) => {
-  expect(await findLocalities(query)).toMatchObject([{name}]);
+  expect(await api.findLocalities(query)).toMatchObject([{name}]);
 });
 
 it.each([
@@ -52,7 +50,7 @@ it.each([
 it.each(['Atlantis', '99999', '%', '_ _', "' OR 1=1 --", '\\', '💊', 'constructor'])(
   'finds nothing for "%s"',
   async query => {
-    expect(await findLocalities(query)).toEqual([]);
+    expect(await api.findLocalities(query)).toEqual([]);
   },
 );
 
@@ -74,11 +72,11 @@ it('keeps distant namesakes of one district apart', async () => {
     ['17002', 'Neudorf', 'MV', 'Seenplatte', 53.8, 13.2],
   ]);
 
-  expect(await findLocalities('Neudorf')).toHaveLength(2);
+  expect(await api.findLocalities('Neudorf')).toHaveLength(2);
 });
 
 it('gives one hit for a postcode that spans several localities', async () => {
-  expect(await findLocalities('17194')).toMatchObject([{postcode: '17194'}]);
+  expect(await api.findLocalities('17194')).toMatchObject([{postcode: '17194'}]);
 });
 
 it('centres a misplaced postcode on the pharmacies whose address has it', async () => {
@@ -86,11 +84,11 @@ it('centres a misplaced postcode on the pharmacies whose address has it', async 
     buildOsmNode(1, {lat: 48.22, lon: 11.5}, {'addr:postcode': '80331'}),
   ]);
 
-  expect(await findLocalities('80331')).toMatchObject([{lat: 48.22, lon: 11.5}]);
+  expect(await api.findLocalities('80331')).toMatchObject([{lat: 48.22, lon: 11.5}]);
 });
 
 it('does not centre a postcode on a pharmacy whose postcode is derived', async () => {
   await api.importPharmacies([buildOsmNode(1, moveNorth(MUNICH, 9))]);
 
-  expect(await findLocalities('80331')).toMatchObject([MUNICH]);
+  expect(await api.findLocalities('80331')).toMatchObject([MUNICH]);
 });
