@@ -11,7 +11,7 @@ type ImportRequest = {
   writeLine?: (line: string) => void;
 };
 
-export type ImportReport = {
+type ImportReport = {
   importedRowCount: number;
   skippedRows: {rowNumber: number; reason: string}[];
 };

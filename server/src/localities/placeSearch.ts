@@ -20,7 +20,7 @@ import {getNameWords, parsePlaceQuery, type PlaceQuery} from './placeQuery';
 import {resolvePostcode} from './postcodeSearch';
 import {getSearchWords, listSequenceKeys, listTypoKeys} from './searchWords';
 
-export type PlaceSearchResult = {
+type PlaceSearchResult = {
   localities: Locality[];
   suggestions: Locality[];
   /** The point to list pharmacies around. Set only for a single hit. */

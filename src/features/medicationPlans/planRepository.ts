@@ -19,7 +19,7 @@ const planSourceSchema = z.object({
   isListed: z.boolean(),
 });
 
-export type PlanSource = z.infer<typeof planSourceSchema>;
+type PlanSource = z.infer<typeof planSourceSchema>;
 
 const savedNotesSchema = z.object({
   patientNotes: z.array(patientNoteSchema),

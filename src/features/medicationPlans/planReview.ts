@@ -51,7 +51,7 @@ export type OmittedMedication = {
 type PlanWarning = 'name' | 'birthDate' | 'olderPlan';
 
 /** Another medicine on the list after saving that contains `substances` too. */
-export type SubstanceOverlap = {name: string; substances: string[]};
+type SubstanceOverlap = {name: string; substances: string[]};
 
 export type PlanRowReview = RowReview & StartingRow & {overlaps: SubstanceOverlap[]};
 

@@ -47,6 +47,8 @@ export const decideRegimen = (facts: DecisionFacts, askQuestion: AskQuestion): R
   const regimen = decideSchedule(facts, askQuestion);
   // Unchanged remarks, such as `für 10 Tage`, are the likely source of the stored end.
   const isEndExplained = facts.isDosingUnchanged && facts.hasRemarks;
-  const isEndInDoubt = hasSchedule(regimen) && getLastDate(regimen) !== null && !isEndExplained;
-  return isEndInDoubt && askQuestion('continuation', regimen) ? setCourseEnd(regimen, {}) : regimen;
+  const isEndUncertain = hasSchedule(regimen) && getLastDate(regimen) !== null && !isEndExplained;
+  return isEndUncertain && askQuestion('continuation', regimen)
+    ? setCourseEnd(regimen, {})
+    : regimen;
 };

@@ -47,7 +47,7 @@ export type StartingRow = Pick<
 };
 
 /** A row's doses as they will be after saving. */
-export type RowOutlook = {
+export type DosePreview = {
   /** Today's doses that are marked or past their time. Saving changes none of a stored medication. */
   passedDoses: TimelineDose[];
   remainingDoses: TimelineDose[];
@@ -112,7 +112,7 @@ const getResumedTimeline = ({timeline, timelineTime}: Medication): Timeline => (
   })),
 });
 
-const getOutlook = (timeline: Timeline, now: ZonedTime): Omit<RowOutlook, 'changeReview'> => {
+const getDosePreview = (timeline: Timeline, now: ZonedTime): Omit<DosePreview, 'changeReview'> => {
   const today = toLocalDateTime(now.currentTime, now.timeZone).date;
   const timelineTime = getTimelineTime(timeline, now);
   const listDoses = (dayCount: number): TimelineDose[] =>
@@ -129,19 +129,19 @@ const getOutlook = (timeline: Timeline, now: ZonedTime): Omit<RowOutlook, 'chang
   };
 };
 
-export const readRowOutlook = async (
+export const readDosePreview = async (
   reader: SqlReader,
   row: StartingRow,
   confirmedStarts: ConfirmedStarts,
   now: ZonedTime,
-): Promise<RowOutlook> => {
+): Promise<DosePreview> => {
   const {stored, medication, change, isStrengthChanged} = row;
   const applyRegimen = (timeline: Timeline, regimen: Regimen, startsAt: WallClockTime): Timeline =>
     applyChange(timeline, {regimen, isStrengthChanged}, startsAt);
   if (!stored) {
     const regimen = await readFirstRegimen(reader, row, now);
     const timeline = applyRegimen(EMPTY_TIMELINE, regimen, MIN_WALL_CLOCK_TIME);
-    return {...getOutlook(timeline, now), changeReview: null};
+    return {...getDosePreview(timeline, now), changeReview: null};
   }
   const changeReview = await reviewChange(reader, stored, medication, now, {isStrengthChanged});
   const storedTimeline = change === 'added' ? getResumedTimeline(stored) : stored.timeline;
@@ -149,5 +149,5 @@ export const readRowOutlook = async (
   const timeline = startsAt
     ? applyRegimen(storedTimeline, medication.regimen, startsAt)
     : storedTimeline;
-  return {...getOutlook(timeline, now), changeReview};
+  return {...getDosePreview(timeline, now), changeReview};
 };

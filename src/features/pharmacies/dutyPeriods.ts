@@ -2,7 +2,7 @@ import {type Duty, DUTY_HORIZON_DAYS, type Pharmacy} from '@apobell/contract/pha
 
 import {DAY_MS} from '../../shared/datetime/localDate';
 
-export type DutyPeriod = {kind: Duty['kind']; start: Date; end: Date};
+type DutyPeriod = {kind: Duty['kind']; start: Date; end: Date};
 
 /** Returns the duties that end after `currentTime`, by start. Adjacent ones of one kind merge. */
 export const listDutyPeriods = (pharmacy: Pharmacy, currentTime: Date): DutyPeriod[] => {

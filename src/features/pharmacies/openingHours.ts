@@ -15,7 +15,7 @@ const EARLY_CLOSING_DATE_PATTERN = /-12-(24|31)$/;
 const EARLY_CLOSING_TIME = '14:00';
 
 /** `end` is undefined when the pharmacy does not close within the lookahead. */
-export type OpeningPeriod = {start: Date; end?: Date};
+type OpeningPeriod = {start: Date; end?: Date};
 
 export const isEarlyClosingDay = (time: Date): boolean =>
   EARLY_CLOSING_DATE_PATTERN.test(toLocalDateTime(time, PHARMACY_TIME_ZONE).date);

@@ -5,6 +5,7 @@ import {formatDate} from '../../shared/datetime/dateFormat';
 import {countDaysBetween} from '../../shared/datetime/localDate';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import {formatDecimal} from '../../shared/numbers/decimalFormat';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {PHARMACY_TIME_ZONE} from './openingHours';
 import {canServe, type PharmacyStatus} from './pharmacyStatus';
 
@@ -17,7 +18,7 @@ export type FormatContext = {
 };
 
 export const formatAddress = ({street, postcode, town}: Pharmacy): string =>
-  [street, postcode ? `${postcode} ${town}` : town].filter(Boolean).join(', ');
+  joinTexts([street, postcode ? `${postcode} ${town}` : town], ', ');
 
 /** Drops a leading "Apotheke am" and the like, which would give many avatars the same letters. */
 export const getDistinctiveName = ({name}: Pharmacy): string =>
@@ -122,5 +123,5 @@ export const formatStatusNote = (
   const nextChange = formatNextChange(status, context);
   return isDutyKnown || canServe(status)
     ? nextChange
-    : [nextChange, context.t('nextChange.dutyUnknown')].filter(Boolean).join(', ');
+    : joinTexts([nextChange, context.t('nextChange.dutyUnknown')], ', ');
 };

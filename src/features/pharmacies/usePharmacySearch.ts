@@ -80,14 +80,14 @@ export const usePharmacySearch = (
     return origin && {mode, origin, response, dutyRosterValidUntil};
   }, [mode, target, response, fetchedAt]);
 
-  const freshResult = query.isFetching || query.failure || fallback ? null : result;
+  const fetchedResult = query.isFetching || query.failure || fallback ? null : result;
   useEffect(() => {
-    if (freshResult) {
-      recordSearchResult(services, freshResult).catch(error =>
-        console.warn(`Settings write failed for search mode ${freshResult.mode}`, error),
+    if (fetchedResult) {
+      recordSearchResult(services, fetchedResult).catch(error =>
+        console.warn(`Settings write failed for search mode ${fetchedResult.mode}`, error),
       );
     }
-  }, [services, freshResult]);
+  }, [services, fetchedResult]);
 
   return {query, result};
 };

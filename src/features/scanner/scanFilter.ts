@@ -1,7 +1,7 @@
 /** A code that the camera has not reported for this long has left the view. */
 const ABSENCE_MS = 2000;
 
-export type ScanFilter = {
+type ScanFilter = {
   /** Records a sighting of `text`. Returns true when the code has just come into view. */
   acceptScan: (text: string, currentTime: Date) => boolean;
   hasScan: (text: string) => boolean;

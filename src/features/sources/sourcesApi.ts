@@ -4,7 +4,7 @@ import type {CachedRequest} from '../core/api/cachedRequest';
 import type {RemoteQuery} from '../core/api/useRemoteQuery';
 import {useRemoteQuery} from '../core/api/useRemoteQuery';
 
-export const SOURCES_REQUEST: CachedRequest<DataSource[]> = {
+const SOURCES_REQUEST: CachedRequest<DataSource[]> = {
   path: '/sources',
   schema: dataSourceListSchema,
   cachePolicy: {collection: 'sources', maxEntryCount: 1},

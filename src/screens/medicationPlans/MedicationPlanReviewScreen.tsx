@@ -17,6 +17,7 @@ import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {Footnote} from '../../shared/ui/layout/Footnote';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 import {ScrollScreen} from '../../shared/ui/layout/ScrollScreen';
+import {DosePreviewLines} from '../../widgets/medicationPlans/DosePreviewLines';
 import {OmissionSection} from '../../widgets/medicationPlans/OmissionSection';
 import {PeriodTimeFields} from '../../widgets/medicationPlans/PeriodTimeFields';
 import {PlanHeader} from '../../widgets/medicationPlans/PlanHeader';
@@ -24,7 +25,6 @@ import {PlanRowCard} from '../../widgets/medicationPlans/PlanRowCard';
 import {PlanRows} from '../../widgets/medicationPlans/PlanRows';
 import {QuestionSheet} from '../../widgets/medicationPlans/QuestionSheet';
 import {ReviewSummary} from '../../widgets/medicationPlans/ReviewSummary';
-import {RowOutlookLines} from '../../widgets/medicationPlans/RowOutlookLines';
 import {OwnerRow} from '../../widgets/profiles/OwnerRow';
 
 export const MedicationPlanReviewScreen = ({
@@ -54,8 +54,8 @@ export const MedicationPlanReviewScreen = ({
     <PlanRowCard
       review={rowReview}
       isLoadingNames={isLoadingNames}
-      outlook={
-        <RowOutlookLines
+      dosePreview={
+        <DosePreviewLines
           review={rowReview}
           confirmedStarts={confirmedStarts}
           onConfirmStart={confirmStart}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {MedicationPlan} from '../../features/medicationPlans/medicationPlan';
 import {formatDate} from '../../shared/datetime/dateFormat';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {Avatar} from '../../shared/ui/Avatar';
 import {RowGroup} from '../../shared/ui/rows/RowGroup';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
@@ -27,7 +28,7 @@ export const PlanHeader = ({plan}: PlanHeaderProps): ReactElement => {
       <RowLayout
         leading={<Avatar icon={ClipboardList} hue="indigo" shape="circle" size={36} />}
         title={patient.fullName || t('undatedPlan')}
-        subtitle={details.filter(Boolean).join('\n')}
+        subtitle={joinTexts(details, '\n')}
       />
       {patientNotes.length > 0 && <PatientNotesRow notes={patientNotes} />}
     </RowGroup>

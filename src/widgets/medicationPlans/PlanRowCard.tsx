@@ -23,7 +23,7 @@ type PlanRowCardProps = {
   review: PlanRowReview;
   isLoadingNames: boolean;
   /** Shown once the row's questions are answered. */
-  outlook: ReactNode;
+  dosePreview: ReactNode;
   onAnswer: (questionId: string, answer: boolean) => void;
   onEdit: () => void;
 };
@@ -31,7 +31,7 @@ type PlanRowCardProps = {
 export const PlanRowCard = ({
   review,
   isLoadingNames,
-  outlook,
+  dosePreview,
   onAnswer,
   onEdit,
 }: PlanRowCardProps): ReactElement => {
@@ -79,7 +79,7 @@ export const PlanRowCard = ({
           </View>
         ))}
       <RowSchedule review={review} rowNumber={rowNumber} onPress={onEdit} />
-      {isDecided && change !== 'unchanged' && outlook}
+      {isDecided && change !== 'unchanged' && dosePreview}
       {[...new Set(warnings)].map(warning => (
         <View key={warning} style={styles.notice}>
           <Icon icon={TriangleAlert} color="warning" size={18} />

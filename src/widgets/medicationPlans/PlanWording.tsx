@@ -7,6 +7,7 @@ import {
   formatPlanWeekday,
   formatSubstances,
 } from '../../features/medicationPlans/planWording';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {type LabelledLine, LabelledLines} from './LabelledLines';
 
 type PlanWordingProps = {row: PlanMedication};
@@ -16,10 +17,10 @@ export const PlanWording = ({row}: PlanWordingProps): ReactElement => {
   const {t, i18n} = useTranslation('medicationPlans');
   const identity = [row.name, formatSubstances(row), row.form, row.pzn && `PZN ${row.pzn}`];
   const lines: LabelledLine[] = [
-    [t(`wording.${row.kind}`), identity.filter(Boolean).join(' · ')],
+    [t(`wording.${row.kind}`), joinTexts(identity, ' · ')],
     [t('wording.weekday'), formatPlanWeekday(row, i18n.language)],
     [t('wording.dosage'), formatPlanDosage(row)],
-    [t('wording.instructions'), [row.instructions, row.additionalText].filter(Boolean).join('\n')],
+    [t('wording.instructions'), joinTexts([row.instructions, row.additionalText], '\n')],
     [t('wording.reason'), row.reason],
   ];
   return <LabelledLines lines={lines} />;

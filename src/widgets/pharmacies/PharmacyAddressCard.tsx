@@ -6,6 +6,7 @@ import {formatAddress, formatDistance} from '../../features/pharmacies/pharmacyF
 import type {PharmacyEntry} from '../../features/pharmacies/pharmacyList';
 import {useFormatContext} from '../../features/pharmacies/useFormatContext';
 import {useMapLoading} from '../../features/pharmacies/useMapLoading';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {useTheme} from '../../shared/theme/ThemeContext';
 import {Card} from '../../shared/ui/layout/Card';
 import {RowLayout} from '../../shared/ui/rows/RowLayout';
@@ -41,11 +42,7 @@ export const PharmacyAddressCard = ({entry}: PharmacyAddressCardProps): ReactEle
           selectedMarkerId={pharmacy.id}
         />
       </View>
-      <RowLayout
-        icon={MapPin}
-        title={formatAddress(pharmacy)}
-        subtitle={notes.filter(Boolean).join('\n')}
-      />
+      <RowLayout icon={MapPin} title={formatAddress(pharmacy)} subtitle={joinTexts(notes, '\n')} />
     </Card>
   );
 };

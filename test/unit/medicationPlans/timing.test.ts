@@ -3,7 +3,7 @@ import {
   toIntakeTimes,
 } from '../../../src/features/medicationPlans/periodTimes';
 import {mergeRowEdit} from '../../../src/features/medicationPlans/rowEdit';
-import {readRowOutlook} from '../../../src/features/medicationPlans/rowStart';
+import {readDosePreview} from '../../../src/features/medicationPlans/rowStart';
 import {buildDailyPhase, listStoredMedications} from '../../support/medicationBuilders';
 import {BISOPROLOL, buildRow, buildSection} from '../../support/planBuilders';
 import {BEN} from '../../support/profileBuilders';
@@ -21,9 +21,9 @@ const {
   storeRamipril,
 } = setUpPlanFixture();
 
-const readOutlook = async plan => {
+const readPlanPreview = async plan => {
   const [row] = (await readReview(plan)).rows;
-  return readRowOutlook(app.services.database, row, {}, app.device.getState());
+  return readDosePreview(app.services.database, row, {}, app.device.getState());
 };
 
 describe('a plan that stops one medicine and adds one, scanned at 10:00', () => {
@@ -32,7 +32,7 @@ describe('a plan that stops one medicine and adds one, scanned at 10:00', () => 
   beforeEach(() => saveRow({h: 1}));
 
   it('says that only the evening dose of the new one applies today', async () => {
-    expect(await readOutlook(plan)).toMatchObject({
+    expect(await readPlanPreview(plan)).toMatchObject({
       passedDoses: [],
       remainingDoses: [{scheduledTime: '18:00'}],
     });
@@ -51,7 +51,7 @@ describe('a passed morning dose that moves to the evening', () => {
   beforeEach(() => storeRamipril());
 
   it('is shown as starting tomorrow', async () => {
-    expect(await readOutlook(plan)).toMatchObject({
+    expect(await readPlanPreview(plan)).toMatchObject({
       remainingDoses: [],
       nextDose: {scheduledDate: '2027-01-12', scheduledTime: '18:00'},
     });
@@ -59,7 +59,7 @@ describe('a passed morning dose that moves to the evening', () => {
 
   it('starts today when the user confirms that', async () => {
     const [{medication}] = (await readReview(plan)).rows;
-    const [{startsAt}] = (await readOutlook(plan)).changeReview.alternatives;
+    const [{startsAt}] = (await readPlanPreview(plan)).changeReview.alternatives;
 
     await savePlan(plan, {confirmedStarts: {ramipril: {regimen: medication.regimen, startsAt}}});
 

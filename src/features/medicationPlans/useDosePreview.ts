@@ -1,16 +1,21 @@
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {usePersonalQuery} from '../core/storage/usePersonalQuery';
-import {type ConfirmedStarts, readRowOutlook, type RowOutlook, type StartingRow} from './rowStart';
+import {
+  type ConfirmedStarts,
+  type DosePreview,
+  readDosePreview,
+  type StartingRow,
+} from './rowStart';
 
 /** Undefined until it is read. */
-export const useRowOutlook = (
+export const useDosePreview = (
   row: StartingRow,
   confirmedStarts: ConfirmedStarts,
-): RowOutlook | undefined => {
+): DosePreview | undefined => {
   const now = useCurrentTime();
   return usePersonalQuery(
-    ['medicationPlanOutlook', row, confirmedStarts, now],
-    reader => readRowOutlook(reader, row, confirmedStarts, now),
+    ['medicationPlanDosePreview', row, confirmedStarts, now],
+    reader => readDosePreview(reader, row, confirmedStarts, now),
     {keepsPreviousData: true},
   ).data;
 };

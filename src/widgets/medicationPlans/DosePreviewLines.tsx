@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {PlanRowReview} from '../../features/medicationPlans/planReview';
 import type {ConfirmedStarts} from '../../features/medicationPlans/rowStart';
-import {useRowOutlook} from '../../features/medicationPlans/useRowOutlook';
+import {useDosePreview} from '../../features/medicationPlans/useDosePreview';
 import {formatDose} from '../../features/medications/doseFormat';
 import type {TimelineDose} from '../../features/medications/timeline/timelineDoses';
 import {formatDate} from '../../shared/datetime/dateFormat';
@@ -13,26 +13,26 @@ import {Sheet} from '../../shared/ui/overlays/Sheet';
 import {ChangeStartOptions} from '../medications/ChangeStartOptions';
 import {LabelledLines} from './LabelledLines';
 
-type RowOutlookLinesProps = {
+type DosePreviewLinesProps = {
   review: PlanRowReview;
   confirmedStarts: ConfirmedStarts;
   onConfirmStart: (review: PlanRowReview, startsAt: WallClockTime) => void;
 };
 
 /** What applies today once the row is saved, and another start for a postponed change. */
-export const RowOutlookLines = ({
+export const DosePreviewLines = ({
   review,
   confirmedStarts,
   onConfirmStart,
-}: RowOutlookLinesProps): ReactElement | null => {
-  const {t, i18n} = useTranslation('medicationPlans', {keyPrefix: 'outlook'});
+}: DosePreviewLinesProps): ReactElement | null => {
+  const {t, i18n} = useTranslation('medicationPlans', {keyPrefix: 'dosePreview'});
   const {t: tMedication} = useTranslation('medications');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const outlook = useRowOutlook(review, confirmedStarts);
-  if (!outlook) {
+  const dosePreview = useDosePreview(review, confirmedStarts);
+  if (!dosePreview) {
     return null;
   }
-  const {passedDoses, remainingDoses, nextDose, changeReview} = outlook;
+  const {passedDoses, remainingDoses, nextDose, changeReview} = dosePreview;
   if (passedDoses.length + remainingDoses.length === 0 && !nextDose) {
     return null;
   }
@@ -44,8 +44,8 @@ export const RowOutlookLines = ({
   const formatNextIntake = (dose: TimelineDose): string =>
     `${formatDate(dose.scheduledDate, 'shortWeekdayAndDate', i18n.language)}, ${formatIntake(dose)}`;
   const todayLines = [...passedDoses.map(formatPassedIntake), ...remainingDoses.map(formatIntake)];
-  const isStartInDoubt = changeReview?.isPostponed || changeReview?.isDayReduced;
-  const showsNextDose = nextDose && (remainingDoses.length === 0 || isStartInDoubt);
+  const isStartUncertain = changeReview?.isPostponed || changeReview?.isDayReduced;
+  const showsNextDose = nextDose && (remainingDoses.length === 0 || isStartUncertain);
 
   return (
     <>
@@ -55,7 +55,7 @@ export const RowOutlookLines = ({
           [t('next'), showsNextDose ? formatNextIntake(nextDose) : undefined],
         ]}
       />
-      {isStartInDoubt && changeReview.alternatives.length > 0 && (
+      {isStartUncertain && changeReview.alternatives.length > 0 && (
         <>
           <Button
             variant="tinted"
