@@ -41,6 +41,8 @@ export const pharmacySchema = z.object({
   street: z.string().nullable(),
   postcode: z.string().nullable(),
   town: z.string(),
+  /** True when the source has no postcode. It and `town` may then be a neighbouring locality's. */
+  isPostcodeDerived: z.boolean().optional(),
   /** The ISO 3166-2 subdivision without the country prefix, such as `BY`. */
   stateCode: z.string(),
   lat: z.number(),

@@ -12,7 +12,8 @@ const buildPharmacyQuery = (condition: string): string =>
      coalesce(street, roster_street) AS street, postcode, town, state_code AS "stateCode", lat, lon,
      is_position_approximate AS "isPositionApproximate", coalesce(phone, roster_phone) AS phone,
      email, web, opening_hours AS "openingHours", holiday_hours AS "holidayHours",
-     reduced_hours AS "reducedHours", opening_hours_note AS "openingHoursNote"
+     reduced_hours AS "reducedHours", opening_hours_note AS "openingHoursNote",
+     is_postcode_derived AS "isPostcodeDerived"
    FROM pharmacies WHERE ${condition} ORDER BY get_distance_km($1, $2, lat, lon), id`;
 
 export const findWithinRadius = (

@@ -17,8 +17,14 @@ export type FormatContext = {
   laterTime?: Date;
 };
 
-export const formatAddress = ({street, postcode, town}: Pharmacy): string =>
-  joinTexts([street, postcode ? `${postcode} ${town}` : town], ', ');
+export const formatAddress = (
+  {street, postcode, town, isPostcodeDerived}: Pharmacy,
+  t: FormatContext['t'],
+): string =>
+  joinTexts(
+    [street, isPostcodeDerived ? t('townArea', {town}) : joinTexts([postcode, town], ' ')],
+    ', ',
+  );
 
 /** Drops a leading "Apotheke am" and the like, which would give many avatars the same letters. */
 export const getDistinctiveName = ({name}: Pharmacy): string =>

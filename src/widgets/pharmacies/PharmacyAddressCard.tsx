@@ -42,7 +42,11 @@ export const PharmacyAddressCard = ({entry}: PharmacyAddressCardProps): ReactEle
           selectedMarkerId={pharmacy.id}
         />
       </View>
-      <RowLayout icon={MapPin} title={formatAddress(pharmacy)} subtitle={joinTexts(notes, '\n')} />
+      <RowLayout
+        icon={MapPin}
+        title={formatAddress(pharmacy, t)}
+        subtitle={joinTexts(notes, '\n')}
+      />
     </Card>
   );
 };

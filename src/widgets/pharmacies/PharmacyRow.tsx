@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useExternalLinks} from '../../features/links/useExternalLinks';
 import {isRosterValidAt} from '../../features/pharmacies/dutyPeriods';
 import {
+  formatAddress,
   formatDistance,
   formatStatus,
   formatStatusNote,
@@ -29,7 +30,7 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
   const {dialNumber} = useExternalLinks();
   const {t} = context;
   const {pharmacy, status, distanceKm, isFavourite, snapshot, laterTime} = entry;
-  const {id, name, street, town, phone} = pharmacy;
+  const {id, name, phone} = pharmacy;
   const caption = [
     entry.isSearched && t('list.searched'),
     entry.isNearest && t('list.nearest'),
@@ -38,7 +39,7 @@ export const PharmacyRow = ({entry, onOpen}: PharmacyRowProps): ReactElement => 
   ]
     .filter(Boolean)
     .join(' · ');
-  const address = street ? `${street}, ${town}` : town;
+  const address = formatAddress({...pharmacy, postcode: null}, t);
   const distance =
     distanceKm === undefined || entry.isSearched
       ? undefined

@@ -40,7 +40,7 @@ export const PharmacyStatusCard = ({
 
   const openDirections = (): void =>
     pharmacy.isPositionApproximate
-      ? links.openAddressDirections(`${name}, ${formatAddress(pharmacy)}`)
+      ? links.openAddressDirections(`${name}, ${formatAddress(pharmacy, t)}`)
       : links.openDirections({lat, lon}, name);
 
   const renderStatus = (time: Date, caption: string): ReactElement => {

@@ -42,6 +42,18 @@ it('takes the state from the postcode when the nearest locality is across the bo
   expect(await api.listPharmacies(position)).toMatchObject([{town: 'Neu-Ulm', stateCode: 'BY'}]);
 });
 
+it.each([
+  [{}, true],
+  [{'addr:postcode': '10115'}, false],
+])(
+  'serves a pharmacy with the tags %j with isPostcodeDerived %s',
+  async (tags, isPostcodeDerived) => {
+    await api.importPharmacies([buildOsmNode(1, BERLIN, tags)]);
+
+    expect(await api.listPharmacies()).toMatchObject([{isPostcodeDerived}]);
+  },
+);
+
 it('removes control characters, which PostgreSQL refuses', async () => {
   await api.importPharmacies([buildOsmNode(1, BERLIN, {name: 'Adler\0Apotheke\n'})]);
 

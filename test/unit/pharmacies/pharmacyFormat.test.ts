@@ -63,7 +63,15 @@ it.each([
 });
 
 it('omits the unknown parts of an address', () => {
-  expect(formatAddress(buildPharmacy({street: null, postcode: null}))).toBe('Berlin');
+  const pharmacy = buildPharmacy({street: null, postcode: null});
+
+  expect(formatAddress(pharmacy, buildContext('de').t)).toBe('Berlin');
+});
+
+it('names only the area when the postcode is derived from the nearest locality', () => {
+  const pharmacy = buildPharmacy({street: 'Hauptstr. 1', isPostcodeDerived: true});
+
+  expect(formatAddress(pharmacy, buildContext('de').t)).toBe('Hauptstr. 1, Raum Berlin');
 });
 
 it.each([
