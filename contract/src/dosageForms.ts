@@ -35,7 +35,7 @@ export const PRODUCT_DOSE_UNITS = [
 ] as const;
 
 export type FormCategory = (typeof FORM_CATEGORIES)[number];
-export type ProductDoseUnit = (typeof PRODUCT_DOSE_UNITS)[number];
+type ProductDoseUnit = (typeof PRODUCT_DOSE_UNITS)[number];
 export type DosageForm = {formCategory: FormCategory; doseUnit: ProductDoseUnit};
 
 /** The first match applies, so routes come before shapes: a vaginal tablet is not swallowed. */

@@ -1,5 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+export const findButton = name => screen.findByRole('button', {name});
+
 export const pressControl = async (role, name) =>
   fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 

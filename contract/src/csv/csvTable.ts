@@ -26,7 +26,7 @@ export type CsvTable<Column extends string> = {
   rows: CsvRow<Column>[];
 };
 
-export type CsvErrorReason = 'missingHeader' | 'duplicateColumn' | 'unclosedQuote' | 'truncated';
+type CsvErrorReason = 'missingHeader' | 'duplicateColumn' | 'unclosedQuote' | 'truncated';
 
 export class CsvFormatError extends Error {
   readonly reason: CsvErrorReason;

@@ -24,9 +24,9 @@ const substanceGroupSchema = z.object({
   searchWords: z.string(),
 });
 
-export type SubstanceGroup = z.infer<typeof substanceGroupSchema>;
+type SubstanceGroup = z.infer<typeof substanceGroupSchema>;
 
-export type ListedSubstance = {
+type ListedSubstance = {
   pattern: string;
   group: SubstanceGroup;
   /** Ascends over the first substance of every group, then over the second, and so on. */

@@ -31,7 +31,7 @@ export const MEASUREMENT_TYPES = Object.keys(MEASUREMENT_DEFINITIONS) as Measure
 
 export type NamedField = DiaryField & {name: FieldName};
 
-export type NumberField = {name: FieldName; range: MeasurementRange};
+type NumberField = {name: FieldName; range: MeasurementRange};
 
 export const getDiaryDefinition = <Type extends DiaryType>(type: Type): DiaryDefinition<Type> =>
   DIARY_DEFINITIONS[type];

@@ -5,7 +5,7 @@ import type {DiaryEntry} from './diaryEntry';
 /** Long enough that unrecorded days within one menstruation do not start a new cycle. */
 const MIN_DAYS_SINCE_BLEEDING = 10;
 
-export type MenstrualCycle = {startDate: LocalDate; dayCount: number};
+type MenstrualCycle = {startDate: LocalDate; dayCount: number};
 
 /** Newest first. The current cycle has no length yet and is left out. */
 export const listCompletedCycles = (entries: DiaryEntry<'menstrual'>[]): MenstrualCycle[] => {

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {getMonthStart} from '../../shared/datetime/calendarMonth';
 import {listDates, type LocalDate, MINUTE_MS} from '../../shared/datetime/localDate';
 import {

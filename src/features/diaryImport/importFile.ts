@@ -1,8 +1,8 @@
 import {CsvFormatError, readCsvRows} from '@apobell/contract/csv/csvTable';
+import {groupItems} from '@apobell/contract/groupItems';
 import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import type {TFunction} from 'i18next';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import {MEGABYTE} from '../../shared/numbers/byteCount';
 import type {Services} from '../core/services/services';
 import type {MeasurementType} from '../diaries/diaryEntry';

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader} from '../../shared/database/database';
 import type {Diary, MeasurementType} from '../diaries/diaryEntry';
 import {type ColumnRoles, hasRequiredColumns} from './columnRoles';
@@ -25,7 +26,7 @@ export type ImportRequest = {
   includedTypes: Partial<Record<MeasurementType, boolean>>;
 };
 
-export type ImportDiary = {
+type ImportDiary = {
   type: MeasurementType;
   readingCount: number;
   isIncluded: boolean;

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRow, insertRows} from '../../shared/database/rowWriter';
 import {toWallClockTime, type WallClockTime} from '../../shared/datetime/wallClockTime';

@@ -1,6 +1,6 @@
 import {unescapeFormula} from '@apobell/contract/csv/csvWriter';
+import {groupItems} from '@apobell/contract/groupItems';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {GLUCOSE_CONTEXTS, type GlucoseContext} from '../diaries/definitions/bloodSugar';
 import type {ImportUnit} from '../diaries/definitions/importFormat';

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader} from '../../shared/database/database';
 import {toInstant} from '../../shared/datetime/zonedTime';
 import {compareText} from '../../shared/text/textOrder';
@@ -23,7 +24,7 @@ export type AgendaSlot = DoseSlot<ListedDose> & {measurements: ListedMeasurement
 /** A day's doses together with the measurements that the diaries' reminders ask for. */
 export type Agenda = Omit<DailyOverview, 'slots'> & {slots: AgendaSlot[]};
 
-export type AgendaSummary = {
+type AgendaSummary = {
   itemCount: number;
   markedCount: number;
   visibleSlots: AgendaSlot[];

@@ -1,5 +1,6 @@
 // A plan has no notation for a taper or for doses by weekday, so it prints one row for each step.
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {joinTexts} from '../../shared/text/joinTexts';
 import type {DoseUnit} from '../medications/medication';

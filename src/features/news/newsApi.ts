@@ -9,13 +9,13 @@ import type {CachedRequest} from '../core/api/cachedRequest';
 import type {RemoteQuery} from '../core/api/useRemoteQuery';
 import {useRemoteQuery} from '../core/api/useRemoteQuery';
 
-export const NEWS_LIST_REQUEST: CachedRequest<NewsSummary[]> = {
+const NEWS_LIST_REQUEST: CachedRequest<NewsSummary[]> = {
   path: '/news',
   schema: newsListSchema,
   cachePolicy: {collection: 'newsList', maxEntryCount: 1},
 };
 
-export const createArticleRequest = (articleId: string): CachedRequest<NewsItem> => ({
+const createArticleRequest = (articleId: string): CachedRequest<NewsItem> => ({
   path: `/news/${encodeURIComponent(articleId)}`,
   schema: newsItemSchema,
   cachePolicy: {collection: 'newsArticles', maxEntryCount: 50},

@@ -3,7 +3,7 @@ import {type ProductSummary, productSummaryListSchema} from '@apobell/contract/p
 import type {Services} from '../core/services/services';
 import {readCachedProduct} from './productCache';
 
-export type PznLookup = {
+type PznLookup = {
   products: ProductSummary[];
   /** Their request failed, so the catalogue may still know them. */
   failedPzns: string[];

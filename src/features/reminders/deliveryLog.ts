@@ -31,7 +31,7 @@ export const DELIVERY_LOG_SETTING: Setting<DeliveryEntry[]> = {
   defaultValue: [],
 };
 
-export type DeliveryContext = ZonedTime & {
+type DeliveryContext = ZonedTime & {
   isPermitted: boolean;
   pendingIds: string[];
   displayedIds: string[];

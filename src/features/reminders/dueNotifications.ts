@@ -22,7 +22,7 @@ const MAX_DISPLAY_AGES_MS: AgeLimits = {
   oneTime: Infinity,
 };
 
-export type OpenRecords = ZonedTime & {items: ReminderItem[]; profileIds: string[]};
+type OpenRecords = ZonedTime & {items: ReminderItem[]; profileIds: string[]};
 
 /** The date also identifies a one-time item, because release 1.0.0 gave a refill no `occurrenceId`. */
 const isTargetOf = (target: ReminderTarget, item: ReminderItem): boolean =>

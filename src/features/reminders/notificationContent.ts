@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {i18n} from 'i18next';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import {toWallClockTime} from '../../shared/datetime/wallClockTime';
 import {toLocalDateTime} from '../../shared/datetime/zonedTime';
 import type {NotificationContent, NotificationLabels} from '../../shared/dependencies/notifier';

@@ -8,7 +8,7 @@ import type {ReminderTarget} from './kinds/reminderKind';
 import {REMINDER_KIND_NAMES, REMINDER_KINDS, type ReminderKind} from './kinds/reminderKinds';
 import {NOTICE_KINDS, type NoticeKind} from './reminder';
 
-export type NotificationPayload = {
+type NotificationPayload = {
   kind: ReminderKind | NoticeKind;
   dueAt: Date;
   targets: ReminderTarget[];

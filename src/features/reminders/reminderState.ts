@@ -12,7 +12,7 @@ export type SyncResult =
   {kind: 'pending'} | {kind: 'failed'} | ({kind: 'succeeded'} & ReminderStatus);
 
 /** What the screens and the notification handler of one process share. */
-export type ReminderState = {
+type ReminderState = {
   runExclusive: RunExclusive;
   /** The permissions and language of the last complete synchronisation. Null after a cold start. */
   synchronisedEnvironment: string | null;

@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {Vaccine} from '@apobell/contract/vaccines';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import {countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
 import type {Vaccination, VaccineChoice} from './vaccination';
 import type {VaccinationFormValues} from './vaccinationForm';

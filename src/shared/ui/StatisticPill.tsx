@@ -8,23 +8,17 @@ import {AppText} from './AppText';
 type StatisticPillProps = {
   label: string;
   value: string;
-  spokenValue?: string;
   /** From 0 to 1. */
   progress?: number;
 };
 
 /** Two of them share a line inside a `WrapRow`. */
-export const StatisticPill = ({
-  label,
-  value,
-  spokenValue = value,
-  progress = 0,
-}: StatisticPillProps): ReactElement => {
+export const StatisticPill = ({label, value, progress = 0}: StatisticPillProps): ReactElement => {
   const {colors} = useTheme();
   return (
     <View
       accessible
-      aria-label={`${label}: ${spokenValue}`}
+      aria-label={`${label}: ${value}`}
       style={[styles.pill, {backgroundColor: colors.surfaceMuted}]}>
       {/* Yoga would resolve the percentage against the pill's width without its padding. */}
       <View style={StyleSheet.absoluteFill}>

@@ -1,8 +1,8 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {ReactElement} from 'react';
 
 import type {Agenda} from '../../features/health/agenda';
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
-import {groupItems} from '../../shared/collections/groupItems';
 import {DoseActions} from '../medications/today/DoseActions';
 import {OpenDosesCard} from './OpenDosesCard';
 

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatDate} from '../../shared/datetime/dateFormat';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {Gutter} from '../../shared/ui/layout/Gutter';
 
@@ -27,7 +28,7 @@ export const ShortageBanner = ({shortage}: ShortageBannerProps): ReactElement =>
         tone="warning"
         icon={PackageX}
         title={t('shortage.title')}
-        message={lines.filter(Boolean).join('\n')}
+        message={joinTexts(lines, '\n')}
       />
     </Gutter>
   );

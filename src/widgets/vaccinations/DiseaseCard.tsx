@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {DiseaseGroup} from '../../features/vaccinations/diseases';
 import {formatDate} from '../../shared/datetime/dateFormat';
+import {joinTexts} from '../../shared/text/joinTexts';
 import {SPACING} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
@@ -35,7 +36,7 @@ export const DiseaseCard = ({group, onSelect}: DiseaseCardProps): ReactElement =
         return (
           <Touchable
             key={id}
-            aria-label={[diseaseName, dateText, vaccineName, doseText].filter(Boolean).join(', ')}
+            aria-label={joinTexts([diseaseName, dateText, vaccineName, doseText], ', ')}
             style={styles.dose}
             onPress={() => onSelect(id)}>
             <WrapRow style={styles.doseContent}>

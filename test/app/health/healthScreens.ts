@@ -1,5 +1,3 @@
-import {screen} from '@testing-library/react-native';
-
 import {storeMedication} from '../../support/medicationBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {renderApp} from '../../support/renderApp';
@@ -34,5 +32,3 @@ export const openToday = async (medications, deviceState) => {
   await pressButton(/^Today/);
   return app;
 };
-
-export const findButton = name => screen.findByRole('button', {name});

@@ -2,8 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {logAsNeededDose} from '../../../src/features/medications/intakes/asNeededIntakes';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
-import {pressButton} from '../../support/userActions';
-import {AS_NEEDED, BENS_MEDICATION, findButton, openMyHealth} from './healthScreens';
+import {findButton, pressButton} from '../../support/userActions';
+import {AS_NEEDED, BENS_MEDICATION, openMyHealth} from './healthScreens';
 
 const openWithAsNeededDoses = async (otherMedications = []) => {
   const {clock, database} = (await openMyHealth([AS_NEEDED, ...otherMedications])).services;

@@ -13,6 +13,7 @@ import {
 } from '../../support/planBuilders';
 import {ANNA, BEN} from '../../support/profileBuilders';
 import {
+  findButton,
   pickDateTime,
   pressButton,
   pressControl,
@@ -37,8 +38,6 @@ const openReview = async (planOptions = {}, options = {}) => {
   await screen.findByRole('button', {name: /^(Save plan|Answer \d)/, disabled: false});
   return app;
 };
-
-const findButton = name => screen.findByRole('button', {name});
 
 describe('after page 2 of a plan and page 1 of another', () => {
   beforeEach(async () => {

@@ -4,6 +4,7 @@ import {saveReminderSchedule} from '../../../src/features/diaries/measurementRem
 import {endMedication} from '../../../src/features/medications/medicationActions';
 import {findAccessibilityViolations} from '../../support/accessibilityAudit';
 import {
+  findButton,
   pickDateTime,
   pressButton,
   pressControl,
@@ -11,7 +12,7 @@ import {
   typeText,
   updateDevice,
 } from '../../support/userActions';
-import {AS_NEEDED, BENS_MEDICATION, findButton, openToday} from '../health/healthScreens';
+import {AS_NEEDED, BENS_MEDICATION, openToday} from '../health/healthScreens';
 
 describe('Today', () => {
   it('lists doses by time with amount, advice, state and reminder', async () => {

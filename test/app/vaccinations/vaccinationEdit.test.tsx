@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   listOpenVaccinationReminders,
@@ -8,6 +8,7 @@ import {
   pickDateTime,
   pressButton,
   pressControl,
+  scanCode,
   typeText,
   updateDevice,
 } from '../../support/userActions';
@@ -18,8 +19,6 @@ import {
   saveRecord,
   startRecord,
 } from '../../support/vaccinationScreens';
-
-const scanCode = async text => fireEvent(await screen.findByTestId('scanner'), 'scan', text);
 
 describe('Vaccination edit', () => {
   it('adds another dose of a recent vaccine with the next number', async () => {

@@ -33,8 +33,8 @@ it('dates a response back by the time that a shared cache has kept it', async ()
   const {services} = await createTestServices({
     deviceState: {currentTime: new Date('2027-01-11T09:00:00Z')},
   });
-  const adapter = async () => ({status: 200, data: {text: 'A'}, headers: {age: '45'}});
-  const apiClient = createApiClient({baseUrl: '', adapter});
+  const sendRequest = async () => ({status: 200, data: {text: 'A'}, headers: {age: '45'}});
+  const apiClient = createApiClient({baseUrl: '', adapter: sendRequest});
 
   const {fetchedAt} = await fetchAndCache({...services, apiClient}, buildRequest('/a'));
 

@@ -24,7 +24,7 @@ const UNRELATED_STRENGTH = '';
 const MAX_OUTLIER_ROW_COUNT = 3;
 const OUTLIER_RATIO = 20;
 
-type Tally = Map<string, Map<string, number>>;
+type FrequencyTable = Map<string, Map<string, number>>;
 
 /** What the whole catalogue says about the packs whose own name says nothing. */
 export type CatalogueEvidence = {
@@ -37,14 +37,18 @@ export type CatalogueEvidence = {
   convertToUsualUnits: (product: ProductFacts, strengths: Strength[]) => Strength[];
 };
 
-const addVote = (tally: Tally, key: string, choice: string, weight = 1): void => {
-  const counts = tally.get(key) ?? new Map<string, number>();
-  tally.set(key, counts.set(choice, (counts.get(choice) ?? 0) + weight));
+const addVote = (table: FrequencyTable, key: string, choice: string, weight = 1): void => {
+  const counts = table.get(key) ?? new Map<string, number>();
+  table.set(key, counts.set(choice, (counts.get(choice) ?? 0) + weight));
 };
 
 /** Returns undefined without votes, and null when no choice has `minShare` of them. */
-const findWinner = (tally: Tally, key: string, minShare: number): string | null | undefined => {
-  const counts = [...(tally.get(key) ?? [])].sort((first, second) => second[1] - first[1]);
+const findMostFrequentChoice = (
+  table: FrequencyTable,
+  key: string,
+  minShare: number,
+): string | null | undefined => {
+  const counts = [...(table.get(key) ?? [])].sort((first, second) => second[1] - first[1]);
   if (counts.length === 0) {
     return undefined;
   }
@@ -96,11 +100,11 @@ const getPrintedUnit = (strength: Strength, {isPiece, registerStrengths}: Produc
 };
 
 export const createCatalogueEvidence = (): CatalogueEvidence => {
-  const statedByComponent: Tally = new Map();
-  const agreementBySubstance: Tally = new Map();
-  const roundnessBySubstance: Tally = new Map();
-  const unitsByMagnitude: Tally = new Map();
-  const amountsBySubstance: Tally = new Map();
+  const statedByComponent: FrequencyTable = new Map();
+  const agreementBySubstance: FrequencyTable = new Map();
+  const roundnessBySubstance: FrequencyTable = new Map();
+  const unitsByMagnitude: FrequencyTable = new Map();
+  const amountsBySubstance: FrequencyTable = new Map();
 
   const addUnitVotes = (
     product: ProductFacts,
@@ -137,10 +141,10 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
 
   /** Trade names decide. Without any, the amounts of a substance must all look chosen. */
   const isRegisteredAsLabelled = (substance: string): boolean => {
-    const tally = agreementBySubstance.has(substance) ? agreementBySubstance : roundnessBySubstance;
+    const table = agreementBySubstance.has(substance) ? agreementBySubstance : roundnessBySubstance;
     return (
       !OTHER_MEASURE_SUBSTANCE.test(substance) &&
-      findWinner(tally, substance, MIN_AGREEMENT_SHARE) === 'true'
+      findMostFrequentChoice(table, substance, MIN_AGREEMENT_SHARE) === 'true'
     );
   };
 
@@ -163,7 +167,7 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
         return null;
       }
       const statedTexts = listComponentKeys(product, registerStrengths).map(key =>
-        findWinner(statedByComponent, key, MIN_AGREEMENT_SHARE),
+        findMostFrequentChoice(statedByComponent, key, MIN_AGREEMENT_SHARE),
       );
       if (!statedTexts.includes(undefined)) {
         return statedTexts.every(Boolean) ? parseStrengths(statedTexts.join(' + ')) : null;
@@ -184,7 +188,11 @@ export const createCatalogueEvidence = (): CatalogueEvidence => {
       }),
     convertToUsualUnits: (product, strengths) =>
       strengths.map((strength, index) => {
-        const unit = findWinner(unitsByMagnitude, getMagnitudeKey(product, strength, index), 0);
+        const unit = findMostFrequentChoice(
+          unitsByMagnitude,
+          getMagnitudeKey(product, strength, index),
+          0,
+        );
         // The register gives the same insulin in `E.` and in `I.E.`.
         return product.isInsulin && strength.unit === 'E.'
           ? {...strength, unit: 'I.E.'}

@@ -1,6 +1,6 @@
 import {parseAmount} from '@apobell/contract/nameAmounts';
 
-export type Quantity = {value: number; unit: string};
+type Quantity = {value: number; unit: string};
 
 /** The amount of one substance. `reference` is what it is contained in or released over. */
 export type Strength = Quantity & {reference: Quantity | null};

@@ -10,7 +10,7 @@ import {loadSearchIndex, readCatalogueVersion} from './searchRepository';
 const POLL_INTERVAL_MS = 1000;
 const RETRY_DELAY_MS = 5000;
 
-export type SearchIndexProvider = {
+type SearchIndexProvider = {
   /** Throws `DatabaseUnavailableError` until the first build has succeeded. */
   getIndex: () => SearchIndex;
   /** Resolves once the index contains every import that was committed before the call. */

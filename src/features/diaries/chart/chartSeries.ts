@@ -1,4 +1,5 @@
-import {groupItems} from '../../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {DAY_MS, HOUR_MS, type LocalDate} from '../../../shared/datetime/localDate';
 import type {ColorToken} from '../../../shared/theme/colors';
 import {summariseValues, type Summary} from '../aggregation';

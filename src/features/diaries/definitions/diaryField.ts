@@ -17,7 +17,7 @@ import type {DiaryTextOptions} from '../valueText';
 export const PAIN_RANGE: MeasurementRange = {min: 0, max: 10, fractionDigits: 0};
 
 type Translate = TFunction<'diaries'>;
-export type GetRange = (glucoseUnit: GlucoseUnit) => MeasurementRange;
+type GetRange = (glucoseUnit: GlucoseUnit) => MeasurementRange;
 export type FieldOption = {value: string; title: string};
 
 type FieldControl =

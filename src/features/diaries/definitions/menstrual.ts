@@ -1,4 +1,5 @@
-import {groupItems} from '../../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import {getWallDate} from '../../../shared/datetime/wallClockTime';
 import {computeMeanPain, listEntryDates} from '../aggregation';

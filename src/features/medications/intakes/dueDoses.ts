@@ -30,7 +30,7 @@ export type DueDose = DoseKey &
   };
 
 /** The dates are in the phone's zone. */
-export type DoseRange = DateRange & {includesHidden?: boolean};
+type DoseRange = DateRange & {includesHidden?: boolean};
 
 export type DoseQuery = DoseRange & MedicationScope;
 

@@ -1,4 +1,5 @@
-import {groupItems} from '../../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {
   addDays,
   countDaysBetween,

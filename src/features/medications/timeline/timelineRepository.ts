@@ -1,4 +1,5 @@
-import {groupItems} from '../../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader, Transaction} from '../../../shared/database/database';
 import {insertRow} from '../../../shared/database/rowWriter';
 import {type DateRange, type LocalDate, MAX_DATE} from '../../../shared/datetime/localDate';

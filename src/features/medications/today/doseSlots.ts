@@ -1,4 +1,5 @@
-import {groupItems} from '../../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import {addDays} from '../../../shared/datetime/localDate';
 import type {ClockReading} from '../../../shared/datetime/useCurrentTime';
 import {type LocalDateTime, toLocalDateTime} from '../../../shared/datetime/zonedTime';
@@ -9,7 +10,7 @@ import type {Medication} from '../medication';
 import {listRegimens} from '../medicationState';
 import {listRegimenTimes} from '../regimen/regimen';
 
-export type SlotKey = LocalDateTime & {profileId: string};
+type SlotKey = LocalDateTime & {profileId: string};
 
 /** The doses of one person at one time. */
 export type DoseSlot<SlotDose = DueDose> = SlotKey & {doses: SlotDose[]};

@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {CalendarRow, DiseaseCode, Recommendation} from '@apobell/contract/vaccines';
 
-import {groupItems} from '../../../shared/collections/groupItems';
 import {filterKnownDiseases} from '../diseases';
 
 /** The diseases whose rows read the same at one age. */

@@ -7,13 +7,13 @@ import {getLatestDate, isRowForAge} from './calendarDates';
 import {type DiseaseProgress, getDiseaseProgress} from './diseaseProgress';
 import {groupDosesByDisease} from './doseHistory';
 
-export type VaccinationHistory = {
+type VaccinationHistory = {
   vaccinations: Vaccination[];
   birthDate: LocalDate;
   today: LocalDate;
 };
 
-export type DiseaseComparison = DiseaseProgress & {code: DiseaseCode; lastDose?: Vaccination};
+type DiseaseComparison = DiseaseProgress & {code: DiseaseCode; lastDose?: Vaccination};
 
 export const OVERVIEW_STATUSES = ['open', 'upcoming', 'noFurtherDose'] as const;
 

@@ -15,7 +15,7 @@ export type NextDose = {
   doseNumber?: number;
 };
 
-export type CourseProgress = {
+type CourseProgress = {
   doseCount: number;
   /** Zero also when the person is too old for the missing doses. */
   missingCount: number;

@@ -15,9 +15,9 @@ import {useTheme} from '../../theme/ThemeContext';
 
 const HIGHLIGHT_TIMING = {duration: 1400, easing: Easing.linear};
 
-type SkeletonListProps = {rowCount?: number; imageSize?: number};
+type SkeletonListProps = {rowCount?: number};
 
-export const SkeletonList = ({rowCount = 5, imageSize = 48}: SkeletonListProps): ReactElement => {
+export const SkeletonList = ({rowCount = 5}: SkeletonListProps): ReactElement => {
   const {t} = useTranslation('common');
   const {LinearGradient} = useDependencies();
   const {colors} = useTheme();
@@ -40,7 +40,7 @@ export const SkeletonList = ({rowCount = 5, imageSize = 48}: SkeletonListProps):
       style={[styles.list, {backgroundColor: colors.surface}]}>
       {Array.from({length: rowCount}, (_, index) => (
         <View key={index} style={styles.row}>
-          <View style={[styles.image, fill, {width: imageSize, height: imageSize}]} />
+          <View style={[styles.image, fill]} />
           <View style={styles.lines}>
             <View style={[styles.title, fill]} />
             <View style={[styles.subtitle, fill]} />
@@ -62,7 +62,7 @@ export const SkeletonList = ({rowCount = 5, imageSize = 48}: SkeletonListProps):
 const styles = StyleSheet.create({
   list: {borderRadius: RADIUS.card, overflow: 'hidden'},
   row: {flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.gutter},
-  image: {borderRadius: RADIUS.control},
+  image: {width: 48, height: 48, borderRadius: RADIUS.control},
   lines: {flex: 1, gap: SPACING.chip},
   title: {width: '70%', height: 16, borderRadius: RADIUS.small},
   subtitle: {width: '45%', height: 12, borderRadius: RADIUS.small},

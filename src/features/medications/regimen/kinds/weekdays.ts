@@ -1,7 +1,7 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {TFunction} from 'i18next';
 import {z} from 'zod';
 
-import {groupItems} from '../../../../shared/collections/groupItems';
 import {formatWeekday} from '../../../../shared/datetime/dateFormat';
 import {getIsoWeekday} from '../../../../shared/datetime/localDate';
 import {
