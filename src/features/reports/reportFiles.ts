@@ -14,6 +14,9 @@ import {
   type ReportSection,
 } from './reportScope';
 
+/** `missingCharacters` are those that a PDF prints as a placeholder. */
+export type ReportFile = SharedFile & {missingCharacters?: string[]};
+
 type FileScope = Omit<ReportScope, 'period'>;
 
 const createBaseName = (title: string, {profile, clockReading}: FileScope): string =>
@@ -23,13 +26,13 @@ const renderPdfFile = async (
   {fileStorage}: Services,
   scope: FileScope,
   content: ReportContent,
-): Promise<SharedFile> => {
+): Promise<ReportFile> => {
   // The PDF and font libraries are slow to evaluate, so they load on first use.
   const {renderReportPdf} = await import('./pdf/reportPdf');
   return {
     name: `${createBaseName(content.title, scope)}.pdf`,
     mimeType: 'application/pdf',
-    content: await renderReportPdf(content, fileStorage),
+    ...(await renderReportPdf(content, fileStorage)),
   };
 };
 
@@ -38,7 +41,7 @@ export const createPdfFile = async (
   scope: ReportScope,
   sections: readonly ReportSection[],
   recommendations?: Recommendation[],
-): Promise<SharedFile> =>
+): Promise<ReportFile> =>
   renderPdfFile(
     services,
     scope,
@@ -49,7 +52,7 @@ export const createPdfFile = async (
 export const createMedicationSheetFile = async (
   services: Services,
   scope: FileScope,
-): Promise<SharedFile> => {
+): Promise<ReportFile> => {
   const {today} = scope.clockReading;
   const todayScope = {...scope, period: {startDate: today, endDate: today}};
   return renderPdfFile(services, scope, {
@@ -63,7 +66,7 @@ export const createCsvFile = async (
   {database}: Services,
   scope: ReportScope,
   section: CsvSection,
-): Promise<SharedFile> => ({
+): Promise<ReportFile> => ({
   name: `${createBaseName(formatSectionTitle(section, scope.i18n), scope)}.csv`,
   mimeType: 'text/csv',
   content: strToU8(await createCsvExport(database, scope, section)),

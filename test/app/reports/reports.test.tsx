@@ -37,6 +37,17 @@ describe('Report', () => {
     expect(texts).not.toContain('Migraine');
   });
 
+  it('names the characters that the PDF cannot print before it is shared', async () => {
+    const app = await openReport([buildWeightEntry({note: 'Good 中'})]);
+
+    await pressButton('Share PDF');
+
+    await screen.findByText(/appear as □:\s中$/);
+    expect(app.device.getState().sharedFiles).toEqual([]);
+    await pressButton('Share anyway');
+    await waitForSharedFile(app);
+  });
+
   it('keeps a shared file until the screen closes', async () => {
     const app = await openReport();
     await pressButton(/^Share a spreadsheet/);

@@ -98,7 +98,7 @@ const drawPageMargins = (
 export const renderReportPdf = async (
   content: ReportContent,
   fileStorage: FileStorage,
-): Promise<Uint8Array> => {
+): Promise<{content: Uint8Array; missingCharacters: string[]}> => {
   const document = await PDFDocument.create({updateMetadata: false});
   document.setTitle(`${content.title}: ${content.profileName}`);
   document.setLanguage(content.language);
@@ -127,5 +127,6 @@ export const renderReportPdf = async (
   writer.finishPages((pageNumber, pageCount) =>
     drawPageMargins(writer, content, titlePage, content.formatPageNumber(pageNumber, pageCount)),
   );
-  return document.save();
+  const characters = Object.values(typefaces).flatMap(typeface => [...typeface.missingCharacters]);
+  return {content: await document.save(), missingCharacters: [...new Set(characters)]};
 };

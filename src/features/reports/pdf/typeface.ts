@@ -16,7 +16,12 @@ const DISABLED_FEATURES = Object.fromEntries(
 /** `hexCode` lists the glyph ids. `width` is for a font size of 1. */
 type ShapedText = {hexCode: string; width: number};
 
-export type Typeface = {reference: PDFRef; shapeText: (text: string) => ShapedText};
+export type Typeface = {
+  reference: PDFRef;
+  shapeText: (text: string) => ShapedText;
+  /** The characters shaped so far that the font lacks. */
+  missingCharacters: Set<string>;
+};
 
 const normaliseText = (text: string): string =>
   text
@@ -34,11 +39,15 @@ export const embedTypeface = async (
   const codePoints = new Set(font.getCharacterSet());
   const glyphs = new Map<string, ShapedText>();
   const shapedTexts = new Map<string, ShapedText>();
+  const missingCharacters = new Set<string>();
 
   const getGlyph = (character: string): ShapedText => {
     let glyph = glyphs.get(character);
     if (!glyph) {
       const text = codePoints.has(character.codePointAt(0) ?? 0) ? character : MISSING_GLYPH;
+      if (text !== character) {
+        missingCharacters.add(character);
+      }
       glyph = {hexCode: font.encodeText(text).asString(), width: font.widthOfTextAtSize(text, 1)};
       glyphs.set(character, glyph);
     }
@@ -59,5 +68,5 @@ export const embedTypeface = async (
     return shapedText;
   };
 
-  return {reference: font.ref, shapeText};
+  return {reference: font.ref, shapeText, missingCharacters};
 };
