@@ -66,6 +66,19 @@ describe('the form', () => {
     expect(listErrorPaths(parseValues(values, storedValues))).toEqual(['stockCount']);
   });
 
+  describe('a stock of 80 after a change from 5 mg to 10 mg', () => {
+    const storedValues = buildValues({name: 'Ramipril 5 mg', stockCount: '80'});
+    const values = {...storedValues, name: 'Ramipril 10 mg'};
+
+    it('is refused while it is neither edited nor confirmed', () => {
+      expect(listErrorPaths(parseValues(values, storedValues))).toEqual(['stockCount']);
+    });
+
+    it('is a new count once it is confirmed', () => {
+      expect(parseValues({...values, needsRecount: true}, storedValues).data.stockCount).toBe(80);
+    });
+  });
+
   it('appends the strength that the user read off the pack to the name', () => {
     expect(parseValues(buildValues({strength: ' 5 mg '})).data.name).toBe('Ramipril 5 mg');
   });

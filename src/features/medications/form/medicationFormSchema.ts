@@ -1,6 +1,7 @@
 import type {i18n} from 'i18next';
 import {z} from 'zod';
 
+import {haveOtherStrengths} from '../comparison/medicineComparison';
 import type {MedicationInput} from '../medication';
 import {getNameWithStrength} from '../productPrefill';
 import {hasSchedule} from '../regimen/regimen';
@@ -47,14 +48,17 @@ export const createMedicationSchema = (
     if (!hasSchedule(values.regimen) && storedValues === null) {
       reportError('regimen', t('regimen.errors.phases'));
     }
+    const fullName = getNameWithStrength({name: name ?? '', strength: readText('strength')});
+    const isStrengthChanged = haveOtherStrengths(storedValues?.name ?? '', fullName);
+    const tStock = translator.getFixedT(null, 'stock');
     return {
       ...values,
-      name: getNameWithStrength({name: name ?? '', strength: readText('strength')}),
+      name: fullName,
       reason: readText('reason'),
       intakeAdvice: readText('intakeAdvice'),
       notes: readText('notes'),
       stockCount: undefined,
-      ...readStockValues(values, storedValues, translator.getFixedT(null, 'stock'), reportError),
+      ...readStockValues(values, storedValues, isStrengthChanged, tStock, reportError),
     };
   });
 

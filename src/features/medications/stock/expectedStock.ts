@@ -42,7 +42,8 @@ export const readExpectedThousandths = async (
   const {id, stockCount, stockCountedAt, stockUnit, timelineTime} = medication;
   const countTime = {currentTime: new Date(stockCountedAt), timeZone: until.timeZone};
   const countDate = toLocalDateTime(countTime.currentTime, until.timeZone).date;
-  const lastDate = getWallDate(findOpenPause(medication.timeline)?.startsAt ?? timelineTime);
+  const pauseStart = findOpenPause(medication.timeline)?.startsAt ?? timelineTime;
+  const lastDate = getWallDate(getMinText(pauseStart, timelineTime));
 
   let remainingThousandths = toThousandths(stockCount ?? 0);
   let startDate = addDays(countDate, -MAX_ZONE_OFFSET_DAYS);

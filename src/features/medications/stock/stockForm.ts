@@ -12,7 +12,7 @@ export type StockFormValues = {
   thresholdKind: (typeof THRESHOLD_KINDS)[number];
   refillThreshold: string;
   refillLeadDays: string;
-  /** The unit changed, and the user has neither counted again nor declined to. */
+  /** The unit or strength changed, so `stockCount` is required, and is a count even if unedited. */
   needsRecount: boolean;
 };
 
@@ -50,6 +50,7 @@ export const clearStockAmounts = (values: StockFormValues): StockFormValues => (
 export const readStockValues = (
   values: StockFormValues,
   storedValues: StockFormValues | null,
+  isStrengthChanged: boolean,
   t: TFunction<'stock'>,
   reportError: (field: StockFieldName, message: string) => void,
 ): StockInput => {
@@ -70,6 +71,9 @@ export const readStockValues = (
   }
   // A dose can be marked from a notification while the form shows the earlier stock.
   const isUntouched = isTracked && !needsRecount && values.stockCount === storedValues?.stockCount;
+  if (isUntouched && isStrengthChanged) {
+    reportError('stockCount', t('errors.otherStrength'));
+  }
   return {
     stockCount: isUntouched ? undefined : stockCount,
     refillThreshold: thresholdKind === 'amount' ? refillThreshold : null,

@@ -1,17 +1,15 @@
 import type {ReactElement} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {formatUnit} from '../../../features/medications/doseFormat';
 import type {MedicationControl} from '../../../features/medications/form/useMedicationForm';
-import {SPACING} from '../../../shared/theme/metrics';
 import {Banner} from '../../../shared/ui/feedback/Banner';
-import {FormTextField} from '../../../shared/ui/fields/FormTextField';
 import {Gutter} from '../../../shared/ui/layout/Gutter';
 import {SectionHeading} from '../../../shared/ui/layout/SectionHeading';
 import {RowGroup} from '../../../shared/ui/rows/RowGroup';
 import {RefillReminderFields} from './RefillReminderFields';
+import {StockCountField} from './StockCountField';
 
 type StockFieldsProps = {control: MedicationControl};
 
@@ -41,21 +39,13 @@ export const StockFields = ({control}: StockFieldsProps): ReactElement => {
         </Gutter>
       )}
       <RowGroup>
-        <FormTextField
+        <StockCountField
           control={control}
-          name="stockCount"
-          label={t('fields.stockCount')}
-          hint={t('form.stockHint')}
           unit={unit}
-          keyboardType="decimal-pad"
-          style={styles.stock}
+          onConfirm={() => recountField.onChange(true)}
         />
         {!isUncounted && <RefillReminderFields control={control} unit={unit} />}
       </RowGroup>
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  stock: {padding: SPACING.row},
-});
