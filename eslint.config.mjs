@@ -76,6 +76,11 @@ const importZones = [
   ...listLevelZones('./src/features', FEATURE_LEVELS),
   ...listLevelZones('./server/src', SERVER_LEVELS),
   ...LAYERS.map((target, index) => ({target, from: [...LAYERS.slice(0, index), './src/native']})),
+  {
+    target: './src/widgets/**/!(*Step).tsx',
+    from: ['./src/shared/ui/layout/Screen.tsx', './src/shared/ui/layout/ScrollScreen.tsx'],
+    message: 'A component that renders a whole route belongs in src/screens.',
+  },
   {target: './src/native', from: LAYERS.slice(0, -1)},
   {target: ['./src', './index.js'], from: ['./server', './dev', './test']},
   {target: './server', from: ['./src', './dev', './test']},
