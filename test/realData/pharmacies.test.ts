@@ -163,7 +163,10 @@ it("imports the duty of gematik's example resources", async () => {
 
   await api.importContent(dutyImporter, 'bundle.json', JSON.stringify(bundle));
 
-  expect((await searchPharmacies('60596')).dutyRosterValidUntil).toBe('2024-07-21T06:30:00.000Z');
+  const {rows} = await runWithClient(api.databaseUrl, client =>
+    client.query('SELECT ends_at FROM duties'),
+  );
+  expect(rows).toEqual([{ends_at: new Date('2024-07-21T06:30:00Z')}]);
 });
 
 it("refuses the chamber's sample, whose positions and postcodes are placeholders", async () => {
