@@ -16,11 +16,12 @@ export const LicenceTextScreen = ({route}: TabScreenProps<'LicenceText'>): React
   const {name, licence, url} = licensedPackage;
 
   return (
-    <ScrollScreen title={name}>
+    <ScrollScreen title={t('licences.textTitle')}>
       <Card>
         <AppText role="heading" variant="rowTitle">
-          {licence}
+          {name}
         </AppText>
+        <AppText>{licence}</AppText>
         {listLicenceParagraphs(licensedPackage).map((paragraph, index) => (
           <AppText key={index} color="textSecondary" accessibilityLanguage="en">
             {paragraph}
