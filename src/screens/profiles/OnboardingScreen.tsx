@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   page: {flexGrow: 1},
   hero: {flexGrow: 1, paddingBottom: RADIUS.card},
   panel: {
-    gap: SPACING.card,
+    gap: SPACING.gutter,
     marginTop: -RADIUS.card,
     paddingTop: SPACING.section,
     paddingHorizontal: SPACING.gutter,

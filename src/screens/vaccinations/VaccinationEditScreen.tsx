@@ -17,6 +17,7 @@ import type {VaccinationEditParams} from '../../features/vaccinations/vaccinatio
 import {useCurrentTime} from '../../shared/datetime/useCurrentTime';
 import {createRecordId} from '../../shared/identifiers/recordId';
 import {SPACING} from '../../shared/theme/metrics';
+import {useScaledWidth} from '../../shared/theme/useScaledWidth';
 import {Button} from '../../shared/ui/buttons/Button';
 import {Banner} from '../../shared/ui/feedback/Banner';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
@@ -30,6 +31,9 @@ import {OwnerRow} from '../../widgets/profiles/OwnerRow';
 import {DoseFields} from '../../widgets/vaccinations/DoseFields';
 import {ReminderFields} from '../../widgets/vaccinations/ReminderFields';
 import {type VaccineActions, VaccineFields} from '../../widgets/vaccinations/VaccineFields';
+
+/** Below this scaled width, two pinned buttons would stack and cover a third of the form. */
+const MIN_WIDE_FOOTER_WIDTH = 320;
 
 type VaccinationFormProps = VaccineActions & {
   title: string;
@@ -56,17 +60,19 @@ const VaccinationForm = ({
   const {control} = form;
   const draft = toVaccinationDraft(form.watch(), context);
   const isNew = params.vaccinationId === undefined;
+  const isFooterWide = useScaledWidth() >= MIN_WIDE_FOOTER_WIDTH;
+  const addAnotherButton = isNew && (
+    <Button
+      variant="tinted"
+      title={t('edit.saveAndAddAnother')}
+      isDisabled={isBusy}
+      style={styles.footerButton}
+      onPress={saveAndAddAnother}
+    />
+  );
   const footer = (
     <WrapRow>
-      {isNew && (
-        <Button
-          variant="tinted"
-          title={t('edit.saveAndAddAnother')}
-          isDisabled={isBusy}
-          style={styles.footerButton}
-          onPress={saveAndAddAnother}
-        />
-      )}
+      {isFooterWide && addAnotherButton}
       <Button
         title={t('common:save')}
         isBusy={isBusy}
@@ -107,6 +113,7 @@ const VaccinationForm = ({
         <FormTextField control={control} name="vaccinationLocation" label={t('edit.location')} />
         <FormTextField control={control} name="notes" label={t('edit.notes')} multiline />
       </Card>
+      {!isFooterWide && addAnotherButton && <Gutter>{addAnotherButton}</Gutter>}
       {!isNew && (
         <Button
           variant="dangerLink"

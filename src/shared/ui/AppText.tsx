@@ -4,6 +4,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import type {ColorToken} from '../theme/colors';
 import {useTheme} from '../theme/ThemeContext';
 import {MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY} from '../theme/typography';
+import {insertNonBreakingSpaces} from './nonBreakingSpaces';
 
 type AppTextProps = TextProps & {variant?: TextVariant; color?: ColorToken; isCentered?: boolean};
 
@@ -12,6 +13,7 @@ export const AppText = ({
   color = 'textPrimary',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement => {
   const {colors} = useTheme();
@@ -26,8 +28,9 @@ export const AppText = ({
         isCentered && styles.centered,
         style,
       ]}
-      {...textProps}
-    />
+      {...textProps}>
+      {typeof children === 'string' ? insertNonBreakingSpaces(children) : children}
+    </Text>
   );
 };
 

@@ -7,6 +7,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {formatByline} from '../../features/news/articleFormat';
 import {useDependencies} from '../../shared/dependencies/DependenciesContext';
 import {SPACING} from '../../shared/theme/metrics';
+import {REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
@@ -44,7 +45,7 @@ export const NewsRow = ({article, variant, onPress}: NewsRowProps): ReactElement
           style={isFeatured ? styles.featuredImage : styles.thumbnail}
         />
       ) : (
-        <Decoration>
+        <Decoration minScaledWidth={REGULAR_WIDTH}>
           <Avatar icon={Newspaper} recordId={article.id} shape="square" size={THUMBNAIL_SIZE} />
         </Decoration>
       )}

@@ -8,6 +8,7 @@ import {ACTIVE_PROFILE_SETTING} from '../../features/profiles/activeProfileSetti
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
+import {REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
@@ -33,7 +34,7 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}>
         <View style={[styles.pill, {backgroundColor: colors.surface}]}>
-          <Decoration>
+          <Decoration minScaledWidth={REGULAR_WIDTH}>
             <ProfileAvatar profile={activeProfile} size={32} />
           </Decoration>
           <AppText

@@ -11,6 +11,7 @@ import type {Action} from '../buttons/action';
 import {IconButton} from '../buttons/IconButton';
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 import {type Tone, TONES} from './tones';
 import {useAnnouncement} from './useAnnouncement';
 
@@ -38,7 +39,9 @@ export const Banner = ({
 
   return (
     <View style={[styles.banner, {backgroundColor: colors[tint]}]}>
-      <Icon icon={icon} color={color} />
+      <Decoration>
+        <Icon icon={icon} color={color} />
+      </Decoration>
       <View style={styles.content}>
         {title !== undefined && <AppText variant="button">{title}</AppText>}
         <AppText>{message}</AppText>

@@ -8,6 +8,7 @@ import {AppText} from '../AppText';
 import type {Action} from '../buttons/action';
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 import {WrapRow} from '../layout/WrapRow';
 
 type InlineEmptyStateProps = {icon: LucideIcon; message: string; action: Action};
@@ -16,9 +17,11 @@ export const InlineEmptyState = ({icon, message, action}: InlineEmptyStateProps)
   const {colors} = useTheme();
   return (
     <WrapRow style={[styles.card, {backgroundColor: colors.accentTint}]}>
-      <View style={[styles.disc, {backgroundColor: colors.surface}]}>
-        <Icon icon={icon} color="accent" size={20} />
-      </View>
+      <Decoration>
+        <View style={[styles.disc, {backgroundColor: colors.surface}]}>
+          <Icon icon={icon} color="accent" size={20} />
+        </View>
+      </Decoration>
       <AppText style={styles.message}>{message}</AppText>
       <Touchable
         aria-label={action.label ?? action.title}

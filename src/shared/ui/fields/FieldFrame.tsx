@@ -33,7 +33,7 @@ export const FieldFrame = ({
       <FieldPill isFocused={isFocused} isInvalid={Boolean(error)}>
         {children}
       </FieldPill>
-      <View style={styles.message}>
+      <View style={[styles.message, Boolean(hint) && styles.hint]}>
         {Boolean(error ?? hint) && (
           <AppText variant="caption" color={error ? 'danger' : 'textSecondary'}>
             {error ?? hint}
@@ -47,4 +47,6 @@ export const FieldFrame = ({
 const styles = StyleSheet.create({
   label: {marginBottom: 6, paddingHorizontal: SPACING.card},
   message: {minHeight: 18, paddingTop: 2, paddingHorizontal: SPACING.card},
+  // A hint fills the line that otherwise separates this field from the next label.
+  hint: {marginBottom: SPACING.chip},
 });

@@ -17,6 +17,8 @@ import {SheetBackdrop} from './SheetBackdrop';
 import {useOverlay} from './useOverlay';
 
 const ANIMATION = {duration: 260};
+/** Above this scale, a medicine's name breaks in the middle of a word. */
+const MAX_TITLE_SCALE = 1.5;
 
 type SheetProps = {
   title: string;
@@ -107,7 +109,7 @@ export const Sheet = ({
                   <View style={styles.spacer} />
                 </Decoration>
                 <View ref={titleRef} accessible role="heading" style={styles.title}>
-                  <AppText variant="sheetTitle" isCentered>
+                  <AppText variant="sheetTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE} isCentered>
                     {title}
                   </AppText>
                 </View>

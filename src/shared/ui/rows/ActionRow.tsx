@@ -4,7 +4,11 @@ import type {ReactElement} from 'react';
 
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
+import {Decoration} from '../layout/Decoration';
 import {getRowLabel, type RowContent, RowLayout} from './RowLayout';
+
+/** Below this scaled width, the title needs the chevron's space. */
+const MIN_CHEVRON_WIDTH = 180;
 
 type ActionRowProps = RowContent & {
   label?: string;
@@ -25,7 +29,9 @@ export const ActionRow = ({
     <RowLayout
       {...content}
       trailing={
-        <Icon icon={role === 'link' ? ExternalLink : ChevronRight} color="iconDecorative" />
+        <Decoration minScaledWidth={MIN_CHEVRON_WIDTH}>
+          <Icon icon={role === 'link' ? ExternalLink : ChevronRight} color="iconDecorative" />
+        </Decoration>
       }
     />
   </Touchable>
