@@ -8,7 +8,7 @@ import {ACTIVE_PROFILE_SETTING} from '../../features/profiles/activeProfileSetti
 import {useActiveProfile, useProfiles} from '../../features/profiles/useProfiles';
 import {RADIUS, SPACING} from '../../shared/theme/metrics';
 import {useTheme} from '../../shared/theme/ThemeContext';
-import {REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
+import {NARROW_WIDTH, REGULAR_WIDTH} from '../../shared/theme/useScaledWidth';
 import {AppText} from '../../shared/ui/AppText';
 import {Touchable} from '../../shared/ui/buttons/Touchable';
 import {Icon} from '../../shared/ui/Icon';
@@ -44,7 +44,9 @@ export const ProfileSwitcher = ({sheetFooter}: ProfileSwitcherProps): ReactEleme
             style={styles.name}>
             {activeProfile.name}
           </AppText>
-          <Icon icon={ChevronDown} size={16} strokeWidth={2} />
+          <Decoration minScaledWidth={NARROW_WIDTH}>
+            <Icon icon={ChevronDown} size={16} strokeWidth={2} />
+          </Decoration>
         </View>
       </Touchable>
       <ProfileSheet

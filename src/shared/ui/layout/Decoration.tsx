@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 
-import {useScaledWidth} from '../../theme/useScaledWidth';
+import {COMPACT_WIDTH, useScaledWidth} from '../../theme/useScaledWidth';
 
 type DecorationProps = {minScaledWidth?: number; children: ReactNode};
 
 /** Omits an icon, avatar or spacer where large text needs its width to keep long words whole. */
-export const Decoration = ({minScaledWidth = 240, children}: DecorationProps): ReactNode =>
-  useScaledWidth() >= minScaledWidth ? children : null;
+export const Decoration = ({
+  minScaledWidth = COMPACT_WIDTH,
+  children,
+}: DecorationProps): ReactNode => (useScaledWidth() >= minScaledWidth ? children : null);

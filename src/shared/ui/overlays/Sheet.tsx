@@ -18,7 +18,7 @@ import {useOverlay} from './useOverlay';
 
 const ANIMATION = {duration: 260};
 /** Above this scale, a medicine's name breaks in the middle of a word. */
-const MAX_TITLE_SCALE = 1.5;
+const MAX_TITLE_SCALE = 1.4;
 
 type SheetProps = {
   title: string;

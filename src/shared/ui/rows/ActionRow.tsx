@@ -2,13 +2,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type {ReactElement} from 'react';
 
+import {NARROW_WIDTH} from '../../theme/useScaledWidth';
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
 import {Decoration} from '../layout/Decoration';
 import {getRowLabel, type RowContent, RowLayout} from './RowLayout';
-
-/** Below this scaled width, the title needs the chevron's space. */
-const MIN_CHEVRON_WIDTH = 180;
 
 type ActionRowProps = RowContent & {
   label?: string;
@@ -29,7 +27,7 @@ export const ActionRow = ({
     <RowLayout
       {...content}
       trailing={
-        <Decoration minScaledWidth={MIN_CHEVRON_WIDTH}>
+        <Decoration minScaledWidth={NARROW_WIDTH}>
           <Icon icon={role === 'link' ? ExternalLink : ChevronRight} color="iconDecorative" />
         </Decoration>
       }
