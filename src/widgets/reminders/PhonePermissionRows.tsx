@@ -46,7 +46,7 @@ export const PhonePermissionRows = ({
       {hasAlarmSettings && (
         <ActionRow
           role="link"
-          leading={renderStateIcon(areExactAlarmsAllowed)}
+          indicator={renderStateIcon(areExactAlarmsAllowed)}
           caption={t('exactAlarms')}
           title={t(areExactAlarmsAllowed ? 'allowed' : 'notAllowed')}
           onPress={() => onOpen('exactAlarms')}
@@ -55,7 +55,7 @@ export const PhonePermissionRows = ({
       {hasAlarmSettings && (
         <ActionRow
           role="link"
-          leading={renderStateIcon(!isBatteryOptimised)}
+          indicator={renderStateIcon(!isBatteryOptimised)}
           caption={t('battery')}
           title={t(isBatteryOptimised ? 'restricted' : 'unrestricted')}
           onPress={() => onOpen('battery')}
