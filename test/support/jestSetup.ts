@@ -8,6 +8,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// No test inspects a drawing, so each SVG element is a plain host component.
+jest.mock('react-native-svg', () => {
+  const names =
+    'Circle ClipPath Defs G Line LinearGradient Path RadialGradient Rect Stop Svg Text TSpan';
+  const components = Object.fromEntries(names.split(' ').map(name => [name, `Svg.${name}`]));
+  return {__esModule: true, default: components.Svg, ...components};
+});
 require('@shopify/flash-list/jestSetup');
 
 // The preset's mock records each call, and React reads the time for each component.
@@ -17,7 +24,7 @@ performance.now = Date.now;
 configure({asyncUtilTimeout: 60_000});
 
 // React captures a stack for each element in development, which is slow at Jest's limit of 100.
-Error.stackTraceLimit = 6;
+Error.stackTraceLimit = 3;
 
 // Cache expiry timers must not keep the test process alive.
 timeoutManager.setTimeoutProvider({

@@ -23,6 +23,22 @@ export const createTestStandIns = async (
     views,
   });
 
+const createMigratedFiles = async () => {
+  const device = createDevice();
+  await getServices(await createTestStandIns(device)).database.selectRows('SELECT 1');
+  return device.getState().files;
+};
+
+let migratedFiles;
+
+/** Migrating takes longer than most tests, so it runs once and each phone gets a copy. */
+const copyMigratedFiles = async () => {
+  migratedFiles ??= await createMigratedFiles();
+  return Object.fromEntries(
+    Object.entries(migratedFiles).map(([path, content]) => [path, content.slice()]),
+  );
+};
+
 /** Creates services on a new simulated phone with a migrated database. Needs no React. */
 export const createTestServices = async ({
   deviceState = {},
@@ -30,7 +46,9 @@ export const createTestServices = async ({
   profiles = [ANNA],
   views = {},
 } = {}) => {
-  const device = createDevice(deviceState);
+  // A phone without a profile is a new installation.
+  const files = profiles.length > 0 ? await copyMigratedFiles() : {};
+  const device = createDevice({files, ...deviceState});
   const backend = createFakeBackend(routes);
   const standIns = await createTestStandIns(device, backend, views);
   const sqlFaults = injectSqlFaults(standIns.sqliteDriver);
