@@ -1,8 +1,8 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import {computeGtinCheckDigit} from '@apobell/contract/productCodes';
 
 import {createPack} from '../../src/features/cabinet/cabinetPack';
 import {listPacks, savePack} from '../../src/features/cabinet/cabinetRepository';
-import {groupItems} from '../../src/shared/collections/groupItems';
 
 /** The text of a GS1 DataMatrix. `expiry` is `YYMMDD`, and `serial` may be null. */
 export const buildDataMatrix = ({

@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import {foldText} from '@apobell/contract/textFolding';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import type {LocalDate} from '../../shared/datetime/localDate';
 import {joinTexts} from '../../shared/text/joinTexts';
 import {listSearchTerms} from '../products/productSummary';

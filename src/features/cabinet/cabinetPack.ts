@@ -9,7 +9,7 @@ import {formatPackDescription} from '../products/productSummary';
 export const PERIOD_UNITS = ['days', 'weeks', 'months'] as const;
 
 /** A copy of the catalogue's entry, so that the list needs no request. */
-export type ProductFields = {
+type ProductFields = {
   productId: string | null;
   name: string | null;
   /** The form and the pack size. */

@@ -5,7 +5,7 @@ import type {StoredPack} from './cabinetRepository';
 
 const PLANNED_MONTH_COUNT = 3;
 
-export type ExpiryMonth = {startDate: LocalDate; packs: StoredPack[]};
+type ExpiryMonth = {startDate: LocalDate; packs: StoredPack[]};
 
 /**
  * Returns the next months at whose end a pack is expired. Each includes the packs of earlier months:

@@ -24,7 +24,7 @@ export type ScanOutcome =
 /** `isOtherPack`: the user confirmed that an ambiguous `text` is on a further pack. */
 export type Scan = {text: string; isOtherPack?: boolean};
 
-export type ScanSession = {
+type ScanSession = {
   /** Stores the scanned pack. Returns null for the plain barcode that follows a DataMatrix. */
   addScan: (scan: Scan) => Promise<ScanOutcome | null>;
   /** True when `text` is the earlier of two codes that can be merged. */

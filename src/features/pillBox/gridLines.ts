@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {i18n as Translator} from 'i18next';
 
-import {groupItems} from '../../shared/collections/groupItems';
 import {formatDate} from '../../shared/datetime/dateFormat';
 import {countDaysBetween, type LocalDate} from '../../shared/datetime/localDate';
 import {formatDose, formatDoseAmount} from '../medications/doseFormat';

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader} from '../../shared/database/database';
 import {addDays, listDates, type LocalDate, type LocalTime} from '../../shared/datetime/localDate';
 import type {ZonedTime} from '../../shared/datetime/zonedTime';
@@ -16,10 +17,9 @@ import {getCompartmentDate, groupByPeriod} from './compartments';
 export const WEEK_DAY_COUNT = 7;
 
 /** `compartments` holds the doses of each of `DAY_PERIODS`. */
-export type BoxDay = {date: LocalDate; compartments: DueDose[][]};
+type BoxDay = {date: LocalDate; compartments: DueDose[][]};
 
-export type RowRemark =
-  'formerStrength' | 'measuredUnit' | 'sharedCompartment' | 'paused' | 'recorded';
+type RowRemark = 'formerStrength' | 'measuredUnit' | 'sharedCompartment' | 'paused' | 'recorded';
 
 /** A medication whose strength or unit changes during the week has a row for each. */
 export type WeekRow = {

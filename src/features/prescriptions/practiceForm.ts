@@ -9,7 +9,7 @@ import type {Practice} from './practiceRepository';
 const MAX_NAME_LENGTH = 120;
 const MAX_EMAIL_LENGTH = 254;
 
-export type PracticeFormValues = Record<keyof Practice, string>;
+type PracticeFormValues = Record<keyof Practice, string>;
 
 export const toPracticeFormValues = ({id, name, phone, email}: Practice): PracticeFormValues => ({
   id,

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader, Transaction} from '../../shared/database/database';
 import {insertRow, saveRow} from '../../shared/database/rowWriter';
 

@@ -1,4 +1,5 @@
-import {groupItems} from '../../shared/collections/groupItems';
+import {groupItems} from '@apobell/contract/groupItems';
+
 import type {SqlReader} from '../../shared/database/database';
 import {addDays, type LocalDate, MAX_DATE} from '../../shared/datetime/localDate';
 import type {ClockReading} from '../../shared/datetime/useCurrentTime';

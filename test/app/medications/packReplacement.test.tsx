@@ -1,11 +1,11 @@
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {screen, waitFor, within} from '@testing-library/react-native';
 
 import {toMedicine} from '../../../src/features/medications/comparison/medicineComparison';
 import {buildDataMatrix} from '../../support/cabinetBuilders';
 import {listStoredMedications} from '../../support/medicationBuilders';
 import {RAMIPRIL_10_MG, RAMIPRIL_ABZ, RAMIPRIL_HEXAL} from '../../support/packProducts';
 import {createProductRoutes} from '../../support/productBuilders';
-import {pressButton, pressControl, typeText} from '../../support/userActions';
+import {pressButton, pressControl, scanCode, typeText} from '../../support/userActions';
 import {openMedicationList, openRegimenScreen, waitUntilFormCloses} from './medicationScreens';
 
 const openList = (medicine = toMedicine(RAMIPRIL_ABZ)) =>
@@ -14,8 +14,7 @@ const openList = (medicine = toMedicine(RAMIPRIL_ABZ)) =>
     routes: createProductRoutes([RAMIPRIL_ABZ, RAMIPRIL_HEXAL, RAMIPRIL_10_MG]),
   });
 
-const scanPack = async fields =>
-  fireEvent(await screen.findByTestId('scanner'), 'scan', buildDataMatrix(fields));
+const scanPack = async fields => await scanCode(buildDataMatrix(fields));
 
 const scanIntoNewForm = async fields => {
   await pressButton('Add medication');

@@ -57,8 +57,8 @@ const openPrescriptions = async (routes = {'/shortages': [SHORTAGE]}) => {
   return app;
 };
 
-it('notes a shortage beside its medicine, and sends the server nothing about the medicines', async () => {
-  const {backend} = await openPrescriptions();
+it('notes a shortage beside its medicine', async () => {
+  await openPrescriptions();
 
   expect(
     await screen.findByRole('button', {
@@ -66,8 +66,14 @@ it('notes a shortage beside its medicine, and sends the server nothing about the
     }),
   ).toBeOnTheScreen();
   expect(screen.getAllByText(/Supply shortage/)).toHaveLength(1);
-  expect(JSON.stringify(backend.requests)).not.toMatch(/17000027|Ramipril|Lindner|\/products/);
   expect(findAccessibilityViolations()).toEqual([]);
+});
+
+it('sends the server nothing about the medicines', async () => {
+  const {backend} = await openPrescriptions();
+  await screen.findByText(/Supply shortage/);
+
+  expect(JSON.stringify(backend.requests)).not.toMatch(/17000027|Ramipril|Lindner|\/products/);
 });
 
 it('says that shortages are unknown when their list cannot be loaded', async () => {

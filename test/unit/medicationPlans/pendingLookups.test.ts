@@ -7,13 +7,20 @@ import {setUpPlanFixture} from './planFixture';
 
 const {app, confirmPlan, readMedications, describeDoses, storeRamipril} = setUpPlanFixture();
 
-it('names a row that was saved offline, and keeps its schedule', async () => {
+it('names a row that was saved offline', async () => {
   await confirmPlan({}, {products: []});
 
   expect(await resolvePendingLookups(app.services)).toEqual([]);
   expect(await readMedications()).toMatchObject([
     {name: 'Ramipril 5 mg', substances: ['Ramipril']},
   ]);
+});
+
+it('keeps the schedule of a row that it names', async () => {
+  await confirmPlan({}, {products: []});
+
+  await resolvePendingLookups(app.services);
+
   expect(await describeDoses('2027-01-12')).toEqual(['11 08:00 1', '12 08:00 1']);
 });
 

@@ -37,12 +37,20 @@ describe('stock', () => {
     expect(await readStock()).toBe(10);
   });
 
-  it('stops at zero, and an undo returns only what was deducted', async () => {
+  it('stops at zero', async () => {
     const {services, readStock} = await createMedicationFixture({stockCount: 0.5});
 
     await markDose(services);
+
     expect(await readStock()).toBe(0);
+  });
+
+  it('regains only what was deducted when a dose is undone', async () => {
+    const {services, readStock} = await createMedicationFixture({stockCount: 0.5});
+    await markDose(services);
+
     await markDose(services, {state: null});
+
     expect(await readStock()).toBe(0.5);
   });
 

@@ -97,13 +97,20 @@ describe('a delivered reminder', () => {
     return phone;
   };
 
-  it('stays displayed while the stock is low, and is not repeated', async () => {
-    const {services, listRefillIds, listDisplayedIds} = await createRemindedPhone();
+  it('stays displayed while the stock is low', async () => {
+    const {services, listDisplayedIds} = await createRemindedPhone();
+
+    await markDose(services, {date: '2027-01-25'});
+
+    expect(listDisplayedIds()).toEqual(['refill-2027-01-21-09:00']);
+  });
+
+  it('is not repeated while the stock is low', async () => {
+    const {services, listRefillIds} = await createRemindedPhone();
 
     await markDose(services, {date: '2027-01-25'});
 
     expect(await listRefillIds()).toEqual([]);
-    expect(listDisplayedIds()).toEqual(['refill-2027-01-21-09:00']);
   });
 
   it('is not repeated after a pause', async () => {

@@ -18,7 +18,7 @@ const RELATIONS = ['sameProduct', 'sameComposition', 'possiblySame', 'sharedSubs
 
 export type MedicineRelation = (typeof RELATIONS)[number];
 
-export type MedicineComparison = {
+type MedicineComparison = {
   relation: MedicineRelation;
   /** For display. The common brand name when no substance is known. */
   sharedSubstances: string[];

@@ -20,7 +20,7 @@ export type MedicationMatch = MedicineMatch<Medication> & {
 };
 
 /** `id` is that of the medication in the form, which need not be stored. */
-export type Candidate = Medicine & Pick<Medication, 'id' | 'profileId'>;
+type Candidate = Medicine & Pick<Medication, 'id' | 'profileId'>;
 
 const MODIFIED_RELEASE =
   /retard|\bret\b|depot|\b(zo[kt]|nk|long|uno|[smx]r|xl)\b|freisetz|prolong/i;

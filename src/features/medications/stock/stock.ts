@@ -31,7 +31,7 @@ const writeCount = async (
   });
 };
 
-const rearmReminder = (transaction: Transaction, id: string, now: ZonedTime): Promise<void> =>
+const resetRefillReminder = (transaction: Transaction, id: string, now: ZonedTime): Promise<void> =>
   saveRow(transaction, 'medications', {
     id,
     refill_armed_at: now.currentTime.toISOString(),
@@ -82,7 +82,7 @@ export const saveStock = async (
   const isLow = (await readStockForecast(transaction, saved, now))?.isLow;
   const includesNewPack = (stockCount ?? 0) > NEW_PACK_RATIO * (formerForecast?.expectedCount ?? 0);
   if (!keepsUnit || includesNewPack || (formerForecast?.isLow && !isLow)) {
-    await rearmReminder(transaction, id, now);
+    await resetRefillReminder(transaction, id, now);
   }
   if (includesNewPack && !isLow) {
     await setOrderDate(transaction, id, null);
@@ -128,6 +128,6 @@ export const restockMedication = async (
     }
     await adjustStock(transaction, medicationId, toThousandths(amount));
   }
-  await rearmReminder(transaction, medicationId, now);
+  await resetRefillReminder(transaction, medicationId, now);
   await setOrderDate(transaction, medicationId, null);
 };

@@ -18,7 +18,7 @@ export type StockFormValues = {
 
 export const STOCK_FIELD_NAMES = ['stockCount', 'refillThreshold', 'refillLeadDays'] as const;
 
-export type StockFieldName = (typeof STOCK_FIELD_NAMES)[number];
+type StockFieldName = (typeof STOCK_FIELD_NAMES)[number];
 
 const THRESHOLD_LIMITS: NumberLimits = {...STOCK_LIMITS, isInteger: true};
 const LEAD_DAY_LIMITS: NumberLimits = {minimum: MIN_LEAD_DAYS, maximum: 180, isInteger: true};

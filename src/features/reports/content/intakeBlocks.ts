@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {TFunction} from 'i18next';
 
-import {groupItems} from '../../../shared/collections/groupItems';
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDose} from '../../medications/doseFormat';
 import {

@@ -1,6 +1,6 @@
+import {groupItems} from '@apobell/contract/groupItems';
 import type {Recommendation} from '@apobell/contract/vaccines';
 
-import {groupItems} from '../../../shared/collections/groupItems';
 import type {SqlReader} from '../../../shared/database/database';
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import type {LocalDate} from '../../../shared/datetime/localDate';

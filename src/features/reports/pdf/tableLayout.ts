@@ -20,7 +20,7 @@ export const DEFAULT_METRICS: TableMetrics = {
 };
 
 /** `left` and `right` are the bounds of the column's text. */
-export type ColumnLayout = TableColumn & {left: number; right: number};
+type ColumnLayout = TableColumn & {left: number; right: number};
 
 export type TableLayout = TableMetrics & {columns: ColumnLayout[]};
 
