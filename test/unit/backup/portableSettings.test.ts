@@ -10,6 +10,7 @@ const DEVICE_SETTING_NAMES = [
   'knownTimeZone',
   'lastLocation',
   'lastPharmacyPlace',
+  'pillBoxProgress',
   'reminderDeliveryLog',
   'testReminderAt',
 ];
