@@ -1,4 +1,4 @@
-export type BackupErrorCode =
+type BackupErrorCode =
   'foreignFile' | 'damagedFile' | 'newerVersion' | 'tooLarge' | 'tooManyRecords' | 'wrongPassword';
 
 /** A refusal that has its own message for the user. */

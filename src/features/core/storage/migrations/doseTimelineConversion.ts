@@ -1,8 +1,8 @@
 // Schema 6 has one row per intake time and validity period. This file converts those rows into
 // regimen versions and pauses that give the same doses. It has its own types, as it must not change.
+import {groupItems} from '@apobell/contract/groupItems';
 import {z} from 'zod';
 
-import {groupItems} from '../../../../shared/collections/groupItems';
 import type {Transaction} from '../../../../shared/database/database';
 import {insertRows} from '../../../../shared/database/rowWriter';
 import {addDays, type DateRange, listDates, MAX_DATE} from '../../../../shared/datetime/localDate';

@@ -1,1 +1,0 @@
-export {groupItems} from '@apobell/contract/groupItems';
