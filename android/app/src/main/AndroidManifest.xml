@@ -47,6 +47,13 @@
         </intent-filter>
       </activity>
 
+      <receiver android:name=".ClockChangeReceiver" android:exported="false">
+        <intent-filter>
+            <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+            <action android:name="android.intent.action.TIME_SET" />
+        </intent-filter>
+      </receiver>
+
       <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
 
       <meta-data android:name="android.webkit.WebView.MetricsOptOut" android:value="true" />
