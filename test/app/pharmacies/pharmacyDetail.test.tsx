@@ -102,6 +102,8 @@ describe('the favourite', () => {
 
   it('does not show a duty from the roster at the time of saving', async () => {
     const app = await saveFavourite({duties: [buildDuty()]});
+    // A reachable server would supply the duty again.
+    app.backend.fault = 'serverError';
 
     await restartApp(app, () =>
       app.device.updateState({isLocationAllowed: false, currentTime: TUESDAY_NIGHT}),
