@@ -8,7 +8,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {usePacks} from '../../features/cabinet/cabinetHooks';
 import type {RootScreenProps} from '../../features/navigation/routes';
 import {SPACING} from '../../shared/theme/metrics';
-import {ADD_BUTTON_CLEARANCE, AddButton} from '../../shared/ui/buttons/AddButton';
+import {AddButton} from '../../shared/ui/buttons/AddButton';
 import {EmptyState} from '../../shared/ui/feedback/EmptyState';
 import {QueryContent} from '../../shared/ui/feedback/QueryContent';
 import {SearchField} from '../../shared/ui/fields/SearchField';
@@ -24,7 +24,7 @@ export const CabinetScreen = ({navigation, route}: RootScreenProps<'Cabinet'>): 
   const query = usePacks();
   const [searchText, setSearchText] = useState(route.params?.searchText ?? '');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const scanAction = {title: t('scan.title'), onPress: () => navigation.navigate('CabinetScan')};
+  const openSheet = (): void => setIsSheetOpen(true);
 
   return (
     <Screen title={t('title')} background="surface">
@@ -36,7 +36,7 @@ export const CabinetScreen = ({navigation, route}: RootScreenProps<'Cabinet'>): 
                 icon={BriefcaseMedical}
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={scanAction}
+                action={{title: t('add.title'), onPress: openSheet}}
               />
             </ScrollView>
           ) : (
@@ -54,15 +54,20 @@ export const CabinetScreen = ({navigation, route}: RootScreenProps<'Cabinet'>): 
                 searchText={searchText}
                 onSelect={packId => navigation.navigate('CabinetPackEdit', {packId})}
               />
+              <AddButton label={t('add.title')} onPress={openSheet} />
             </>
           )
         }
       </QueryContent>
-      <AddButton label={t('add.title')} onPress={() => setIsSheetOpen(true)} />
       <ActionSheet
         title={t('add.title')}
         actions={[
-          {...scanAction, icon: ScanBarcode, subtitle: t('add.scanHint')},
+          {
+            icon: ScanBarcode,
+            title: t('scan.title'),
+            subtitle: t('add.scanHint'),
+            onPress: () => navigation.navigate('CabinetScan'),
+          },
           {
             icon: Pencil,
             title: t('add.type'),
@@ -79,5 +84,5 @@ export const CabinetScreen = ({navigation, route}: RootScreenProps<'Cabinet'>): 
 
 const styles = StyleSheet.create({
   search: {paddingVertical: SPACING.chip},
-  emptyContent: {flexGrow: 1, paddingBottom: ADD_BUTTON_CLEARANCE},
+  emptyContent: {flexGrow: 1},
 });

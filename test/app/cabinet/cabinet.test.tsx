@@ -34,9 +34,18 @@ const openCabinet = async (packs, deviceState) => {
   return app;
 };
 
+it('shows one add button while the cabinet is empty', async () => {
+  await openCabinet([]);
+
+  await screen.findByText('What do you have at home?');
+
+  expect(screen.getAllByRole('button', {name: /pack/})).toHaveLength(1);
+});
+
 it('adds ten packs of one batch offline, with no tap between scans', async () => {
   const {services} = await openCabinet([], {isConnected: false});
-  await pressButton('Scan packs');
+  await pressButton('Add pack');
+  await pressButton(/^Scan packs/);
   const scanner = await screen.findByTestId('scanner');
 
   for (let packIndex = 0; packIndex < 10; packIndex++) {
@@ -52,7 +61,8 @@ it('adds ten packs of one batch offline, with no tap between scans', async () =>
 
 it("counts a maker's EAN and a PZN barcode that are in view together as one pack", async () => {
   const {services} = await openCabinet([], {isConnected: false});
-  await pressButton('Scan packs');
+  await pressButton('Add pack');
+  await pressButton(/^Scan packs/);
   const scanner = await screen.findByTestId('scanner');
   fireEvent(scanner, 'scan', '7680555000019');
   fireEvent(scanner, 'scan', '-17000010');

@@ -92,7 +92,8 @@ const saveScannedPlan = async () => {
 
 const scanIntoCabinet = async () => {
   const {cabinetPzn, cabinetGtin, batch, serialNumber} = PERSONAL_VALUES;
-  await pressButton('Scan packs');
+  await pressButton('Add pack');
+  await pressButton(/^Scan packs/);
   await scanCode(cabinetGtin);
   await scanCode(buildDataMatrix({pzn: cabinetPzn, batch, serial: serialNumber}));
   await screen.findByText('Cardiol 400 mg');
