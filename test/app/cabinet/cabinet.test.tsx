@@ -107,7 +107,7 @@ it('lists typed eye drops as expired four weeks after their opening', async () =
   await typeText('Name', 'Eye drops');
   await typeText('Expiry date', '03/2028');
   await pickDateTime('Opened on', '2026-12-01');
-  await typeText('Then use within', '4');
+  await typeText('Use within', '4');
   await pressButton('Save');
 
   expect(await screen.findByLabelText(/^Eye drops, Expired 29.12.2026/)).toBeOnTheScreen();
