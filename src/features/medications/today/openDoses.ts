@@ -85,8 +85,10 @@ const findLastDose = async (
     return dose && {dose, timeline};
   };
 
-  const recentDose = findInTimeline(medication.timeline, addDays(today, -1));
-  if (recentDose || !isOnSchedule(medication)) {
+  const yesterday = addDays(today, -1);
+  const recentDose = findInTimeline(medication.timeline, yesterday);
+  const creationDate = toLocalDateTime(new Date(medication.createdAt), timeZone).date;
+  if (recentDose || creationDate >= yesterday || !isOnSchedule(medication)) {
     return recentDose;
   }
   for (const dayCount of LOOKBACK_DAY_COUNTS) {
@@ -125,13 +127,14 @@ export const listEarlierOpenDoses = async (
   return lastDoses
     .filter(lastDose => lastDose !== undefined)
     .filter(({dose}) => dose.date < today && isDueSinceCreation(dose))
+    .map(({dose, timeline}) => ({dose: toListedDose(dose, postponements, currentTime), timeline}))
+    .filter(({dose}) => isOpen(dose, currentTime))
     .filter(
       lastDose =>
         isInOvernightPeriod(lastDose.dose, currentTime) ||
         postponements.has(lastDose.dose.id) ||
         !isTakenDaily(lastDose),
     )
-    .map(({dose}) => toListedDose(dose, postponements, currentTime))
-    .filter(dose => isOpen(dose, currentTime))
+    .map(({dose}) => dose)
     .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
 };
