@@ -6,7 +6,7 @@ import type {ZonedTime} from '../../shared/datetime/zonedTime';
 import {readSetting} from '../core/settings/settingsRepository';
 import {DAY_PERIODS} from '../medicationPlans/medicationPlan';
 import {PERIOD_TIMES_SETTING, type PeriodTimes} from '../medicationPlans/periodTimes';
-import {type DueDose, listDueDoses} from '../medications/intakes/dueDoses';
+import {type DueDose, readDosesOfMedications} from '../medications/intakes/dueDoses';
 import type {Dose, Medication} from '../medications/medication';
 import {listMedications} from '../medications/medicationRepository';
 import {isCourseOver} from '../medications/medicationState';
@@ -99,7 +99,7 @@ export const readWeekPlan = async (
     endDate: addDays(startDate, WEEK_DAY_COUNT),
     includesHidden: true,
   };
-  const doses = (await listDueDoses(reader, query, now)).filter(
+  const doses = (await readDosesOfMedications(reader, medications, query, now.timeZone)).filter(
     dose => dose.dueAt > now.currentTime && dates.includes(getCompartmentDate(dose, periodTimes)),
   );
   const dosesById = groupItems(doses, dose => dose.medicationId);

@@ -83,18 +83,26 @@ export const listMedicationDoses = (
     .filter(({date}) => range.startDate <= date && date <= range.endDate);
 };
 
+/** Like `listDueDoses`, for a caller that has already read the `medications` of `query`. */
+export const readDosesOfMedications = async (
+  reader: SqlReader,
+  medications: Medication[],
+  query: DoseQuery,
+  timeZone: string,
+): Promise<DueDose[]> => {
+  const timelines = await selectTimelines(reader, getScopeCondition(query), addZoneMargin(query));
+  return medications
+    .flatMap(item => listMedicationDoses(item, query, timeZone, timelines.get(item.id)))
+    .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
+};
+
 /** Returns the doses of any range with their logs, sorted by time and medication name. */
 export const listDueDoses = async (
   reader: SqlReader,
   query: DoseQuery,
   now: ZonedTime,
-): Promise<DueDose[]> => {
-  const medications = await listMedications(reader, query, now);
-  const timelines = await selectTimelines(reader, getScopeCondition(query), addZoneMargin(query));
-  return medications
-    .flatMap(item => listMedicationDoses(item, query, now.timeZone, timelines.get(item.id)))
-    .sort((first, second) => first.dueAt.getTime() - second.dueAt.getTime());
-};
+): Promise<DueDose[]> =>
+  readDosesOfMedications(reader, await listMedications(reader, query, now), query, now.timeZone);
 
 /** Also finds a dose that a pause hides. Undefined when it is neither scheduled nor logged. */
 export const findDueDose = async (

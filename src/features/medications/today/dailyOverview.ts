@@ -7,7 +7,7 @@ import {
   findAsNeededPhase,
   readAsNeededSummary,
 } from '../intakes/asNeededIntakes';
-import {listDueDoses} from '../intakes/dueDoses';
+import {readDosesOfMedications} from '../intakes/dueDoses';
 import {type Postponements, readPostponements} from '../intakes/postponements';
 import type {Medication} from '../medication';
 import {listMedications} from '../medicationRepository';
@@ -50,7 +50,7 @@ export const readDailyOverview = async (
   );
   const dayQuery = {profileId, startDate: date, endDate: date, includesHidden: date === today};
   // A dose that a short pause hid today can still be recorded once the medication is resumed.
-  const doses = (await listDueDoses(reader, dayQuery, now))
+  const doses = (await readDosesOfMedications(reader, medications, dayQuery, timeZone))
     .filter(({hiddenBy, medication}) => !hiddenBy || medication.status === 'active')
     .map(dose => toListedDose(dose, postponements, currentTime));
   const slots = groupIntoSlots(doses);
