@@ -1,16 +1,9 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
-
-import {parseCsvTable} from '@apobell/contract/csv/csvTable';
 import {transliterateUmlauts} from '@apobell/contract/textFolding';
 import {z} from 'zod';
 
-const TABLE_PATH = path.join(__dirname, '../../data/substanceGroups.csv');
+import {readDataTable, wordListSchema} from './dataTable';
 
-const listSchema = z
-  .string()
-  .min(1)
-  .transform(text => text.split(' '));
+const listSchema = z.string().min(1).pipe(wordListSchema);
 
 const substanceGroupSchema = z.object({
   /** The ATC classes of the substances. They serve only to check the table. */
@@ -28,8 +21,10 @@ type SubstanceGroup = z.infer<typeof substanceGroupSchema>;
 
 type ListedSubstance = {
   pattern: string;
+  /** `pattern` without its markers. */
+  name: string;
   group: SubstanceGroup;
-  /** Ascends over the first substance of every group, then over the second, and so on. */
+  /** The 0-based position in the group. */
   rank: number;
 };
 
@@ -47,22 +42,17 @@ const compilePattern = (pattern: string): RegExp => {
   return new RegExp(start + normaliseName(pattern).trim() + end);
 };
 
-const readSubstanceGroups = (): SubstanceGroup[] => {
-  const {rows} = parseCsvTable(readFileSync(TABLE_PATH, 'utf8'), {
-    columns: {atc: [], de: [], en: [], substances: [], searchWords: []},
-    requiredColumns: ['substances'],
-  });
-  return rows.map(({values}) => substanceGroupSchema.parse(values));
-};
-
 /** The table is model-labelled. It describes substances, and never what a product is for. */
-export const LISTED_SUBSTANCES: ListedSubstance[] = readSubstanceGroups().flatMap(
-  (group, groupIndex, groups) =>
-    group.substances.map((pattern, index) => ({
-      pattern,
-      group,
-      rank: index * groups.length + groupIndex,
-    })),
+export const LISTED_SUBSTANCES: ListedSubstance[] = readDataTable(
+  'substanceGroups.csv',
+  substanceGroupSchema,
+).flatMap(group =>
+  group.substances.map((pattern, rank) => ({
+    pattern,
+    name: pattern.replace(/[*=]/g, ''),
+    group,
+    rank,
+  })),
 );
 
 // The longest pattern wins, so that Povidon-Iod is not taken for Povidon.

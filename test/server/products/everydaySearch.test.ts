@@ -53,6 +53,7 @@ describe('everyday words', () => {
     ['a compound with a linking s', 'Erkältungstee', 'Lindavit'],
     ['a compound of three parts', 'Kinderfieberzäpfchen', 'Febrex Kinder'],
     ['a compound with a stop word', 'Schnupfenbeschwerden', 'Rhinofrei'],
+    ['an inflected lay word', 'Sonnenbrandes', 'Dermacort'],
     ['a phrase with stop words', 'Mittel gegen Schnupfen', 'Rhinofrei'],
   ])('finds a product by %s', async (_description, query, name) => {
     const results = await api.searchProducts(query);
@@ -71,6 +72,14 @@ describe('everyday words', () => {
 
   it('finds only the emergency strength of levonorgestrel as Pille danach', async () => {
     expect(await searchNames('Pille danach')).toEqual(['Postinella']);
+  });
+
+  it('does not correct a short word to another ordinary word', async () => {
+    expect(await searchNames('Biber')).toEqual([]);
+  });
+
+  it('finds nothing by a qualifier beside an unknown word', async () => {
+    expect(await searchNames('Zigarette danach')).toEqual([]);
   });
 
   it('corrects the first part of a compound', async () => {

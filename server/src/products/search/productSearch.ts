@@ -6,9 +6,14 @@ import type {
   ProductSearchResult,
 } from '@apobell/contract/productSearch';
 
-import {type ProductSelection, rankSelection, selectProducts} from './productSelection';
+import {
+  createMatch,
+  type ProductSelection,
+  rankSelection,
+  selectProducts,
+} from './productSelection';
 import {type QueryWord, resolveQueryWords} from './queryWords';
-import {countFilterOptions, resolveFilters} from './searchFilters';
+import {applyFilters, countOptions, sortStrengths} from './searchFilters';
 import type {SearchIndex} from './searchIndex';
 import {replaceWords, type SearchWord, tokeniseText} from './searchTerms';
 import {selectByWords} from './textMatching';
@@ -16,27 +21,22 @@ import {selectByPrefix} from './vocabulary';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
 const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
-const [ARRAY_START, COMMA, ARRAY_END] = ['[', ',', ']'].map(text => Buffer.from(text));
+const MAX_STRENGTH_OPTION_COUNT = 30;
 
 type QueryChanges = Pick<ProductSearchResult, 'correctedQuery' | 'ignoredWords'>;
+type QueryMatch = {selection: ProductSelection; queryChanges?: QueryChanges};
 
 /** Selects the products that have the code `digits`, then those whose id starts with it. */
-const selectByCode = (index: SearchIndex, digits: string): ProductSelection => {
-  const getId = (productIndex: number): string => index.ids[productIndex];
+const selectByCode = (index: SearchIndex, digits: string): QueryMatch => {
+  const getId = (productIndex: number): string => index.summaries[productIndex].id;
   const key = getBarcodeKey(digits);
   const idMatches = selectByPrefix(index.productIndexesInIdOrder, getId, key).slice(0, 1);
   const productIndexesByCost = [
     idMatches.filter(productIndex => getId(productIndex) === key),
-    index.productIndexesByBarcode.get(key) ?? [],
+    index.productIndexesByBarcode.get(key),
     selectByPrefix(index.productIndexesInIdOrder, getId, digits),
   ];
-  return selectProducts(
-    index,
-    productIndexesByCost.map((tier, cost) => ({
-      list: {field: 'name', tiers: [tier], rank: 0},
-      cost,
-    })),
-  );
+  return {selection: selectProducts(index, productIndexesByCost.map(createMatch))};
 };
 
 const describeQueryChanges = (
@@ -48,69 +48,67 @@ const describeQueryChanges = (
   if (ignoredWords.length === 0 && !queryWords.some(({correction}) => correction)) {
     return undefined;
   }
-  const getSearchedSpelling = ({term}: SearchWord): string => {
-    const parts = queryWords.filter(
-      word => word.sourceTerm === term && !ignoredWords.includes(word),
-    );
-    return [...new Set(parts.map(part => (part.correction ?? part).spelling))].join(' ');
-  };
+  const replacements = typedWords.map(({term}): [string, string] => {
+    const spellings = queryWords
+      .filter(word => word.sourceTerm === term && !ignoredWords.includes(word))
+      .map(word => (word.correction ?? word).spelling);
+    return [term, [...new Set(spellings)].join(' ')];
+  });
   return {
-    correctedQuery: replaceWords(
-      query,
-      new Map(typedWords.map(word => [word.term, getSearchedSpelling(word)])),
-    ),
+    correctedQuery: replaceWords(query, new Map(replacements)),
     ...(ignoredWords.length > 0 && {
       ignoredWords: [...new Set(ignoredWords.map(({spelling}) => spelling))],
     }),
   };
 };
 
-const selectByQuery = (
-  index: SearchIndex,
-  query: string,
-): {selection: ProductSelection; queryChanges?: QueryChanges} => {
-  if (CODE_QUERY.test(query)) {
-    return {selection: selectByCode(index, query.replace(/\D/g, ''))};
-  }
+const selectByText = (index: SearchIndex, query: string): QueryMatch | undefined => {
   const {words, numbers} = tokeniseText(query);
   const queryWords = resolveQueryWords(index.vocabulary, words);
   const match = selectByWords(index, queryWords, numbers);
-  return match
-    ? {
-        selection: match.selection,
-        queryChanges: describeQueryChanges(query, words, queryWords, match.ignoredWords),
-      }
+  return (
+    match && {
+      selection: match.selection,
+      queryChanges: describeQueryChanges(query, words, queryWords, match.ignoredWords),
+    }
+  );
+};
+
+const selectByQuery = (index: SearchIndex, query: ProductQuery): QueryMatch => {
+  const match = CODE_QUERY.test(query.q)
+    ? selectByCode(index, query.q.replace(/\D/g, ''))
+    : selectByText(index, query.q);
+  return match && applyFilters(match.selection, query)
+    ? match
     : {selection: selectProducts(index, [])};
 };
 
-/** Returns the end of a JSON object that has `fields` as its last members. */
-const serialiseLastFields = (fields: Partial<ProductSearchResult>): Buffer =>
-  Buffer.from(Object.keys(fields).length > 0 ? `,${JSON.stringify(fields).slice(1)}` : '}');
-
-/**
- * Returns a page of `ProductSearchResult` as JSON. Parsing and serialising the stored summaries
- * again would take longer than the search does.
- */
 export const searchProducts = (
   index: SearchIndex,
   query: ProductQuery & {offset: number},
-): Buffer<ArrayBuffer> => {
-  const {selection, queryChanges = {}} = selectByQuery(index, query.q);
-  const ending = serialiseLastFields(queryChanges);
-  const groupMatchEnding = serialiseLastFields({isGroupMatch: true, ...queryChanges});
-  const parts = rankSelection(
-    selection,
-    resolveFilters(index, query),
-    query.offset + PRODUCT_PAGE_SIZE,
-  )
+): ProductSearchResult[] => {
+  const {selection, queryChanges} = selectByQuery(index, query);
+  return rankSelection(selection, query.offset + PRODUCT_PAGE_SIZE)
     .slice(query.offset)
-    .flatMap(productIndex => [
-      COMMA,
-      index.summaryJsons[productIndex],
-      index.matchTable.groupFlags[productIndex] ? groupMatchEnding : ending,
-    ]);
-  return Buffer.concat([ARRAY_START, ...parts.slice(1), ARRAY_END]);
+    .map(productIndex => ({
+      ...index.summaries[productIndex],
+      ...(index.matchTable.groupFlags[productIndex] === 1 && {isGroupMatch: true}),
+      ...queryChanges,
+    }));
 };
 
-export const findFilterOptions = (index: SearchIndex, query: ProductQuery): ProductFilterOptions =>
-  countFilterOptions(selectByQuery(index, query.q).selection, resolveFilters(index, query));
+/** Counts the options of each filter under the other one, so that no option gives an empty list. */
+export const findFilterOptions = (
+  index: SearchIndex,
+  {q, form, strength}: ProductQuery,
+): ProductFilterOptions => {
+  const forms = countOptions(
+    selectByQuery(index, {q, strength}).selection,
+    index.productIndexesByForm,
+  );
+  const strengths = countOptions(
+    selectByQuery(index, {q, form}).selection,
+    index.productIndexesByStrength,
+  );
+  return {forms, strengths: sortStrengths(strengths.slice(0, MAX_STRENGTH_OPTION_COUNT))};
+};

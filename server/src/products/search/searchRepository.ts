@@ -12,7 +12,7 @@ const QUERY_TIMEOUT_MS = 120_000;
 // This order decides between products that match a query equally well.
 const PRODUCT_ROWS_QUERY = `
   SELECT
-    (SELECT row_to_json(summary) FROM (SELECT ${SUMMARY_COLUMNS}) AS summary)::text AS "summaryJson",
+    (SELECT row_to_json(summary) FROM (SELECT ${SUMMARY_COLUMNS}) AS summary) AS summary,
     manufacturer, register_strength AS "registerStrength", has_trade_name AS "hasTradeName",
     barcode_keys AS "barcodeKeys", id ~ '^\\d{8}$' AS "hasPzn",
     row_number() OVER (ORDER BY id)::integer - 1 AS "idPosition",
@@ -49,16 +49,8 @@ export const loadSearchIndex = async (
   signal.addEventListener('abort', closeClient);
   try {
     signal.throwIfAborted();
-    await client.query(
-      `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY;
-       SET LOCAL jit = off;
-       SET LOCAL work_mem = '64MB'`,
-    );
-    const {rows} = await client.query<{count: number}>('SELECT count(*)::integer FROM products');
-    return await buildSearchIndex(
-      rows[0].count,
-      readInBatches<ProductRow>(client, PRODUCT_ROWS_QUERY),
-    );
+    await client.query(`BEGIN READ ONLY; SET LOCAL jit = off; SET LOCAL work_mem = '64MB'`);
+    return await buildSearchIndex(readInBatches<ProductRow>(client, PRODUCT_ROWS_QUERY));
   } finally {
     signal.removeEventListener('abort', closeClient);
     await closeClient();

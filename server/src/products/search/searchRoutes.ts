@@ -10,9 +10,7 @@ export const createSearchRoutes = (getIndex: () => SearchIndex): Hono =>
   new Hono()
     .get('/', compress(), context => {
       const query = parseQuery(context, productSearchParameterSchema);
-      return context.body(searchProducts(getIndex(), query), 200, {
-        'Content-Type': 'application/json',
-      });
+      return context.json(searchProducts(getIndex(), query));
     })
     .get('/search/filters', compress(), context => {
       const query = parseQuery(context, productQuerySchema);

@@ -1,126 +1,125 @@
 import {setImmediate} from 'node:timers/promises';
 
-import {NAME_TIERS, type SearchDocument, type SynonymSet} from './searchDocument';
-import type {SearchWord} from './searchTerms';
-import {getPhoneticKey, listBigrams} from './spelling';
-import type {PostingList, Vocabulary, VocabularyEntry} from './vocabulary';
+import {WORD_RULES, type WordRule} from './everydayWords';
+import type {SearchDocument} from './searchDocument';
+import {type SearchWord, tokeniseText} from './searchTerms';
+import {getPhoneticKey, listDeletionKeys} from './spelling';
+import {STOP_TERMS} from './stopWords';
+import {getStem, type PostingList, type Vocabulary, type VocabularyEntry} from './vocabulary';
 
 /** The number of products or terms after which a build lets waiting requests run. */
 export const YIELD_INTERVAL = 100;
 
-type VocabularyBuilder = {
-  /** Call it with ascending product indexes. */
-  addDocument: (productIndex: number, document: SearchDocument) => void;
-  buildVocabulary: () => Promise<Vocabulary>;
+type TermPostings = SearchWord & {
+  nameTiers: number[][];
+  detailIndexes: number[];
+  ruleLists: Set<PostingList>;
 };
 
-const countPostings = ({tiers}: PostingList): number =>
-  tiers.reduce((count, tier) => count + tier.length, 0);
+/** The product indexes collected so far. */
+export type Postings = {byTerm: Map<string, TermPostings>; byRule: Map<WordRule, number[]>};
 
-/** A product is listed once, in the first tier that it was added to. */
-const addPosting = ({tiers}: PostingList, productIndex: number, tierIndex = 0): void => {
-  if (!tiers.some(tier => tier.at(-1) === productIndex)) {
-    tiers[tierIndex].push(productIndex);
+/** Appends `item` unless it is the last one already. */
+const appendOnce = <Item>(items: Item[], item: Item): void => {
+  if (items.at(-1) !== item) {
+    items.push(item);
   }
 };
 
-/** Ranks a group before names that merely contain its word: diuretics before `Ethanol-Wasser`. */
-const demoteIncidentalMatches = ({postingLists}: VocabularyEntry): void => {
-  const nameList = postingLists.find(({field}) => field === 'name');
-  if (nameList && postingLists.some(({field}) => field === 'group')) {
-    postingLists.push({
-      field: 'detail',
-      tiers: nameList.tiers.splice(NAME_TIERS.elsewhere),
-      rank: 0,
-    });
+export const addToGroup = <Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void => {
+  const items = groups.get(key);
+  if (items) {
+    appendOnce(items, item);
+  } else {
+    groups.set(key, [item]);
   }
 };
 
-const indexEntries = async (entriesByTerm: Map<string, VocabularyEntry>): Promise<Vocabulary> => {
-  const sortedEntries = [...entriesByTerm.values()].sort((first, second) =>
-    first.term < second.term ? -1 : 1,
+const ensureTerm = ({byTerm}: Postings, {term, spelling}: SearchWord): TermPostings => {
+  let postings = byTerm.get(term);
+  if (!postings) {
+    postings = {term, spelling, nameTiers: [], detailIndexes: [], ruleLists: new Set()};
+    byTerm.set(term, postings);
+  } else if (spelling !== term) {
+    // A correction shows the spelling with umlauts.
+    postings.spelling = spelling;
+  }
+  return postings;
+};
+
+/** Call it with ascending product indexes. */
+export const addDocument = (
+  postings: Postings,
+  productIndex: number,
+  {nameWordsByTier, detailWords, wordRules}: SearchDocument,
+): void => {
+  nameWordsByTier.forEach((words, tier) =>
+    words.forEach(word =>
+      appendOnce((ensureTerm(postings, word).nameTiers[tier] ??= []), productIndex),
+    ),
   );
-  const entryIndexesByBigram = new Map<string, number[]>();
-  for (const [entryIndex, entry] of sortedEntries.entries()) {
-    const isNumber = /^\d/.test(entry.term);
-    if (!isNumber) {
-      demoteIncidentalMatches(entry);
+  for (const {nameTiers, detailIndexes} of detailWords.map(word => ensureTerm(postings, word))) {
+    if (!nameTiers.some(tier => tier.at(-1) === productIndex)) {
+      appendOnce(detailIndexes, productIndex);
     }
-    for (const list of entry.postingLists) {
-      entry.productCount += countPostings(list);
-      if (list.field === 'name' || list.field === 'detail') {
-        list.rank = -countPostings(list);
-      }
-    }
-    for (const bigram of isNumber ? [] : listBigrams(entry.phoneticKey)) {
-      const entryIndexes = entryIndexesByBigram.get(bigram) ?? [];
-      entryIndexes.push(entryIndex);
-      entryIndexesByBigram.set(bigram, entryIndexes);
-    }
-    if (entryIndex % YIELD_INTERVAL === 0) {
+  }
+  wordRules.forEach(rule => addToGroup(postings.byRule, rule, productIndex));
+};
+
+/** Adds a rule's words even when no product has them, so that they are never corrected. */
+const addRuleWords = (postings: Postings, rule: WordRule, rank: number): void => {
+  const productIndexes = postings.byRule.get(rule) ?? [];
+  const listsByText: [string, PostingList][] = [
+    [rule.words, {field: 'group', productIndexes, rank}],
+    [rule.qualifiers, {field: rule.substance ? 'qualifier' : 'form', productIndexes, rank}],
+  ];
+  for (const [text, list] of listsByText) {
+    const {words, numbers} = tokeniseText(text);
+    [...words, ...numbers]
+      .filter(({term}) => !STOP_TERMS.has(term))
+      .forEach(word => ensureTerm(postings, word).ruleLists.add(list));
+  }
+};
+
+const createEntry = (postings: TermPostings): VocabularyEntry => {
+  const {term, spelling, nameTiers, detailIndexes, ruleLists} = postings;
+  const nameIndexes = [...new Set(nameTiers.flat())];
+  const ownLists: PostingList[] = [
+    {field: 'name', productIndexes: nameIndexes, rank: -nameIndexes.length},
+    {field: 'detail', productIndexes: detailIndexes, rank: -detailIndexes.length},
+  ];
+  const postingLists = [...ownLists.filter(list => list.productIndexes.length > 0), ...ruleLists];
+  const productCount = postingLists.reduce((sum, list) => sum + list.productIndexes.length, 0);
+  return {term, spelling, phoneticKey: getPhoneticKey(term), productCount, postingLists};
+};
+
+export const buildVocabulary = async (postings: Postings): Promise<Vocabulary> => {
+  for (const [rank, rule] of WORD_RULES.entries()) {
+    addRuleWords(postings, rule, rank);
+    if (rank % YIELD_INTERVAL === 0) {
       await setImmediate();
     }
   }
-  return {entriesByTerm, sortedEntries, entryIndexesByBigram};
-};
-
-export const createVocabularyBuilder = (): VocabularyBuilder => {
-  const entriesByTerm = new Map<string, VocabularyEntry>();
-  const sharedListsByKey = new Map<string, PostingList>();
-
-  const ensureEntry = ({term, spelling}: SearchWord): VocabularyEntry => {
-    let entry = entriesByTerm.get(term);
-    if (!entry) {
-      entry = {
-        term,
-        spelling,
-        phoneticKey: getPhoneticKey(term),
-        productCount: 0,
-        postingLists: [],
-      };
-      entriesByTerm.set(term, entry);
-    }
-    // A correction shows the spelling with umlauts.
-    if (spelling !== term) {
-      entry.spelling = spelling;
-    }
-    return entry;
+  const vocabulary: Vocabulary = {
+    entriesByTerm: new Map(),
+    sortedEntries: [],
+    everydayListsByStem: new Map(),
+    entriesByDeletionKey: new Map(),
   };
-
-  const ensureOwnList = (word: SearchWord, field: 'name' | 'detail'): PostingList => {
-    const {postingLists} = ensureEntry(word);
-    let list = postingLists.find(candidate => candidate.field === field);
-    if (!list) {
-      list = {
-        field,
-        tiers: field === 'name' ? Object.values(NAME_TIERS).map(() => []) : [[]],
-        rank: 0,
-      };
-      postingLists.push(list);
+  const {entriesByTerm, sortedEntries, everydayListsByStem, entriesByDeletionKey} = vocabulary;
+  const sortedPostings = [...postings.byTerm.values()].sort((first, second) =>
+    first.term < second.term ? -1 : 1,
+  );
+  for (const termPostings of sortedPostings) {
+    const entry = createEntry(termPostings);
+    sortedEntries.push(entry);
+    entriesByTerm.set(entry.term, entry);
+    const stem = getStem(entry.term);
+    termPostings.ruleLists.forEach(list => addToGroup(everydayListsByStem, stem, list));
+    listDeletionKeys(entry).forEach(key => addToGroup(entriesByDeletionKey, key, entry));
+    if (sortedEntries.length % YIELD_INTERVAL === 0) {
+      await setImmediate();
     }
-    return list;
-  };
-
-  const ensureSharedList = ({key, field, rank, words}: SynonymSet): PostingList => {
-    let list = sharedListsByKey.get(key);
-    if (!list) {
-      list = {field, tiers: [[]], rank};
-      sharedListsByKey.set(key, list);
-      for (const entry of new Set(words.map(ensureEntry))) {
-        entry.postingLists.push(list);
-      }
-    }
-    return list;
-  };
-
-  return {
-    addDocument: (productIndex, {nameWordsByTier, detailWords, synonymSets}) => {
-      nameWordsByTier.forEach((words, tierIndex) =>
-        words.forEach(word => addPosting(ensureOwnList(word, 'name'), productIndex, tierIndex)),
-      );
-      detailWords.forEach(word => addPosting(ensureOwnList(word, 'detail'), productIndex));
-      synonymSets.forEach(synonyms => addPosting(ensureSharedList(synonyms), productIndex));
-    },
-    buildVocabulary: () => indexEntries(entriesByTerm),
-  };
+  }
+  return vocabulary;
 };

@@ -1,0 +1,54 @@
+import {
+  findEverydayLists,
+  type PostingList,
+  type SearchField,
+  selectByPrefix,
+  type Vocabulary,
+} from './vocabulary';
+
+const FIELD_COSTS: Record<SearchField, number> = {
+  name: 0,
+  group: 1,
+  qualifier: 1,
+  detail: 2,
+  form: 3,
+};
+const INEXACT_COST = 4;
+/** Shorter prefixes complete no everyday words. */
+const MIN_EVERYDAY_PREFIX_LENGTH = 3;
+
+/** A posting list that matches a word. Products rank by the sum of their costs, the lowest first. */
+export type ListMatch = {list: PostingList; cost: number; isWholeWord: boolean};
+
+export const convertToCompletion = (list: PostingList): ListMatch => ({
+  list,
+  cost: FIELD_COSTS[list.field] + INEXACT_COST,
+  isWholeWord: false,
+});
+
+/** Returns the lists of `term` and of its inflections. */
+export const findWholeWordMatches = (vocabulary: Vocabulary, term: string): ListMatch[] => {
+  const exactLists = new Set(vocabulary.entriesByTerm.get(term)?.postingLists);
+  const inflectionLists = findEverydayLists(vocabulary, term).filter(list => !exactLists.has(list));
+  return [...exactLists, ...inflectionLists].map(list => ({
+    list,
+    cost: FIELD_COSTS[list.field] + (exactLists.has(list) ? 0 : INEXACT_COST),
+    isWholeWord: true,
+  }));
+};
+
+/** Also returns the lists of the completions of `term`. */
+export const findMatches = (vocabulary: Vocabulary, term: string): ListMatch[] => {
+  const matches = findWholeWordMatches(vocabulary, term);
+  const matchedLists = new Set(matches.map(({list}) => list));
+  for (const entry of selectByPrefix(vocabulary.sortedEntries, ({term: key}) => key, term)) {
+    for (const list of entry.postingLists) {
+      const isEveryday = list.field !== 'name' && list.field !== 'detail';
+      if (!matchedLists.has(list) && (!isEveryday || term.length >= MIN_EVERYDAY_PREFIX_LENGTH)) {
+        matchedLists.add(list);
+        matches.push(convertToCompletion(list));
+      }
+    }
+  }
+  return matches;
+};
