@@ -14,7 +14,12 @@ export const startDatabaseProxy = async databaseUrl => {
     const upstream = connect(target);
     const closeBoth = () => [client, upstream].forEach(socket => socket.destroy());
     sockets.add(client);
-    client.on('data', data => (mode === 'forward' ? upstream.write(data) : closeBoth()));
+    const handlersByMode = {
+      forward: data => upstream.write(data),
+      drop: closeBoth,
+      ignore: () => {},
+    };
+    client.on('data', data => handlersByMode[mode](data));
     upstream.pipe(client);
     [client, upstream].forEach(socket => socket.on('error', closeBoth).on('close', closeBoth));
   }).listen(0, '127.0.0.1');
@@ -26,7 +31,7 @@ export const startDatabaseProxy = async databaseUrl => {
       host: `127.0.0.1:${server.address().port}`,
       search: '',
     }).href,
-    /** In `drop` mode, a connection closes as soon as the client sends anything. */
+    /** When a client sends data, `drop` closes its connection and `ignore` discards the data. */
     setMode: nextMode => {
       mode = nextMode;
     },

@@ -16,6 +16,22 @@ export type Queryable = Pool | Client;
 /** The message names the cause and contains no parameter value, so it may be logged. */
 export class DatabaseUnavailableError extends Error {}
 
+/**
+ * Ends a connection whose server does not answer, which fails its query. pg's `query_timeout` would
+ * keep every result alive until a major garbage collection, and slow a city's query by a quarter.
+ */
+const endUnresponsiveConnections = (pool: Pool, logger: Logger): void => {
+  const timers = new WeakMap<Client, ReturnType<typeof setTimeout>>();
+  const endConnection = (client: Client): Promise<void> => {
+    logger.warn(`The database did not answer within ${UNRESPONSIVE_SERVER_TIMEOUT_MS} ms`);
+    return client.end();
+  };
+  pool.on('acquire', client =>
+    timers.set(client, setTimeout(endConnection, UNRESPONSIVE_SERVER_TIMEOUT_MS, client)),
+  );
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+};
+
 export const createServingPool = (
   databaseUrl: string,
   logger: Logger,
@@ -26,11 +42,11 @@ export const createServingPool = (
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: UNRESPONSIVE_SERVER_TIMEOUT_MS,
     options: '-c default_transaction_read_only=on -c jit=off',
   });
   // Without a listener, the loss of an idle connection terminates the process.
   pool.on('error', error => logger.warn({reason: error.message}, 'Idle connection lost'));
+  endUnresponsiveConnections(pool, logger);
   return pool;
 };
 

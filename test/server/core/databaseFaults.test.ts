@@ -80,6 +80,16 @@ it('answers 503 and logs the cause when a query exceeds the statement timeout', 
     .toContainEqual(expect.objectContaining({route: '/sources', cause: 'SQLSTATE 57014'}));
 });
 
+it('replaces a connection on which the database does not answer', async () => {
+  await getStatus('/health');
+  proxy.setMode('ignore');
+  const statusWithoutAnswer = await getStatus('/health');
+
+  proxy.setMode('forward');
+
+  expect([statusWithoutAnswer, await getStatus('/health')]).toEqual([503, 200]);
+});
+
 it('serves pharmacies and /health while product requests wait for a lock', async () => {
   await runWithClient(database.databaseUrl, async client => {
     await client.query('BEGIN; LOCK TABLE products');
