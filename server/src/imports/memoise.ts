@@ -1,4 +1,4 @@
-/** Caches a slow conversion of text that many rows of a file repeat. */
+/** Caches a slow conversion of text that many rows repeat. */
 export const memoiseByText = <Result>(
   convertText: (text: string) => Result,
 ): ((text: string) => Result) => {

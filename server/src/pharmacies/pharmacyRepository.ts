@@ -1,10 +1,12 @@
-import type {Pharmacy} from '@apobell/contract/pharmacies';
-import type {Pool} from 'pg';
+import type {OpeningInterval, Pharmacy} from '@apobell/contract/pharmacies';
+import type {Pool, QueryConfig} from 'pg';
 
 import {type Queryable, queryRows} from '../database/servingPool';
 import type {Position} from '../geography/position';
+import {memoiseByText} from '../imports/memoise';
 
 type PharmacyRow = Omit<Pharmacy, 'duties' | 'nearest'>;
+type StoredRow = Omit<PharmacyRow, 'openingHours'> & {openingHours: string | null};
 
 /** $1 and $2 are the position whose distance orders the rows. */
 const buildPharmacyQuery = (condition: string): string =>
@@ -16,11 +18,29 @@ const buildPharmacyQuery = (condition: string): string =>
      is_postcode_derived AS "isPostcodeDerived"
    FROM pharmacies WHERE ${condition} ORDER BY get_distance_km($1, $2, lat, lon), id`;
 
+/** Reads the text of the SQL function `format_weekly_hours`: `1 08:00-18:30,6 09:00-12:00`. */
+const parseWeeklyHours = (text: string): OpeningInterval[] =>
+  (text === '' ? [] : text.split(',')).map(interval => ({
+    weekday: Number(interval[0]),
+    from: interval.slice(2, 7),
+    to: interval.slice(8),
+  }));
+
+const queryPharmacies = async (database: Queryable, query: QueryConfig): Promise<PharmacyRow[]> => {
+  // Most pharmacies of a city have the same hours as another one.
+  const getWeeklyHours = memoiseByText(parseWeeklyHours);
+  return (await queryRows<StoredRow>(database, query)).map(row =>
+    Object.assign(row, {
+      openingHours: row.openingHours === null ? null : getWeeklyHours(row.openingHours),
+    }),
+  );
+};
+
 export const findWithinRadius = (
   pool: Pool,
   {lat, lon, radiusKm}: Position & {radiusKm: number},
 ): Promise<PharmacyRow[]> =>
-  queryRows(pool, {
+  queryPharmacies(pool, {
     name: 'pharmacies-within-radius',
     text: buildPharmacyQuery(
       `project_position(lat, lon) <@ project_circle($1, $2, $3)
@@ -31,7 +51,7 @@ export const findWithinRadius = (
 
 /** Returns the nearest pharmacy at any distance, or no row when there are no pharmacies. */
 export const findNearest = (pool: Pool, {lat, lon}: Position): Promise<PharmacyRow[]> =>
-  queryRows(pool, {
+  queryPharmacies(pool, {
     name: 'nearest-pharmacy',
     // The index orders by projected distance, so the true distance decides among its first rows.
     text: `${buildPharmacyQuery(
@@ -46,7 +66,7 @@ export const findByIds = (
   {lat, lon}: Position,
   ids: string[],
 ): Promise<PharmacyRow[]> =>
-  queryRows(database, {
+  queryPharmacies(database, {
     name: 'pharmacies-by-id',
     text: buildPharmacyQuery('id = ANY ($3)'),
     values: [lat, lon, ids],

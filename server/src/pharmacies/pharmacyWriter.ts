@@ -22,8 +22,9 @@ const UPSERT_SQL = `
     reduced_hours, is_postcode_derived)
   SELECT id, "isListed", input.name, street, coalesce(input.postcode, area.postcode),
     coalesce(town, area.name), area.state_code, input.lat, input.lon,
-    coalesce("isPositionApproximate", false), phone, email, web, "openingHours",
-    coalesce("holidayHours", '[]'), "openingHoursNote", "reducedHours", input.postcode IS NULL
+    coalesce("isPositionApproximate", false), phone, email, web,
+    format_weekly_hours("openingHours"), coalesce("holidayHours", '[]'), "openingHoursNote",
+    "reducedHours", input.postcode IS NULL
   FROM json_to_recordset($1) AS input(id text, "isListed" boolean, name text, street text,
     postcode text, town text, lat float8, lon float8, "isPositionApproximate" boolean, phone text,
     email text, web text, "openingHours" json, "holidayHours" json, "openingHoursNote" text,

@@ -37,6 +37,15 @@ it.each([
       pharmacies: [{id: 'osm-node-1', name: 'Stadt-Apotheke', duties: [{kind: 'standby'}]}],
     },
   ],
+  [
+    '/pharmacies?q=10115',
+    {
+      pharmacies: [
+        {openingHours: [1, 2, 3, 4, 5].map(weekday => ({weekday, from: '08:00', to: '18:00'}))},
+      ],
+    },
+  ],
+  ['/pharmacies?q=80331', {pharmacies: [{openingHours: null}]}],
   ['/products?q=dolomin', [{id: 'dolomin', strength: '400 mg'}]],
   [
     '/products/by-barcode/2000000000015',

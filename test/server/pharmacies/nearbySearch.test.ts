@@ -79,6 +79,12 @@ describe('pharmacies', () => {
     expect(await api.listPharmacies()).toMatchObject([{reducedHours: {'2027-12-24': []}}]);
   });
 
+  it('returns no weekly hours for a pharmacy that opens only on holidays', async () => {
+    await api.importPharmacies([buildOsmNode(1, BERLIN, {opening_hours: 'PH 10:00-12:00'})]);
+
+    expect(await api.listPharmacies()).toMatchObject([{openingHours: []}]);
+  });
+
   it('satisfies the contract with quotes and backslashes in a name', async () => {
     const name = 'Apotheke "Zum \\ Bären" }';
     await api.importRoster([{name}]);
