@@ -8,7 +8,6 @@ import {createHealthRoutes} from './health/healthRoutes';
 import {limitConcurrency} from './http/concurrencyLimit';
 import {createErrorHandler, sendError} from './http/errorResponses';
 import {logRequests} from './http/requestLog';
-import {setDefaultHeaders} from './http/responseHeaders';
 import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
@@ -35,7 +34,7 @@ export const createApp = (
     }
   };
 
-  app.use(logRequests(logger), setDefaultHeaders);
+  app.use(logRequests(logger));
   // A search waits for no database, and takes less time than an ETag would.
   app.route('/products', createSearchRoutes(getSearchIndex));
   addRouteGroup({'/pharmacies': createPharmacyRoutes(pools.pharmacies)});

@@ -8,6 +8,7 @@ import type {Logger} from 'pino';
 import {createApp} from './app';
 import type {Configuration} from './configuration';
 import {createServingPools} from './database/servingPool';
+import {setDefaultHeaders} from './http/responseHeaders';
 import {startSearchIndexProvider} from './products/search/searchIndexProvider';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -29,6 +30,7 @@ export const startServer = async (
   const searchIndex = await startSearchIndexProvider(databaseUrl, pools.products, logger);
   const app = createApp(pools, logger, searchIndex.getIndex);
   const server = serve({fetch: app.fetch, hostname: host, port}) as Server;
+  server.prependListener('request', setDefaultHeaders);
   server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server, 'listening');
   return {

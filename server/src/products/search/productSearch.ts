@@ -90,11 +90,11 @@ export const searchProducts = (
   const {selection, queryChanges} = selectByQuery(index, query);
   return rankSelection(selection, query.offset + PRODUCT_PAGE_SIZE)
     .slice(query.offset)
-    .map(productIndex => ({
-      ...index.summaries[productIndex],
-      ...(index.matchTable.groupFlags[productIndex] === 1 && {isGroupMatch: true}),
-      ...queryChanges,
-    }));
+    .map(productIndex => {
+      const summary = index.summaries[productIndex];
+      const result = queryChanges ? {...summary, ...queryChanges} : summary;
+      return index.matchTable.groupFlags[productIndex] ? {...result, isGroupMatch: true} : result;
+    });
 };
 
 /** Counts the options of each filter under the other one, so that no option gives an empty list. */
