@@ -17,6 +17,10 @@ const ROWS = [
   ['Ocuprofen', 'Flurbiprofen', '0,3 mg/ml', 'Augentropfen'],
   ['Pharyngol direkt', 'Flurbiprofen', '8,75 mg', 'Mundspray'],
   ['Lindavit', 'Lindenblüten', '', 'Arzneitee'],
+  ['Infuvit', 'D-Pantothensäure|Colecalciferol', '', 'Infusionslösung'],
+  ['Sonnenvit', 'Colecalciferol', '1000 I.E.', 'Tablette'],
+  ['Multivit', 'Vitamin A|Ascorbinsäure|Biotin|Thiamin|Riboflavin', '', 'Kapsel'],
+  ['Citrovit', 'Ascorbinsäure', '500 mg', 'Tablette'],
   ['Postinella', 'Levonorgestrel', '1,5 mg', 'Tablette'],
   ['Minigest', 'Levonorgestrel', '0,03 mg', 'Tablette'],
 ].map(([name, activeIngredients, strength, form]) => ({
@@ -53,6 +57,8 @@ describe('everyday words', () => {
     ['a compound with a linking s', 'Erkältungstee', 'Lindavit'],
     ['a compound of three parts', 'Kinderfieberzäpfchen', 'Febrex Kinder'],
     ['a compound with a stop word', 'Schnupfenbeschwerden', 'Rhinofrei'],
+    ['a compound whose second part starts like an ending', 'Schnupfenmedikament', 'Rhinofrei'],
+    ['a qualifier', 'ibuprofen für Kinder', 'Dolomin junior'],
     ['an inflected lay word', 'Sonnenbrandes', 'Dermacort'],
     ['a phrase with stop words', 'Mittel gegen Schnupfen', 'Rhinofrei'],
   ])('finds a product by %s', async (_description, query, name) => {
@@ -107,6 +113,14 @@ describe('ranking', () => {
     ]);
   });
 
+  it('does not take a leading single letter for a name', async () => {
+    expect((await searchNames('Vitamin D'))[0]).toBe('Sonnenvit');
+  });
+
+  it('lists a single vitamin before a mixture that names it', async () => {
+    expect(await searchNames('Vitamin C')).toEqual(['Citrovit', 'Multivit']);
+  });
+
   it('lists products with a PZN before a closer match that has none', async () => {
     expect(await searchNames('ramipril')).toEqual(['Tensomin', 'Tensomin mite', 'Ramipril']);
   });
@@ -115,7 +129,7 @@ describe('ranking', () => {
 describe('a word that prevents all results', () => {
   it.each([
     ['is unknown', 'ibuprofen gummibärchen', 'gummibärchen'],
-    ['belongs to other products', 'ibuprofen für Kinder', 'kinder'],
+    ['belongs to other products', 'ibuprofen direkt', 'direkt'],
     ['comes first', 'Zäpfchen Ibuprofen', 'zäpfchen'],
     ['ends a compound', 'ibuprofenzäpfchen', 'zäpfchen'],
   ])('is ignored and reported when it %s', async (_description, query, word) => {

@@ -67,7 +67,7 @@ const findBestProduct = (
  */
 export const rankSelection = (selection: ProductSelection, limit: number): number[] => {
   const {index, leadMatches, wordCount} = selection;
-  const {duplicateFlags, pznProductCount} = index;
+  const {baseCosts, pznProductCount} = index;
   const {wordCounts, costs} = index.matchTable;
   const bestIndexes = leadMatches.flatMap(match => findBestProduct(selection, match) ?? []);
   const pznBuckets: number[][] = [];
@@ -78,8 +78,7 @@ export const rankSelection = (selection: ProductSelection, limit: number): numbe
         // A later list must not rank the product again.
         wordCounts[productIndex] = 0;
         const buckets = productIndex < pznProductCount ? pznBuckets : foreignBuckets;
-        // Each cost has a second bucket for duplicates.
-        const bucket = (buckets[2 * costs[productIndex] + duplicateFlags[productIndex]] ??= []);
+        const bucket = (buckets[costs[productIndex] + baseCosts[productIndex]] ??= []);
         if (bucket.length < limit) {
           bucket.push(productIndex);
         }

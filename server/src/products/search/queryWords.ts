@@ -17,18 +17,47 @@ export type QueryWord = WordPart & {sourceTerm: string};
 const isEverydayWord = (vocabulary: Vocabulary, {term}: SearchWord): boolean =>
   STOP_TERMS.has(term) || findEverydayLists(vocabulary, term).length > 0;
 
-/** Splits an unknown word at the longest everyday word that ends or starts it. */
-const splitAtEverydayWord = (vocabulary: Vocabulary, {spelling}: SearchWord): SearchWord[] => {
+/** Lists the ways to split off an everyday word from either end, the longest such word first. */
+const listSplits = (vocabulary: Vocabulary, {spelling}: SearchWord): SearchWord[][] => {
+  const splits: SearchWord[][] = [];
   const maxLength = spelling.length > MAX_COMPOUND_LENGTH ? 0 : spelling.length - MIN_PART_LENGTH;
   for (let length = maxLength; length >= MIN_EVERYDAY_PART_LENGTH; length--) {
     for (const splitIndex of [-length, length]) {
       const [head, tail] = [spelling.slice(0, splitIndex), spelling.slice(splitIndex)];
       if (isEverydayWord(vocabulary, createSearchWord(splitIndex < 0 ? tail : head))) {
-        return [head, tail].map(createSearchWord);
+        splits.push([head, tail].map(createSearchWord));
       }
     }
   }
-  return [];
+  return splits;
+};
+
+const resolveParts = (vocabulary: Vocabulary, parts: SearchWord[]): WordPart[] =>
+  parts.flatMap(part => resolveWord(vocabulary, part));
+
+const applyCorrection = (
+  vocabulary: Vocabulary,
+  word: SearchWord,
+  correction: SearchWord,
+): WordPart[] => [{matches: findMatches(vocabulary, correction.term), correction, ...word}];
+
+/** Tries the readings of `word` from the likeliest: `darmschmerzen` is no `zahnschmerzen`. */
+const resolveUnknownWord = (vocabulary: Vocabulary, word: SearchWord): WordPart[] => {
+  const closeCorrection = findCorrection(vocabulary, word.term, 1);
+  if (closeCorrection && isName(closeCorrection)) {
+    return applyCorrection(vocabulary, word, closeCorrection);
+  }
+  const splits = listSplits(vocabulary, word);
+  const knownParts = splits.find(parts => parts.every(part => isEverydayWord(vocabulary, part)));
+  if (knownParts) {
+    return resolveParts(vocabulary, knownParts);
+  }
+  const correction = closeCorrection ?? findCorrection(vocabulary, word.term, 2);
+  if (correction) {
+    return applyCorrection(vocabulary, word, correction);
+  }
+  const parts = [splitFormCompound(word), ...splits].find(split => split.length > 0);
+  return parts ? resolveParts(vocabulary, parts) : [{matches: [], ...word}];
 };
 
 const resolveWord = (vocabulary: Vocabulary, word: SearchWord): WordPart[] => {
@@ -42,24 +71,12 @@ const resolveWord = (vocabulary: Vocabulary, word: SearchWord): WordPart[] => {
     !isEverydayWord(vocabulary, word) &&
     (vocabulary.entriesByTerm.has(formParts[0].term) || isEverydayWord(vocabulary, formParts[0]));
   if (isFormCompound) {
-    return formParts.flatMap(part => resolveWord(vocabulary, part));
+    return resolveParts(vocabulary, formParts);
   }
   // Similar names are different medicines, so a word that starts any known term is not corrected.
   const matches = findMatches(vocabulary, word.term);
-  if (matches.length > 0 || STOP_TERMS.has(word.term)) {
-    return [{matches, ...word}];
-  }
-  const correction = findCorrection(vocabulary, word.term);
-  const parts = correction && isName(correction) ? [] : splitAtEverydayWord(vocabulary, word);
-  // Two everyday words are likelier than a misspelling: `darmschmerzen` is no `zahnschmerzen`.
-  const isCompound = parts.length > 0 && parts.every(part => isEverydayWord(vocabulary, part));
-  if (correction && !isCompound) {
-    return [{matches: findMatches(vocabulary, correction.term), correction, ...word}];
-  }
-  const bestParts = formParts.length > 0 && !isCompound ? formParts : parts;
-  return bestParts.length > 0
-    ? bestParts.flatMap(part => resolveWord(vocabulary, part))
-    : [{matches, ...word}];
+  const isKnown = matches.length > 0 || STOP_TERMS.has(word.term);
+  return isKnown ? [{matches, ...word}] : resolveUnknownWord(vocabulary, word);
 };
 
 /** Looks up, corrects or splits each word, and removes stop words. */

@@ -28,6 +28,10 @@ const listWords = ({words, numbers}: ReturnType<typeof tokeniseText>): SearchWor
   ...numbers,
 ];
 
+/** Skips a single letter, as in `L-Thyroxin`. */
+const selectFirstWord = (words: SearchWord[]): SearchWord[] =>
+  words.filter(({term}) => term.length > 1).slice(0, 1);
+
 /** Returns the numbers of a strength, then those in the next larger unit: `1000 mg` is also `1 g`. */
 const listAmounts = (strength: string): SearchWord[] => [
   ...tokeniseText(strength).numbers,
@@ -54,9 +58,9 @@ export const createDocumentBuilder = (): ((product: SearchableProduct) => Search
     return {
       nameWordsByTier: [
         hasTradeName && name.words.length === 1 && name.numbers.length === 0 ? name.words : [],
-        [...name.words.slice(0, 1), ...joinHyphenatedStart(summary.name)],
-        activeIngredients.flatMap(text => getWords(text).slice(0, 1)),
-        baseSubstances.flatMap(text => getWords(text).slice(0, 1)),
+        [...selectFirstWord(name.words), ...joinHyphenatedStart(summary.name)],
+        activeIngredients.flatMap(text => selectFirstWord(getWords(text))),
+        baseSubstances.flatMap(text => selectFirstWord(getWords(text))),
       ],
       detailWords: [
         ...listWords(name),

@@ -13,6 +13,10 @@ import {
   YIELD_INTERVAL,
 } from './vocabularyBuilder';
 
+const MIN_MIXTURE_SIZE = 5;
+const MIXTURE_COST = 4;
+const DUPLICATE_COST = 1;
+
 export type ProductRow = SearchableProduct & {
   barcodeKeys: string[] | null;
   /** The product's 0-based position in id order. */
@@ -26,7 +30,8 @@ export type ProductRow = SearchableProduct & {
 export type SearchIndex = {
   vocabulary: Vocabulary;
   summaries: ProductSummary[];
-  duplicateFlags: number[];
+  /** Added to the cost of each match of a product. */
+  baseCosts: number[];
   /** The products with a German PZN precede all others. */
   pznProductCount: number;
   productIndexesInIdOrder: number[];
@@ -37,13 +42,18 @@ export type SearchIndex = {
   matchTable: {wordCounts: Uint8Array; costs: Uint8Array; groupFlags: Uint8Array};
 };
 
+/** A mixture has so many words that it would outrank what was meant, as for `Vitamin C`. */
+const getBaseCost = ({summary, isDuplicate}: ProductRow): number =>
+  (summary.activeIngredients.length >= MIN_MIXTURE_SIZE ? MIXTURE_COST : 0) +
+  (isDuplicate ? DUPLICATE_COST : 0);
+
 /** Indexes `rows`, which must be in rank order. It yields to the event loop every few milliseconds. */
 export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise<SearchIndex> => {
   const buildDocument = createDocumentBuilder();
   const postings: Postings = {byTerm: new Map(), byRule: new Map()};
   const index: Omit<SearchIndex, 'vocabulary' | 'matchTable'> = {
     summaries: [],
-    duplicateFlags: [],
+    baseCosts: [],
     pznProductCount: 0,
     productIndexesInIdOrder: [],
     productIndexesByBarcode: new Map(),
@@ -54,7 +64,7 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
   for await (const row of rows) {
     const productIndex = index.summaries.length;
     index.summaries.push(row.summary);
-    index.duplicateFlags.push(Number(row.isDuplicate));
+    index.baseCosts.push(getBaseCost(row));
     index.pznProductCount += Number(row.hasPzn);
     index.productIndexesInIdOrder[row.idPosition] = productIndex;
     row.barcodeKeys?.forEach(key => addToGroup(index.productIndexesByBarcode, key, productIndex));

@@ -8,12 +8,12 @@ import {
 
 const FIELD_COSTS: Record<SearchField, number> = {
   name: 0,
-  group: 1,
-  qualifier: 1,
-  detail: 2,
-  form: 3,
+  group: 2,
+  qualifier: 2,
+  detail: 4,
+  form: 6,
 };
-const INEXACT_COST = 4;
+const INEXACT_COST = 8;
 /** Shorter prefixes complete no everyday words. */
 const MIN_EVERYDAY_PREFIX_LENGTH = 3;
 

@@ -2,8 +2,8 @@ import type {SearchWord} from './searchTerms';
 import {computeCorrectionCost, getPhoneticKey, listDeletionKeys, type Spelling} from './spelling';
 
 const INFLECTION_ENDING = /(?<=.{4})[emnrs]{1,4}$/;
-/** The shortest word that is corrected by 0, 1 or 2 edits. */
-const MIN_LENGTH_BY_DISTANCE = [0, 4, 9];
+/** The shortest word that is corrected by 1 or 2 edits. */
+const MIN_LENGTH_BY_DISTANCE = {1: 4, 2: 9};
 /** A shorter word that is one edit from an ordinary word is mostly another word: `Kater`, `water`. */
 const MIN_MISSPELLED_ORDINARY_WORD_LENGTH = 7;
 
@@ -67,7 +67,11 @@ export const selectByPrefix = <Item>(
 export const findCorrection = (
   {entriesByDeletionKey}: Vocabulary,
   term: string,
+  maxDistance: 1 | 2,
 ): VocabularyEntry | undefined => {
+  if (term.length < MIN_LENGTH_BY_DISTANCE[maxDistance]) {
+    return undefined;
+  }
   const typed = {term, phoneticKey: getPhoneticKey(term)};
   const candidates = new Set<VocabularyEntry>();
   for (const key of listDeletionKeys(typed)) {
@@ -76,18 +80,12 @@ export const findCorrection = (
   const isShort = term.length < MIN_MISSPELLED_ORDINARY_WORD_LENGTH;
   let bestEntry: VocabularyEntry | undefined;
   let bestCost = Infinity;
-  for (
-    let distance = 1;
-    !bestEntry && term.length >= MIN_LENGTH_BY_DISTANCE[distance];
-    distance++
-  ) {
-    for (const entry of candidates) {
-      const cost = computeCorrectionCost(typed, entry, isShort && !isName(entry) ? 0 : distance);
-      const isMoreCommon = entry.productCount > (bestEntry?.productCount ?? Infinity);
-      if (cost < bestCost || (cost === bestCost && isMoreCommon)) {
-        bestEntry = entry;
-        bestCost = cost;
-      }
+  for (const entry of candidates) {
+    const cost = computeCorrectionCost(typed, entry, isShort && !isName(entry) ? 0 : maxDistance);
+    const isMoreCommon = entry.productCount > (bestEntry?.productCount ?? Infinity);
+    if (cost < bestCost || (cost === bestCost && isMoreCommon)) {
+      bestEntry = entry;
+      bestCost = cost;
     }
   }
   return bestEntry;
