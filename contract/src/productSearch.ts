@@ -19,13 +19,15 @@ export const productQuerySchema = z.object({
   strength: createTextParameter('strength').optional(),
 });
 
-export const productSearchParameterSchema = productQuerySchema.extend({
-  offset: z
-    .string()
-    .refine(text => /^\d+$/.test(text) && Number(text) <= MAX_PRODUCT_OFFSET, offsetError)
-    .transform(Number)
-    .default(0),
-});
+export const productSearchParameterSchema = z.compile(
+  productQuerySchema.extend({
+    offset: z
+      .string()
+      .refine(text => /^\d+$/.test(text) && Number(text) <= MAX_PRODUCT_OFFSET, offsetError)
+      .transform(Number)
+      .default(0),
+  }),
+);
 
 const productSearchResultSchema = productSummarySchema.extend({
   /** The query that was searched, when a word of the typed one was corrected or ignored. */

@@ -13,7 +13,7 @@ import {
   selectProducts,
 } from './productSelection';
 import {type QueryWord, resolveQueryWords} from './queryWords';
-import {applyFilters, countOptions, sortStrengths} from './searchFilters';
+import {applyFilters, listFilterOptions} from './searchFilters';
 import type {SearchIndex} from './searchIndex';
 import {replaceWords, type SearchWord, tokeniseText} from './searchTerms';
 import {selectByWords} from './textMatching';
@@ -21,7 +21,6 @@ import {selectByPrefix} from './vocabulary';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
 const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
-const MAX_STRENGTH_OPTION_COUNT = 30;
 
 type QueryChanges = Pick<ProductSearchResult, 'correctedQuery' | 'ignoredWords'>;
 type QueryMatch = {selection: ProductSelection; queryChanges?: QueryChanges};
@@ -74,41 +73,38 @@ const selectByText = (index: SearchIndex, query: string): QueryMatch | undefined
   );
 };
 
-const selectByQuery = (index: SearchIndex, query: ProductQuery): QueryMatch => {
-  const match = CODE_QUERY.test(query.q)
-    ? selectByCode(index, query.q.replace(/\D/g, ''))
-    : selectByText(index, query.q);
-  return match && applyFilters(match.selection, query)
-    ? match
-    : {selection: selectProducts(index, [])};
-};
+const selectByQuery = (index: SearchIndex, query: string): QueryMatch | undefined =>
+  CODE_QUERY.test(query)
+    ? selectByCode(index, query.replace(/\D/g, ''))
+    : selectByText(index, query);
 
 export const searchProducts = (
   index: SearchIndex,
   query: ProductQuery & {offset: number},
 ): ProductSearchResult[] => {
-  const {selection, queryChanges} = selectByQuery(index, query);
+  const match = selectByQuery(index, query.q);
+  if (!match || !applyFilters(match.selection, query)) {
+    return [];
+  }
+  const {selection, queryChanges} = match;
   return rankSelection(selection, query.offset + PRODUCT_PAGE_SIZE)
     .slice(query.offset)
     .map(productIndex => {
       const summary = index.summaries[productIndex];
-      const result = queryChanges ? {...summary, ...queryChanges} : summary;
-      return index.matchTable.groupFlags[productIndex] ? {...result, isGroupMatch: true} : result;
+      const groupMatch = index.matchTable.groupFlags[productIndex]
+        ? {isGroupMatch: true}
+        : undefined;
+      // A spread would take twice as long.
+      return groupMatch || queryChanges
+        ? Object.assign({}, summary, groupMatch, queryChanges)
+        : summary;
     });
 };
 
-/** Counts the options of each filter under the other one, so that no option gives an empty list. */
 export const findFilterOptions = (
   index: SearchIndex,
-  {q, form, strength}: ProductQuery,
+  query: ProductQuery,
 ): ProductFilterOptions => {
-  const forms = countOptions(
-    selectByQuery(index, {q, strength}).selection,
-    index.productIndexesByForm,
-  );
-  const strengths = countOptions(
-    selectByQuery(index, {q, form}).selection,
-    index.productIndexesByStrength,
-  );
-  return {forms, strengths: sortStrengths(strengths.slice(0, MAX_STRENGTH_OPTION_COUNT))};
+  const match = selectByQuery(index, query.q);
+  return match ? listFilterOptions(match.selection, query) : {forms: [], strengths: []};
 };

@@ -9,7 +9,7 @@ export type ProductSelection = {index: SearchIndex; leadMatches: ListMatch[]; wo
 
 /** Wraps products that are found by something other than a word. */
 export const createMatch = (productIndexes: number[] = [], cost = 0): ListMatch => ({
-  list: {field: 'detail', productIndexes, rank: 0},
+  list: {field: 'detail', productIndexes: new Int32Array(productIndexes), rank: 0},
   cost,
   isWholeWord: true,
 });
@@ -24,7 +24,10 @@ export const narrowSelection = (selection: ProductSelection, matches: ListMatch[
   const isLead = wordCount === 0;
   for (const {list, cost} of matches.toSorted(compareMatches)) {
     const groupFlag = list.field === 'group' || list.field === 'qualifier' ? 1 : 0;
-    for (const productIndex of list.productIndexes) {
+    const {productIndexes} = list;
+    // `for...of` would take twice as long.
+    for (let position = 0; position < productIndexes.length; position++) {
+      const productIndex = productIndexes[position];
       if (wordCounts[productIndex] === wordCount) {
         wordCounts[productIndex] = wordCount + 1;
         costs[productIndex] = isLead ? cost : cost + costs[productIndex];
@@ -47,12 +50,12 @@ export const selectProducts = (index: SearchIndex, matches: ListMatch[]): Produc
 /** Returns the first selected product of `list` with the lowest cost. */
 const findBestProduct = (
   {index, wordCount}: ProductSelection,
-  {list}: ListMatch,
+  {list: {productIndexes}}: ListMatch,
 ): number | undefined => {
   const {wordCounts, costs} = index.matchTable;
   let bestIndex: number | undefined;
   let bestCost = Infinity;
-  for (const productIndex of list.productIndexes) {
+  for (const productIndex of productIndexes) {
     if (wordCounts[productIndex] === wordCount && costs[productIndex] < bestCost) {
       bestIndex = productIndex;
       bestCost = costs[productIndex];
@@ -69,7 +72,9 @@ export const rankSelection = (selection: ProductSelection, limit: number): numbe
   const {index, leadMatches, wordCount} = selection;
   const {baseCosts, pznProductCount} = index;
   const {wordCounts, costs} = index.matchTable;
-  const bestIndexes = leadMatches.flatMap(match => findBestProduct(selection, match) ?? []);
+  const bestIndexes = new Int32Array(
+    leadMatches.flatMap(match => findBestProduct(selection, match) ?? []),
+  );
   const pznBuckets: number[][] = [];
   const foreignBuckets: number[][] = [];
   for (const productIndexes of [bestIndexes, ...leadMatches.map(({list}) => list.productIndexes)]) {

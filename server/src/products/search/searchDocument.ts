@@ -13,8 +13,7 @@ export type SearchDocument = {
   wordRules: WordRule[];
 };
 
-export type SearchableProduct = {
-  summary: ProductSummary;
+export type SearchDetails = {
   manufacturer: string | null;
   registerStrength: string | null;
   hasTradeName: boolean;
@@ -46,12 +45,15 @@ const listSubstanceRules = (ingredientName: string): WordRule[] => {
 };
 
 /** The returned function analyses each substance, form and strength once, as products repeat them. */
-export const createDocumentBuilder = (): ((product: SearchableProduct) => SearchDocument) => {
+export const createDocumentBuilder = (): ((
+  summary: ProductSummary,
+  details: SearchDetails,
+) => SearchDocument) => {
   const getWords = memoiseByText(text => listWords(tokeniseText(text)));
   const getSubstanceRules = memoiseByText(listSubstanceRules);
   const getAmounts = memoiseByText(listAmounts);
 
-  return ({summary, manufacturer, registerStrength, hasTradeName}) => {
+  return (summary, {manufacturer, registerStrength, hasTradeName}) => {
     const {activeIngredients, baseSubstances} = summary;
     const name = tokeniseText(summary.name);
     const amounts = getAmounts(summary.strength ?? registerStrength ?? '');

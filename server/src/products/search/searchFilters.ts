@@ -1,7 +1,9 @@
-import type {ProductFilters} from '@apobell/contract/productSearch';
+import type {ProductFilterOptions, ProductFilters} from '@apobell/contract/productSearch';
 
 import {createMatch, narrowSelection, type ProductSelection} from './productSelection';
 import {tokeniseText} from './searchTerms';
+
+const MAX_STRENGTH_OPTION_COUNT = 30;
 
 type FilterOption<Value> = {value: Value; productCount: number};
 
@@ -17,27 +19,34 @@ export const applyFilters = (
   );
 };
 
-/** Returns the values that the selected products have, the most frequent first. */
-export const countOptions = <Value>(
-  {index, wordCount}: ProductSelection,
+/** Returns the values of the selected products that pass `filters`, the most frequent first. */
+const countOptions = <Value>(
+  selection: ProductSelection,
+  filters: ProductFilters,
   productIndexesByValue: Map<Value, number[]>,
 ): FilterOption<Value>[] => {
-  const {wordCounts} = index.matchTable;
+  const {wordCounts} = selection.index.matchTable;
+  const unfilteredWordCounts = wordCounts.slice();
+  const filteredSelection = {...selection};
+  if (!applyFilters(filteredSelection, filters)) {
+    return [];
+  }
   const options: FilterOption<Value>[] = [];
   for (const [value, productIndexes] of productIndexesByValue) {
     let productCount = 0;
     for (const productIndex of productIndexes) {
-      productCount += wordCounts[productIndex] === wordCount ? 1 : 0;
+      productCount += wordCounts[productIndex] === filteredSelection.wordCount ? 1 : 0;
     }
     if (productCount > 0) {
       options.push({value, productCount});
     }
   }
+  wordCounts.set(unfilteredWordCounts);
   return options.sort((first, second) => second.productCount - first.productCount);
 };
 
 /** Orders by unit, with single substances first, and then by amount. */
-export const sortStrengths = (options: FilterOption<string>[]): FilterOption<string>[] =>
+const sortStrengths = (options: FilterOption<string>[]): FilterOption<string>[] =>
   options
     .map(option => ({
       option,
@@ -51,3 +60,16 @@ export const sortStrengths = (options: FilterOption<string>[]): FilterOption<str
         (first.amounts.map((amount, index) => amount - second.amounts[index]).find(Boolean) ?? 0),
     )
     .map(({option}) => option);
+
+/** Counts the options of each filter under the other one, so that no option gives an empty list. */
+export const listFilterOptions = (
+  selection: ProductSelection,
+  {form, strength}: ProductFilters,
+): ProductFilterOptions => {
+  const {productIndexesByForm, productIndexesByStrength} = selection.index;
+  const strengths = countOptions(selection, {form}, productIndexesByStrength);
+  return {
+    forms: countOptions(selection, {strength}, productIndexesByForm),
+    strengths: sortStrengths(strengths.slice(0, MAX_STRENGTH_OPTION_COUNT)),
+  };
+};

@@ -3,7 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {FormCategory} from '@apobell/contract/dosageForms';
 import type {ProductSummary} from '@apobell/contract/products';
 
-import {createDocumentBuilder, type SearchableProduct} from './searchDocument';
+import {createDocumentBuilder, type SearchDetails} from './searchDocument';
 import type {Vocabulary} from './vocabulary';
 import {
   addDocument,
@@ -17,14 +17,15 @@ const MIN_MIXTURE_SIZE = 5;
 const MIXTURE_COST = 4;
 const DUPLICATE_COST = 1;
 
-export type ProductRow = SearchableProduct & {
-  barcodeKeys: string[] | null;
-  /** The product's 0-based position in id order. */
-  idPosition: number;
-  hasPzn: boolean;
-  /** True when the search result looks the same as that of an earlier pack. */
-  isDuplicate: boolean;
-};
+export type ProductRow = ProductSummary &
+  SearchDetails & {
+    barcodeKeys: string[] | null;
+    /** The product's 0-based position in id order. */
+    idPosition: number;
+    hasPzn: boolean;
+    /** True when the search result looks the same as that of an earlier pack. */
+    isDuplicate: boolean;
+  };
 
 /** A product index is a position in `summaries`. */
 export type SearchIndex = {
@@ -43,8 +44,8 @@ export type SearchIndex = {
 };
 
 /** A mixture has so many words that it would outrank what was meant, as for `Vitamin C`. */
-const getBaseCost = ({summary, isDuplicate}: ProductRow): number =>
-  (summary.activeIngredients.length >= MIN_MIXTURE_SIZE ? MIXTURE_COST : 0) +
+const getBaseCost = ({activeIngredients}: ProductSummary, isDuplicate: boolean): number =>
+  (activeIngredients.length >= MIN_MIXTURE_SIZE ? MIXTURE_COST : 0) +
   (isDuplicate ? DUPLICATE_COST : 0);
 
 /** Indexes `rows`, which must be in rank order. It yields to the event loop every few milliseconds. */
@@ -62,17 +63,23 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
   };
 
   for await (const row of rows) {
+    const {barcodeKeys, idPosition, hasPzn, isDuplicate, ...product} = row;
+    const {manufacturer, registerStrength, hasTradeName, ...summary} = product;
     const productIndex = index.summaries.length;
-    index.summaries.push(row.summary);
-    index.baseCosts.push(getBaseCost(row));
-    index.pznProductCount += Number(row.hasPzn);
-    index.productIndexesInIdOrder[row.idPosition] = productIndex;
-    row.barcodeKeys?.forEach(key => addToGroup(index.productIndexesByBarcode, key, productIndex));
-    addToGroup(index.productIndexesByForm, row.summary.formCategory, productIndex);
-    if (row.summary.strength) {
-      addToGroup(index.productIndexesByStrength, row.summary.strength, productIndex);
+    index.summaries.push(summary);
+    index.baseCosts.push(getBaseCost(summary, isDuplicate));
+    index.pznProductCount += Number(hasPzn);
+    index.productIndexesInIdOrder[idPosition] = productIndex;
+    barcodeKeys?.forEach(key => addToGroup(index.productIndexesByBarcode, key, productIndex));
+    addToGroup(index.productIndexesByForm, summary.formCategory, productIndex);
+    if (summary.strength) {
+      addToGroup(index.productIndexesByStrength, summary.strength, productIndex);
     }
-    addDocument(postings, productIndex, buildDocument(row));
+    addDocument(
+      postings,
+      productIndex,
+      buildDocument(summary, {manufacturer, registerStrength, hasTradeName}),
+    );
     if (productIndex % YIELD_INTERVAL === 0) {
       await setImmediate();
     }

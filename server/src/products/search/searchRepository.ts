@@ -1,7 +1,8 @@
-import {Client, type Pool} from 'pg';
+import {Client, type Pool, types} from 'pg';
 
 import {queryRows} from '../../database/servingPool';
 import {readInBatches} from '../../imports/batchReader';
+import {memoiseByText} from '../../imports/memoise';
 import {SUMMARY_COLUMNS} from '../productRepository';
 import {buildSearchIndex, type ProductRow, type SearchIndex} from './searchIndex';
 
@@ -12,7 +13,7 @@ const QUERY_TIMEOUT_MS = 120_000;
 // This order decides between products that match a query equally well.
 const PRODUCT_ROWS_QUERY = `
   SELECT
-    (SELECT row_to_json(summary) FROM (SELECT ${SUMMARY_COLUMNS}) AS summary) AS summary,
+    ${SUMMARY_COLUMNS},
     manufacturer, register_strength AS "registerStrength", has_trade_name AS "hasTradeName",
     barcode_keys AS "barcodeKeys", id ~ '^\\d{8}$' AS "hasPzn",
     row_number() OVER (ORDER BY id)::integer - 1 AS "idPosition",
@@ -41,6 +42,8 @@ export const loadSearchIndex = async (
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Equal values then share one string or array, which halves the memory of the summaries.
+    types: {getTypeParser: typeId => memoiseByText(types.getTypeParser(typeId))},
   });
   const closeClient = (): Promise<void> => client.end();
   // A lost or closed connection rejects the current or next query, which ends the build.

@@ -12,6 +12,8 @@ import {
 /** The order in which words narrow a search. An `attribute` alone identifies no medicine. */
 const PRIORITIES = {exact: 0, approximate: 1, attribute: 2};
 
+type PrioritisedWord = {word: QueryWord; priority: number};
+
 const identifiesMedicine = ({list: {field, productIndexes}}: ListMatch): boolean =>
   (field === 'name' || field === 'group') && productIndexes.length > 0;
 
@@ -25,6 +27,37 @@ const getPriority = ({matches, correction}: QueryWord): number => {
   }
   const isExact = !correction && wholeWordMatches.some(identifiesMedicine);
   return isExact ? PRIORITIES.exact : PRIORITIES.approximate;
+};
+
+/** Exact words stay in the typed order. Of the others, the one with fewer readings comes first. */
+const compareWords = (first: PrioritisedWord, second: PrioritisedWord): number =>
+  first.priority - second.priority ||
+  (first.priority === PRIORITIES.exact
+    ? 0
+    : first.word.matches.length - second.word.matches.length);
+
+/** True when every product of `narrowWord` also has `word`, as for `tab` and `tablette`. */
+const isImpliedBy = (word: QueryWord, narrowWord: QueryWord): boolean => {
+  const lists = new Set(word.matches.map(({list}) => list));
+  return narrowWord.matches.every(({list}) => lists.has(list));
+};
+
+/** Returns the words that would leave no product. Skipping implied words bounds a query's time. */
+const narrowByWords = (
+  selection: ProductSelection,
+  leadWord: QueryWord,
+  words: QueryWord[],
+): QueryWord[] => {
+  const appliedWords = [leadWord];
+  for (const word of words) {
+    if (
+      appliedWords.some(applied => isImpliedBy(word, applied)) ||
+      narrowSelection(selection, word.matches)
+    ) {
+      appliedWords.push(word);
+    }
+  }
+  return words.filter(word => !appliedWords.includes(word));
 };
 
 /** A number is completed only when no product has it whole: 10 mg is not 100 mg. */
@@ -44,7 +77,7 @@ export const selectByWords = (
 ): {selection: ProductSelection; ignoredWords: QueryWord[]} | undefined => {
   const [lead, ...others] = words
     .map(word => ({word, priority: getPriority(word)}))
-    .sort((first, second) => first.priority - second.priority);
+    .sort(compareWords);
   if (!lead) {
     return undefined;
   }
@@ -59,12 +92,11 @@ export const selectByWords = (
   if (!numberTerms.every(term => narrowByNumber(selection, term))) {
     return undefined;
   }
-  const ignoredWords: QueryWord[] = [];
-  for (const {word} of others) {
-    if (!narrowSelection(selection, word.matches)) {
-      ignoredWords.push(word);
-    }
-  }
+  const ignoredWords = narrowByWords(
+    selection,
+    lead.word,
+    others.map(({word}) => word),
+  );
   const isTooVague = ignoredWords.length > 0 && lead.priority === PRIORITIES.attribute;
   return isTooVague ? undefined : {selection, ignoredWords};
 };

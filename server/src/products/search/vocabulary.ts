@@ -18,7 +18,7 @@ export type SearchField = 'name' | 'group' | 'qualifier' | 'detail' | 'form';
 /** The products that have one term in one field, the best first. Synonyms share a list. */
 export type PostingList = {
   field: SearchField;
-  productIndexes: number[];
+  productIndexes: Int32Array;
   /** Lists of equal relevance are read in ascending order of this. */
   rank: number;
 };

@@ -68,7 +68,7 @@ export const addDocument = (
 
 /** Adds a rule's words even when no product has them, so that they are never corrected. */
 const addRuleWords = (postings: Postings, rule: WordRule, rank: number): void => {
-  const productIndexes = postings.byRule.get(rule) ?? [];
+  const productIndexes = new Int32Array(postings.byRule.get(rule) ?? []);
   const listsByText: [string, PostingList][] = [
     [rule.words, {field: 'group', productIndexes, rank}],
     [rule.qualifiers, {field: rule.substance ? 'qualifier' : 'form', productIndexes, rank}],
@@ -83,10 +83,10 @@ const addRuleWords = (postings: Postings, rule: WordRule, rank: number): void =>
 
 const createEntry = (postings: TermPostings): VocabularyEntry => {
   const {term, spelling, nameTiers, detailIndexes, ruleLists} = postings;
-  const nameIndexes = [...new Set(nameTiers.flat())];
+  const nameIndexes = new Int32Array(new Set(nameTiers.flat()));
   const ownLists: PostingList[] = [
     {field: 'name', productIndexes: nameIndexes, rank: -nameIndexes.length},
-    {field: 'detail', productIndexes: detailIndexes, rank: -detailIndexes.length},
+    {field: 'detail', productIndexes: new Int32Array(detailIndexes), rank: -detailIndexes.length},
   ];
   const postingLists = [...ownLists.filter(list => list.productIndexes.length > 0), ...ruleLists];
   const productCount = postingLists.reduce((sum, list) => sum + list.productIndexes.length, 0);
