@@ -7,7 +7,7 @@ import type {ServingPools} from './database/servingPool';
 import {createHealthRoutes} from './health/healthRoutes';
 import {limitConcurrency} from './http/concurrencyLimit';
 import {createErrorHandler, sendError} from './http/errorResponses';
-import {logRequests} from './http/requestLog';
+import {logAfterResponse} from './http/requestLog';
 import {createMediaRoutes} from './media/mediaRoutes';
 import {createNewsRoutes} from './news/newsRoutes';
 import {createPharmacyRoutes} from './pharmacies/pharmacyRoutes';
@@ -20,11 +20,7 @@ import {createVaccineRoutes} from './vaccines/vaccineRoutes';
 
 const MAX_ACTIVE_REQUESTS_PER_GROUP = 4;
 
-export const createApp = (
-  pools: ServingPools,
-  logger: Logger,
-  getSearchIndex: () => SearchIndex,
-): Hono => {
+export const createDatabaseApp = (pools: ServingPools, logger: Logger): Hono => {
   const app = new Hono();
   const addRouteGroup = (routesByPath: Record<string, Hono>): void => {
     const concurrencyLimit = limitConcurrency(MAX_ACTIVE_REQUESTS_PER_GROUP);
@@ -34,9 +30,10 @@ export const createApp = (
     }
   };
 
-  app.use(logRequests(logger));
-  // A search waits for no database, and takes less time than an ETag would.
-  app.route('/products', createSearchRoutes(getSearchIndex));
+  app.use((context, next) => {
+    logAfterResponse(logger, context);
+    return next();
+  });
   addRouteGroup({'/pharmacies': createPharmacyRoutes(pools.pharmacies)});
   addRouteGroup({
     '/products': createProductRoutes(pools.products),
@@ -52,4 +49,16 @@ export const createApp = (
   app.notFound(context => sendError(context, 'not_found', 'No route matches the request'));
   app.onError(createErrorHandler(logger));
   return app;
+};
+
+/** A search waits for no database and needs no ETag, so it precedes the other routes' middleware. */
+export const createApp = (
+  pools: ServingPools,
+  logger: Logger,
+  getSearchIndex: () => SearchIndex,
+): Hono => {
+  const databaseApp = createDatabaseApp(pools, logger);
+  return createSearchRoutes(logger, getSearchIndex)
+    .onError(createErrorHandler(logger))
+    .notFound(context => databaseApp.fetch(context.req.raw, context.env));
 };

@@ -6,6 +6,7 @@ import type {Logger} from 'pino';
 
 import {DatabaseUnavailableError} from '../database/servingPool';
 import {ClientDisconnectedError, OverloadError} from './concurrencyLimit';
+import {CLIENT_DISCONNECTED_STATUS} from './requestLog';
 import {InvalidParameterError} from './requestValidation';
 import {NO_STORE_HEADERS} from './responseHeaders';
 
@@ -18,8 +19,6 @@ const STATUS_BY_CODE = {
 } as const;
 
 const RETRY_AFTER_SECONDS = 2;
-/** nginx's status for a client that has disconnected. It appears only in the log. */
-const CLIENT_DISCONNECTED_STATUS = 499;
 
 export const sendError = (context: Context, code: ApiErrorCode, message: string): Response =>
   context.json(

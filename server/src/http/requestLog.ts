@@ -1,19 +1,21 @@
-import type {MiddlewareHandler} from 'hono';
+import type {HttpBindings} from '@hono/node-server';
+import type {Context} from 'hono';
 import {routePath} from 'hono/route';
 import type {Logger} from 'pino';
 
+/** nginx's status for a client that has disconnected. It appears only in the log. */
+export const CLIENT_DISCONNECTED_STATUS = 499;
+
 /** Logs the route pattern only: queries and path parameters reveal positions and medicines. */
-export const logRequests =
-  (logger: Logger): MiddlewareHandler =>
-  async (context, next) => {
-    const startTime = performance.now();
-    await next();
-    const entry = {
+export const logAfterResponse = (logger: Logger, context: Context): void => {
+  const startTime = performance.now();
+  const {outgoing}: HttpBindings = context.env;
+  outgoing.on('close', () =>
+    logger.info({
       route: routePath(context),
-      status: context.res.status,
+      status: outgoing.writableFinished ? outgoing.statusCode : CLIENT_DISCONNECTED_STATUS,
       durationMs: Math.round(performance.now() - startTime),
-      cause: context.res.status === 503 ? context.error?.message : undefined,
-    };
-    // Formatting the line is deferred until the response has been sent.
-    setImmediate(() => logger.info(entry));
-  };
+      cause: outgoing.statusCode === 503 ? context.error?.message : undefined,
+    }),
+  );
+};

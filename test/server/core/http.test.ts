@@ -33,8 +33,8 @@ describe('responses', () => {
     expect((await fetch(`${api.url}/news`, {headers, cache: 'force-cache'})).status).toBe(304);
   });
 
-  it('lets only shared caches keep JSON, for 60 s', async () => {
-    expect(await getHeader('/news', 'cache-control')).toBe('public, max-age=0, s-maxage=60');
+  it.each(['/news', '/products?q=ibu'])('lets only shared caches keep %s, for 60 s', async path => {
+    expect(await getHeader(path, 'cache-control')).toBe('public, max-age=0, s-maxage=60');
   });
 
   it.each(['/health', '/sources/status', '/news/unknown'])('lets no cache keep %s', async path => {
@@ -78,13 +78,16 @@ describe('responses', () => {
   });
 });
 
-it('logs only the route pattern, status and duration of a request', async () => {
-  await api.getJson('/news/demo-1?q=private');
+it.each([
+  ['/news/demo-1?q=private', '/news/:id', 200],
+  ['/products?q=private', '/products', 200],
+  ['/products?offset=private', '/products', 400],
+])('logs only the route pattern, status and duration of %s', async (path, route, status) => {
+  const previousEntryCount = logEntries.length;
 
-  expect(logEntries.at(-1)).toEqual({
-    level: 30,
-    route: '/news/:id',
-    status: 200,
-    durationMs: expect.any(Number),
-  });
+  await api.getJson(path);
+
+  expect(logEntries.slice(previousEntryCount)).toEqual([
+    {level: 30, route, status, durationMs: expect.any(Number)},
+  ]);
 });

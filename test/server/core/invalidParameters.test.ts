@@ -1,4 +1,4 @@
-import {createApp} from '../../../server/src/app';
+import {createApp, createDatabaseApp} from '../../../server/src/app';
 import {startTestApi} from '../../support/testApi';
 
 /** For each route, a request per parameter. `*` stands for the parameter's value. */
@@ -63,7 +63,9 @@ beforeAll(async () => {
 });
 
 it('covers every route of the app', () => {
-  const routes = createApp({}).routes.filter(({method}) => method !== 'ALL');
+  const routes = [...createApp({}).routes, ...createDatabaseApp({}).routes].filter(
+    ({method}) => method !== 'ALL',
+  );
 
   expect(new Set(routes.map(({path}) => path))).toEqual(new Set(Object.keys(REQUESTS_BY_ROUTE)));
 });

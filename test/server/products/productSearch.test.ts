@@ -124,6 +124,24 @@ it('shows a rare completion of a prefix among the first results', async () => {
   expect((await searchNames('sim')).slice(0, 5)).toContain('Simeticon Auwald');
 });
 
+it.each([
+  ['gzip', 'gzip'],
+  ['', null],
+])('answers Accept-Encoding "%s" with the encoding %s', async (acceptedEncoding, encoding) => {
+  const response = await fetch(`${api.url}/products?q=simva`, {
+    headers: {'Accept-Encoding': acceptedEncoding},
+  });
+
+  expect(response.headers.get('Content-Encoding')).toBe(encoding);
+  expect(await response.json()).toHaveLength(20);
+});
+
+it('gives the same results when a word is repeated as its prefix', async () => {
+  expect(await api.searchProducts('para paracetamol paracet')).toEqual(
+    await api.searchProducts('paracetamol'),
+  );
+});
+
 it('returns each product once across pages', async () => {
   const pages = await Promise.all(
     [0, 20, 40, 60].map(offset => api.searchProducts('simva', offset)),

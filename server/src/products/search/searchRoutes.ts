@@ -1,24 +1,32 @@
 import {productQuerySchema, productSearchParameterSchema} from '@apobell/contract/productSearch';
-import {Hono, type MiddlewareHandler} from 'hono';
+import {type Context, Hono} from 'hono';
 import {compress} from 'hono/compress';
+import type {Logger} from 'pino';
 
+import {logAfterResponse} from '../../http/requestLog';
 import {parseQuery} from '../../http/requestValidation';
 import {findFilterOptions, searchProducts} from './productSearch';
 import type {SearchIndex} from './searchIndex';
 
 const compressResponse = compress();
 
-/** `compress` builds the response's `Headers` object before it looks at the request. */
-const compressIfAccepted: MiddlewareHandler = (context, next) =>
-  context.req.header('Accept-Encoding') ? compressResponse(context, next) : next();
+const sendJson = (context: Context, body: object): Response | Promise<Response> => {
+  context.res = context.json(body);
+  return context.req.header('Accept-Encoding')
+    ? compressResponse(context, async () => {}).then(() => context.res)
+    : context.res;
+};
 
-export const createSearchRoutes = (getIndex: () => SearchIndex): Hono =>
+/** These routes have no middleware, whose promise chain would take a tenth of a search's time. */
+export const createSearchRoutes = (logger: Logger, getIndex: () => SearchIndex): Hono =>
   new Hono()
-    .get('/', compressIfAccepted, context => {
+    .get('/products', context => {
+      logAfterResponse(logger, context);
       const query = parseQuery(context, productSearchParameterSchema);
-      return context.json(searchProducts(getIndex(), query));
+      return sendJson(context, searchProducts(getIndex(), query));
     })
-    .get('/search/filters', compressIfAccepted, context => {
+    .get('/products/search/filters', context => {
+      logAfterResponse(logger, context);
       const query = parseQuery(context, productQuerySchema);
-      return context.json(findFilterOptions(getIndex(), query));
+      return sendJson(context, findFilterOptions(getIndex(), query));
     });
