@@ -51,7 +51,7 @@ export const createDatabaseApp = (pools: ServingPools, logger: Logger): Hono => 
   return app;
 };
 
-/** A search waits for no database and needs no ETag, so it precedes the other routes' middleware. */
+/** Serves the search, which needs no queue or ETag, and passes every other request on. */
 export const createApp = (
   pools: ServingPools,
   logger: Logger,

@@ -29,8 +29,14 @@ export const startServer = async (
   const pools = createServingPools(databaseUrl, logger);
   const searchIndex = await startSearchIndexProvider(databaseUrl, pools.products, logger);
   const app = createApp(pools, logger, searchIndex.getIndex);
-  const server = serve({fetch: app.fetch, hostname: host, port}) as Server;
-  server.prependListener('request', setDefaultHeaders);
+  const server = serve({
+    fetch: (request, bindings) => {
+      setDefaultHeaders(bindings);
+      return app.fetch(request, bindings);
+    },
+    hostname: host,
+    port,
+  }) as Server;
   server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server, 'listening');
   return {

@@ -10,7 +10,7 @@ export const startDatabaseProxy = async databaseUrl => {
   const sockets = new Set();
   let mode = 'forward';
 
-  const server = createServer(client => {
+  const server = createServer({allowHalfOpen: true}, client => {
     const upstream = connect(target);
     const closeBoth = () => [client, upstream].forEach(socket => socket.destroy());
     sockets.add(client);

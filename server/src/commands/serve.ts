@@ -7,11 +7,15 @@ import {runCommand} from './runCommand';
 /** Writing each line on its own took a fifth of the processor time of a product search. */
 const LOG_BUFFERING = {minLength: 4096, periodicFlush: 1000};
 
+/** Longer than the requests' shutdown timeout. A frozen database never closes its connections. */
+const EXIT_TIMEOUT_MS = 6000;
+
 runCommand(async () => {
   const logger = pino(destination({sync: false, ...LOG_BUFFERING}));
   const {url, stopServer} = await startServer(parseConfiguration(process.env), logger);
   logger.info({url}, 'Listening');
   logger.flush();
   await new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  setTimeout(() => process.exit(), EXIT_TIMEOUT_MS).unref();
   await stopServer();
 });

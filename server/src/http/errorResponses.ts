@@ -35,6 +35,8 @@ const sendRetryLater = (context: Context, code: ApiErrorCode, message: string): 
 export const createErrorHandler =
   (logger: Logger): ErrorHandler =>
   (error, context) => {
+    // The request log reads it, and Hono sets it only on routes with middleware.
+    context.error = error;
     if (error instanceof InvalidParameterError) {
       return sendError(context, 'invalid_parameter', error.message);
     }

@@ -3,7 +3,7 @@ import type {Context} from 'hono';
 import {routePath} from 'hono/route';
 import type {Logger} from 'pino';
 
-/** nginx's status for a client that has disconnected. It appears only in the log. */
+/** Logged when the connection closes before the response is complete, as nginx does. */
 export const CLIENT_DISCONNECTED_STATUS = 499;
 
 /** Logs the route pattern only: queries and path parameters reveal positions and medicines. */

@@ -3,6 +3,7 @@ import {connect} from 'node:net';
 
 import {pino} from 'pino';
 
+import {startServerProcess} from '../../../benchmarks/support/serverProcess';
 import {createTemporaryDatabase} from '../../../dev/developmentDatabase';
 import {runWithClient} from '../../../server/src/database/writeTransaction';
 import {startServer} from '../../../server/src/server';
@@ -114,6 +115,41 @@ it('closes a connection with a half-sent request at the shutdown deadline', asyn
   await Promise.all([stopServer(50), once(socket, 'close')]);
 
   expect(socket.closed).toBe(true);
+});
+
+it('exits on SIGTERM while the database does not answer', async () => {
+  const serverProcess = await startServerProcess(proxy.databaseUrl);
+  await getStatus('/health', serverProcess);
+  proxy.setMode('ignore');
+
+  await serverProcess.stopServer();
+
+  expect(() => process.kill(serverProcess.processId, 0)).toThrow('ESRCH');
+});
+
+it('logs the cause when the search index has not been built', async () => {
+  proxy.setMode('drop');
+  const unreadyServer = await startProxiedServer();
+
+  await getStatus('/products?q=ibu', unreadyServer).finally(unreadyServer.stopServer);
+
+  expect(logEntries).toContainEqual(
+    expect.objectContaining({status: 503, cause: 'The search index has not been built yet'}),
+  );
+});
+
+it('logs 499 for a client that disconnects during a query', async () => {
+  await runWithLockedSources(async client => {
+    const socket = connect(new URL(server.url).port, '127.0.0.1');
+    socket.write('GET /sources HTTP/1.1\r\nHost: localhost\r\n\r\n');
+    await waitForBlockedQuery(client);
+
+    socket.destroy();
+
+    await expect
+      .poll(() => logEntries)
+      .toContainEqual(expect.objectContaining({route: '/sources', status: 499}));
+  });
 });
 
 it('completes a request in progress when it shuts down', async () => {
