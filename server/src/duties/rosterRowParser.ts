@@ -4,9 +4,9 @@ import {parseDateTimeCell} from '@apobell/contract/csv/dateCell';
 import type {Duty} from '@apobell/contract/pharmacies';
 
 import {isInGermany} from '../geography/position';
-import {memoiseByText} from '../imports/memoise';
 import {normaliseText} from '../imports/textNormalisation';
 import type {PostcodeLocator} from '../localities/postcodeLocator';
+import {memoiseByText} from '../memoise';
 import {normalisePhone, normalisePostcode} from '../pharmacies/contactDetails';
 import type {RosterRow} from './formats/rosterFormat';
 import type {RosterPharmacy} from './pharmacyMatching';

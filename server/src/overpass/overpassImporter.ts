@@ -3,8 +3,8 @@ import {z} from 'zod';
 import {reassignUnlistedDuties} from '../duties/dutyAssignment';
 import type {Importer} from '../imports/importer';
 import {streamJsonMembers} from '../imports/jsonStream';
-import {memoiseByText} from '../imports/memoise';
 import {assertLocalitiesExist} from '../localities/localityWriter';
+import {memoiseByText} from '../memoise';
 import {convertOpeningHours} from '../pharmacies/openingHours/hoursConverter';
 import {listSampleDays} from '../pharmacies/openingHours/sampleDays';
 import {

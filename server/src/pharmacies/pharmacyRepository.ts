@@ -3,7 +3,7 @@ import type {Pool, QueryConfig} from 'pg';
 
 import {type Queryable, queryRows} from '../database/servingPool';
 import type {Position} from '../geography/position';
-import {memoiseByText} from '../imports/memoise';
+import {memoiseByText} from '../memoise';
 
 type PharmacyRow = Omit<Pharmacy, 'duties' | 'nearest'>;
 type StoredRow = Omit<PharmacyRow, 'openingHours'> & {openingHours: string | null};

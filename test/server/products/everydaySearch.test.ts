@@ -21,6 +21,10 @@ const ROWS = [
   ['Sonnenvit', 'Colecalciferol', '1000 I.E.', 'Tablette'],
   ['Multivit', 'Vitamin A|Ascorbinsäure|Biotin|Thiamin|Riboflavin', '', 'Kapsel'],
   ['Citrovit', 'Ascorbinsäure', '500 mg', 'Tablette'],
+  ['Erectol', 'Tadalafil', '20 mg', 'Tablette'],
+  ['Erectol mite', 'Tadalafil', '5 mg', 'Tablette'],
+  ['Cobavit', 'Cyanocobalamin', '1 mg', 'Tablette'],
+  ['Sartanol', 'Losartan-Kalium', '50 mg', 'Tablette'],
   ['Postinella', 'Levonorgestrel', '1,5 mg', 'Tablette'],
   ['Minigest', 'Levonorgestrel', '0,03 mg', 'Tablette'],
 ].map(([name, activeIngredients, strength, form]) => ({
@@ -59,6 +63,8 @@ describe('everyday words', () => {
     ['a compound with a stop word', 'Schnupfenbeschwerden', 'Rhinofrei'],
     ['a compound whose second part starts like an ending', 'Schnupfenmedikament', 'Rhinofrei'],
     ['a qualifier', 'ibuprofen für Kinder', 'Dolomin junior'],
+    ['a word with digits', 'Vitamin B 12', 'Cobavit'],
+    ['a strength that is also in the name of its group', 'Tadalafil 5 mg', 'Erectol mite'],
     ['an inflected lay word', 'Sonnenbrandes', 'Dermacort'],
     ['a phrase with stop words', 'Mittel gegen Schnupfen', 'Rhinofrei'],
   ])('finds a product by %s', async (_description, query, name) => {
@@ -102,7 +108,12 @@ describe('everyday words', () => {
 
 describe('ranking', () => {
   it('lists one product of each substance of a group first', async () => {
-    expect(await searchNames('Blutdruck')).toEqual(['Tensomin', 'Cardiol', 'Tensomin mite']);
+    expect(await searchNames('Blutdruck')).toEqual([
+      'Tensomin',
+      'Cardiol',
+      'Sartanol',
+      'Tensomin mite',
+    ]);
   });
 
   it('lists common painkillers before opioids', async () => {
@@ -130,6 +141,7 @@ describe('a word that prevents all results', () => {
   it.each([
     ['is unknown', 'ibuprofen gummibärchen', 'gummibärchen'],
     ['belongs to other products', 'ibuprofen direkt', 'direkt'],
+    ['is a form word that starts a lay word', 'ibuprofen gel', 'gel'],
     ['comes first', 'Zäpfchen Ibuprofen', 'zäpfchen'],
     ['ends a compound', 'ibuprofenzäpfchen', 'zäpfchen'],
   ])('is ignored and reported when it %s', async (_description, query, word) => {
@@ -152,11 +164,14 @@ it('does not match every product with the non-Latin part of a compound', async (
   expect(await searchNames('яяяspülung')).toEqual([]);
 });
 
-it('does not search for a word that the user excludes', async () => {
-  expect((await api.searchProducts('Nasenspray ohne Kortison'))[0]).toMatchObject({
-    name: 'Rhinofrei',
-    ignoredWords: ['ohne', 'kortison'],
-  });
+it.each(['ohne', 'nicht', 'außer'])('excludes the word after %s', async negation => {
+  expect(await api.searchProducts(`Nasenspray ${negation} Kortison`)).toMatchObject([
+    {name: 'Rhinofrei', ignoredWords: [negation, 'kortison']},
+  ]);
+});
+
+it('does not find a substance by its salt in a complaint', async () => {
+  expect(await searchNames('Kalium zu hoch')).toEqual([]);
 });
 
 describe('filters', () => {

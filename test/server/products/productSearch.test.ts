@@ -64,6 +64,7 @@ it.each([
   ['the start of a PZN', '01234', 'Dolomin'],
   ['a substance and strength', 'ibuprofen 400', 'Ibuprofen Auwald'],
   ['a prefix and a strength with its unit', 'ibu 400mg', 'Ibuprofen Auwald'],
+  ['a maker and an unfinished strength', 'ibuprofen auwald 40', 'Ibuprofen Auwald'],
   ['a decimal comma', 'ramipril 2,5', 'Tensomin mite'],
   ['a decimal point', '2.50 mg ramipril', 'Tensomin mite'],
   ['a strength that is also a piece count', 'ramipril 5', 'Tensomin'],
@@ -86,6 +87,7 @@ it.each([
   ['folsaure', 'folsäure', 'Gravifol'],
   ['efbrex', 'febrex', 'Febrex'],
   ['paracetmaoll', 'paracetamol', 'Febrex'],
+  ['Ibobrofen 400', 'ibuprofen 400', 'Ibuprofen Auwald'],
   ['colecaldiferal', 'colecalciferol', 'Sonnenvit'],
   ['Ibuprfen 400mg', 'ibuprofen 400mg', 'Ibuprofen Auwald'],
 ])('corrects %s to %s', async (query, correctedQuery, name) => {

@@ -1,7 +1,7 @@
 import type {CsvLayout} from '@apobell/contract/csv/csvTable';
 import {getBarcodeKey} from '@apobell/contract/productCodes';
 
-import {memoiseByText} from '../../imports/memoise';
+import {memoiseByText} from '../../memoise';
 import type {ProductRecord} from '../productWriter';
 import {
   parseBarcode,

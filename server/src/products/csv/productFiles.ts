@@ -3,8 +3,8 @@ import {readFileSync, realpathSync, statSync} from 'node:fs';
 import path from 'node:path';
 
 import type {ImportContext} from '../../imports/importer';
-import {memoiseByText} from '../../imports/memoise';
 import {InvalidImageError, saveImage} from '../../media/mediaRepository';
+import {memoiseByText} from '../../memoise';
 import {createDocumentSaver, type DocumentSaver} from '../productDocuments';
 import {InvalidCellError} from './productCells';
 

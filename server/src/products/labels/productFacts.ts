@@ -1,7 +1,7 @@
 import {classifyDosageForm, type DosageForm} from '@apobell/contract/dosageForms';
 import {getBaseSubstance, getLabelSubstance} from '@apobell/contract/substances';
 
-import {memoiseByText} from '../../imports/memoise';
+import {memoiseByText} from '../../memoise';
 import {formatReadableName} from './readableName';
 import {findStrengthExpressions, normaliseUnits, parseStrengths, type Strength} from './strengths';
 

@@ -8,15 +8,15 @@ import {LISTED_SUBSTANCES} from '../../substances/substanceGroups';
 const ruleRowSchema = z.object({
   /** Each of them finds the products. */
   words: z.string(),
-  /** They only narrow a search. */
+  /** They narrow a search, and find the products only when no word has to be ignored. */
   qualifiers: z.string(),
   substances: wordListSchema.pipe(z.array(z.enum(LISTED_SUBSTANCES.map(({name}) => name)))),
   forms: wordListSchema.pipe(z.array(z.enum(FORM_CATEGORIES))),
-  /** `alone` excludes combinations. Amounts do so too, and must include the product's. */
-  condition: wordListSchema,
+  /** `single` excludes combinations. Amounts do so too, and must include the product's. */
+  condition: wordListSchema.pipe(z.array(z.string().regex(/^(single|[\d.]+)$/))),
 });
 
-/** Gives words to the products of a substance, or without one to all products of some forms. */
+/** Gives words to the products of a substance or of some forms. With neither, it matches nothing. */
 export type WordRule = Omit<z.infer<typeof ruleRowSchema>, 'substances'> & {substance?: string};
 
 const tableRules = readDataTable('everydayWords.csv', ruleRowSchema).flatMap(
@@ -48,6 +48,6 @@ export const meetsRule = (
   return (
     (forms.length > 0 ? forms.includes(form) : substance !== undefined) &&
     (condition.length === 0 ||
-      (baseSubstances.length === 1 && condition.some(item => item === 'alone' || item === amount)))
+      (baseSubstances.length === 1 && condition.some(item => item === 'single' || item === amount)))
   );
 };

@@ -17,7 +17,7 @@ import {applyFilters, listFilterOptions} from './searchFilters';
 import type {SearchIndex} from './searchIndex';
 import {replaceWords, type SearchWord, tokeniseText} from './searchTerms';
 import {selectByWords} from './textMatching';
-import {selectByPrefix} from './vocabulary';
+import {filterByPrefix} from './vocabulary';
 
 /** Digits, optionally as a pack prints them: `PZN - 01234567`. */
 const CODE_QUERY = /^(pzn([\s-]*nr)?)?[\s:.*–-]*\d[\d\s*]*$/i;
@@ -29,13 +29,18 @@ type QueryMatch = {selection: ProductSelection; queryChanges?: QueryChanges};
 const selectByCode = (index: SearchIndex, digits: string): QueryMatch => {
   const getId = (productIndex: number): string => index.summaries[productIndex].id;
   const key = getBarcodeKey(digits);
-  const idMatches = selectByPrefix(index.productIndexesInIdOrder, getId, key).slice(0, 1);
+  const idMatches = filterByPrefix(index.productIndexesInIdOrder, getId, key).slice(0, 1);
   const productIndexesByCost = [
     idMatches.filter(productIndex => getId(productIndex) === key),
     index.productIndexesByBarcode.get(key),
-    selectByPrefix(index.productIndexesInIdOrder, getId, digits),
+    filterByPrefix(index.productIndexesInIdOrder, getId, digits),
   ];
-  return {selection: selectProducts(index, productIndexesByCost.map(createMatch))};
+  return {
+    selection: selectProducts(
+      index,
+      productIndexesByCost.map((productIndexes, cost) => createMatch(productIndexes, cost)),
+    ),
+  };
 };
 
 const describeQueryChanges = (

@@ -2,10 +2,10 @@ import type {SearchIndex} from './searchIndex';
 import type {ListMatch} from './termMatches';
 
 /**
- * The products whose entry in `index.matchTable.wordCounts` equals `wordCount`. A selection is valid
+ * The products whose entry in `index.matchTable.matchCounts` equals `matchCount`. A selection is valid
  * until it is ranked or the next one starts.
  */
-export type ProductSelection = {index: SearchIndex; leadMatches: ListMatch[]; wordCount: number};
+export type ProductSelection = {index: SearchIndex; leadMatches: ListMatch[]; matchCount: number};
 
 /** Wraps products that are found by something other than a word. */
 export const createMatch = (productIndexes: number[] = [], cost = 0): ListMatch => ({
@@ -19,44 +19,52 @@ const compareMatches = (first: ListMatch, second: ListMatch): number =>
 
 /** Keeps the products that are in `matches`. Returns false and changes nothing when there is none. */
 export const narrowSelection = (selection: ProductSelection, matches: ListMatch[]): boolean => {
-  const {wordCounts, costs, groupFlags} = selection.index.matchTable;
-  const {wordCount} = selection;
-  const isLead = wordCount === 0;
+  const {matchCounts, costs, groupFlags} = selection.index.matchTable;
+  const {matchCount} = selection;
+  const isLead = matchCount === 0;
   for (const {list, cost} of matches.toSorted(compareMatches)) {
     const groupFlag = list.field === 'group' || list.field === 'qualifier' ? 1 : 0;
     const {productIndexes} = list;
     // `for...of` would take twice as long.
     for (let position = 0; position < productIndexes.length; position++) {
       const productIndex = productIndexes[position];
-      if (wordCounts[productIndex] === wordCount) {
-        wordCounts[productIndex] = wordCount + 1;
+      if (matchCounts[productIndex] === matchCount) {
+        matchCounts[productIndex] = matchCount + 1;
         costs[productIndex] = isLead ? cost : cost + costs[productIndex];
         groupFlags[productIndex] = isLead ? groupFlag : groupFlag | groupFlags[productIndex];
-        selection.wordCount = wordCount + 1;
+        selection.matchCount = matchCount + 1;
       }
     }
   }
-  return selection.wordCount > wordCount;
+  return selection.matchCount > matchCount;
+};
+
+export const excludeProducts = ({index}: ProductSelection, matches: ListMatch[]): void => {
+  for (const {list} of matches) {
+    for (const productIndex of list.productIndexes) {
+      index.matchTable.matchCounts[productIndex] = 0;
+    }
+  }
 };
 
 /** Starts a selection with the products of `matches`, whose ranks break ties in the ranking. */
 export const selectProducts = (index: SearchIndex, matches: ListMatch[]): ProductSelection => {
   const leadMatches = matches.toSorted(compareMatches);
-  index.matchTable.wordCounts.fill(0);
-  narrowSelection({index, leadMatches, wordCount: 0}, leadMatches);
-  return {index, leadMatches, wordCount: 1};
+  index.matchTable.matchCounts.fill(0);
+  narrowSelection({index, leadMatches, matchCount: 0}, leadMatches);
+  return {index, leadMatches, matchCount: 1};
 };
 
 /** Returns the first selected product of `list` with the lowest cost. */
 const findBestProduct = (
-  {index, wordCount}: ProductSelection,
+  {index, matchCount}: ProductSelection,
   {list: {productIndexes}}: ListMatch,
 ): number | undefined => {
-  const {wordCounts, costs} = index.matchTable;
+  const {matchCounts, costs} = index.matchTable;
   let bestIndex: number | undefined;
   let bestCost = Infinity;
   for (const productIndex of productIndexes) {
-    if (wordCounts[productIndex] === wordCount && costs[productIndex] < bestCost) {
+    if (matchCounts[productIndex] === matchCount && costs[productIndex] < bestCost) {
       bestIndex = productIndex;
       bestCost = costs[productIndex];
     }
@@ -69,9 +77,9 @@ const findBestProduct = (
  * substance precedes the others of its cost, so that a common medicine does not hide a rare one.
  */
 export const rankSelection = (selection: ProductSelection, limit: number): number[] => {
-  const {index, leadMatches, wordCount} = selection;
+  const {index, leadMatches, matchCount} = selection;
   const {baseCosts, pznProductCount} = index;
-  const {wordCounts, costs} = index.matchTable;
+  const {matchCounts, costs} = index.matchTable;
   const bestIndexes = new Int32Array(
     leadMatches.flatMap(match => findBestProduct(selection, match) ?? []),
   );
@@ -79,9 +87,9 @@ export const rankSelection = (selection: ProductSelection, limit: number): numbe
   const foreignBuckets: number[][] = [];
   for (const productIndexes of [bestIndexes, ...leadMatches.map(({list}) => list.productIndexes)]) {
     for (const productIndex of productIndexes) {
-      if (wordCounts[productIndex] === wordCount) {
+      if (matchCounts[productIndex] === matchCount) {
         // A later list must not rank the product again.
-        wordCounts[productIndex] = 0;
+        matchCounts[productIndex] = 0;
         const buckets = productIndex < pznProductCount ? pznBuckets : foreignBuckets;
         const bucket = (buckets[costs[productIndex] + baseCosts[productIndex]] ??= []);
         if (bucket.length < limit) {

@@ -5,14 +5,19 @@ import {findCorrection, findEverydayLists, isName, type Vocabulary} from './voca
 
 /** These bound the time of a query. Further words are ignored and reported. */
 const MAX_WORD_COUNT = 8;
-const MAX_COMPOUND_LENGTH = 40;
+const MAX_COMPOUND_LENGTH = 32;
 const MIN_PART_LENGTH = 3;
 const MIN_EVERYDAY_PART_LENGTH = 4;
 
 type WordPart = SearchWord & {correction?: SearchWord; matches: ListMatch[]};
 
-/** A word of a query, or one part of a compound. `sourceTerm` is the whole word that was typed. */
-export type QueryWord = WordPart & {sourceTerm: string};
+/** A word of a query, or one part of a compound. */
+export type QueryWord = WordPart & {
+  /** The whole word that was typed. */
+  sourceTerm: string;
+  /** The matches of a negated word, whose `matches` are empty. */
+  excludedMatches?: ListMatch[];
+};
 
 const isEverydayWord = (vocabulary: Vocabulary, {term}: SearchWord): boolean =>
   STOP_TERMS.has(term) || findEverydayLists(vocabulary, term).length > 0;
@@ -41,7 +46,7 @@ const applyCorrection = (
   correction: SearchWord,
 ): WordPart[] => [{matches: findMatches(vocabulary, correction.term), correction, ...word}];
 
-/** Tries the readings of `word` from the likeliest: `darmschmerzen` is no `zahnschmerzen`. */
+/** Prefers a compound to a distant correction: `darmschmerzen` is no `zahnschmerzen`. */
 const resolveUnknownWord = (vocabulary: Vocabulary, word: SearchWord): WordPart[] => {
   const closeCorrection = findCorrection(vocabulary, word.term, 1);
   if (closeCorrection && isName(closeCorrection)) {
@@ -84,17 +89,23 @@ export const resolveQueryWords = (
   vocabulary: Vocabulary,
   typedWords: SearchWord[],
 ): QueryWord[] => {
-  const queryWords = removeStopWords(typedWords).flatMap((word, index, words) => {
+  const words = removeStopWords(typedWords);
+  const queryWords: QueryWord[] = [];
+  for (const [index, word] of words.entries()) {
     const sourceTerm = word.term;
-    const isNegated = NEGATION_TERMS.has(word.term) || NEGATION_TERMS.has(words[index - 1]?.term);
-    if (isNegated || index >= MAX_WORD_COUNT) {
-      return [{sourceTerm, matches: [], ...word}];
+    if (NEGATION_TERMS.has(word.term) || queryWords.length >= MAX_WORD_COUNT) {
+      queryWords.push({sourceTerm, matches: [], ...word});
+    } else if (NEGATION_TERMS.has(words[index - 1]?.term)) {
+      const excludedMatches = findWholeWordMatches(vocabulary, word.term);
+      queryWords.push({sourceTerm, matches: [], excludedMatches, ...word});
+    } else if (word.term.length === 1 && words.length > 1) {
+      // The letter in `Vitamin D` is a word, and as a prefix it would match most products.
+      queryWords.push({sourceTerm, matches: findWholeWordMatches(vocabulary, word.term), ...word});
+    } else {
+      queryWords.push(...resolveWord(vocabulary, word).map(part => ({sourceTerm, ...part})));
     }
-    // The letter in `Vitamin D` is a word, and as a prefix it would match most products.
-    if (word.term.length === 1 && words.length > 1) {
-      return [{sourceTerm, matches: findWholeWordMatches(vocabulary, word.term), ...word}];
-    }
-    return resolveWord(vocabulary, word).map(part => ({sourceTerm, ...part}));
-  });
-  return removeStopWords(queryWords);
+  }
+  return removeStopWords(queryWords).map((word, index) =>
+    index < MAX_WORD_COUNT ? word : {...word, matches: []},
+  );
 };

@@ -1,10 +1,16 @@
 import type {ProductSummary} from '@apobell/contract/products';
 
-import {memoiseByText} from '../../imports/memoise';
+import {memoiseByText} from '../../memoise';
 import {findListedSubstance} from '../../substances/substanceGroups';
 import {parseStrengths} from '../labels/strengths';
 import {meetsRule, WORD_RULES, type WordRule} from './everydayWords';
-import {joinHyphenatedStart, type SearchWord, splitFormCompound, tokeniseText} from './searchTerms';
+import {
+  createSearchWord,
+  joinHyphenatedStart,
+  type SearchWord,
+  splitFormCompound,
+  tokeniseText,
+} from './searchTerms';
 
 export type SearchDocument = {
   /** The words that identify the medicine, in tiers of descending relevance. */
@@ -24,6 +30,8 @@ const FORM_RULES = WORD_RULES.filter(({substance}) => substance === undefined);
 const listWords = ({words, numbers}: ReturnType<typeof tokeniseText>): SearchWord[] => [
   ...words,
   ...words.flatMap(splitFormCompound),
+  // `Vitamin D` must find `D3`.
+  ...words.filter(({term}) => /^[a-z]\d/.test(term)).map(({term}) => createSearchWord(term[0])),
   ...numbers,
 ];
 

@@ -25,8 +25,8 @@ const countOptions = <Value>(
   filters: ProductFilters,
   productIndexesByValue: Map<Value, number[]>,
 ): FilterOption<Value>[] => {
-  const {wordCounts} = selection.index.matchTable;
-  const unfilteredWordCounts = wordCounts.slice();
+  const {matchCounts} = selection.index.matchTable;
+  const unfilteredMatchCounts = matchCounts.slice();
   const filteredSelection = {...selection};
   if (!applyFilters(filteredSelection, filters)) {
     return [];
@@ -35,13 +35,13 @@ const countOptions = <Value>(
   for (const [value, productIndexes] of productIndexesByValue) {
     let productCount = 0;
     for (const productIndex of productIndexes) {
-      productCount += wordCounts[productIndex] === filteredSelection.wordCount ? 1 : 0;
+      productCount += matchCounts[productIndex] === filteredSelection.matchCount ? 1 : 0;
     }
     if (productCount > 0) {
       options.push({value, productCount});
     }
   }
-  wordCounts.set(unfilteredWordCounts);
+  matchCounts.set(unfilteredMatchCounts);
   return options.sort((first, second) => second.productCount - first.productCount);
 };
 

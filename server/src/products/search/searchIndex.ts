@@ -13,7 +13,7 @@ import {
   YIELD_INTERVAL,
 } from './vocabularyBuilder';
 
-const MIN_MIXTURE_SIZE = 5;
+const MIN_MIXTURE_SIZE = 4;
 const MIXTURE_COST = 4;
 const DUPLICATE_COST = 1;
 
@@ -40,7 +40,7 @@ export type SearchIndex = {
   productIndexesByForm: Map<FormCategory, number[]>;
   productIndexesByStrength: Map<string, number[]>;
   /** Working memory that each search overwrites, which is safe because a search is synchronous. */
-  matchTable: {wordCounts: Uint8Array; costs: Uint8Array; groupFlags: Uint8Array};
+  matchTable: {matchCounts: Uint8Array; costs: Uint8Array; groupFlags: Uint8Array};
 };
 
 /** A mixture has so many words that it would outrank what was meant, as for `Vitamin C`. */
@@ -88,6 +88,6 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
   return {
     ...index,
     vocabulary: await buildVocabulary(postings),
-    matchTable: {wordCounts: createColumn(), costs: createColumn(), groupFlags: createColumn()},
+    matchTable: {matchCounts: createColumn(), costs: createColumn(), groupFlags: createColumn()},
   };
 };

@@ -2,7 +2,7 @@ import {Client, type Pool, types} from 'pg';
 
 import {queryRows} from '../../database/servingPool';
 import {readInBatches} from '../../imports/batchReader';
-import {memoiseByText} from '../../imports/memoise';
+import {memoiseByText} from '../../memoise';
 import {SUMMARY_COLUMNS} from '../productRepository';
 import {buildSearchIndex, type ProductRow, type SearchIndex} from './searchIndex';
 

@@ -17,7 +17,10 @@ const sendJson = (context: Context, body: object): Response | Promise<Response> 
     : context.res;
 };
 
-/** These routes have no middleware, whose promise chain would take a tenth of a search's time. */
+/**
+ * Hono answers synchronously when a route has a single handler, which saves a tenth of the time of an
+ * uncompressed search. The handlers therefore log and compress by themselves.
+ */
 export const createSearchRoutes = (logger: Logger, getIndex: () => SearchIndex): Hono =>
   new Hono()
     .get('/products', context => {

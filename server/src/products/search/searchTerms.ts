@@ -7,16 +7,20 @@ const IGNORED_TEXT_PATTERNS = [
   /(\d+ ?x ?)?\d+ ?(stück|stk|st)(?!\p{L})/u,
   // Prescriptions give the pack as a size class (`N3`), or as a count after the strength.
   /\bn[123]\b|(?<=\d ?m?g,? )\d+ ?(?=(film)?tabletten|kapseln)/u,
-  // Neither a child's age nor a type of diabetes is a strength.
+  // A child's age is not a strength.
   /\d+[ -]?(j[aä]hr|monat|year|month)\p{L}*/u,
-  /(?<=diabetes,? type? ?)[12]|(?<=type?[ -]?)[12](?=[ -]diabetes)/u,
+  // Here `nicht` excludes nothing, and `pro` is no part of a name.
+  /kann nicht|pro (?=tag|woche|monat)/u,
   // Trade names omit units or spell them differently.
   /(?<=\d) ?(mg|mcg|[μu]g|g|ml|m|mikrogramm|milligramm|gramm|i\.? ?[eu])( ?\/ ?(ml|g|h))?(?!\p{L})/u,
 ];
 const IGNORED_TEXT = new RegExp(IGNORED_TEXT_PATTERNS.map(({source}) => source).join('|'), 'gu');
 // The maker `1 A Pharma` would otherwise match a strength of 1 in each of its products.
 const NUMERIC_MAKER_NAME = /(?<![\d.,])1 ?a(?!\p{L})/gu;
-const WORD = /\p{L}+/gu;
+// The digits of `B12` or `PDE-5` belong to the word, and are no strength.
+const NUMBERED_WORD =
+  /(?<!\p{L})(b ?(12|6)|b1|d ?3|h2|at1|(cox|covid|dpp|glp|omega|pde|sglt|type?)[ -]?\d\d?|(alpha|beta)-2|5-alpha)(?![.,]?\d)/gu;
+const WORD = new RegExp(`${NUMBERED_WORD.source}|\\p{L}+`, 'gu');
 const NUMBER = /\d+([.,]\d+)*/g;
 // `20.000` has a thousands separator, whereas `3.125` is a decimal.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(\.\d{3})*\.\d\d0$/;
@@ -26,7 +30,7 @@ const FORM_COMPOUND =
   /^(.{3,}?)(tabletten?|kapseln?|tropfen|spray|salbe|creme|gel|lösung|saft|sirup|tee|z(?:ä|ae)pfchen|pflaster|spritzen?|lack|bad|ring|schaum|pulver|granulat|spülung|hexal)$/;
 
 export type SearchWord = {
-  /** Lower-case ASCII letters with umlauts spelled out, or a number with a decimal point. */
+  /** Lower-case ASCII with umlauts spelled out, or a number with a decimal point. */
   term: string;
   /** The lower-case word as it was written. */
   spelling: string;
@@ -36,7 +40,7 @@ const convertToLowerCase = (text: string): string => text.normalize('NFKC').toLo
 
 const normaliseWord = (spelling: string): string => {
   const isAscii = /^[a-z]*$/.test(spelling);
-  const term = isAscii ? spelling : transliterateUmlauts(spelling).replace(/[^a-z]/g, '');
+  const term = isAscii ? spelling : transliterateUmlauts(spelling).replace(/[^a-z\d]/g, '');
   return term.replace(FORM_PLURAL, '$1').slice(0, MAX_TERM_LENGTH);
 };
 
@@ -59,7 +63,7 @@ export const tokeniseText = (text: string): Record<'words' | 'numbers', SearchWo
     .replace(NUMERIC_MAKER_NAME, ' einsa ');
   return {
     words: (content.match(WORD) ?? []).map(createSearchWord).filter(({term}) => term !== ''),
-    numbers: (content.match(NUMBER) ?? []).map(createNumberWord),
+    numbers: (content.replace(NUMBERED_WORD, ' ').match(NUMBER) ?? []).map(createNumberWord),
   };
 };
 

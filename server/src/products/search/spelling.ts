@@ -4,8 +4,8 @@ const MIN_PREFIX_LENGTH_BY_DISTANCE = [4, 6];
 const COMPLETION_COST = 1.5;
 /** Ranks a match by sound behind one by letters with the same number of edits. */
 const SOUND_COST = 0.25;
-/** At most one edit is found within this many first letters. */
 const INDEXED_PREFIX_LENGTH = 6;
+const INDEXED_SUFFIX_LENGTH = 3;
 
 /** Letters that sound alike in German. `c` is heard as `k` or `z`, so the three share a key. */
 const PHONETIC_RULES: [RegExp, string][] = [
@@ -37,6 +37,9 @@ export const listDeletionKeys = ({term, phoneticKey}: Spelling): Set<string> => 
   }
   return keys;
 };
+
+/** Words with two edits in their first letters share no deletion key, but they share this one. */
+export const getSuffixKey = (term: string): string => `-${term.slice(-INDEXED_SUFFIX_LENGTH)}`;
 
 /** Compares the texts from the given indexes on, and tries each edit at the first difference. */
 const computeEditCost = (

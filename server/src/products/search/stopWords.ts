@@ -3,9 +3,9 @@ import type {SearchWord} from './searchTerms';
 const createTermSet = (text: string): Set<string> => new Set(text.split(/\s+/));
 
 const GERMAN_FUNCTION_WORDS = `fuer fuers fur gegen wegen bei beim mit und oder von vom vor nach zu
-  zum zur im in ins an am auf aus unter ueber um pro seit waehrend durch als der die das den dem des
+  zum zur im in ins an am auf aus unter ueber um seit waehrend durch als der die das den dem des
   ein eine einer einen einem ich mich mir man es sich mein meine meinen meinem meiner was wie welche
-  welcher welches etwas nicht sehr viel immer oft einmal bitte ist sind bin habe hab hat kann muss
+  welcher welches etwas sehr viel immer oft einmal bitte ist sind bin habe hab hat kann muss
   soll darf tun tut gibt hilft helfen wirkt brauche suche nehmen bekommen`;
 
 const GERMAN_GENERIC_WORDS = `mittel medikament medikamente medikamenten arznei arzneimittel medizin
@@ -26,8 +26,8 @@ const ENGLISH_GENERIC_WORDS = `medicine medicines medication medications meds dr
 export const STOP_TERMS = createTermSet(`${GERMAN_FUNCTION_WORDS} ${GERMAN_GENERIC_WORDS}
   ${ENGLISH_FUNCTION_WORDS} ${ENGLISH_GENERIC_WORDS}`);
 
-/** The search cannot exclude a word, and must not find what the user wants to avoid. */
-export const NEGATION_TERMS = createTermSet('ohne kein keine without');
+/** Terms that exclude the next word. */
+export const NEGATION_TERMS = createTermSet('ohne kein keine nicht ausser without not no');
 
 /** Keeps the stop words when nothing else was typed, since they may start a name. */
 export const removeStopWords = <Word extends SearchWord>(words: Word[]): Word[] => {

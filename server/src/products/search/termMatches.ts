@@ -1,8 +1,9 @@
 import {
+  filterByPrefix,
   findEverydayLists,
+  isName,
   type PostingList,
   type SearchField,
-  selectByPrefix,
   type Vocabulary,
 } from './vocabulary';
 
@@ -26,10 +27,12 @@ export const convertToCompletion = (list: PostingList): ListMatch => ({
   isWholeWord: false,
 });
 
-/** Returns the lists of `term` and of its inflections. */
+/** Returns the lists of `term` and, unless it is a name, of its inflections. */
 export const findWholeWordMatches = (vocabulary: Vocabulary, term: string): ListMatch[] => {
-  const exactLists = new Set(vocabulary.entriesByTerm.get(term)?.postingLists);
-  const inflectionLists = findEverydayLists(vocabulary, term).filter(list => !exactLists.has(list));
+  const entry = vocabulary.entriesByTerm.get(term);
+  const exactLists = new Set(entry?.postingLists);
+  const stemLists = entry && isName(entry) ? [] : findEverydayLists(vocabulary, term);
+  const inflectionLists = stemLists.filter(list => !exactLists.has(list));
   return [...exactLists, ...inflectionLists].map(list => ({
     list,
     cost: FIELD_COSTS[list.field] + (exactLists.has(list) ? 0 : INEXACT_COST),
@@ -41,10 +44,13 @@ export const findWholeWordMatches = (vocabulary: Vocabulary, term: string): List
 export const findMatches = (vocabulary: Vocabulary, term: string): ListMatch[] => {
   const matches = findWholeWordMatches(vocabulary, term);
   const matchedLists = new Set(matches.map(({list}) => list));
-  for (const entry of selectByPrefix(vocabulary.sortedEntries, ({term: key}) => key, term)) {
+  // `Gel` is a whole word, and not the start of `Gelenke`.
+  const completesEverydayWords =
+    term.length >= MIN_EVERYDAY_PREFIX_LENGTH && !matches.some(({list}) => list.field === 'form');
+  for (const entry of filterByPrefix(vocabulary.sortedEntries, ({term: key}) => key, term)) {
     for (const list of entry.postingLists) {
       const isEveryday = list.field !== 'name' && list.field !== 'detail';
-      if (!matchedLists.has(list) && (!isEveryday || term.length >= MIN_EVERYDAY_PREFIX_LENGTH)) {
+      if (!matchedLists.has(list) && (!isEveryday || completesEverydayWords)) {
         matchedLists.add(list);
         matches.push(convertToCompletion(list));
       }

@@ -1,4 +1,9 @@
-import {narrowSelection, type ProductSelection, selectProducts} from './productSelection';
+import {
+  excludeProducts,
+  narrowSelection,
+  type ProductSelection,
+  selectProducts,
+} from './productSelection';
 import type {QueryWord} from './queryWords';
 import type {SearchIndex} from './searchIndex';
 import type {SearchWord} from './searchTerms';
@@ -8,6 +13,7 @@ import {
   findWholeWordMatches,
   type ListMatch,
 } from './termMatches';
+import type {SearchField} from './vocabulary';
 
 /** The order in which words narrow a search. An `attribute` alone identifies no medicine. */
 const PRIORITIES = {exact: 0, approximate: 1, attribute: 2};
@@ -17,19 +23,21 @@ type PrioritisedWord = {word: QueryWord; priority: number};
 const identifiesMedicine = ({list: {field, productIndexes}}: ListMatch): boolean =>
   (field === 'name' || field === 'group') && productIndexes.length > 0;
 
-const getPriority = ({matches, correction}: QueryWord): number => {
-  const wholeWordMatches = matches.filter(match => match.isWholeWord);
-  const fields = wholeWordMatches.map(({list}) => list.field);
+const hasField = ({matches}: QueryWord, field: SearchField): boolean =>
+  matches.some(({list, isWholeWord}) => isWholeWord && list.field === field);
+
+const getPriority = (word: QueryWord): number => {
   const onlyNarrows =
-    (fields.includes('form') || fields.includes('qualifier')) && !fields.includes('group');
-  if (onlyNarrows || !matches.some(identifiesMedicine)) {
+    (hasField(word, 'form') || hasField(word, 'qualifier')) && !hasField(word, 'group');
+  const medicineMatches = word.matches.filter(identifiesMedicine);
+  if (onlyNarrows || medicineMatches.length === 0) {
     return PRIORITIES.attribute;
   }
-  const isExact = !correction && wholeWordMatches.some(identifiesMedicine);
+  const isExact = !word.correction && medicineMatches.some(({isWholeWord}) => isWholeWord);
   return isExact ? PRIORITIES.exact : PRIORITIES.approximate;
 };
 
-/** Exact words stay in the typed order. Of the others, the one with fewer readings comes first. */
+/** Exact words stay in the typed order. Of the others, the one with fewer matches comes first. */
 const compareWords = (first: PrioritisedWord, second: PrioritisedWord): number =>
   first.priority - second.priority ||
   (first.priority === PRIORITIES.exact
@@ -60,10 +68,24 @@ const narrowByWords = (
   return words.filter(word => !appliedWords.includes(word));
 };
 
-/** A number is completed only when no product has it whole: 10 mg is not 100 mg. */
-const narrowByNumber = (selection: ProductSelection, term: string): boolean =>
-  narrowSelection(selection, findWholeWordMatches(selection.index.vocabulary, term)) ||
-  narrowSelection(selection, findMatches(selection.index.vocabulary, term));
+const narrowByWholeTerm = (selection: ProductSelection, term: string): boolean =>
+  narrowSelection(selection, findWholeWordMatches(selection.index.vocabulary, term));
+
+const listLeadMatches = (
+  {word, priority}: PrioritisedWord,
+  otherWords: QueryWord[],
+): ListMatch[] => {
+  // `hydroc` is whole only as an abbreviation inside a name, which is no better than a completion.
+  if (priority === PRIORITIES.approximate && !word.correction) {
+    return word.matches.map(({list}) => convertToCompletion(list));
+  }
+  // `Kalium zu hoch` is a complaint, and must not find the potassium salt of another substance.
+  const isComplaint =
+    hasField(word, 'group') && otherWords.some(other => hasField(other, 'qualifier'));
+  return isComplaint
+    ? word.matches.filter(({list, isWholeWord}) => isWholeWord && list.field !== 'detail')
+    : word.matches;
+};
 
 /**
  * Selects the products that have the most specific word and every number. Each other word narrows
@@ -81,22 +103,25 @@ export const selectByWords = (
   if (!lead) {
     return undefined;
   }
-  const {matches, correction} = lead.word;
-  // `hydroc` is whole only as an abbreviation inside a name, which is no better than a completion.
-  const isFragment = lead.priority === PRIORITIES.approximate && !correction;
-  const selection = selectProducts(
-    index,
-    isFragment ? matches.map(({list}) => convertToCompletion(list)) : matches,
+  const otherWords = others.map(({word}) => word);
+  const selection = selectProducts(index, listLeadMatches(lead, otherWords));
+  // A negated word is still reported as ignored, since a product's substances may be unknown.
+  excludeProducts(
+    selection,
+    words.flatMap(word => word.excludedMatches ?? []).filter(identifiesMedicine),
   );
-  const numberTerms = [...new Set(numbers.map(({term}) => term))];
-  if (!numberTerms.every(term => narrowByNumber(selection, term))) {
+  // A whole number excludes its completions, but only after the words have narrowed the selection:
+  // `Amoxicillin Stada 100` finds that maker's 1000 mg.
+  const pendingTerms = [...new Set(numbers.map(({term}) => term))].filter(
+    term => otherWords.length > 0 || !narrowByWholeTerm(selection, term),
+  );
+  if (
+    !pendingTerms.every(term => narrowSelection(selection, findMatches(index.vocabulary, term)))
+  ) {
     return undefined;
   }
-  const ignoredWords = narrowByWords(
-    selection,
-    lead.word,
-    others.map(({word}) => word),
-  );
-  const isTooVague = ignoredWords.length > 0 && lead.priority === PRIORITIES.attribute;
-  return isTooVague ? undefined : {selection, ignoredWords};
+  const ignoredWords = narrowByWords(selection, lead.word, otherWords);
+  pendingTerms.forEach(term => narrowByWholeTerm(selection, term));
+  const lacksMedicineWord = ignoredWords.length > 0 && lead.priority === PRIORITIES.attribute;
+  return lacksMedicineWord ? undefined : {selection, ignoredWords};
 };

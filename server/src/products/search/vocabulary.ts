@@ -1,11 +1,17 @@
 import type {SearchWord} from './searchTerms';
-import {computeCorrectionCost, getPhoneticKey, listDeletionKeys, type Spelling} from './spelling';
+import {
+  computeCorrectionCost,
+  getPhoneticKey,
+  getSuffixKey,
+  listDeletionKeys,
+  type Spelling,
+} from './spelling';
 
 const INFLECTION_ENDING = /(?<=.{4})[emnrs]{1,4}$/;
 /** The shortest word that is corrected by 1 or 2 edits. */
 const MIN_LENGTH_BY_DISTANCE = {1: 4, 2: 9};
-/** A shorter word that is one edit from an ordinary word is mostly another word: `Kater`, `water`. */
-const MIN_MISSPELLED_ORDINARY_WORD_LENGTH = 7;
+/** A shorter word is edited only into a name, since `Kater` is no misspelling of `water`. */
+const MIN_LENGTH_FOR_ANY_CORRECTION = 7;
 
 /**
  * - `name`: the first word of a product's name or of a substance.
@@ -30,7 +36,7 @@ export type Vocabulary = {
   entriesByTerm: Map<string, VocabularyEntry>;
   sortedEntries: VocabularyEntry[];
   everydayListsByStem: Map<string, PostingList[]>;
-  entriesByDeletionKey: Map<string, VocabularyEntry[]>;
+  entriesByCorrectionKey: Map<string, VocabularyEntry[]>;
 };
 
 /** Equal for `trocken` and `trockener`, and for `erkältung` and the start of `erkältungstee`. */
@@ -43,7 +49,7 @@ export const findEverydayLists = ({everydayListsByStem}: Vocabulary, term: strin
   everydayListsByStem.get(getStem(term)) ?? [];
 
 /** Returns the items whose key starts with `prefix`. `items` must be sorted by their keys. */
-export const selectByPrefix = <Item>(
+export const filterByPrefix = <Item>(
   items: Item[],
   getKey: (item: Item) => string,
   prefix: string,
@@ -65,7 +71,7 @@ export const selectByPrefix = <Item>(
 
 /** Returns the entry closest to `term` by sound or letters. Ties go to the more common one. */
 export const findCorrection = (
-  {entriesByDeletionKey}: Vocabulary,
+  {entriesByCorrectionKey}: Vocabulary,
   term: string,
   maxDistance: 1 | 2,
 ): VocabularyEntry | undefined => {
@@ -74,10 +80,11 @@ export const findCorrection = (
   }
   const typed = {term, phoneticKey: getPhoneticKey(term)};
   const candidates = new Set<VocabularyEntry>();
-  for (const key of listDeletionKeys(typed)) {
-    entriesByDeletionKey.get(key)?.forEach(entry => candidates.add(entry));
+  const keys = listDeletionKeys(typed);
+  for (const key of maxDistance === 1 ? keys : keys.add(getSuffixKey(term))) {
+    entriesByCorrectionKey.get(key)?.forEach(entry => candidates.add(entry));
   }
-  const isShort = term.length < MIN_MISSPELLED_ORDINARY_WORD_LENGTH;
+  const isShort = term.length < MIN_LENGTH_FOR_ANY_CORRECTION;
   let bestEntry: VocabularyEntry | undefined;
   let bestCost = Infinity;
   for (const entry of candidates) {

@@ -3,7 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import {WORD_RULES, type WordRule} from './everydayWords';
 import type {SearchDocument} from './searchDocument';
 import {type SearchWord, tokeniseText} from './searchTerms';
-import {getPhoneticKey, listDeletionKeys} from './spelling';
+import {getPhoneticKey, getSuffixKey, listDeletionKeys} from './spelling';
 import {STOP_TERMS} from './stopWords';
 import {getStem, type PostingList, type Vocabulary, type VocabularyEntry} from './vocabulary';
 
@@ -74,9 +74,8 @@ const addRuleWords = (postings: Postings, rule: WordRule, rank: number): void =>
     [rule.qualifiers, {field: rule.substance ? 'qualifier' : 'form', productIndexes, rank}],
   ];
   for (const [text, list] of listsByText) {
-    const {words, numbers} = tokeniseText(text);
-    [...words, ...numbers]
-      .filter(({term}) => !STOP_TERMS.has(term))
+    tokeniseText(text)
+      .words.filter(({term}) => !STOP_TERMS.has(term))
       .forEach(word => ensureTerm(postings, word).ruleLists.add(list));
   }
 };
@@ -104,9 +103,9 @@ export const buildVocabulary = async (postings: Postings): Promise<Vocabulary> =
     entriesByTerm: new Map(),
     sortedEntries: [],
     everydayListsByStem: new Map(),
-    entriesByDeletionKey: new Map(),
+    entriesByCorrectionKey: new Map(),
   };
-  const {entriesByTerm, sortedEntries, everydayListsByStem, entriesByDeletionKey} = vocabulary;
+  const {entriesByTerm, sortedEntries, everydayListsByStem, entriesByCorrectionKey} = vocabulary;
   const sortedPostings = [...postings.byTerm.values()].sort((first, second) =>
     first.term < second.term ? -1 : 1,
   );
@@ -116,7 +115,9 @@ export const buildVocabulary = async (postings: Postings): Promise<Vocabulary> =
     entriesByTerm.set(entry.term, entry);
     const stem = getStem(entry.term);
     termPostings.ruleLists.forEach(list => addToGroup(everydayListsByStem, stem, list));
-    listDeletionKeys(entry).forEach(key => addToGroup(entriesByDeletionKey, key, entry));
+    listDeletionKeys(entry)
+      .add(getSuffixKey(entry.term))
+      .forEach(key => addToGroup(entriesByCorrectionKey, key, entry));
     if (sortedEntries.length % YIELD_INTERVAL === 0) {
       await setImmediate();
     }
