@@ -38,7 +38,9 @@ const selectByCode = (index: SearchIndex, digits: string): QueryMatch => {
   return {
     selection: selectProducts(
       index,
-      productIndexesByCost.map((productIndexes, cost) => createMatch(productIndexes, cost)),
+      productIndexesByCost.map((productIndexes = [], cost) =>
+        createMatch(new Int32Array(productIndexes), cost),
+      ),
     ),
   };
 };

@@ -8,8 +8,11 @@ import type {ListMatch} from './termMatches';
 export type ProductSelection = {index: SearchIndex; leadMatches: ListMatch[]; matchCount: number};
 
 /** Wraps products that are found by something other than a word. */
-export const createMatch = (productIndexes: number[] = [], cost = 0): ListMatch => ({
-  list: {field: 'detail', productIndexes: new Int32Array(productIndexes), rank: 0},
+export const createMatch = (
+  productIndexes: Int32Array = new Int32Array(),
+  cost = 0,
+): ListMatch => ({
+  list: {field: 'detail', productIndexes, rank: 0},
   cost,
   isWholeWord: true,
 });
@@ -22,7 +25,7 @@ export const narrowSelection = (selection: ProductSelection, matches: ListMatch[
   const {matchCounts, costs, groupFlags} = selection.index.matchTable;
   const {matchCount} = selection;
   const isLead = matchCount === 0;
-  for (const {list, cost} of matches.toSorted(compareMatches)) {
+  for (const {list, cost} of matches.toSorted((first, second) => first.cost - second.cost)) {
     const groupFlag = list.field === 'group' || list.field === 'qualifier' ? 1 : 0;
     const {productIndexes} = list;
     // `for...of` would take twice as long.
@@ -86,7 +89,8 @@ export const rankSelection = (selection: ProductSelection, limit: number): numbe
   const pznBuckets: number[][] = [];
   const foreignBuckets: number[][] = [];
   for (const productIndexes of [bestIndexes, ...leadMatches.map(({list}) => list.productIndexes)]) {
-    for (const productIndex of productIndexes) {
+    for (let position = 0; position < productIndexes.length; position++) {
+      const productIndex = productIndexes[position];
       if (matchCounts[productIndex] === matchCount) {
         // A later list must not rank the product again.
         matchCounts[productIndex] = 0;

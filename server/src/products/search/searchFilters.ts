@@ -23,7 +23,7 @@ export const applyFilters = (
 const countOptions = <Value>(
   selection: ProductSelection,
   filters: ProductFilters,
-  productIndexesByValue: Map<Value, number[]>,
+  productIndexesByValue: Map<Value, Int32Array>,
 ): FilterOption<Value>[] => {
   const {matchCounts} = selection.index.matchTable;
   const unfilteredMatchCounts = matchCounts.slice();
@@ -34,8 +34,9 @@ const countOptions = <Value>(
   const options: FilterOption<Value>[] = [];
   for (const [value, productIndexes] of productIndexesByValue) {
     let productCount = 0;
-    for (const productIndex of productIndexes) {
-      productCount += matchCounts[productIndex] === filteredSelection.matchCount ? 1 : 0;
+    for (let position = 0; position < productIndexes.length; position++) {
+      productCount +=
+        matchCounts[productIndexes[position]] === filteredSelection.matchCount ? 1 : 0;
     }
     if (productCount > 0) {
       options.push({value, productCount});

@@ -37,8 +37,8 @@ export type SearchIndex = {
   pznProductCount: number;
   productIndexesInIdOrder: number[];
   productIndexesByBarcode: Map<string, number[]>;
-  productIndexesByForm: Map<FormCategory, number[]>;
-  productIndexesByStrength: Map<string, number[]>;
+  productIndexesByForm: Map<FormCategory, Int32Array>;
+  productIndexesByStrength: Map<string, Int32Array>;
   /** Working memory that each search overwrites, which is safe because a search is synchronous. */
   matchTable: {matchCounts: Uint8Array; costs: Uint8Array; groupFlags: Uint8Array};
 };
@@ -48,18 +48,24 @@ const getBaseCost = ({activeIngredients}: ProductSummary, isDuplicate: boolean):
   (activeIngredients.length >= MIN_MIXTURE_SIZE ? MIXTURE_COST : 0) +
   (isDuplicate ? DUPLICATE_COST : 0);
 
+const convertToTypedArrays = <Key>(groups: Map<Key, number[]>): Map<Key, Int32Array> =>
+  new Map([...groups].map(([key, productIndexes]) => [key, new Int32Array(productIndexes)]));
+
 /** Indexes `rows`, which must be in rank order. It yields to the event loop every few milliseconds. */
 export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise<SearchIndex> => {
   const buildDocument = createDocumentBuilder();
   const postings: Postings = {byTerm: new Map(), byRule: new Map()};
-  const index: Omit<SearchIndex, 'vocabulary' | 'matchTable'> = {
+  const formGroups = new Map<FormCategory, number[]>();
+  const strengthGroups = new Map<string, number[]>();
+  const index: Omit<
+    SearchIndex,
+    'vocabulary' | 'matchTable' | 'productIndexesByForm' | 'productIndexesByStrength'
+  > = {
     summaries: [],
     baseCosts: [],
     pznProductCount: 0,
     productIndexesInIdOrder: [],
     productIndexesByBarcode: new Map(),
-    productIndexesByForm: new Map(),
-    productIndexesByStrength: new Map(),
   };
 
   for await (const row of rows) {
@@ -71,9 +77,9 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
     index.pznProductCount += Number(hasPzn);
     index.productIndexesInIdOrder[idPosition] = productIndex;
     barcodeKeys?.forEach(key => addToGroup(index.productIndexesByBarcode, key, productIndex));
-    addToGroup(index.productIndexesByForm, summary.formCategory, productIndex);
+    addToGroup(formGroups, summary.formCategory, productIndex);
     if (summary.strength) {
-      addToGroup(index.productIndexesByStrength, summary.strength, productIndex);
+      addToGroup(strengthGroups, summary.strength, productIndex);
     }
     addDocument(
       postings,
@@ -87,6 +93,8 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
   const createColumn = (): Uint8Array => new Uint8Array(index.summaries.length);
   return {
     ...index,
+    productIndexesByForm: convertToTypedArrays(formGroups),
+    productIndexesByStrength: convertToTypedArrays(strengthGroups),
     vocabulary: await buildVocabulary(postings),
     matchTable: {matchCounts: createColumn(), costs: createColumn(), groupFlags: createColumn()},
   };

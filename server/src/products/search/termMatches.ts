@@ -49,8 +49,12 @@ export const findMatches = (vocabulary: Vocabulary, term: string): ListMatch[] =
     term.length >= MIN_EVERYDAY_PREFIX_LENGTH && !matches.some(({list}) => list.field === 'form');
   for (const entry of filterByPrefix(vocabulary.sortedEntries, ({term: key}) => key, term)) {
     for (const list of entry.postingLists) {
-      const isEveryday = list.field !== 'name' && list.field !== 'detail';
-      if (!matchedLists.has(list) && (!isEveryday || completesEverydayWords)) {
+      if (list.field === 'name' || list.field === 'detail') {
+        // These lists belong to one term, so they need no entry in the slower set.
+        if (entry.term !== term) {
+          matches.push(convertToCompletion(list));
+        }
+      } else if (completesEverydayWords && !matchedLists.has(list)) {
         matchedLists.add(list);
         matches.push(convertToCompletion(list));
       }
