@@ -34,6 +34,8 @@ const ROWS = [
   buildRow('Simeticon Auwald', 'Simeticon'),
   buildRow('Loramin A', 'Loratadin'),
   buildRow('Loramin A', 'Loratadin'),
+  buildRow('Allopurinol AbZ', 'Allopurinol'),
+  buildRow('Allopurinol 300 AL', 'Allopurinol'),
   buildRow('Loramin B', 'Loratadin'),
   ...PAGED_ROWS,
 ];
@@ -65,6 +67,7 @@ it.each([
   ['a substance and strength', 'ibuprofen 400', 'Ibuprofen Auwald'],
   ['a prefix and a strength with its unit', 'ibu 400mg', 'Ibuprofen Auwald'],
   ['a maker and an unfinished strength', 'ibuprofen auwald 40', 'Ibuprofen Auwald'],
+  ['a maker that also starts the substance', 'allopurinol al', 'Allopurinol 300 AL'],
   ['a decimal comma', 'ramipril 2,5', 'Tensomin mite'],
   ['a decimal point', '2.50 mg ramipril', 'Tensomin mite'],
   ['a strength that is also a piece count', 'ramipril 5', 'Tensomin'],

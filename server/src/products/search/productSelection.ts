@@ -20,26 +20,39 @@ export const createMatch = (
 const compareMatches = (first: ListMatch, second: ListMatch): number =>
   first.cost - second.cost || first.list.rank - second.list.rank;
 
-/** Keeps the products that are in `matches`. Returns false and changes nothing when there is none. */
-export const narrowSelection = (selection: ProductSelection, matches: ListMatch[]): boolean => {
-  const {matchCounts, costs, groupFlags} = selection.index.matchTable;
-  const {matchCount} = selection;
-  const isLead = matchCount === 0;
-  for (const {list, cost} of matches.toSorted((first, second) => first.cost - second.cost)) {
-    const groupFlag = list.field === 'group' || list.field === 'qualifier' ? 1 : 0;
-    const {productIndexes} = list;
-    // `for...of` would take twice as long.
-    for (let position = 0; position < productIndexes.length; position++) {
-      const productIndex = productIndexes[position];
-      if (matchCounts[productIndex] === matchCount) {
-        matchCounts[productIndex] = matchCount + 1;
-        costs[productIndex] = isLead ? cost : cost + costs[productIndex];
-        groupFlags[productIndex] = isLead ? groupFlag : groupFlag | groupFlags[productIndex];
-        selection.matchCount = matchCount + 1;
+/** Counts one more match for the products that have `matchCount`, and returns their number. */
+const recordMatch = (
+  {matchCounts, costs, groupFlags}: SearchIndex['matchTable'],
+  matchCount: number,
+  {list: {field, productIndexes}, cost}: ListMatch,
+): number => {
+  const groupFlag = field === 'group' || field === 'qualifier' ? 1 : 0;
+  let productCount = 0;
+  // `for...of` would take twice as long.
+  for (let position = 0; position < productIndexes.length; position++) {
+    const productIndex = productIndexes[position];
+    if (matchCounts[productIndex] === matchCount) {
+      matchCounts[productIndex] = matchCount + 1;
+      costs[productIndex] = matchCount === 0 ? cost : cost + costs[productIndex];
+      if (matchCount === 0 || groupFlag === 1) {
+        groupFlags[productIndex] = groupFlag;
       }
+      productCount++;
     }
   }
-  return selection.matchCount > matchCount;
+  return productCount;
+};
+
+/** Keeps the products that are in `matches`. Returns false and changes nothing when there is none. */
+export const narrowSelection = (selection: ProductSelection, matches: ListMatch[]): boolean => {
+  let productCount = 0;
+  for (const match of matches.toSorted((first, second) => first.cost - second.cost)) {
+    productCount += recordMatch(selection.index.matchTable, selection.matchCount, match);
+  }
+  if (productCount > 0) {
+    selection.matchCount++;
+  }
+  return productCount > 0;
 };
 
 export const excludeProducts = ({index}: ProductSelection, matches: ListMatch[]): void => {

@@ -50,7 +50,7 @@ const isImpliedBy = (word: QueryWord, narrowWord: QueryWord): boolean => {
   return narrowWord.matches.every(({list}) => lists.has(list));
 };
 
-/** Returns the words that would leave no product. Skipping implied words bounds a query's time. */
+/** Returns the words that would leave no product. Skipping implied lists bounds a query's time. */
 const narrowByWords = (
   selection: ProductSelection,
   leadWord: QueryWord,
@@ -58,10 +58,15 @@ const narrowByWords = (
 ): QueryWord[] => {
   const appliedWords = [leadWord];
   for (const word of words) {
-    if (
-      appliedWords.some(applied => isImpliedBy(word, applied)) ||
-      narrowSelection(selection, word.matches)
-    ) {
+    const narrowWord = appliedWords.find(applied => isImpliedBy(word, applied));
+    // An implied word narrows only as a word of its own, as `AL` does in `Allopurinol AL`.
+    const matches = narrowWord
+      ? word.matches.filter(
+          ({list, isWholeWord}) =>
+            isWholeWord && narrowWord.matches.every(match => match.list !== list),
+        )
+      : word.matches;
+    if (narrowSelection(selection, matches) || narrowWord) {
       appliedWords.push(word);
     }
   }
