@@ -6,17 +6,24 @@ import type {Position} from '../geography/position';
 import {memoiseByText} from '../memoise';
 
 type PharmacyRow = Omit<Pharmacy, 'duties' | 'nearest'>;
-type StoredRow = Omit<PharmacyRow, 'openingHours'> & {openingHours: string | null};
+type StoredRow = Omit<PharmacyRow, 'openingHours' | 'holidayHours'> & {
+  openingHours: string | null;
+  holidayHours: string;
+};
 
-/** $1 and $2 are the position whose distance orders the rows. */
-const buildPharmacyQuery = (condition: string): string =>
+/** $1 and $2 are the position whose distance orders the rows. `OFFSET 0` has it computed once. */
+const buildPharmacyQuery = (condition: string, distanceCondition = 'true'): string =>
   `SELECT id, coalesce(name, roster_name, 'Apotheke') AS name,
      coalesce(street, roster_street) AS street, postcode, town, state_code AS "stateCode", lat, lon,
      is_position_approximate AS "isPositionApproximate", coalesce(phone, roster_phone) AS phone,
-     email, web, opening_hours AS "openingHours", holiday_hours AS "holidayHours",
+     email, web, opening_hours AS "openingHours", holiday_hours::text AS "holidayHours",
      reduced_hours AS "reducedHours", opening_hours_note AS "openingHoursNote",
      is_postcode_derived AS "isPostcodeDerived"
-   FROM pharmacies WHERE ${condition} ORDER BY get_distance_km($1, $2, lat, lon), id`;
+   FROM (
+     SELECT *, get_distance_km($1, $2, lat, lon) AS distance_km
+     FROM pharmacies WHERE ${condition} OFFSET 0
+   ) candidates
+   WHERE ${distanceCondition} ORDER BY distance_km, id`;
 
 /** Reads the text of the SQL function `format_weekly_hours`: `1 08:00-18:30,6 09:00-12:00`. */
 const parseWeeklyHours = (text: string): OpeningInterval[] =>
@@ -29,9 +36,11 @@ const parseWeeklyHours = (text: string): OpeningInterval[] =>
 const queryPharmacies = async (database: Queryable, query: QueryConfig): Promise<PharmacyRow[]> => {
   // Most pharmacies of a city have the same hours as another one.
   const getWeeklyHours = memoiseByText(parseWeeklyHours);
+  const getHolidayHours = memoiseByText<Pharmacy['holidayHours']>(JSON.parse);
   return (await queryRows<StoredRow>(database, query)).map(row =>
     Object.assign(row, {
       openingHours: row.openingHours === null ? null : getWeeklyHours(row.openingHours),
+      holidayHours: getHolidayHours(row.holidayHours),
     }),
   );
 };
@@ -43,8 +52,8 @@ export const findWithinRadius = (
   queryPharmacies(pool, {
     name: 'pharmacies-within-radius',
     text: buildPharmacyQuery(
-      `project_position(lat, lon) <@ project_circle($1, $2, $3)
-       AND get_distance_km($1, $2, lat, lon) <= $3`,
+      'project_position(lat, lon) <@ project_circle($1, $2, $3)',
+      'distance_km <= $3',
     ),
     values: [lat, lon, radiusKm],
   });
