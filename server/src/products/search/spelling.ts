@@ -69,7 +69,8 @@ const computeEditCost = (
       isPrefix ? distance + COMPLETION_COST : Infinity,
     );
   }
-  if (distance === maxDistance) {
+  const surplusLength = typed.length - typedIndex - (target.length - targetIndex);
+  if (distance + Math.max(1, surplusLength) > maxDistance) {
     return Infinity;
   }
   const isTransposed =
