@@ -12,7 +12,7 @@ import {setDefaultHeaders} from './http/responseHeaders';
 import {startSearchIndexProvider} from './products/search/searchIndexProvider';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
-const SHUTDOWN_TIMEOUT_MS = 5000;
+export const SHUTDOWN_TIMEOUT_MS = 5000;
 /** Closes a connection that neither sends nor receives, such as that of a stalled reader. */
 const INACTIVITY_TIMEOUT_MS = 30_000;
 

@@ -1,14 +1,14 @@
 import {destination, pino} from 'pino';
 
 import {parseConfiguration} from '../configuration';
-import {startServer} from '../server';
+import {SHUTDOWN_TIMEOUT_MS, startServer} from '../server';
 import {runCommand} from './runCommand';
 
 /** Writing each line on its own took a fifth of the processor time of a product search. */
 const LOG_BUFFERING = {minLength: 4096, periodicFlush: 1000};
 
-/** Longer than the requests' shutdown timeout. A frozen database never closes its connections. */
-const EXIT_TIMEOUT_MS = 6000;
+/** An unresponsive database never closes its connections, which would keep the process alive. */
+const EXIT_TIMEOUT_MS = SHUTDOWN_TIMEOUT_MS + 1000;
 
 runCommand(async () => {
   const logger = pino(destination({sync: false, ...LOG_BUFFERING}));

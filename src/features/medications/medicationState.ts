@@ -1,6 +1,7 @@
 import type {LocalDate, LocalTime} from '../../shared/datetime/localDate';
 import {
   addMinutes,
+  getWallDate,
   MAX_WALL_CLOCK_TIME,
   splitWallClockTime,
   type WallClockTime,
@@ -41,9 +42,7 @@ export const isCourseOver = (regimens: Regimens, date: LocalDate): boolean =>
   listRegimens(regimens).every(regimen => hasEndedBefore(regimen, date));
 
 const hasUnmarkedDose = (timeline: Timeline, interval: WallClockInterval): boolean => {
-  const [startDate, endDate] = [interval.startsAt, interval.endsAt].map(
-    bound => splitWallClockTime(bound).date,
-  );
+  const [startDate, endDate] = [interval.startsAt, interval.endsAt].map(getWallDate);
   return listTimelineDoses(timeline, {startDate, endDate}).some(
     dose => !dose.log && containsTime(interval, getScheduledAt(dose)),
   );
@@ -73,8 +72,7 @@ export const getMedicationState = (timeline: Timeline, now: ZonedTime): Medicati
 };
 
 /** Returns today's date in the medication's zone. */
-export const getTimelineDate = ({timelineTime}: Medication): LocalDate =>
-  splitWallClockTime(timelineTime).date;
+export const getTimelineDate = ({timelineTime}: Medication): LocalDate => getWallDate(timelineTime);
 
 /** Undefined until the user chooses a schedule. */
 export const findCurrentPhase = ({currentRegimen, timelineTime}: Medication): Phase | undefined =>

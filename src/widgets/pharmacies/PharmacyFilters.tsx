@@ -18,7 +18,7 @@ import {LaterTimeForm} from './LaterTimeForm';
 /** The bar does not scroll, so larger chips would take the list's height. */
 const MAX_CHIP_SCALE = 1.3;
 /** Below this scaled width, only shorter chips fit on one line. */
-const COMPACT_WIDTH = 280;
+const MIN_FULL_CHIP_WIDTH = 280;
 
 type PharmacyFiltersProps = {
   isFiltered: boolean;
@@ -36,7 +36,7 @@ export const PharmacyFilters = ({
   const context = useFormatContext();
   const scaledWidth = useScaledWidth();
   const isNarrow = scaledWidth < REGULAR_WIDTH;
-  const isCompact = scaledWidth < COMPACT_WIDTH;
+  const isCompact = scaledWidth < MIN_FULL_CHIP_WIDTH;
   const chipStyle = isCompact ? styles.compactChip : styles.chip;
   const [openSheet, setOpenSheet] = useState<'time' | 'emergency' | null>(null);
   const {t} = context;

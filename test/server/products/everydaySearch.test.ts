@@ -86,7 +86,7 @@ describe('everyday words', () => {
     expect(await searchNames('Pille danach')).toEqual(['Postinella']);
   });
 
-  it('does not correct a short word to another ordinary word', async () => {
+  it('does not correct a short word to a term that is no name', async () => {
     expect(await searchNames('Biber')).toEqual([]);
   });
 
@@ -170,7 +170,7 @@ it.each(['ohne', 'nicht', 'außer'])('excludes the word after %s', async negatio
   ]);
 });
 
-it('does not find a substance by its salt in a complaint', async () => {
+it('does not find a substance by its salt in a symptom query', async () => {
   expect(await searchNames('Kalium zu hoch')).toEqual([]);
 });
 

@@ -67,7 +67,7 @@ export const excludeProducts = ({index}: ProductSelection, matches: ListMatch[])
 export const selectProducts = (index: SearchIndex, matches: ListMatch[]): ProductSelection => {
   const leadMatches = matches.toSorted(compareMatches);
   index.matchTable.matchCounts.fill(0);
-  narrowSelection({index, leadMatches, matchCount: 0}, leadMatches);
+  leadMatches.forEach(match => recordMatch(index.matchTable, 0, match));
   return {index, leadMatches, matchCount: 1};
 };
 

@@ -57,26 +57,21 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
   const postings: Postings = {byTerm: new Map(), byRule: new Map()};
   const formGroups = new Map<FormCategory, number[]>();
   const strengthGroups = new Map<string, number[]>();
-  const index: Omit<
-    SearchIndex,
-    'vocabulary' | 'matchTable' | 'productIndexesByForm' | 'productIndexesByStrength'
-  > = {
-    summaries: [],
-    baseCosts: [],
-    pznProductCount: 0,
-    productIndexesInIdOrder: [],
-    productIndexesByBarcode: new Map(),
-  };
+  const summaries: ProductSummary[] = [];
+  const baseCosts: number[] = [];
+  const productIndexesInIdOrder: number[] = [];
+  const productIndexesByBarcode = new Map<string, number[]>();
+  let pznProductCount = 0;
 
   for await (const row of rows) {
     const {barcodeKeys, idPosition, hasPzn, isDuplicate, ...product} = row;
     const {manufacturer, registerStrength, hasTradeName, ...summary} = product;
-    const productIndex = index.summaries.length;
-    index.summaries.push(summary);
-    index.baseCosts.push(getBaseCost(summary, isDuplicate));
-    index.pznProductCount += Number(hasPzn);
-    index.productIndexesInIdOrder[idPosition] = productIndex;
-    barcodeKeys?.forEach(key => addToGroup(index.productIndexesByBarcode, key, productIndex));
+    const productIndex = summaries.length;
+    summaries.push(summary);
+    baseCosts.push(getBaseCost(summary, isDuplicate));
+    pznProductCount += Number(hasPzn);
+    productIndexesInIdOrder[idPosition] = productIndex;
+    barcodeKeys?.forEach(key => addToGroup(productIndexesByBarcode, key, productIndex));
     addToGroup(formGroups, summary.formCategory, productIndex);
     if (summary.strength) {
       addToGroup(strengthGroups, summary.strength, productIndex);
@@ -90,9 +85,13 @@ export const buildSearchIndex = async (rows: AsyncIterable<ProductRow>): Promise
       await setImmediate();
     }
   }
-  const createColumn = (): Uint8Array => new Uint8Array(index.summaries.length);
+  const createColumn = (): Uint8Array => new Uint8Array(summaries.length);
   return {
-    ...index,
+    summaries,
+    baseCosts,
+    pznProductCount,
+    productIndexesInIdOrder,
+    productIndexesByBarcode,
     productIndexesByForm: convertToTypedArrays(formGroups),
     productIndexesByStrength: convertToTypedArrays(strengthGroups),
     vocabulary: await buildVocabulary(postings),

@@ -42,7 +42,7 @@ export const loadSearchIndex = async (
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // Equal values then share one string or array, which halves the memory of the summaries.
+    // Equal values then share one string or array, which saves memory.
     types: {getTypeParser: typeId => memoiseByText(types.getTypeParser(typeId))},
   });
   const closeClient = (): Promise<void> => client.end();

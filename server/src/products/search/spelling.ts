@@ -26,8 +26,14 @@ type Comparison = {typed: string; target: string; maxDistance: number};
 export const getPhoneticKey = (term: string): string =>
   PHONETIC_RULES.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), term);
 
-/** Returns the first letters, whole and with each one deleted. Words one edit apart share a key. */
-export const listDeletionKeys = ({term, phoneticKey}: Spelling): Set<string> => {
+/**
+ * Returns keys of which two words share one when they are `maxDistance` edits apart: the first
+ * letters, whole and with each one deleted, and for two edits among those the last letters.
+ */
+export const listCorrectionKeys = (
+  {term, phoneticKey}: Spelling,
+  maxDistance: 1 | 2,
+): Set<string> => {
   const keys = new Set<string>();
   for (const text of [term, phoneticKey]) {
     const prefix = text.slice(0, INDEXED_PREFIX_LENGTH);
@@ -35,11 +41,8 @@ export const listDeletionKeys = ({term, phoneticKey}: Spelling): Set<string> => 
       keys.add(prefix.slice(0, index) + prefix.slice(index + 1));
     }
   }
-  return keys;
+  return maxDistance === 1 ? keys : keys.add(`-${term.slice(-INDEXED_SUFFIX_LENGTH)}`);
 };
-
-/** Words with two edits in their first letters share no deletion key, but they share this one. */
-export const getSuffixKey = (term: string): string => `-${term.slice(-INDEXED_SUFFIX_LENGTH)}`;
 
 /** Compares the texts from the given indexes on, and tries each edit at the first difference. */
 const computeEditCost = (

@@ -84,10 +84,10 @@ const listLeadMatches = (
   if (priority === PRIORITIES.approximate && !word.correction) {
     return word.matches.map(({list}) => convertToCompletion(list));
   }
-  // `Kalium zu hoch` is a complaint, and must not find the potassium salt of another substance.
-  const isComplaint =
+  // `Kalium zu hoch` describes a symptom, and must not find the potassium salt of another substance.
+  const isSymptomQuery =
     hasField(word, 'group') && otherWords.some(other => hasField(other, 'qualifier'));
-  return isComplaint
+  return isSymptomQuery
     ? word.matches.filter(({list, isWholeWord}) => isWholeWord && list.field !== 'detail')
     : word.matches;
 };

@@ -1,11 +1,5 @@
 import type {SearchWord} from './searchTerms';
-import {
-  computeCorrectionCost,
-  getPhoneticKey,
-  getSuffixKey,
-  listDeletionKeys,
-  type Spelling,
-} from './spelling';
+import {computeCorrectionCost, getPhoneticKey, listCorrectionKeys, type Spelling} from './spelling';
 
 const INFLECTION_ENDING = /(?<=.{4})[emnrs]{1,4}$/;
 /** The shortest word that is corrected by 1 or 2 edits. */
@@ -15,7 +9,8 @@ const MIN_LENGTH_FOR_ANY_CORRECTION = 7;
 
 /**
  * - `name`: the first word of a product's name or of a substance.
- * - `group` and `qualifier`: everyday words for a substance, which find and only narrow.
+ * - `group`: an everyday word for a substance.
+ * - `qualifier`: an everyday word that narrows a search to some products of a substance.
  * - `detail`: any other word or number of the product.
  * - `form`: an everyday word for the form.
  */
@@ -80,8 +75,7 @@ export const findCorrection = (
   }
   const typed = {term, phoneticKey: getPhoneticKey(term)};
   const candidates = new Set<VocabularyEntry>();
-  const keys = listDeletionKeys(typed);
-  for (const key of maxDistance === 1 ? keys : keys.add(getSuffixKey(term))) {
+  for (const key of listCorrectionKeys(typed, maxDistance)) {
     entriesByCorrectionKey.get(key)?.forEach(entry => candidates.add(entry));
   }
   const isShort = term.length < MIN_LENGTH_FOR_ANY_CORRECTION;

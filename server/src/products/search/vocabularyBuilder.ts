@@ -3,7 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import {WORD_RULES, type WordRule} from './everydayWords';
 import type {SearchDocument} from './searchDocument';
 import {type SearchWord, tokeniseText} from './searchTerms';
-import {getPhoneticKey, getSuffixKey, listDeletionKeys} from './spelling';
+import {getPhoneticKey, listCorrectionKeys} from './spelling';
 import {STOP_TERMS} from './stopWords';
 import {getStem, type PostingList, type Vocabulary, type VocabularyEntry} from './vocabulary';
 
@@ -115,9 +115,7 @@ export const buildVocabulary = async (postings: Postings): Promise<Vocabulary> =
     entriesByTerm.set(entry.term, entry);
     const stem = getStem(entry.term);
     termPostings.ruleLists.forEach(list => addToGroup(everydayListsByStem, stem, list));
-    listDeletionKeys(entry)
-      .add(getSuffixKey(entry.term))
-      .forEach(key => addToGroup(entriesByCorrectionKey, key, entry));
+    listCorrectionKeys(entry, 2).forEach(key => addToGroup(entriesByCorrectionKey, key, entry));
     if (sortedEntries.length % YIELD_INTERVAL === 0) {
       await setImmediate();
     }

@@ -2,13 +2,13 @@ import type {TFunction} from 'i18next';
 
 import {formatDate} from '../../../shared/datetime/dateFormat';
 import {addDays, type LocalDate} from '../../../shared/datetime/localDate';
-import {getDayStart, getWallDate, splitWallClockTime} from '../../../shared/datetime/wallClockTime';
+import {getDayStart, splitWallClockTime} from '../../../shared/datetime/wallClockTime';
 import {joinTexts} from '../../../shared/text/joinTexts';
 import {getMaxText} from '../../../shared/text/textOrder';
 import type {SourcedMedication} from '../../medicationPlans/planRepository';
 import {formatPlanDosage} from '../../medicationPlans/planWording';
 import type {Medication} from '../../medications/medication';
-import {getLatestRegimen} from '../../medications/medicationState';
+import {getLatestRegimen, getTimelineDate} from '../../medications/medicationState';
 import {
   findPhaseSpan,
   getLastDate,
@@ -43,7 +43,7 @@ const listPlanWording = (medication: SourcedMedication, t: TFunction<'reports'>)
 
 /** True once the course has started, unless a step or change is ahead. */
 export const hasConstantSchedule = (medication: Medication): boolean =>
-  medication.currentRegimen.startDate <= getWallDate(medication.timelineTime) &&
+  medication.currentRegimen.startDate <= getTimelineDate(medication) &&
   listUpcomingSteps(medication).length === 0;
 
 /** Omits the current year, which the title states, so that a step fits on one line. */
@@ -60,7 +60,7 @@ const formatStep = (step: UpcomingStep, today: LocalDate, t: TFunction<'medicati
 /** With steps ahead, the current one is dated too: the page will still be read after it has ended. */
 const listScheduleLines = (medication: Medication, t: TFunction<'medications'>): string[] => {
   const {currentRegimen: regimen, timelineTime} = medication;
-  const today = getWallDate(timelineTime);
+  const today = getTimelineDate(medication);
   if (hasConstantSchedule(medication)) {
     // Amounts by weekday get a line each, so that no amount is read with another's days.
     return formatPhaseAt(regimen, timelineTime, t).split('; ');
